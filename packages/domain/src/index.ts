@@ -1,0 +1,7 @@
+export * from './card-files';
+export * from './cards';
+export * from './enums';
+export * from './feed';
+export * from './limits';
+export * from './progress';
+export * from './study';
