@@ -1,0 +1,36 @@
+export const appMessages = {
+  tabs: {
+    index: 'Feed',
+    library: 'Library',
+    progress: 'Progress',
+    friends: 'Friends',
+  },
+  openProfile: 'Your profile',
+  notFound: {
+    title: 'This page is gone',
+    message: 'The link may be old or mistyped.',
+    action: 'Go to your feed',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your answers are safe on this phone.',
+    action: 'Try again',
+  },
+  failures: {
+    offline: "You're offline",
+    timeout: 'This is taking too long. Try again.',
+    unauthorized: 'Sign in again to continue.',
+    forbidden: "You don't have access to this.",
+    notFound: "This doesn't exist anymore.",
+    conflict: 'This changed in the meantime. Try again.',
+    invalid: "That didn't work. Check what you entered.",
+    tooLarge: "That's too large to send.",
+    rateLimited: "That's a lot at once. Try again in a moment.",
+    server: 'Something went wrong on our side. Try again.',
+    unknown: 'Something went wrong. Try again.',
+  },
+  retryInSeconds_one: "That's a lot at once. Try again in {{count}} second.",
+  retryInSeconds_other: "That's a lot at once. Try again in {{count}} seconds.",
+  retryInMinutes_one: "That's a lot at once. Try again in {{count}} minute.",
+  retryInMinutes_other: "That's a lot at once. Try again in {{count}} minutes.",
+} as const;

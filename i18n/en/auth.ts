@@ -1,0 +1,3 @@
+export const authMessages = {
+  errors: {},
+} as const;

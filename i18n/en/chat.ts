@@ -1,0 +1,3 @@
+export const chatMessages = {
+  errors: {},
+} as const;

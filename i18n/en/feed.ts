@@ -1,0 +1,3 @@
+export const feedMessages = {
+  errors: {},
+} as const;

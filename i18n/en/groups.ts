@@ -1,0 +1,3 @@
+export const groupsMessages = {
+  errors: {},
+} as const;

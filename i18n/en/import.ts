@@ -1,0 +1,3 @@
+export const importMessages = {
+  errors: {},
+} as const;

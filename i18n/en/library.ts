@@ -1,0 +1,3 @@
+export const libraryMessages = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const peopleMessages = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const profileMessages = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const progressMessages = {
+  errors: {},
+} as const;

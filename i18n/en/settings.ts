@@ -1,0 +1,3 @@
+export const settingsMessages = {
+  errors: {},
+} as const;
