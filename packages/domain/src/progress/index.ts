@@ -1,1 +1,7 @@
-export {};
+export * from './achievements';
+export * from './daily-summary';
+export * from './local-date';
+export * from './mastery';
+export * from './progress-summary';
+export * from './streak';
+export * from './xp';

@@ -1,1 +1,8 @@
+export { normalizeAnswer } from './answer-normalization';
+export * from './apply-review';
+export * from './grading';
 export * from './review-state';
+export * from './scheduling';
+export * from './shuffle';
+export * from './typed-answer';
+export * from './weak-cards';
