@@ -1,0 +1,23 @@
+import cors from 'cors';
+
+import { createAdapters } from '../src/adapters';
+import { migrateDatabase } from '../src/database/migrate';
+import { startServer } from '../src/server';
+import { stopOnSignals } from '../src/shutdown';
+import { createDatabase } from './databases';
+import { loadDevConfig } from './environment';
+
+const config = loadDevConfig({ LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' });
+
+await createDatabase(config.DATABASE_URL).catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});
+await migrateDatabase(config.DATABASE_URL);
+
+// The browser preview has its own origin; a phone sends none.
+const allowPreviewOrigin = cors({ exposedHeaders: '*', maxAge: 3600 });
+const server = await startServer(config, createAdapters(config), [allowPreviewOrigin]);
+stopOnSignals(server);
+
+console.log(`API: http://localhost:${server.port}`);

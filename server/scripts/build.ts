@@ -1,0 +1,17 @@
+import { build } from 'esbuild';
+
+import manifest from '../package.json';
+
+// The domain package is a devDependency, so it is bundled; runtime dependencies are not.
+await build({
+  entryPoints: { main: 'src/main.ts', migrate: 'src/migrate.ts' },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  preserveSymlinks: true,
+  external: Object.keys(manifest.dependencies),
+  logLevel: 'info',
+});

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+const configSchema = z.object({
+  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a PostgreSQL address' }),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  SERVER_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
+  MEDIA_DIRECTORY: z.string().min(1).default('media'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+export type Config = z.output<typeof configSchema>;
+
+/** Throws an error that names each invalid environment variable. */
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  const result = configSchema.safeParse(environment);
+  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  return result.data;
+}

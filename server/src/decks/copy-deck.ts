@@ -1,0 +1,29 @@
+import { normalizeCardContent } from '@riffle/domain';
+import { eq } from 'drizzle-orm';
+
+import { cards } from '../cards/tables';
+import { insertCards } from '../cards/writes';
+import type { Transaction } from '../database/client';
+import { createDeck } from './queries';
+import type { DeckRow } from './tables';
+
+/** Creates a private deck with new cards and no sources or excerpts. Idempotent by `copy.id`. */
+export async function copyDeck(
+  transaction: Transaction,
+  original: DeckRow,
+  copy: { id?: string; ownerId: string },
+  now: Date,
+): Promise<DeckRow> {
+  const { title, color, icon } = original;
+  const newDeck = { ...copy, title, color, icon, copiedFromDeckId: original.id };
+  const deck = await createDeck(transaction, newDeck, now);
+  if (deck.version > 0) return deck;
+
+  const originalCards = await transaction
+    .select()
+    .from(cards)
+    .where(eq(cards.deckId, original.id))
+    .orderBy(cards.position);
+  await insertCards(transaction, deck.id, originalCards.map(normalizeCardContent), now);
+  return { ...deck, cardCount: originalCards.length };
+}

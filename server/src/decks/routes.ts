@@ -1,0 +1,85 @@
+import { DECK_COLORS, DECK_ICONS, VISIBILITIES } from '@riffle/domain';
+import { desc, eq } from 'drizzle-orm';
+import type { Routing } from 'express-zod-api';
+import { z } from 'zod';
+
+import { requireOwnedDeck, requireVisibleDeck } from '../access/decks';
+import { userEndpoints } from '../http/endpoints';
+import { idInputSchema, idSchema } from '../http/schemas';
+import { copyDeck } from './copy-deck';
+import { presentDeck } from './present-deck';
+import { createDeck, deleteDeck, updateDeck } from './queries';
+import { deckSchema, deckTitleSchema } from './schemas';
+import { decks } from './tables';
+
+const deckSettingsShape = {
+  visibility: z.enum(VISIBILITIES).optional(),
+  color: z.enum(DECK_COLORS).optional(),
+  icon: z.enum(DECK_ICONS).optional(),
+  isPaused: z.boolean().optional(),
+};
+
+export const deckRoutes: Routing = {
+  'get /decks': userEndpoints.build({
+    operationId: 'listOwnDecks',
+    output: z.object({ decks: z.array(deckSchema) }),
+    handler: async ({ ctx }) => ({
+      decks: await ctx.database
+        .select()
+        .from(decks)
+        .where(eq(decks.ownerId, ctx.userId))
+        .orderBy(desc(decks.createdAt)),
+    }),
+  }),
+
+  'post /decks': userEndpoints.build({
+    operationId: 'createDeck',
+    input: z.object({ id: idSchema.optional(), title: deckTitleSchema, ...deckSettingsShape }),
+    output: deckSchema,
+    handler: ({ input, ctx }) =>
+      ctx.database.transaction((transaction) =>
+        createDeck(transaction, { ...input, ownerId: ctx.userId }, ctx.getNow()),
+      ),
+  }),
+
+  'get /decks/:id': userEndpoints.build({
+    operationId: 'getDeck',
+    input: idInputSchema,
+    output: deckSchema,
+    handler: async ({ input, ctx }) =>
+      presentDeck(await requireVisibleDeck(ctx.database, ctx.userId, input.id), ctx.userId),
+  }),
+
+  'patch /decks/:id': userEndpoints.build({
+    operationId: 'updateDeck',
+    input: idInputSchema.extend({ title: deckTitleSchema.optional(), ...deckSettingsShape }),
+    output: deckSchema,
+    handler: ({ input: { id, ...changes }, ctx }) =>
+      ctx.database.transaction(async (transaction) => {
+        await requireOwnedDeck(transaction, ctx.userId, id);
+        return updateDeck(transaction, id, changes, ctx.getNow());
+      }),
+  }),
+
+  'delete /decks/:id': userEndpoints.buildVoid({
+    operationId: 'deleteDeck',
+    input: idInputSchema,
+    handler: ({ input, ctx }) =>
+      ctx.database.transaction(async (transaction) => {
+        await requireOwnedDeck(transaction, ctx.userId, input.id);
+        await deleteDeck(transaction, input.id);
+      }),
+  }),
+
+  'post /decks/:id/copy': userEndpoints.build({
+    operationId: 'copyDeck',
+    input: idInputSchema.extend({ copyId: idSchema.optional() }),
+    output: deckSchema,
+    handler: ({ input, ctx }) =>
+      ctx.database.transaction(async (transaction) => {
+        const original = await requireVisibleDeck(transaction, ctx.userId, input.id);
+        const copy = { id: input.copyId, ownerId: ctx.userId };
+        return copyDeck(transaction, original, copy, ctx.getNow());
+      }),
+  }),
+};

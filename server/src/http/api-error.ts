@@ -1,0 +1,44 @@
+import { z } from 'zod';
+
+export const STATUS_BY_ERROR_CODE = {
+  invalid_input: 400,
+
+  unauthenticated: 401,
+  invalid_credentials: 401,
+
+  forbidden: 403,
+  not_owner: 403,
+  deck_private: 403,
+  deck_friends_only: 403,
+
+  not_found: 404,
+
+  email_taken: 409,
+  handle_taken: 409,
+
+  too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+} as const;
+
+export type ApiErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+
+export const errorBodySchema = z
+  .object({
+    code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ApiErrorCode[]),
+    message: z.string(),
+    fields: z.array(z.string()).optional().describe('Paths of invalid fields, as `logs.3.result`'),
+  })
+  .meta({ id: 'ErrorBody' });
+
+export type ErrorBody = z.output<typeof errorBodySchema>;
+
+/** An expected failure. The app words `code`; `message` is for developers. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}

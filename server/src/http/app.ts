@@ -1,0 +1,25 @@
+import express, { type Express, type RequestHandler } from 'express';
+import { attachRouting } from 'express-zod-api';
+import helmet from 'helmet';
+
+import type { ServerContext } from '../context';
+import { routing } from '../routing';
+import { handleExpressError, handleUnknownRoute } from './error-response';
+import { createRequestLogger } from './request-logger';
+import { ROUTING_CONFIG } from './routing-config';
+
+/** Paths whose JSON bodies hold a whole document or card file. */
+const LARGE_BODY_PATHS = ['/sources', '/cards/batch'];
+
+export function createApp(context: ServerContext, middleware: RequestHandler[]): Express {
+  const app = express();
+  app.locals.context = context;
+  app.set('etag', false);
+
+  app.use(createRequestLogger(context.logger), ...middleware, helmet());
+  app.use(LARGE_BODY_PATHS, express.json({ limit: '16mb' }));
+  app.use(express.json({ limit: '1mb' }));
+  attachRouting({ ...ROUTING_CONFIG, app, logger: context.logger }, routing);
+  app.use(handleUnknownRoute, handleExpressError);
+  return app;
+}

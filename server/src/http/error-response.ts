@@ -1,0 +1,58 @@
+import type { NextFunction, Request, Response } from 'express';
+import { InputValidationError } from 'express-zod-api';
+import createHttpError from 'http-errors';
+import type { ZodError } from 'zod';
+
+import { isDataException, isForeignKeyViolation } from '../database/errors';
+import { ApiError, STATUS_BY_ERROR_CODE, type ErrorBody } from './api-error';
+import { getServerContext } from './request-context';
+
+const MAX_REPORTED_ISSUE_COUNT = 20;
+
+function describeInvalidInput(error: ZodError): ErrorBody {
+  const issues = error.issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
+  return {
+    code: 'invalid_input',
+    message: issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`).join('; '),
+    fields: issues.map((issue) => issue.path.join('.')),
+  };
+}
+
+function describeError(error: unknown): ErrorBody {
+  if (error instanceof ApiError) return { code: error.code, message: error.message };
+  if (error instanceof InputValidationError) return describeInvalidInput(error.cause);
+  if (createHttpError.isHttpError(error) && error.status < 500) {
+    return { code: error.status === 413 ? 'too_large' : 'invalid_input', message: error.message };
+  }
+  if (error instanceof URIError) return { code: 'invalid_input', message: error.message };
+  if (isDataException(error)) {
+    const message = 'A value cannot be stored: it is out of range or holds a NUL character';
+    return { code: 'invalid_input', message };
+  }
+  if (isForeignKeyViolation(error)) {
+    return { code: 'not_found', message: 'A referenced resource does not exist' };
+  }
+  return { code: 'internal_error', message: 'Internal server error' };
+}
+
+export function sendError(error: unknown, request: Request, response: Response): void {
+  const body = describeError(error);
+  if (body.code === 'internal_error') {
+    getServerContext(request).logger.error({ err: error, path: request.path }, 'Request failed');
+  }
+  response.status(STATUS_BY_ERROR_CODE[body.code]).json(body);
+}
+
+export function handleUnknownRoute(request: Request): never {
+  throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
+}
+
+export function handleExpressError(
+  error: unknown,
+  request: Request,
+  response: Response,
+  next: NextFunction,
+): void {
+  if (response.headersSent) next(error);
+  else sendError(error, request, response);
+}

@@ -1,0 +1,4 @@
+import { expiredSessionHandler } from '../auth/expired-sessions';
+import type { JobHandler } from './job';
+
+export const jobHandlers: JobHandler[] = [expiredSessionHandler];

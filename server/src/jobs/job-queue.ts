@@ -1,0 +1,97 @@
+import { sql } from 'drizzle-orm';
+import PgBoss from 'pg-boss';
+import type { Logger } from 'pino';
+
+import type { ServerContext } from '../context';
+import type { Queryable } from '../database/client';
+import type { Job, JobHandler } from './job';
+
+const POLLING_INTERVAL_SECONDS = 0.5;
+const MAINTENANCE_INTERVAL_SECONDS = 10;
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+type EnqueueOptions = Pick<PgBoss.JobOptions, 'priority' | 'startAfter'>;
+
+export interface JobQueue {
+  /** Enqueues a job as part of `database`'s transaction, if it is one. */
+  enqueueJob<Payload extends object>(
+    database: Queryable,
+    job: Job<Payload>,
+    payload: Payload,
+    options?: EnqueueOptions,
+  ): Promise<void>;
+  startWorkers: (context: ServerContext) => Promise<void>;
+  stop: () => Promise<void>;
+}
+
+/** Lets pg-boss run its `$1`-style statements through Drizzle. */
+function adaptDatabase(database: Queryable): PgBoss.Db {
+  return {
+    executeSql: (text, values) => {
+      const chunks = text
+        .split(/\$(\d+)/)
+        .map((part, index) =>
+          index % 2 === 0 ? sql.raw(part) : sql.param(values[Number(part) - 1] ?? null),
+        );
+      return database.execute(sql.join(chunks));
+    },
+  };
+}
+
+async function startWorker(
+  boss: PgBoss,
+  handler: JobHandler,
+  context: ServerContext,
+): Promise<void> {
+  const { name } = handler.job;
+  const workerId = await boss.work<object>(
+    name,
+    { batchSize: 1, includeMetadata: true, pollingIntervalSeconds: POLLING_INTERVAL_SECONDS },
+    async (jobs) => {
+      // Skips the polling delay before the next fetch, since more jobs may be waiting.
+      boss.notifyWorker(workerId);
+      for (const { data, retryCount, retryLimit } of jobs) {
+        try {
+          await handler.handleJob(context, data, { isLastAttempt: retryCount >= retryLimit });
+        } catch (error) {
+          context.logger.error({ err: error, job: name, retryCount }, 'Job failed');
+          // pg-boss stores the thrown error, and the original may hold study text.
+          throw new Error(`Job ${name} failed; see the log`);
+        }
+      }
+    },
+  );
+}
+
+export async function startJobQueue(
+  databaseUrl: string,
+  handlers: JobHandler[],
+  logger: Logger,
+): Promise<JobQueue> {
+  const boss = new PgBoss({
+    connectionString: databaseUrl,
+    max: 3,
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+  });
+  boss.on('error', (error) => logger.error({ reason: error.message }, 'Job queue error'));
+  await boss.start();
+  for (const { job } of handlers) await boss.createQueue(job.name);
+
+  return {
+    async enqueueJob(database, { name, expireInSeconds, retryLimit }, payload, options) {
+      const db = adaptDatabase(database);
+      const sendOptions = { ...options, db, expireInSeconds, retryLimit, retryDelay: 1 };
+      const jobId = await boss.send(name, payload, sendOptions);
+      if (jobId === null) throw new Error(`Job ${name} has no entry in jobHandlers`);
+    },
+    async startWorkers(context) {
+      for (const handler of handlers) {
+        const { job, cron, concurrency = 1 } = handler;
+        const { name, expireInSeconds, retryLimit } = job;
+        if (cron) await boss.schedule(name, cron, {}, { expireInSeconds, retryLimit });
+        for (let index = 0; index < concurrency; index++) await startWorker(boss, handler, context);
+      }
+    },
+    stop: () => boss.stop({ graceful: true, timeout: SHUTDOWN_TIMEOUT_MS }),
+  };
+}

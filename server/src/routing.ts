@@ -1,0 +1,15 @@
+import type { Routing } from 'express-zod-api';
+
+import { authRoutes } from './auth/routes';
+import { cardRoutes } from './cards/routes';
+import { deckRoutes } from './decks/routes';
+import { healthRoutes } from './http/health';
+import { userRoutes } from './users/routes';
+
+export const routing: Routing = {
+  ...healthRoutes,
+  ...authRoutes,
+  ...userRoutes,
+  ...deckRoutes,
+  ...cardRoutes,
+};

@@ -1,0 +1,32 @@
+import { tzOffset } from '@date-fns/tz';
+import { HANDLE_PATTERN, REVIEW_PACES, VISIBILITIES } from '@riffle/domain';
+import { ez } from 'express-zod-api';
+import { z } from 'zod';
+
+export const handleSchema = z.string().trim().toLowerCase().regex(HANDLE_PATTERN);
+
+export const timezoneSchema = z
+  .string()
+  .max(64)
+  .refine((timezone) => !Number.isNaN(tzOffset(timezone, new Date())), 'Unknown time zone');
+
+/** The caller's own account. It holds the e-mail address, so it is never sent to anyone else. */
+export const userSchema = z
+  .object({
+    id: z.uuid(),
+    email: z.string(),
+    handle: z.string().nullable(),
+    displayName: z.string(),
+    avatarKey: z.string().nullable(),
+    timezone: z.string(),
+    progressVisibility: z.enum(VISIBILITIES),
+    reviewPace: z.enum(REVIEW_PACES),
+    xp: z.int(),
+    level: z.int(),
+    streakDays: z.int(),
+    lastStudyDate: z.iso.date().nullable(),
+    createdAt: ez.dateOut(),
+  })
+  .meta({ id: 'User' });
+
+export type UserOutput = z.input<typeof userSchema>;

@@ -1,0 +1,29 @@
+import { REVIEW_PACES, VISIBILITIES } from '@riffle/domain';
+import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { createTimestampColumn } from '../database/columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    passwordHash: text(),
+    /** Null until the user chooses one, right after signing up. */
+    handle: text().unique(),
+    displayName: text().notNull().default(''),
+    avatarKey: text(),
+    timezone: text().notNull().default('UTC'),
+    progressVisibility: text({ enum: VISIBILITIES }).notNull().default('friends'),
+    reviewPace: text({ enum: REVIEW_PACES }).notNull().default('standard'),
+    xp: integer().notNull().default(0),
+    /** Length of the streak that ends on `lastStudyDate`; it may have lapsed since. */
+    streakDays: integer().notNull().default(0),
+    /** The latest local date that counts towards a streak. */
+    lastStudyDate: date(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
+  },
+  (table) => [index('users_handle_prefix_index').on(table.handle.op('text_pattern_ops'))],
+);
+
+export type UserRow = typeof users.$inferSelect;

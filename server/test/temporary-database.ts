@@ -1,0 +1,14 @@
+import { randomBytes } from 'node:crypto';
+
+import { createDatabase, replaceDatabaseName } from '../dev/databases';
+import { loadDevConfig } from '../dev/environment';
+import { migrateDatabase } from '../src/database/migrate';
+
+/** Creates a migrated database beside the one of `DATABASE_URL` and returns its address. */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+  const databaseName = `riffle_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(loadDevConfig().DATABASE_URL, databaseName);
+  await createDatabase(databaseUrl, templateUrl);
+  if (!templateUrl) await migrateDatabase(databaseUrl);
+  return databaseUrl;
+}

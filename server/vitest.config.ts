@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { preserveSymlinks: true },
+  test: {
+    globalSetup: './test/global-setup.ts',
+    // Each test file starts its own server on its own database, so modules can be shared.
+    isolate: false,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    // Node does not load TypeScript from node_modules, where the domain package is linked.
+    server: { deps: { inline: ['@riffle/domain'] } },
+  },
+});
