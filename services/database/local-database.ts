@@ -1,0 +1,85 @@
+import { applyMigrations } from './migrations';
+import { runTransaction, type SqliteConnection } from './sqlite-connection';
+
+export type ChangeTopic =
+  /** A deck was added, removed, renamed or paused. */
+  | 'decks'
+  /** A card was added, edited or deleted. */
+  | 'cards'
+  /** A sync changed a schedule or suspension. The acknowledgement of a local review does not. */
+  | 'remoteSchedules'
+  /** A review was recorded, replaced or undone on this phone. */
+  | 'reviews'
+  /** Daily totals or achievements changed. */
+  | 'totals'
+  /** A log entered or left the outbox, its upload started, or a sync completed. */
+  | 'outbox';
+
+export type MarkChanged = (...topics: ChangeTopic[]) => void;
+
+/**
+ * One account's SQLite database. Tasks run one at a time, so a read never sees half of a
+ * transaction. A task must not wait for another task of the same database.
+ */
+export interface LocalDatabase {
+  read<Result>(task: (connection: SqliteConnection) => Promise<Result>): Promise<Result>;
+  /** Runs `task` in a transaction, then notifies the subscribers of the topics that it marked. */
+  write<Result>(
+    task: (connection: SqliteConnection, markChanged: MarkChanged) => Promise<Result>,
+  ): Promise<Result>;
+  /** Returns the function that unsubscribes. */
+  subscribe(topics: readonly ChangeTopic[], listener: () => void): () => void;
+  /** Closes the connection after the tasks that are already queued. */
+  close(): Promise<void>;
+}
+
+interface Subscription {
+  topics: readonly ChangeTopic[];
+  listener: () => void;
+}
+
+// With synchronous = FULL a committed review also survives a power loss.
+const CONNECTION_PRAGMAS = `
+  PRAGMA journal_mode = WAL;
+  PRAGMA synchronous = FULL;
+  PRAGMA foreign_keys = ON;
+`;
+
+export async function openLocalDatabase(connection: SqliteConnection): Promise<LocalDatabase> {
+  await connection.execAsync(CONNECTION_PRAGMAS);
+  await applyMigrations(connection);
+
+  const subscriptions = new Set<Subscription>();
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = queueTail.then(task);
+    queueTail = Promise.allSettled([result]);
+    return result;
+  }
+
+  function notifySubscribers(changedTopics: readonly ChangeTopic[]): void {
+    for (const { topics, listener } of [...subscriptions]) {
+      if (topics.some((topic) => changedTopics.includes(topic))) listener();
+    }
+  }
+
+  return {
+    read: (task) => enqueueTask(() => task(connection)),
+    async write(task) {
+      const changedTopics: ChangeTopic[] = [];
+      const markChanged: MarkChanged = (...topics) => void changedTopics.push(...topics);
+      const result = await enqueueTask(() =>
+        runTransaction(connection, () => task(connection, markChanged)),
+      );
+      notifySubscribers(changedTopics);
+      return result;
+    },
+    subscribe(topics, listener) {
+      const subscription = { topics, listener };
+      subscriptions.add(subscription);
+      return () => void subscriptions.delete(subscription);
+    },
+    close: () => enqueueTask(() => connection.closeAsync()),
+  };
+}

@@ -1,0 +1,76 @@
+import {
+  calculateStreakRecord,
+  createEmptyDailySummary,
+  getCurrentStreakDays,
+  STREAK_REVIEW_COUNT,
+  type DailySummary,
+  type LocalDate,
+  type StreakRecord,
+} from '@riffle/domain';
+
+import type { SqliteConnection } from './sqlite-connection';
+
+export interface LifetimeTotals {
+  totalXp: number;
+  totalReviewCount: number;
+}
+
+export interface CurrentStudyTotals extends LifetimeTotals {
+  streakDays: number;
+  today: DailySummary;
+}
+
+const SELECT_DAILY_SUMMARIES = `
+  SELECT date, sum(review_count) AS reviewCount, sum(correct_count) AS correctCount,
+    sum(new_card_count) AS newCardCount, sum(study_ms) AS studyMs, sum(xp) AS xp
+  FROM daily_contributions`;
+
+/** Returns the server's totals plus the unsent logs, in date order, from `firstDate` if given. */
+export function readDailySummaries(
+  connection: SqliteConnection,
+  firstDate: LocalDate = '',
+): Promise<DailySummary[]> {
+  return connection.getAllAsync<DailySummary>(
+    `${SELECT_DAILY_SUMMARIES} WHERE date >= ? GROUP BY date ORDER BY date`,
+    [firstDate],
+  );
+}
+
+export async function readDailySummary(
+  connection: SqliteConnection,
+  date: LocalDate,
+): Promise<DailySummary> {
+  const [summary] = await connection.getAllAsync<DailySummary>(
+    `${SELECT_DAILY_SUMMARIES} WHERE date = ? GROUP BY date`,
+    [date],
+  );
+  return summary ?? createEmptyDailySummary(date);
+}
+
+export async function readLifetimeTotals(connection: SqliteConnection): Promise<LifetimeTotals> {
+  const [totals] = await connection.getAllAsync<LifetimeTotals>(
+    'SELECT total(xp) AS totalXp, total(review_count) AS totalReviewCount FROM daily_contributions',
+    [],
+  );
+  return totals ?? { totalXp: 0, totalReviewCount: 0 };
+}
+
+export async function readStreakRecord(connection: SqliteConnection): Promise<StreakRecord> {
+  const qualifyingDays = await connection.getAllAsync<Pick<DailySummary, 'date' | 'reviewCount'>>(
+    `SELECT date, sum(review_count) AS reviewCount FROM daily_contributions
+     GROUP BY date HAVING reviewCount >= ?`,
+    [STREAK_REVIEW_COUNT],
+  );
+  return calculateStreakRecord(qualifyingDays);
+}
+
+export async function readStudyTotals(
+  connection: SqliteConnection,
+  today: LocalDate,
+): Promise<CurrentStudyTotals> {
+  return {
+    ...(await readLifetimeTotals(connection)),
+    streakDays: getCurrentStreakDays(await readStreakRecord(connection), today),
+    today: await readDailySummary(connection, today),
+  };
+}
