@@ -8,4 +8,21 @@ export const commonMessages = {
   offline: "You're offline",
   retry: 'Retry',
   save: 'Save',
+  clearSearch: 'Clear search',
+  dismiss: 'Dismiss',
+  hidePassword: 'Hide password',
+  showPassword: 'Show password',
+  labelWithNewCount: '{{label}}, {{count}} new',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  failure: {
+    title: "That didn't load",
+    offlineMessage: 'This needs a connection. Your own cards still work in the feed.',
+    refusedTitle: 'Not available',
+    stale: "Couldn't refresh",
+  },
 } as const;

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, sizes, spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Text, type TextVariant } from './Text';
+
+interface Props {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  titleColor?: string;
+  titleVariant?: TextVariant;
+  leading?: ReactNode;
+  /** Lies outside the pressable area, so it may be a control of its own. */
+  trailing?: ReactNode;
+  /** A read-only text or badge at the end of the pressable area. */
+  value?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isSelected?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Row({
+  title,
+  subtitle,
+  titleColor,
+  titleVariant = typeof title === 'string' ? 'bodyStrong' : 'body',
+  leading,
+  trailing,
+  value,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing,
+  isSelected,
+  accessibilityLabel,
+}: Props): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <Text variant={titleVariant} color={titleColor} numberOfLines={3} isUserContent>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color={colors.textSecondary} numberOfLines={3} isUserContent>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {typeof value === 'string' ? (
+        <Text color={colors.textSecondary} numberOfLines={1} style={styles.value}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+      {isSelected && <Icon name="checkCircle" color={colors.primary} />}
+      {hasChevron && <Icon name="chevronRight" color={colors.textSecondary} />}
+    </>
+  );
+  const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Pressable
+          role={isSelected === undefined ? 'button' : 'radio'}
+          aria-checked={isSelected}
+          accessibilityLabel={accessibilityLabel}
+          onPress={() => onPress()}
+          style={({ pressed }) => [contentStyle, pressed && styles.pressed]}
+        >
+          {content}
+        </Pressable>
+      ) : (
+        <View accessible accessibilityLabel={accessibilityLabel} style={contentStyle}>
+          {content}
+        </View>
+      )}
+      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  content: {
+    flex: 1,
+    minHeight: sizes.option,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  contentBeforeTrailing: { paddingRight: spacing.md },
+  pressed: { opacity: 0.55 },
+  text: { flex: 1, gap: 1 },
+  value: { maxWidth: '50%' },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.lg,
+  },
+});

@@ -1,0 +1,89 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, sizes, spacing } from '@/constants/theme';
+
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+interface Props extends ScreenHeaderProps {
+  /** Stays below the header while the content scrolls. */
+  banner?: ReactNode;
+  /** Stays at the bottom, and above the keyboard while it is open. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** Pass `false` when the content is a list that scrolls by itself. */
+  isScrollable?: boolean;
+  /** A tab screen lies below the tab bar, which handles the top inset. */
+  isTab?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  banner,
+  footer,
+  onRefresh,
+  isScrollable = true,
+  isTab = false,
+  contentStyle,
+  children,
+  ...headerProps
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = Math.max(insets.bottom, spacing.lg);
+  const contentPadding = { paddingBottom: footer ? spacing.sm : bottomPadding };
+  const hasHeader = Object.values(headerProps).some(Boolean);
+
+  return (
+    <View style={[styles.screen, { paddingTop: isTab ? 0 : insets.top }]}>
+      <View style={styles.column}>
+        {hasHeader && <ScreenHeader {...headerProps} />}
+        {Boolean(banner) && <View style={styles.banner}>{banner}</View>}
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.content, contentPadding, contentStyle]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.content, styles.fixedContent, contentPadding, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {Boolean(footer) && (
+          <KeyboardStickyView offset={{ opened: bottomPadding - spacing.sm }}>
+            <View
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={[styles.footer, { paddingBottom: bottomPadding }]}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth },
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  fixedContent: { flex: 1 },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
+});

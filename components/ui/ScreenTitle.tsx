@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/constants/theme';
+
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  action?: ReactNode;
+}
+
+export function ScreenTitle({ title, subtitle, action }: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <Text variant="title" role="heading" isUserContent>
+          {title}
+        </Text>
+        {subtitle !== undefined && <Text color={colors.textSecondary}>{subtitle}</Text>}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+});

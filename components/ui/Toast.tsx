@@ -1,0 +1,85 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, motion, radii, shadows, sizes, spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+export interface ToastContent {
+  message: string;
+  tone?: 'success' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+const TONE_ICONS = {
+  success: { name: 'checkCircle', color: colors.success },
+  error: { name: 'error', color: colors.danger },
+} as const;
+/** Keeps the toast above a screen's footer button. */
+const FOOTER_CLEARANCE = sizes.control + spacing.md;
+
+interface Props {
+  content: ToastContent;
+  onDismiss: () => void;
+}
+
+export function Toast({ content, onDismiss }: Props): ReactElement {
+  const { message, tone, action } = content;
+  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.lg) + FOOTER_CLEARANCE;
+  const visibleFraction = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: visibleFraction.get(),
+    transform: [{ translateY: (1 - visibleFraction.get()) * spacing.lg }],
+  }));
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(content.message);
+    visibleFraction.set(withTiming(1, { duration: motion.transitionMilliseconds }));
+  }, [content, visibleFraction]);
+
+  return (
+    <View style={[styles.container, { bottom }]}>
+      <Animated.View role="alert" style={[styles.toast, !action && styles.inert, animatedStyle]}>
+        {tone && <Icon {...TONE_ICONS[tone]} />}
+        <Text style={styles.message}>{message}</Text>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: shadows.floating,
+  },
+  inert: { pointerEvents: 'none' },
+  message: { flexShrink: 1, paddingVertical: 13 },
+});
