@@ -1,6 +1,7 @@
 import type { Routing } from 'express-zod-api';
 
 import { authRoutes } from './auth/routes';
+import { cardFileRoutes } from './card-files/routes';
 import { cardRoutes } from './cards/routes';
 import { deckRoutes } from './decks/routes';
 import { healthRoutes } from './http/health';
@@ -12,4 +13,5 @@ export const routing: Routing = {
   ...userRoutes,
   ...deckRoutes,
   ...cardRoutes,
+  ...cardFileRoutes,
 };

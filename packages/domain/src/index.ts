@@ -1,4 +1,3 @@
-export * from './card-files';
 export * from './cards';
 export * from './enums';
 export * from './feed';

@@ -2,6 +2,10 @@ import { z } from 'zod';
 
 export const STATUS_BY_ERROR_CODE = {
   invalid_input: 400,
+  not_a_text_file: 400,
+  unbalanced_quotes: 400,
+  no_cards_found: 400,
+  too_many_cards: 400,
 
   unauthenticated: 401,
   invalid_credentials: 401,

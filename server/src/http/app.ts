@@ -9,7 +9,7 @@ import { createRequestLogger } from './request-logger';
 import { ROUTING_CONFIG } from './routing-config';
 
 /** Paths whose JSON bodies hold a whole document or card file. */
-const LARGE_BODY_PATHS = ['/sources', '/cards/batch'];
+const LARGE_BODY_PATHS = ['/sources', '/card-files'];
 
 export function createApp(context: ServerContext, middleware: RequestHandler[]): Express {
   const app = express();

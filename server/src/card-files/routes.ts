@@ -1,0 +1,89 @@
+import { eq } from 'drizzle-orm';
+import type { Routing } from 'express-zod-api';
+import { v5 as createNameBasedUuid } from 'uuid';
+import { z } from 'zod';
+
+import { requireOwnedDeck } from '../access/decks';
+import { cards } from '../cards/tables';
+import { insertCards } from '../cards/writes';
+import { createDeck } from '../decks/queries';
+import { deckTitleSchema } from '../decks/schemas';
+import { ApiError } from '../http/api-error';
+import { userEndpoints } from '../http/endpoints';
+import { idInputSchema, idSchema } from '../http/schemas';
+import { formatCardFile } from './export-format';
+import { readCardFile, type CardFile } from './read-card-file';
+import { cardFileInputSchema, cardFilePreviewSchema, type CardFilePreview } from './schemas';
+
+const SAMPLE_SIZE = 3;
+const COLUMN_SAMPLE_LENGTH = 80;
+
+function createPreview(file: CardFile): CardFilePreview {
+  return {
+    ...file,
+    columns: file.columns.map(({ index, sample }) => ({
+      index,
+      sample: sample.slice(0, COLUMN_SAMPLE_LENGTH),
+    })),
+    cardCount: file.cards.length,
+    sampleCards: file.cards.slice(0, SAMPLE_SIZE),
+    skippedRowCount: file.skippedRows.length,
+    skippedRows: file.skippedRows.slice(0, SAMPLE_SIZE),
+  };
+}
+
+export const cardFileRoutes: Routing = {
+  'post /card-files/preview': userEndpoints.build({
+    operationId: 'previewCardFile',
+    input: cardFileInputSchema,
+    output: cardFilePreviewSchema,
+    handler: async ({ input }) => createPreview(readCardFile(input)),
+  }),
+
+  'post /card-files': userEndpoints.build({
+    operationId: 'importCardFile',
+    description:
+      'Adds the cards to an existing or a new deck. A retry with the same `id` adds nothing.',
+    input: cardFileInputSchema.extend({
+      id: idSchema,
+      deck: z.union([idInputSchema, z.object({ title: deckTitleSchema })]),
+    }),
+    output: z.object({ deckId: z.uuid(), cardCount: z.int() }),
+    handler: async ({ input, ctx }) => {
+      const newCards = readCardFile(input).cards.map((card, index) => ({
+        ...card,
+        id: createNameBasedUuid(String(index), input.id),
+      }));
+      if (newCards.length === 0) throw new ApiError('no_cards_found', 'file has no complete row');
+
+      return ctx.database.transaction(async (transaction) => {
+        const now = ctx.getNow();
+        const deck =
+          'id' in input.deck
+            ? await requireOwnedDeck(transaction, ctx.userId, input.deck.id)
+            : await createDeck(
+                transaction,
+                { ...input.deck, id: input.id, ownerId: ctx.userId },
+                now,
+              );
+        await insertCards(transaction, deck.id, newCards, now);
+        return { deckId: deck.id, cardCount: newCards.length };
+      });
+    },
+  }),
+
+  'get /decks/:id/export': userEndpoints.build({
+    operationId: 'exportDeck',
+    input: idInputSchema,
+    output: z.object({ text: z.string() }),
+    handler: async ({ input, ctx }) => {
+      await requireOwnedDeck(ctx.database, ctx.userId, input.id);
+      const deckCards = await ctx.database
+        .select()
+        .from(cards)
+        .where(eq(cards.deckId, input.id))
+        .orderBy(cards.position);
+      return { text: formatCardFile(deckCards) };
+    },
+  }),
+};
