@@ -1,4 +1,5 @@
 export * from './cards';
+export * from './credentials';
 export * from './enums';
 export * from './feed';
 export * from './limits';

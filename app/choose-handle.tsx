@@ -1,0 +1,1 @@
+export { ChooseHandleScreen as default } from '@/components/auth/ChooseHandleScreen';

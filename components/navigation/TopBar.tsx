@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Avatar, PillTabs, PressableScale } from '@/components/ui';
+import { sizes, spacing } from '@/constants/theme';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+
+export const TAB_NAMES = ['index', 'library', 'progress', 'friends'] as const;
+
+export function TopBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const options = TAB_NAMES.map((value) => ({ value, label: t(`app.tabs.${value}`) }));
+
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>
+      <View style={styles.tabs}>
+        <PillTabs
+          options={options}
+          value={state.routes[state.index]?.name ?? 'index'}
+          onChange={(tabName) => navigation.navigate(tabName)}
+        />
+      </View>
+      <PressableScale
+        accessibilityRole="button"
+        accessibilityLabel={t('app.openProfile')}
+        onPress={() => router.push('/profile')}
+      >
+        <Avatar name={user.displayName} colorSeed={user.id} size={sizes.touchTarget} />
+      </PressableScale>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    maxWidth: sizes.maxContentWidth,
+    paddingHorizontal: spacing.lg,
+    width: '100%',
+  },
+  tabs: { flex: 1 },
+});

@@ -1,0 +1,11 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { createAppConfig } from '../app.config.ts';
+
+const config: ExpoConfig = {
+  ...createAppConfig('../assets'),
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single', favicon: '../assets/icon.png' },
+};
+
+export default config;

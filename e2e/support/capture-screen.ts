@@ -1,0 +1,74 @@
+import path from 'node:path';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import { type Page, test } from '@playwright/test';
+
+import { REPOSITORY_ROOT } from './environment';
+
+interface Viewport {
+  width: number;
+  height: number;
+  insets: { top: number; bottom: number };
+  textScale: number;
+}
+
+const PHONE: Viewport = { width: 390, height: 844, insets: { top: 47, bottom: 34 }, textScale: 1 };
+
+const VIEWPORTS: Record<string, Viewport> = {
+  phone: PHONE,
+  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 }, textScale: 1 },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 }, textScale: 1 },
+  'large-text': { ...PHONE, textScale: 2 },
+};
+
+const ANIMATION_DURATION_MS = 600;
+
+/** Rules about the structure of a web page, which a phone app does not have. */
+const WEB_PAGE_RULES = ['aria-hidden-focus', 'scrollable-region-focusable', 'link-in-text-block'];
+
+/** The browser has no font scale, so text is zoomed instead. Tab labels cap their scale. */
+const TEXT_SCALE_STYLE = `
+  :is(#root [dir], [aria-modal] [dir], input, textarea):not(
+    :is(#root, [aria-modal]) [dir] *, [role='tablist'] *, [aria-hidden='true'] *
+  ) { zoom: var(--text-scale); }`;
+
+function getSelectedViewportNames(): string[] {
+  const selection = process.env.VIEWPORTS ?? 'phone';
+  return selection === 'all' ? Object.keys(VIEWPORTS) : selection.split(',');
+}
+
+async function applyViewport(page: Page, { width, height, insets, textScale }: Viewport) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
+  await page.addStyleTag({ content: `:root { --text-scale: ${textScale}; } ${TEXT_SCALE_STYLE}` });
+}
+
+async function reportAccessibilityViolations(page: Page, screenName: string) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    .disableRules(WEB_PAGE_RULES)
+    .setLegacyMode()
+    .analyze();
+  for (const { id, nodes } of violations) {
+    console.warn(`  axe ${screenName}: ${id} (${nodes.length}) ${nodes[0]?.html.slice(0, 160)}`);
+  }
+}
+
+/** Writes `screenshots/<viewport>/<area>-<screenName>.png` for each viewport in `VIEWPORTS`. */
+export async function captureScreen(page: Page, screenName: string): Promise<void> {
+  const fileName = `${path.basename(test.info().file, '.ts')}-${screenName}.png`;
+
+  for (const viewportName of getSelectedViewportNames()) {
+    const viewport = VIEWPORTS[viewportName];
+    if (!viewport) throw new Error(`VIEWPORTS names the unknown viewport "${viewportName}"`);
+    await applyViewport(page, viewport);
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    await page.screenshot({
+      path: path.join(REPOSITORY_ROOT, 'screenshots', viewportName, fileName),
+    });
+  }
+
+  await applyViewport(page, PHONE);
+  if (!process.env.SKIP_AXE) await reportAccessibilityViolations(page, screenName);
+}

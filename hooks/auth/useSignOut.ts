@@ -1,0 +1,19 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useServices } from '@/hooks/useServices';
+
+import { useSessionApi } from './useSessionApi';
+import { endSession } from './useSessionStore';
+
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const { tokenStorage } = useServices();
+  const api = useSessionApi();
+
+  return useMutation({
+    async mutationFn() {
+      await endSession(tokenStorage, 'signedOut');
+      // Signing out works offline too: the phone has dropped the token, which then expires unused.
+      await Promise.allSettled([api.POST('/auth/logout')]);
+    },
+  });
+}

@@ -1,0 +1,70 @@
+import createClient, { type Client } from 'openapi-fetch';
+
+import { ApiError } from '@/lib/api-error';
+
+import type { paths } from './generated/schema';
+import { createResponseError } from './response-error';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+const SESSION_REJECTED_CODE = 'unauthenticated';
+
+/** Every method rejects with an `ApiError` unless the server answers with a 2xx status. */
+export type ApiClient = Client<paths>;
+export type SendRequest = (url: string, init: RequestInit) => Promise<Response>;
+
+interface ApiClientOptions {
+  apiUrl: string;
+  fetch: SendRequest;
+  token?: string;
+  /** Called when the server no longer accepts `token`. */
+  onSessionRejected?: () => void;
+}
+
+/** Reads the whole response, so that the timeout also covers a body that stalls. */
+async function sendWithTimeout(request: Request, sendRequest: SendRequest): Promise<Response> {
+  const timeoutController = new AbortController();
+  const timer = setTimeout(() => timeoutController.abort(), REQUEST_TIMEOUT_MS);
+  const requestLine = `${request.method} ${new URL(request.url).pathname}`;
+
+  try {
+    const response = await sendRequest(request.url, {
+      method: request.method,
+      headers: request.headers,
+      body: (await request.text()) || undefined,
+      signal: timeoutController.signal,
+    });
+    const { status, headers } = response;
+    return new Response((await response.text()) || null, { status, headers });
+  } catch (cause) {
+    throw timeoutController.signal.aborted
+      ? new ApiError('timeout', `${requestLine} exceeded ${REQUEST_TIMEOUT_MS} ms`, { cause })
+      : new ApiError('offline', `${requestLine} did not reach the server`, { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Creates a client for JSON requests. File uploads have their own transport. */
+export function createApiClient(options: ApiClientOptions): ApiClient {
+  async function sendOrThrow(request: Request): Promise<Response> {
+    const response = await sendWithTimeout(request, options.fetch);
+    if (response.ok) return response;
+
+    const retryAfterHeader = response.headers.get('Retry-After');
+    const error = createResponseError(response.status, await response.text(), retryAfterHeader);
+    if (error.code === SESSION_REJECTED_CODE) options.onSessionRejected?.();
+    throw error;
+  }
+
+  return createClient<paths>({
+    baseUrl: options.apiUrl,
+    headers: options.token ? { Authorization: `Bearer ${options.token}` } : {},
+    fetch: sendOrThrow,
+  });
+}
+
+/** Returns the body of a successful response. A failure has already rejected `pendingResult`. */
+export async function unwrapResponse<Body>(pendingResult: Promise<{ data?: Body }>): Promise<Body> {
+  const { data } = await pendingResult;
+  return data as Body;
+}

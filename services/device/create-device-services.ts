@@ -1,0 +1,27 @@
+import type { Services } from '@/services/services';
+
+import { deviceClipboard } from './clipboard';
+import { deviceClock } from './clock';
+import { createDeviceConnectivity } from './connectivity';
+import { deviceSqlite } from './sqlite';
+import { deviceSystemSettings } from './system-settings';
+import { deviceTokenStorage } from './token-storage';
+
+function getConfiguredApiUrl(): string {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+  return apiUrl.replace(/\/$/, '');
+}
+
+export function createDeviceServices(apiUrl = getConfiguredApiUrl()): Services {
+  return {
+    apiUrl,
+    clipboard: deviceClipboard,
+    clock: deviceClock,
+    connectivity: createDeviceConnectivity(apiUrl),
+    fetch: (url, init) => fetch(url, init),
+    sqlite: deviceSqlite,
+    systemSettings: deviceSystemSettings,
+    tokenStorage: deviceTokenStorage,
+  };
+}

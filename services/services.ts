@@ -1,0 +1,20 @@
+import type { SendRequest } from './api/client';
+import type { Clipboard } from './device/clipboard';
+import type { Clock } from './device/clock';
+import type { Connectivity } from './device/connectivity';
+import type { Sqlite } from './device/sqlite';
+import type { SystemSettings } from './device/system-settings';
+import type { TokenStorage } from './device/token-storage';
+
+/** What differs between a phone, the preview and a test. Each entry point supplies its own. */
+export interface Services {
+  /** The server's address, without a trailing slash. */
+  apiUrl: string;
+  clipboard: Clipboard;
+  clock: Clock;
+  connectivity: Connectivity;
+  fetch: SendRequest;
+  sqlite: Sqlite;
+  systemSettings: SystemSettings;
+  tokenStorage: TokenStorage;
+}

@@ -1,0 +1,14 @@
+import { addAuthRoutes } from './auth';
+import { createFakeServer } from './fake-server';
+
+export { FakeApiError } from './fake-server';
+
+export type ApiFake = ReturnType<typeof createApiFake>;
+
+/** An in-memory server that stores and replays. Each area's data is a property of the result. */
+export function createApiFake() {
+  const server = createFakeServer();
+  const auth = addAuthRoutes(server);
+
+  return { ...server, auth };
+}

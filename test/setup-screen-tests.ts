@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+import { resetStores } from './resettable-zustand';
+
+jest.mock('zustand', () => jest.requireActual('./resettable-zustand'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
+jest.mock('expo-localization', () => ({
+  getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: false, firstWeekday: 2 }],
+  getLocales: () => [{ languageTag: 'en-US' }],
+}));
+
+// Screen tests run on fake timers, so this is simulated time, unaffected by the machine's load.
+configure({ asyncUtilTimeout: 5_000 });
+
+beforeEach(async () => {
+  resetStores();
+  await AsyncStorage.clear();
+});
