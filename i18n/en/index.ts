@@ -1,3 +1,4 @@
+import { achievementsMessages } from './achievements';
 import { appMessages } from './app';
 import { authMessages } from './auth';
 import { chatMessages } from './chat';
@@ -13,6 +14,7 @@ import { progressMessages } from './progress';
 import { settingsMessages } from './settings';
 
 export const en = {
+  achievements: achievementsMessages,
   app: appMessages,
   auth: authMessages,
   chat: chatMessages,

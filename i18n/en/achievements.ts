@@ -1,0 +1,25 @@
+import type { AchievementCode } from '@riffle/domain';
+
+export const achievementsMessages = {
+  first_deck: { title: 'First deck', description: 'Make your first deck.' },
+  streak_3: { title: '3-day streak', description: 'Do 10 reviews a day, 3 days in a row.' },
+  streak_7: { title: '7-day streak', description: 'Keep your streak going for a week.' },
+  streak_14: { title: '14-day streak', description: 'Keep your streak going for two weeks.' },
+  streak_30: { title: '30-day streak', description: 'Keep your streak going for a month.' },
+  streak_100: { title: '100-day streak', description: 'Keep your streak going for 100 days.' },
+  reviews_100: { title: '100 reviews', description: 'Answer 100 cards.' },
+  reviews_1000: { title: '1,000 reviews', description: 'Answer 1,000 cards.' },
+  reviews_10000: { title: '10,000 reviews', description: 'Answer 10,000 cards.' },
+  mastered_10: { title: '10 mastered', description: 'Master 10 cards.' },
+  mastered_100: { title: '100 mastered', description: 'Master 100 cards.' },
+  mastered_500: { title: '500 mastered', description: 'Master 500 cards.' },
+  level_5: { title: 'Level 5', description: 'Earn 2,500 XP.' },
+  level_10: { title: 'Level 10', description: 'Earn 10,000 XP.' },
+  first_friend: { title: 'First friend', description: 'Follow someone who follows you.' },
+  first_live_session: { title: 'Going live', description: 'Take part in a live session.' },
+  all_source_kinds: {
+    title: 'Collector',
+    description: 'Make cards from a photo, a PDF, a video, a recording and a note.',
+  },
+  recovered_card: { title: 'Comeback', description: 'Master a card that you missed 3 times.' },
+} as const satisfies Record<AchievementCode, { title: string; description: string }>;
