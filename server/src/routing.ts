@@ -5,6 +5,7 @@ import { cardFileRoutes } from './card-files/routes';
 import { cardRoutes } from './cards/routes';
 import { deckRoutes } from './decks/routes';
 import { healthRoutes } from './http/health';
+import { reviewRoutes } from './reviews/routes';
 import { userRoutes } from './users/routes';
 
 export const routing: Routing = {
@@ -13,5 +14,6 @@ export const routing: Routing = {
   ...userRoutes,
   ...deckRoutes,
   ...cardRoutes,
+  ...reviewRoutes,
   ...cardFileRoutes,
 };

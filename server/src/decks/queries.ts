@@ -5,6 +5,7 @@ import { requireOwnedDeck } from '../access/decks';
 import type { Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { groupDecks } from '../groups/tables';
+import { recordDeckCreated } from '../reviews/rewards';
 import { decks, type DeckRow } from './tables';
 
 type DeckSettings = Partial<Pick<DeckRow, 'title' | 'visibility' | 'color' | 'icon' | 'isPaused'>>;
@@ -28,7 +29,9 @@ export async function createDeck(
   if (deck.id && createdDecks.length === 0) {
     return requireOwnedDeck(transaction, deck.ownerId, deck.id);
   }
-  return getOnlyRow(createdDecks);
+  const createdDeck = getOnlyRow(createdDecks);
+  await recordDeckCreated(transaction, createdDeck, now);
+  return createdDeck;
 }
 
 export async function updateDeck(

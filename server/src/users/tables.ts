@@ -21,6 +21,10 @@ export const users = pgTable(
     streakDays: integer().notNull().default(0),
     /** The latest local date that counts towards a streak. */
     lastStudyDate: date(),
+    longestStreakDays: integer().notNull().default(0),
+    reviewCount: integer().notNull().default(0),
+    /** Raised by every transaction that changes a review state, suspension or daily total. */
+    syncVersion: integer().notNull().default(1),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index('users_handle_prefix_index').on(table.handle.op('text_pattern_ops'))],

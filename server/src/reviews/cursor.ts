@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { ApiError } from '../http/api-error';
+
+const versionSchema = z.int32().nonnegative();
+
+const cursorSchema = z.object({
+  userVersion: versionSchema,
+  deckVersions: z.record(z.string(), versionSchema),
+});
+
+/** The versions up to which a phone has received the user's rows and each deck's cards. */
+export type SyncCursor = z.output<typeof cursorSchema>;
+
+export function encodeCursor(cursor: SyncCursor): string {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
+
+export function decodeCursor(text: string | null | undefined): SyncCursor {
+  if (!text) return { userVersion: 0, deckVersions: {} };
+  try {
+    return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
+  } catch {
+    throw new ApiError('invalid_input', 'cursor: Expected the cursor of an earlier response');
+  }
+}

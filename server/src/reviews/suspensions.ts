@@ -1,0 +1,38 @@
+import { eq, sql } from 'drizzle-orm';
+
+import { requireVisibleDeck } from '../access/decks';
+import { cards } from '../cards/tables';
+import type { Transaction } from '../database/client';
+import { getOnlyRow } from '../database/rows';
+import { ApiError } from '../http/api-error';
+import { users } from '../users/tables';
+import { cardSuspensions } from './tables';
+
+/** A suspension is the user's own: it also applies to a card of a group's deck. */
+export async function setSuspension(
+  transaction: Transaction,
+  userId: string,
+  { cardId, isSuspended }: { cardId: string; isSuspended: boolean },
+): Promise<void> {
+  const [card] = await transaction
+    .select({ deckId: cards.deckId })
+    .from(cards)
+    .where(eq(cards.id, cardId));
+  if (!card) throw new ApiError('not_found', `Card ${cardId} does not exist`);
+  await requireVisibleDeck(transaction, userId, card.deckId);
+
+  const { version } = getOnlyRow(
+    await transaction
+      .update(users)
+      .set({ syncVersion: sql`${users.syncVersion} + 1` })
+      .where(eq(users.id, userId))
+      .returning({ version: users.syncVersion }),
+  );
+  await transaction
+    .insert(cardSuspensions)
+    .values({ userId, cardId, isSuspended, version })
+    .onConflictDoUpdate({
+      target: [cardSuspensions.cardId, cardSuspensions.userId],
+      set: { isSuspended, version },
+    });
+}
