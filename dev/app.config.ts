@@ -1,6 +1,9 @@
+// Lets Node load the root's TypeScript configuration.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
-import { createAppConfig } from '../app.config.ts';
+import { createAppConfig } from '../app.config';
 
 const config: ExpoConfig = {
   ...createAppConfig('../assets'),

@@ -8,7 +8,7 @@ import { Avatar, PillTabs, PressableScale } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 
-export const TAB_NAMES = ['index', 'library', 'progress', 'friends'] as const;
+const TAB_NAMES = ['index', 'library', 'progress', 'friends'] as const;
 
 export function TopBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
