@@ -1,0 +1,34 @@
+import { analyzeSentences } from '../grammar/analyze-sentences';
+import type { SourceDocument } from '../structure/types';
+import type { ResolveConceptKey } from '../text/abbreviations';
+import { findDefinitions } from './find-definitions';
+import { findQuestions } from './find-questions';
+import { findStatements } from './find-statements';
+import { findOutlineFacts } from './find-outline-facts';
+import { findTableFacts } from './find-table-facts';
+import { findWordClozes } from './find-word-clozes';
+import { collectKeyTerms } from './key-terms';
+import type { Candidate, Material } from './types';
+
+export function analyzeDocument(
+  document: SourceDocument,
+  resolveConceptKey: ResolveConceptKey,
+): Material {
+  const analysis = analyzeSentences(document.isEnglish ? document.sentences : []);
+  const keyTerms = collectKeyTerms(document, analysis.clauses, resolveConceptKey);
+  return { ...document, ...analysis, keyTerms, resolveConceptKey };
+}
+
+/** Stage 2, candidate concepts: finds every fact that could become a card. */
+export function findCandidates(material: Material): Candidate[] {
+  return [
+    ...material.clauses.flatMap((clause) => [
+      ...findDefinitions(clause),
+      ...findQuestions(clause),
+      ...findStatements(clause),
+    ]),
+    ...findOutlineFacts(material),
+    ...findTableFacts(material),
+    ...findWordClozes(material),
+  ];
+}

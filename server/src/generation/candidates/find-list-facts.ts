@@ -1,0 +1,68 @@
+import { hasOutsideReference } from '../grammar/context-dependence';
+import { parseLabelledLine } from '../structure/labelled-line';
+import { joinPassages } from '../structure/split-sentences';
+import type { Block } from '../structure/types';
+import { countWords, removeFinalPunctuation } from '../text/words';
+import { isEditorialLabel } from './labels';
+import type { Candidate, Material } from './types';
+
+const MIN_ITEM_COUNT = 2;
+const MAX_ITEM_COUNT = 7;
+const MAX_ITEM_WORD_COUNT = 7;
+const MAX_STEP_WORD_COUNT = 16;
+const MAX_TITLE_LENGTH = 110;
+
+const SEQUENCE_TITLE = /\b(?:steps?|stages?|phases?|procedure|process|cycle|order|how to)\b/i;
+const PLURAL_TITLE =
+  /^(?:the )?(?<phrase>(?:[\w-]+ ){0,3}[\w-]+[^su\W]s(?: (?:of|in|for|to) .+)?)$/i;
+const THERE_ARE = /^there are (?<phrase>(?:two|three|four|five|six|seven|\d) .+)$/i;
+const SUBJECT_ARE = /^the (?<phrase>.+) (?:are|include)$/i;
+
+function writeListPrompt(
+  title: string,
+  itemCount: number,
+  isSequence: boolean,
+  material: Material,
+): string | null {
+  if (!material.isEnglish) return `${title}: … (${itemCount})`;
+  const phrase = [THERE_ARE, SUBJECT_ARE, PLURAL_TITLE]
+    .map((pattern) => pattern.exec(title)?.groups?.phrase)
+    .find(Boolean);
+  if (!phrase) return isSequence ? `${title}: what are the ${itemCount} steps, in order?` : null;
+  const tokens = material.tokenize(`the ${phrase}`);
+  if (hasOutsideReference(tokens) || tokens.some(({ tag }) => tag === 'BE')) return null;
+  const subject = phrase.replace(/^\p{Lu}(?=\p{Ll}+\b)/u, (letter) => letter.toLowerCase());
+  return `What are the ${subject}${isSequence ? ', in order' : ''}?`;
+}
+
+/** Finds a short list, or a sequence of steps, under the line that says what it lists. */
+export function findListFacts(block: Block, material: Material): Candidate[] {
+  const { children } = block;
+  const lastItem = children.at(-1);
+  if (!lastItem || children.length < MIN_ITEM_COUNT || children.length > MAX_ITEM_COUNT) return [];
+  if (children.some(({ kind }) => kind !== 'item')) return [];
+
+  const title = removeFinalPunctuation(block.sentences.at(-1)?.text ?? block.text);
+  const isSequence = lastItem.isNumbered && SEQUENCE_TITLE.test(title);
+  const items = children.map(({ text }) =>
+    removeFinalPunctuation(parseLabelledLine(text)?.label ?? text),
+  );
+  const maxWordCount = isSequence ? MAX_STEP_WORD_COUNT : MAX_ITEM_WORD_COUNT;
+  if (items.some((item) => countWords(item) > maxWordCount || isEditorialLabel(item))) return [];
+  if (title.length > MAX_TITLE_LENGTH || isEditorialLabel(title)) return [];
+
+  const prompt = writeListPrompt(title, items.length, isSequence, material);
+  if (!prompt) return [];
+  const answer = items
+    .map((item, index) => `${isSequence ? `${index + 1}.` : '•'} ${item}`)
+    .join('\n');
+  return [
+    {
+      concept: title.replace(/^there are |^the | (?:are|include)$/gi, ''),
+      fact: { kind: 'open-question', prompt, answer },
+      confidence: 1,
+      passage: joinPassages(material.text, block.sentences.at(-1) ?? block, lastItem),
+      rule: isSequence ? 'steps' : 'list',
+    },
+  ];
+}

@@ -1,0 +1,85 @@
+import { joinPassages } from '../structure/split-sentences';
+import type { Block } from '../structure/types';
+import { hasOutsideReference } from '../grammar/context-dependence';
+import { findMentions } from './key-terms';
+import type { Candidate, Material } from './types';
+
+const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
+const ANSWER_LABEL = /^(?:A|Answer)\s?\d*[:.]\s*/i;
+const QUESTION_END = /[?？]$/;
+const MAX_ANSWER_LENGTH = 320;
+const MAX_SUBHEADING_LENGTH = 20;
+const MAX_CONCEPT_LENGTH = 100;
+
+function listWithDescendants(block: Block): Block[] {
+  return [block, ...block.children.flatMap(listWithDescendants)];
+}
+
+/** Where sub-headings divide the text under a question, the answer is the part with most prose. */
+function selectAnswerBlocks(blocks: Block[]): Block[] {
+  const groups: Block[][] = [[]];
+  for (const block of blocks) {
+    const isSubheading = block.kind !== 'item' && block.text.length <= MAX_SUBHEADING_LENGTH;
+    if (isSubheading && blocks.length > 1) groups.push([]);
+    else groups.at(-1)?.push(block);
+  }
+  const measureProse = (group: Block[]): number =>
+    group.reduce((sum, { text }) => sum + text.length * (/[.。]$/.test(text) ? 3 : 1), 0);
+  return groups.reduce((best, group) => (measureProse(group) > measureProse(best) ? group : best));
+}
+
+function findAnswerBlocks(question: Block, nextBlock: Block | undefined): Block[] {
+  if (question.children.length > 0) {
+    return selectAnswerBlocks(question.children.flatMap(listWithDescendants));
+  }
+  const isAnswered =
+    nextBlock?.kind === 'paragraph' &&
+    question.sentences.length === 1 &&
+    !QUESTION_END.test(nextBlock.text);
+  return isAnswered || (nextBlock && ANSWER_LABEL.test(nextBlock.text)) ? [nextBlock] : [];
+}
+
+/** Returns the first lines of the answer that fit a card. Prose is cut after a sentence. */
+function composeAnswer(blocks: Block[]): { answer: string; lastBlock: Block | undefined } {
+  let answer = '';
+  let lastBlock: Block | undefined;
+  for (const block of blocks) {
+    for (const [index, { text }] of block.sentences.entries()) {
+      if (answer.length + text.length > MAX_ANSWER_LENGTH) return { answer, lastBlock };
+      answer += (index === 0 ? '\n' : ' ') + text;
+      lastBlock = block;
+    }
+    if (block.kind === 'paragraph' && block.children.length === 0) break;
+  }
+  return { answer, lastBlock };
+}
+
+/** Finds a question that the author wrote as a heading or a line, with the answer below it. */
+export function findWrittenQuestion(
+  block: Block,
+  nextBlock: Block | undefined,
+  material: Material,
+): Candidate[] {
+  const isLabelled = QUESTION_LABEL.test(block.text);
+  if (!isLabelled && !QUESTION_END.test(block.text)) return [];
+  const prompt = block.text.replace(QUESTION_LABEL, '');
+  const { answer, lastBlock } = composeAnswer(findAnswerBlocks(block, nextBlock));
+  if (!lastBlock || /[?？]/.test(answer)) return [];
+
+  const tokens = material.isEnglish ? material.tokenize(prompt.replace(QUESTION_END, '')) : [];
+  if (!isLabelled && hasOutsideReference(tokens)) return [];
+  const mentions = findMentions(tokens);
+  const subject = mentions.length === 1 && tokens.length <= 5 ? mentions[0]?.term.text : undefined;
+  // In a book, the text under a question leads up to the answer instead of starting with it.
+  const isEssay =
+    block.children.reduce((sum, { text }) => sum + text.length, 0) > 3 * MAX_ANSWER_LENGTH;
+  return [
+    {
+      concept: subject ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),
+      fact: { kind: 'open-question', prompt, answer: answer.trim().replace(ANSWER_LABEL, '') },
+      confidence: isEssay ? 0.3 : 1.3,
+      passage: joinPassages(material.text, block, lastBlock),
+      rule: 'written question',
+    },
+  ];
+}

@@ -1,0 +1,164 @@
+import { invertClause } from '../grammar/invert-clause';
+import type { Captures } from '../grammar/token-pattern';
+import { renderTokens } from '../grammar/tokens';
+import type { Token } from '../grammar/types';
+import { formatSentence } from '../text/words';
+import { createCloze } from './cloze';
+import type { SentencePattern } from './definition-patterns';
+import { createLiteralTerm } from './terms';
+import type { Fact } from './types';
+
+export interface QuestionPattern extends SentencePattern {
+  /** The pattern captures `topic`: the words that must stand alone and that name the concept. */
+  createFact: (captures: Captures, clause: Token[]) => Fact | null;
+}
+
+const COUNT = '(?<count> two | three | four | five | six | seven | #NUMBER)';
+const LIST = '(?<list> WORD+ (, WORD+)* ,? (and | or) WORD+) $';
+const YEAR = /^(?:1\d|20)\d\d$/;
+
+function render(tokens: Token[] | undefined): string {
+  return renderTokens(tokens ?? []);
+}
+
+/** Returns null when the clause cannot be put in question order. */
+function askAbout(questionWord: string, clause: Token[] | undefined, answer: string): Fact | null {
+  const question = invertClause(clause ?? []);
+  if (!question) return null;
+  return {
+    kind: 'open-question',
+    prompt: `${questionWord} ${question}?`,
+    answer: formatSentence(answer),
+  };
+}
+
+function askForYear({ topic = [], year }: Captures, clause: Token[]): Fact | null {
+  const term = createLiteralTerm(render(year), 'year');
+  if (!YEAR.test(term.text)) return null;
+  const question = invertClause(topic);
+  if (question) return { kind: 'term-question', term, prompt: `In what year ${question}?` };
+  const cloze = createCloze(clause, year ?? []);
+  return cloze && { kind: 'cloze', term, ...cloze, isUnambiguous: true };
+}
+
+export const QUESTION_PATTERNS: QuestionPattern[] = [
+  {
+    name: 'occurs when',
+    example: 'Condensation occurs when humid air cools below its dew point.',
+    source: `^ (?<topic> #ARTICLE? TERM) (occurs | occur | happens | arises | exists | results | takes place)
+      (?<condition> (when | whenever | where) ANY{5,})`,
+    confidence: 0.85,
+    createFact: ({ condition }, clause) =>
+      askAbout('When', clause.slice(0, -(condition?.length ?? 0)), render(condition)),
+  },
+  {
+    name: 'because',
+    example: 'Sea ice floats on the ocean because frozen water is less dense than liquid water.',
+    source: '^ (?<topic> WORD{4,}) (?<! not | #ADVERB) ,? (?<cause> (because | due to) ANY{4,})',
+    confidence: 0.6,
+    createFact: ({ topic, cause }) => askAbout('Why', topic, render(cause)),
+  },
+  {
+    name: 'leading because',
+    example: 'Because copper conducts heat quickly, copper pans warm food evenly.',
+    source: '^ (?<cause> because WORD{4,}) , (?<topic> WORD{4,}) $',
+    confidence: 0.6,
+    createFact: ({ topic, cause }) => askAbout('Why', topic, render(cause)),
+  },
+  {
+    name: 'caused by',
+    example: 'Ocean tides are caused by the gravitational pull of the Moon.',
+    source: '^ (?<topic> PHRASE OF_PHRASE?) (is | are) #ADVERB? caused by (?<cause> ANY{2,})',
+    confidence: 0.75,
+    createFact: ({ topic, cause }) => ({
+      kind: 'open-question',
+      prompt: `What causes ${render(topic)}?`,
+      answer: formatSentence(render(cause)),
+    }),
+  },
+  {
+    name: 'there are',
+    example: 'There are three types of rock: igneous, sedimentary, and metamorphic.',
+    source: `^ there (?<verb> #BE) ${COUNT} (?<topic> PHRASE OF_PHRASE{1,2}) (: | —) ${LIST}`,
+    confidence: 1,
+    createFact: ({ verb, count, topic, list }) => ({
+      kind: 'open-question',
+      prompt: `What ${render(verb)} the ${render(count)} ${render(topic)}?`,
+      answer: formatSentence(render(list)),
+    }),
+  },
+  {
+    name: 'the three are',
+    example: 'The three branches of government are the legislature, the executive and the courts.',
+    source: `^ the ${COUNT} (?<topic> PHRASE OF_PHRASE{0,2}) (?<verb> #BE) :? ${LIST}`,
+    confidence: 1,
+    createFact: ({ verb, count, topic, list }) => ({
+      kind: 'open-question',
+      prompt: `What ${render(verb)} the ${render(count)} ${render(topic)}?`,
+      answer: formatSentence(render(list)),
+    }),
+  },
+  {
+    name: 'has parts',
+    example: 'An insect body is divided into three segments: the head, the thorax and the abdomen.',
+    source: `^ (?<topic> PHRASE OF_PHRASE?) (has | have | contains | (consists | consist) of
+      | #BE (divided into | separated into | (composed | made up) of)) ${COUNT} (?<parts> MODIFIER* #PLURAL) (: | — | ,) ${LIST}`,
+    confidence: 1,
+    createFact: ({ topic, count, parts, list }) => ({
+      kind: 'open-question',
+      prompt: `What are the ${render(count)} ${render(parts)} of ${render(topic)}?`,
+      answer: formatSentence(render(list)),
+    }),
+  },
+  {
+    name: 'function of',
+    example: 'The main function of the xylem is to carry water from the roots to the leaves.',
+    source: `^ (?<role> the #ADJECTIVE? (function | purpose | role | goal | job | aim) of) (?<topic> PHRASE)
+      (?<verb> #BE) (?<purpose> ANY{4,})`,
+    confidence: 0.85,
+    createFact: ({ role, topic, verb, purpose }) => ({
+      kind: 'open-question',
+      prompt: `What ${render(verb)} ${render(role)} ${render(topic)}?`,
+      answer: formatSentence(render(purpose)),
+    }),
+  },
+  {
+    name: 'states that',
+    example: 'Boyle’s law states that the pressure of a gas rises as its volume falls.',
+    source:
+      '^ (?<topic> #ARTICLE? MODIFIER+ HEAD (of PHRASE)? | the HEAD (of | #LINK) PHRASE) (?<verb> states | says | holds) that (?<claim> ANY{5,})',
+    confidence: 0.95,
+    createFact: ({ topic, claim }) => ({
+      kind: 'open-question',
+      prompt: `What does ${render(topic)} state?`,
+      answer: formatSentence(render(claim)),
+    }),
+  },
+  {
+    name: 'year at the end',
+    example: 'Alexander Fleming discovered penicillin in 1928.',
+    source: '^ (?<topic> (?= WORD* #NAME) WORD{3,}) in (?<year> #NUMBER) (?= $ | , | by)',
+    confidence: 0.65,
+    createFact: askForYear,
+  },
+  {
+    name: 'year at the start',
+    example: 'In 1869, Dmitri Mendeleev published the periodic table.',
+    source:
+      '^ in (?<year> #NUMBER) ,? (?<topic> (?= WORD* #NAME) WORD{4,}) (?= $ | , (which | #GERUND | #ARTICLE))',
+    confidence: 0.6,
+    createFact: askForYear,
+  },
+  {
+    name: 'quantity',
+    example: 'An adult human skeleton contains about 206 bones.',
+    source: `^ (in PHRASE ,)? (?<topic> PHRASE OF_PHRASE?) #ADVERB? (is | are | has | have | #PRESENT | #VERB) WORD{0,4}?
+      (?<! #NUMBER ANY?) (?<amount> (?! one | two) #NUMBER) (?= HEAD) (?! ANY* #NUMBER)`,
+    confidence: 0.55,
+    createFact: ({ amount = [] }, clause) => {
+      const term = createLiteralTerm(render(amount), 'quantity');
+      const cloze = createCloze(clause, amount);
+      return cloze && { kind: 'cloze', term, ...cloze, isUnambiguous: true };
+    },
+  },
+];

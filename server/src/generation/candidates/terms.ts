@@ -1,0 +1,63 @@
+import { isAbstractNoun, isSubjectiveAdjective } from '../grammar/general-vocabulary';
+import { hasTag } from '../grammar/tokens';
+import type { Token } from '../grammar/types';
+import { countWords } from '../text/words';
+import type { Term } from './types';
+
+const ALIAS_INTRODUCTION = /^(?:or|(?:also|sometimes) (?:called|known as)) (?:the |an? )?/;
+
+function findAliases(tokens: Token[]): string[] {
+  return (tokens.at(-1)?.aside?.split(', ') ?? [])
+    .filter((aside) => ALIAS_INTRODUCTION.test(aside) || /^\p{Lu}\S*\p{Lu}s?$/u.test(aside))
+    .map((aside) => aside.replace(ALIAS_INTRODUCTION, ''))
+    .filter((alias) => countWords(alias) <= 4);
+}
+
+function getHead(tokens: Token[]): Token | undefined {
+  const linkIndex = tokens.findIndex((token) => hasTag(token, 'LINK', 'PREPOSITION'));
+  return linkIndex > 0 ? tokens[linkIndex - 1] : tokens.at(-1);
+}
+
+function getCategory(tokens: Token[], article: string | null): Term['category'] {
+  const head = getHead(tokens);
+  const isAcronym = tokens.length === 1 && /^.+\p{Lu}|[⁺⁻\d]/u.test(head?.text ?? '');
+  if (head?.tag !== 'NAME' || isAcronym || head.text.length < 3) return 'common';
+  if (tokens.every(({ entity }) => entity === 'place')) return 'place';
+  const isPerson = head.entity === 'person' && tokens.every(({ tag }) => tag === 'NAME');
+  return isPerson && !article ? 'person' : 'name';
+}
+
+export function createTerm(tokens: Token[], article: string | null): Term {
+  const head = getHead(tokens);
+  const category = getCategory(tokens, article);
+  const isPluralName = category !== 'person' && head?.tag === 'NAME' && /[^sui]s$/.test(head.text);
+  return {
+    text: tokens.map(({ text }) => text).join(' '),
+    article,
+    isPlural: head?.tag === 'PLURAL' || isPluralName,
+    category,
+    aliases: findAliases(tokens),
+  };
+}
+
+/** Creates a term from text that is not tagged, such as a label in another language. */
+export function createLiteralTerm(text: string, category: Term['category'] = 'common'): Term {
+  return { text, article: null, isPlural: false, category, aliases: [] };
+}
+
+/** Whether the noun phrase can name a concept, as "surface tension" can and "main reason" cannot. */
+export function isTermLike(tokens: Token[]): boolean {
+  const [first] = tokens;
+  if (!first || (tokens.length === 1 && first.text.length < 2)) return false;
+  if (tokens.some(({ text }) => /^[\d⁰¹²³⁴-⁹]+\D|[/=]/.test(text))) return false;
+  return (
+    !isSubjectiveAdjective(first) &&
+    !tokens.every((token) => isAbstractNoun(token) || hasTag(token, 'LINK', 'PREPOSITION'))
+  );
+}
+
+/** Returns the article before `tokens[index]`, or an empty string. */
+export function getPrecedingArticle(tokens: Token[], index: number): string {
+  const previous = tokens[index - 1];
+  return previous?.tag === 'ARTICLE' ? previous.word : '';
+}

@@ -1,0 +1,87 @@
+import type { Analysis } from '../grammar/analyze-sentences';
+import type { Passage, SourceDocument } from '../structure/types';
+import type { ResolveConceptKey } from '../text/abbreviations';
+
+export interface Term {
+  text: string;
+  /** Empty for a term that takes no article, null when the source does not show which it takes. */
+  article: string | null;
+  isPlural: boolean;
+  category: 'common' | 'name' | 'person' | 'place' | 'year' | 'quantity';
+  /** Other names that the source gives for the term. */
+  aliases: string[];
+}
+
+/** "A lever is a bar that turns on a pivot." */
+interface Definition {
+  kind: 'definition';
+  term: Term;
+  /** A noun phrase. */
+  definition: string;
+  /** Restricts the term: "of an object". */
+  qualifier: string;
+  isPast: boolean;
+}
+
+/** "Inertia: a body keeps its velocity." The description has any form and language. */
+interface Description {
+  kind: 'description';
+  term: Term;
+  description: string;
+}
+
+/** "Levers multiply force." */
+interface Statement {
+  kind: 'statement';
+  term: Term;
+  predicate: string;
+}
+
+/** A sentence that is split around the term. */
+interface Cloze {
+  kind: 'cloze';
+  term: Term;
+  before: string;
+  after: string;
+  /** Whether the sentence admits no other answer, so that the card needs no options. */
+  isUnambiguous: boolean;
+}
+
+/** A question whose answer is the term. */
+interface TermQuestion {
+  kind: 'term-question';
+  term: Term;
+  prompt: string;
+}
+
+/** A question whose answer is a phrase, a list or a sentence. */
+interface OpenQuestion {
+  kind: 'open-question';
+  prompt: string;
+  answer: string;
+}
+
+export type Fact = Definition | Description | Statement | Cloze | TermQuestion | OpenQuestion;
+
+export interface Candidate {
+  concept: string;
+  fact: Fact;
+  /** From 0 to about 1: how surely the wording shows that the author teaches the fact. */
+  confidence: number;
+  passage: Passage;
+  /** The name of the pattern or rule that found the fact. */
+  rule: string;
+}
+
+export interface KeyTerm {
+  term: Term;
+  /** From 0 to 1. */
+  importance: number;
+  /** The offset of each sentence that mentions the term. */
+  offsets: number[];
+}
+
+export interface Material extends SourceDocument, Analysis {
+  keyTerms: Map<string, KeyTerm>;
+  resolveConceptKey: ResolveConceptKey;
+}

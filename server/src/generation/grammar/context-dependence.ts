@@ -1,0 +1,79 @@
+import { getWordRarity } from '../text/word-rarity';
+import { isAbstractNoun } from './general-vocabulary';
+import { compilePattern, hasMatch, matchAll } from './token-pattern';
+import { isContentWord, isNoun } from './tokens';
+import type { Token } from './types';
+
+/** Wording that points to the source, its author, its reader or an earlier sentence. */
+const OUTSIDE_REFERENCE = compilePattern(`
+  this | these | such (?! as | that) | those (?! who | that | of | in | with | #PAST)
+  | (^ | #PREPOSITION | #LINK | #BE) that (#NOUN | #BE | $)
+  | (i | me | my | we | us | our | you | your | here | let's | we'll | you'll | we're | you're | i'm)
+  | (figure | table | chapter | section | example | slide | page | equation) #NUMBER
+  | the (former | latter | following | above | figure | diagram | graph | table | picture)
+  | (above | below | earlier | previously | again) ($ | #PUNCTUATION)
+  | ^ (another | other | others | both | each of | similar | one #ADJECTIVE? #NOUN | the (other | same | two | second | third))`);
+
+/** A supposition, an illustration or a question, which asserts no general fact. */
+const NON_ASSERTION = compilePattern(`
+  ^ (suppose | imagine | consider | assume | let | say | for (example | instance) | as (an | another) example | e.g. | #VERB | #RELATIVE | #AUXILIARY | #BE)
+  | , for (example | instance) , | ^ if ANY+ (would | could | were)`);
+
+const PRONOUN = compilePattern(`
+  (?<pronoun> it | its | they | their | them | he | his | him | she | her | it's | they're | that's)`);
+
+/** "the measure" without a modifier that says which one. */
+const BARE_DEFINITE = compilePattern(`
+  the (?<noun> #NOUN | #PLURAL) (?! HEAD | #LINK | #RELATIVE | of | between | to | for | #GERUND)`);
+
+export function hasUnresolvedPronoun(tokens: Token[]): boolean {
+  return matchAll(PRONOUN, tokens).some((captures) => {
+    const pronoun = captures.pronoun?.[0];
+    const precedingTokens = tokens.slice(
+      0,
+      tokens.findIndex((token) => token === pronoun),
+    );
+    if (/^(?:he|his|him|she|her)$/.test(pronoun?.word ?? '')) {
+      return !precedingTokens.some(({ tag, entity }) => tag === 'NAME' && entity !== 'place');
+    }
+    const isPlural = pronoun?.word.startsWith('the');
+    return !precedingTokens.some((token) =>
+      isPlural ? token.word.endsWith('s') && isNoun(token) : isNoun(token),
+    );
+  });
+}
+
+export function hasOutsideReference(tokens: Token[]): boolean {
+  return hasMatch(OUTSIDE_REFERENCE, tokens) || tokens.some(({ word }) => word === '?');
+}
+
+export function isIllustration(tokens: Token[]): boolean {
+  return hasMatch(NON_ASSERTION, tokens);
+}
+
+/** Whether a reader who has not seen the source can understand the clause. */
+export function isSelfContained(tokens: Token[]): boolean {
+  return !hasOutsideReference(tokens) && !isIllustration(tokens) && !hasUnresolvedPronoun(tokens);
+}
+
+/** Counts the phrases such as "the measure" that probably refer to an earlier sentence. */
+export function countVagueReferences(tokens: Token[]): number {
+  const isNarrative = !tokens.some(
+    ({ word, tag }) => tag === 'PRESENT' || /^(?:is|are)$/.test(word),
+  );
+  return matchAll(BARE_DEFINITE, tokens)
+    .flatMap(({ noun = [] }) => noun)
+    .filter(
+      (noun) =>
+        isAbstractNoun(noun) ||
+        isNarrative ||
+        (noun === tokens[1] && getWordRarity(noun.word) === 0),
+    ).length;
+}
+
+/** Estimates how much `tokens` say: technical words and names count more than common words. */
+export function measureSpecificity(tokens: Token[]): number {
+  return tokens
+    .filter((token) => isContentWord(token) && !isAbstractNoun(token))
+    .reduce((sum, { word, tag }) => sum + (tag === 'NAME' || getWordRarity(word) > 0 ? 1 : 0.5), 0);
+}

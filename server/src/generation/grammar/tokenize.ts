@@ -1,0 +1,90 @@
+import nlp from 'compromise/two';
+
+import { FUNCTION_WORD_TAGS } from './function-words';
+import type { Tag, Token } from './types';
+
+interface AnalyzedTerm {
+  tags: string[];
+  offset: { start: number; length: number };
+}
+
+/** A pointer to a figure or to another part of the source: ", as shown in Figure 2.1". */
+const CROSS_REFERENCE =
+  /,? (?:as |which (?:is|are) |and (?:is|are) )?(?:shown|illustrated|seen|depicted|listed|summarized) in (?:Figure|Table) \d+(?:\.\d+)?[a-z]?,?/g;
+
+const ASIDE = /\s\(((?:[^()]|\([^()]*\))*)\)/g;
+const TOKEN = /(\s*["“‘]*)([,;:—!?]|(?<= )[-–](?= )|[^\s,;:—!?"“”]+(?:[,:]\d+)*)(["”]*)/g;
+
+/** In order of precedence. */
+const TAGS_BY_LIBRARY_TAG: [string, Tag][] = [
+  ['Value', 'NUMBER'],
+  ['Adverb', 'ADVERB'],
+  ['Adjective', 'ADJECTIVE'],
+  ['Gerund', 'GERUND'],
+  ['PastTense', 'PAST'],
+  ['Participle', 'PAST'],
+  ['Infinitive', 'VERB'],
+  ['PresentTense', 'PRESENT'],
+  ['Verb', 'VERB'],
+  ['Plural', 'PLURAL'],
+];
+
+function chooseTag(text: string, libraryTags: string[], isFirst: boolean): Tag {
+  const word = text.toLowerCase().replace('’', "'");
+  const functionTag = FUNCTION_WORD_TAGS.get(word);
+  if (!/[\p{L}\p{N}&]/u.test(text)) return 'PUNCTUATION';
+  if (functionTag && (isFirst || text === 'I' || !/^\p{Lu}+$/u.test(text))) return functionTag;
+  if (/(?:'s|s')$/.test(word)) return 'GENITIVE';
+  if (/^[-−+$€£]?\d[\d.,–-]*(?:%|s)?$/.test(text)) return 'NUMBER';
+  if (/^\p{Lu}/u.test(text) && !isFirst) return 'NAME';
+  if (libraryTags.includes('Ordinal')) return 'ADJECTIVE';
+  return TAGS_BY_LIBRARY_TAG.find(([name]) => libraryTags.includes(name))?.[1] ?? 'NOUN';
+}
+
+function getEntity(libraryTags: string[]): Token['entity'] {
+  if (libraryTags.includes('Person')) return 'person';
+  return libraryTags.includes('Place') ? 'place' : null;
+}
+
+/** Returns `text` without its asides, and each aside by the offset at which it stood. */
+function extractAsides(text: string): { body: string; asides: Map<number, string> } {
+  const asides = new Map<number, string>();
+  let removedLength = 0;
+  const body = text.replace(ASIDE, (match: string, aside: string, offset: number) => {
+    asides.set(offset - removedLength, aside);
+    removedLength += match.length;
+    return '';
+  });
+  return { body, asides };
+}
+
+/** Splits an English sentence into tagged tokens, without its final full stop. */
+export function tokenizeSentence(sentence: string): Token[] {
+  const { body, asides } = extractAsides(
+    sentence
+      .replace(CROSS_REFERENCE, '')
+      .replace(/(?<!\.\p{Lu}|etc)\.(["”’]?)$/u, '$1')
+      .replace(/‘([^’]+)’/g, '“$1”'),
+  );
+  const terms = (nlp(body).json({ offset: true }) as { terms: AnalyzedTerm[] }[]).flatMap(
+    (analyzedSentence) => analyzedSentence.terms,
+  );
+  return [...body.matchAll(TOKEN)].map((match, index) => {
+    const [, prefix = '', text = '', suffix = ''] = match;
+    const start = match.index + prefix.length;
+    const end = match.index + match[0].length;
+    // The last part of a hyphenated word determines its class.
+    const libraryTags =
+      terms.findLast(({ offset }) => offset.length > 0 && offset.start < start + text.length)
+        ?.tags ?? [];
+    return {
+      text,
+      word: text.toLowerCase().replace('’', "'"),
+      tag: chooseTag(text, libraryTags, index === 0),
+      prefix,
+      suffix,
+      aside: asides.get(end) ?? null,
+      entity: getEntity(libraryTags),
+    };
+  });
+}

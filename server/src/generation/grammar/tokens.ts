@@ -1,0 +1,31 @@
+import type { Tag, Token } from './types';
+
+export function hasTag(token: Token | undefined, ...tags: Tag[]): boolean {
+  return token !== undefined && tags.includes(token.tag);
+}
+
+export function isNoun(token: Token | undefined): boolean {
+  return hasTag(token, 'NOUN', 'PLURAL', 'NAME');
+}
+
+/** Whether the token can be the verb of a clause. A past participle is indistinguishable. */
+export function isFiniteVerb(token: Token, index: number, tokens: Token[]): boolean {
+  if (hasTag(token, 'BE', 'AUXILIARY', 'PRESENT')) return tokens[index - 1]?.word !== 'to';
+  const previous = tokens.slice(0, index).findLast(({ tag }) => tag !== 'ADVERB');
+  const isAfterSubject = isNoun(previous) || hasTag(previous, 'PRONOUN', 'RELATIVE', 'NUMBER');
+  return hasTag(token, 'VERB', 'PAST') && isAfterSubject;
+}
+
+export function isContentWord(token: Token): boolean {
+  return (
+    isNoun(token) || hasTag(token, 'ADJECTIVE', 'GENITIVE', 'VERB', 'PRESENT', 'PAST', 'GERUND')
+  );
+}
+
+/** Returns the text of `tokens`, without asides and without unpaired quotation marks. */
+export function renderTokens(tokens: Token[]): string {
+  const text = tokens.map(({ prefix, text, suffix }) => prefix + text + suffix).join('');
+  const countMarks = (marks: RegExp): number => text.match(marks)?.length ?? 0;
+  const isBalanced = countMarks(/“/g) === countMarks(/”/g) && countMarks(/"/g) % 2 === 0;
+  return (isBalanced ? text : text.replace(/[“”"]/g, '')).replace(/^[\s,;:—]+|[\s,;:—]+$/g, '');
+}

@@ -1,0 +1,50 @@
+import type { Sentence } from '../structure/types';
+
+export type Tag =
+  | 'ARTICLE'
+  | 'DEMONSTRATIVE'
+  | 'QUANTIFIER'
+  | 'POSSESSIVE' // its
+  | 'GENITIVE' // Newton's
+  | 'NOUN'
+  | 'PLURAL'
+  | 'NAME'
+  | 'PRONOUN'
+  | 'NUMBER'
+  | 'ADJECTIVE'
+  | 'ADVERB'
+  | 'VERB' // base form
+  | 'PRESENT' // third person singular
+  | 'PAST' // past tense or past participle
+  | 'GERUND'
+  | 'BE' // finite forms only
+  | 'AUXILIARY'
+  | 'NONFINITE' // be, been, being
+  | 'PREPOSITION'
+  | 'LINK' // a preposition inside a term: barriers to entry
+  | 'CONJUNCTION'
+  | 'SUBORDINATOR'
+  | 'RELATIVE'
+  | 'PUNCTUATION';
+
+export interface Token {
+  text: string;
+  /** `text` in lower case. */
+  word: string;
+  tag: Tag;
+  /** The whitespace and opening quotation marks before `text`. */
+  prefix: string;
+  /** The closing quotation marks after `text`. */
+  suffix: string;
+  /** The content of the parentheses that follow the token. */
+  aside: string | null;
+  entity: 'person' | 'place' | null;
+}
+
+/** An independent clause of an English sentence, without introductory words such as "However". */
+export interface Clause {
+  tokens: Token[];
+  sentence: Sentence;
+  /** Position among the clauses of the sentence. */
+  index: number;
+}

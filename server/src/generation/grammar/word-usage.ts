@@ -1,0 +1,59 @@
+import { removeInflection } from '../concept-key';
+import { incrementCount } from '../text/words';
+import { hasTag, isNoun } from './tokens';
+import type { Token } from './types';
+
+/** How one document uses its words in the positions where their class is certain. */
+export interface WordUsage {
+  nounCounts: Map<string, number>;
+  verbCounts: Map<string, number>;
+  /** Counts of "word word" inside noun phrases, and of "word preposition word". */
+  phraseCounts: Map<string, number>;
+  lowerCaseWords: Set<string>;
+  capitalizedWords: Set<string>;
+}
+
+export function getPhraseKey(...tokens: (Token | undefined)[]): string {
+  return tokens.map((token) => removeInflection(token?.word ?? '')).join(' ');
+}
+
+function isCertainNoun(previous: Token | undefined, next: Token | undefined): boolean {
+  return (
+    next?.word === 'of' ||
+    hasTag(next, 'BE', 'AUXILIARY') ||
+    (hasTag(previous, 'ARTICLE', 'POSSESSIVE') && !isNoun(next) && !hasTag(next, 'ADJECTIVE'))
+  );
+}
+
+function isCertainVerb(previous: Token | undefined, next: Token | undefined): boolean {
+  return hasTag(previous, 'AUXILIARY', 'PRONOUN') || hasTag(next, 'ARTICLE', 'POSSESSIVE');
+}
+
+export function measureWordUsage(sentences: Token[][]): WordUsage {
+  const usage: WordUsage = {
+    nounCounts: new Map(),
+    verbCounts: new Map(),
+    phraseCounts: new Map(),
+    lowerCaseWords: new Set(),
+    capitalizedWords: new Set(),
+  };
+  for (const tokens of sentences) {
+    tokens.forEach((token, index) => {
+      const [previous, next] = [tokens[index - 1], tokens[index + 1]];
+      const key = getPhraseKey(token);
+      if (token.text === token.word) usage.lowerCaseWords.add(key);
+      else if (index > 0) usage.capitalizedWords.add(key);
+
+      if (isCertainNoun(previous, next)) incrementCount(usage.nounCounts, key);
+      else if (isCertainVerb(previous, next)) incrementCount(usage.verbCounts, key);
+
+      if (isNoun(previous) && (isNoun(token) || isCertainNoun(previous, next))) {
+        incrementCount(usage.phraseCounts, getPhraseKey(previous, token));
+      }
+      if (token.tag === 'PREPOSITION') {
+        incrementCount(usage.phraseCounts, getPhraseKey(previous, token, next));
+      }
+    });
+  }
+  return usage;
+}

@@ -1,0 +1,84 @@
+import type { CardContent } from '@riffle/domain';
+
+import type { Candidate, Material, Term } from '../candidates/types';
+import { arrangeOptions } from '../distractors/arrange-options';
+import { chooseDistractors } from '../distractors/choose-distractors';
+import type { PoolTerm } from '../distractors/term-pool';
+import { containsPhrase } from '../text/contains-phrase';
+import { getContentStems } from '../text/stems';
+import { capitalizeText } from '../text/words';
+import { hasDefectiveAnswerFormat, hasDefectivePrompt } from '../validation/card-defects';
+import { type Question, writeFallbackQuestions, writeQuestions } from './write-questions';
+
+const MAX_PROMPT_LENGTH = 205;
+const TYPEABLE_ANSWER = /^[\p{L}\p{M}\d '’.,%-]+$/u;
+
+/** Whether the words of the prompt lead to the term without any knowledge of it. */
+function revealsTerm({ type, prompt }: Question, term: Term, distractors: string[]): boolean {
+  if (term.aliases.some((alias) => containsPhrase(prompt, alias))) return true;
+  const promptStems = new Set(getContentStems(prompt));
+  const stems = getContentStems(term.text);
+  const revealedStems = stems.filter((stem) => promptStems.has(stem));
+  if (type !== 'mcq')
+    return revealedStems.some((stem) => stems.length === 1 || stem !== stems.at(-1));
+  return revealedStems.some(
+    (stem) => !distractors.some((option) => getContentStems(option).includes(stem)),
+  );
+}
+
+function isFair(question: Question, term: Term, distractors: string[]): boolean {
+  if (question.answer !== term.text) return true;
+  if (question.type === 'mcq' && distractors.length === 0) return false;
+  // A student who types the other name of a term would be marked wrong.
+  if (question.type === 'short' && (term.aliases.length > 0 || !TYPEABLE_ANSWER.test(term.text)))
+    return false;
+  return !revealsTerm(question, term, distractors);
+}
+
+function createCard(
+  { type, prompt, answer }: Question,
+  concept: string,
+  distractors: string[],
+  isEnglish: boolean,
+): CardContent {
+  const card = {
+    type,
+    prompt,
+    answer,
+    concept,
+    options: [],
+    correctIndex: null,
+    explanation: null,
+  };
+  if (type !== 'mcq') return card;
+  const formatOption = isEnglish ? capitalizeText : (option: string): string => option;
+  return {
+    ...card,
+    answer: formatOption(answer),
+    ...arrangeOptions(formatOption(answer), distractors.map(formatOption)),
+  };
+}
+
+/** Returns the valid cards that could ask the candidate's fact, at most one of each type. */
+export function writeVariants(
+  candidate: Candidate,
+  pool: PoolTerm[],
+  material: Material,
+  allowsFallback: boolean,
+): CardContent[] {
+  const { fact, concept } = candidate;
+  const term = fact.kind === 'open-question' ? null : fact.term;
+  const distractors = term ? chooseDistractors(term, candidate, pool, material) : [];
+  const createCards = (questions: Question[]): CardContent[] =>
+    questions
+      .filter(
+        (question) =>
+          question.prompt.length <= MAX_PROMPT_LENGTH &&
+          (!term || isFair(question, term, distractors)),
+      )
+      .map((question) => createCard(question, concept, distractors, material.isEnglish))
+      .filter((card) => !hasDefectivePrompt(card) && !hasDefectiveAnswerFormat(card));
+
+  const cards = createCards(writeQuestions(fact, material.isEnglish));
+  return cards.length === 0 && allowsFallback ? createCards(writeFallbackQuestions(fact)) : cards;
+}

@@ -1,0 +1,76 @@
+import {
+  MAX_GENERATED_CARD_COUNT,
+  MIN_GENERATED_CARD_COUNT,
+  type CardContent,
+} from '@riffle/domain';
+
+import type { RankedCandidate } from './rank-candidates';
+
+/** A candidate with each form of card that could ask it. */
+export interface Draft {
+  candidate: RankedCandidate;
+  variants: CardContent[];
+}
+
+type WriteVariants = (candidate: RankedCandidate) => CardContent[];
+
+const GOOD_SCORE = 1;
+/** Bounds the work on a long source. */
+const MAX_DRAFT_COUNT = 160;
+const SECTION_COUNT = 10;
+/** What each card of a section subtracts from the score of the section's next card. */
+const CROWDING_PENALTY = 0.1;
+
+/** A cloze or a question that shows the rest of its sentence reveals the sentence's other cards. */
+function isRedundant(
+  { passage, fact, conceptKey }: RankedCandidate,
+  drafts: Draft[],
+  canShareSentence: boolean,
+): boolean {
+  return drafts.some(({ candidate: other }) => {
+    if (other.conceptKey === conceptKey || other.fact === fact) return true;
+    if (canShareSentence || other.passage.offset !== passage.offset) return false;
+    return (
+      fact.kind !== 'definition' &&
+      !(fact.kind === 'cloze' && fact.isUnambiguous && other.rule === 'called') &&
+      passage.excerpt === other.passage.excerpt
+    );
+  });
+}
+
+/** Chooses the best drafts such that every part of the source is represented. */
+function spreadDrafts(drafts: Draft[], textLength: number): Draft[] {
+  const cardCounts = new Array<number>(SECTION_COUNT).fill(0);
+  return drafts
+    .map((draft) => {
+      const section = Math.floor((draft.candidate.passage.offset / textLength) * SECTION_COUNT);
+      const cardCount = cardCounts[section] ?? 0;
+      cardCounts[section] = cardCount + 1;
+      return { draft, score: draft.candidate.score - cardCount * CROWDING_PENALTY };
+    })
+    .sort((first, second) => second.score - first.score)
+    .slice(0, MAX_GENERATED_CARD_COUNT)
+    .map(({ draft }) => draft);
+}
+
+/**
+ * Selects one draft for each concept, in source order. Candidates below `GOOD_SCORE` only fill a
+ * deck up to its minimum size.
+ */
+export function selectDrafts(
+  candidates: RankedCandidate[],
+  writeVariants: WriteVariants,
+  { textLength, canShareSentence }: { textLength: number; canShareSentence: boolean },
+): Draft[] {
+  const drafts: Draft[] = [];
+  for (const candidate of candidates) {
+    const maxCount = candidate.score >= GOOD_SCORE ? MAX_DRAFT_COUNT : MIN_GENERATED_CARD_COUNT;
+    if (drafts.length >= maxCount) break;
+    if (isRedundant(candidate, drafts, canShareSentence)) continue;
+    const variants = writeVariants(candidate);
+    if (variants.length > 0) drafts.push({ candidate, variants });
+  }
+  return spreadDrafts(drafts, textLength).sort(
+    (first, second) => first.candidate.passage.offset - second.candidate.passage.offset,
+  );
+}

@@ -1,0 +1,26 @@
+const BOLD_SPAN = /\*\*(?=\S)([^*\n]{1,120})\*\*|__(?=[^\s_])([^_\n]{1,120})__/g;
+
+const MARKUP_REPLACEMENTS: [RegExp, string][] = [
+  [/!\[[^\]]{0,200}\]\([^)]{0,500}\)/g, ''],
+  [/\[([^\]]{1,200})\]\([^)]{0,500}\)/g, '$1'],
+  [/\[\^?\d+(?:[,–-] ?\d+)*\]/g, ''],
+  [/<\/?(?:a|b|i|u|em|strong|span|br|sub|sup|img|p|div)\b[^>]{0,200}>/gi, ' '],
+  [/\*\*|(?<!\w)__(?=\p{L})|(?<=\p{L})__(?!\w)|`/gu, ''],
+  [/(?<![\p{L}\p{N}])[*_](?=\S)([^*_\n]{1,200})(?<=\S)[*_](?![\p{L}\p{N}])/gu, '$1'],
+  [/\p{Emoji_Presentation}|\p{Extended_Pictographic}\uFE0F|[\u{1F300}-\u{1FAFF}]|\uFEFF/gu, ''],
+  [/\s+/g, ' '],
+  [/ (?=[,.](?: |$))/g, ''],
+];
+
+export function removeMarkup(markdown: string): string {
+  return MARKUP_REPLACEMENTS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    markdown,
+  ).trim();
+}
+
+export function findBoldTerms(markdown: string): string[] {
+  return [...markdown.matchAll(BOLD_SPAN)].map((match) =>
+    removeMarkup(match[1] ?? match[2] ?? '').replace(/[:.,]$/, ''),
+  );
+}

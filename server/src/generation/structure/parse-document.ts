@@ -1,0 +1,54 @@
+import type { SourceKind } from '@riffle/domain';
+
+import { getWordRarity } from '../text/word-rarity';
+import { splitWords } from '../text/words';
+import { addSentence } from './create-block';
+import { removeMarkup } from './inline-markup';
+import { findHeading, linkBlocks } from './link-blocks';
+import { parseLines } from './parse-lines';
+import { parseSpeech } from './parse-speech';
+import { splitSentences } from './split-sentences';
+import type { Block, SourceDocument } from './types';
+
+const LANGUAGE_SAMPLE_LENGTH = 20_000;
+const MIN_ENGLISH_LETTER_SHARE = 0.5;
+
+/** Sections that teach nothing. */
+const APPARATUS_HEADING =
+  /^(?:(?:table of )?contents|references|bibliography|index|acknowledge?ments?.*|preface|further reading|competing interests|authors.? contributions|(?:learning )?objectives|agenda|outline|exercises):?$/i;
+
+function isEnglishText(blocks: Block[]): boolean {
+  const sample = blocks.map(({ text }) => text).join(' ');
+  const words = splitWords(sample.slice(0, LANGUAGE_SAMPLE_LENGTH)).filter((word) =>
+    /^\D{3}/.test(word),
+  );
+  const englishWords = words.filter((word) => getWordRarity(word) < 3);
+  return englishWords.join('').length >= words.join('').length * MIN_ENGLISH_LETTER_SHARE;
+}
+
+function isApparatus(block: Block): boolean {
+  const heading = block.kind === 'heading' ? block : findHeading(block);
+  const isLinkOnly = /^\[[^\]]+\]\([^)]+\)$/.test(block.excerpt);
+  return isLinkOnly || (heading !== null && APPARATUS_HEADING.test(heading.text));
+}
+
+function parseWrittenText(text: string): Block[] {
+  const allBlocks = parseLines(text);
+  linkBlocks(allBlocks);
+  const blocks = allBlocks.filter((block) => !isApparatus(block));
+  for (const block of blocks) {
+    if (block.kind === 'heading' || block.kind === 'row') continue;
+    for (const sentence of splitSentences(block)) {
+      addSentence(block, sentence, removeMarkup(sentence.excerpt));
+    }
+  }
+  return blocks;
+}
+
+/** Stage 1, structure: parses the text into an outline of blocks and their sentences. */
+export function parseDocument(text: string, kind: SourceKind): SourceDocument {
+  const isSpeech = kind === 'video' || kind === 'audio';
+  const blocks = isSpeech ? parseSpeech(text) : parseWrittenText(text);
+  const sentences = blocks.flatMap((block) => block.sentences);
+  return { text, blocks, sentences, isEnglish: isEnglishText(blocks), isSpeech };
+}

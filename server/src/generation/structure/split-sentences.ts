@@ -1,0 +1,40 @@
+import type { Passage } from './types';
+
+/** A full-width terminator, or another terminator that is followed by a space. */
+const SENTENCE_END = /[。！？]+[」』）]?\s*|[.!?।؟]+["”’)*]*\s+(?!\p{Ll}(?!\p{Lu}))/gu;
+
+const ABBREVIATION_END =
+  /(?:(?:^|[\s(])\p{Lu}|\p{L}\.\p{L}|\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Gen|vs|Figs?|No|al|approx|ca|cf|bzw|Evtl)|\. )\.\s+$/u;
+
+function hasOpenParenthesis(text: string): boolean {
+  const openIndex = text.lastIndexOf('(');
+  return openIndex > text.lastIndexOf(')') && text.length - openIndex < 200;
+}
+
+/** Returns the part of `passage` from `start` to `end`, without outer whitespace. */
+export function slicePassage({ offset, excerpt }: Passage, start: number, end?: number): Passage {
+  const part = excerpt.slice(start, end);
+  return { offset: offset + start + part.length - part.trimStart().length, excerpt: part.trim() };
+}
+
+/** Returns the passage of `text` from the start of `first` to the end of `last`. */
+export function joinPassages(text: string, first: Passage, last: Passage): Passage {
+  return {
+    offset: first.offset,
+    excerpt: text.slice(first.offset, last.offset + last.excerpt.length),
+  };
+}
+
+export function splitSentences(passage: Passage): Passage[] {
+  const sentences: Passage[] = [];
+  let start = 0;
+  for (const match of passage.excerpt.matchAll(SENTENCE_END)) {
+    const end = match.index + match[0].length;
+    const ending = passage.excerpt.slice(Math.max(start, end - 200), end);
+    if (ABBREVIATION_END.test(ending) || hasOpenParenthesis(ending)) continue;
+    sentences.push(slicePassage(passage, start, end));
+    start = end;
+  }
+  sentences.push(slicePassage(passage, start));
+  return sentences.filter(({ excerpt }) => /\p{L}/u.test(excerpt));
+}
