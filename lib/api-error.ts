@@ -13,6 +13,8 @@ export type ApiErrorKind =
 interface ApiErrorDetails {
   /** The `code` field of the server's error body. */
   code?: string;
+  /** Paths of the invalid fields of the request, such as `logs.3.result`. */
+  fields?: string[];
   retryAfterSeconds?: number;
   cause?: unknown;
 }
@@ -22,12 +24,14 @@ export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly kind: ApiErrorKind;
   readonly code?: string;
+  readonly fields: string[];
   readonly retryAfterSeconds?: number;
 
   constructor(kind: ApiErrorKind, message: string, details: ApiErrorDetails = {}) {
     super(message, { cause: details.cause });
     this.kind = kind;
     this.code = details.code;
+    this.fields = details.fields ?? [];
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }

@@ -1,9 +1,10 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { type ApiClient, createApiClient } from './api/client';
 import { createQueryClient } from './api/query-client';
 import { type LocalDatabase, openLocalDatabase } from './database/local-database';
 import type { Services } from './services';
+import { startSyncEngine, type SyncEngine } from './sync/sync-engine';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared between accounts. */
 export interface Account {
@@ -12,6 +13,7 @@ export interface Account {
   api: ApiClient;
   database: LocalDatabase;
   queryClient: QueryClient;
+  sync: SyncEngine;
 }
 
 interface OpenAccountOptions {
@@ -25,20 +27,18 @@ export function getDatabaseFileName(userId: string): string {
 }
 
 export async function openAccount(
-  { apiUrl, fetch, sqlite }: Services,
+  { apiUrl, clock, fetch, sqlite }: Services,
   { userId, token, onSessionRejected }: OpenAccountOptions,
 ): Promise<Account> {
-  return {
-    userId,
-    token,
-    api: createApiClient({ apiUrl, fetch, token, onSessionRejected }),
-    database: await openLocalDatabase(await sqlite.open(getDatabaseFileName(userId))),
-    queryClient: createQueryClient(),
-  };
+  const api = createApiClient({ apiUrl, fetch, token, onSessionRejected });
+  const database = await openLocalDatabase(await sqlite.open(getDatabaseFileName(userId)));
+  const sync = startSyncEngine({ api, database, clock, isOnline: () => onlineManager.isOnline() });
+  return { userId, token, api, database, queryClient: createQueryClient(), sync };
 }
 
 /** The database file stays on the phone with its unsent reviews. */
-export async function closeAccount({ database, queryClient }: Account): Promise<void> {
+export async function closeAccount({ database, queryClient, sync }: Account): Promise<void> {
+  sync.stop();
   queryClient.clear();
   await database.close();
 }

@@ -1,7 +1,11 @@
 import { useRefreshCurrentUser } from '@/hooks/auth/useRefreshCurrentUser';
+import { useLocalQueryInvalidation } from '@/hooks/sync/useLocalQueryInvalidation';
+import { useSyncTriggers } from '@/hooks/sync/useSyncTriggers';
 
 /** Runs the background work of the signed-in account, whichever screen is open. */
 export function AccountEffects(): null {
   useRefreshCurrentUser();
+  useLocalQueryInvalidation();
+  useSyncTriggers();
   return null;
 }

@@ -1,21 +1,25 @@
 import { applyMigrations } from './migrations';
 import { runTransaction, type SqliteConnection } from './sqlite-connection';
 
-export type ChangeTopic =
-  /** A deck was added, removed, renamed or paused. */
-  | 'decks'
-  /** A card was added, edited or deleted. */
-  | 'cards'
-  /** A sync changed a schedule or suspension. The acknowledgement of a local review does not. */
-  | 'remoteSchedules'
-  /** A review was recorded, replaced or undone on this phone. */
-  | 'reviews'
-  /** Daily totals or achievements changed. */
-  | 'totals'
-  /** A log entered or left the outbox, its upload started, or a sync completed. */
-  | 'outbox';
+export const CHANGE_TOPICS = [
+  // A deck was added, removed, renamed or paused.
+  'decks',
+  // A card was added, edited or deleted.
+  'cards',
+  // A sync changed a schedule or suspension. The acknowledgement of a local review does not.
+  'remoteSchedules',
+  // A review was recorded, replaced or undone on this phone.
+  'reviews',
+  // Daily totals or achievements changed.
+  'totals',
+  // A log entered or left the outbox, its upload started, or a sync stored a page.
+  'outbox',
+] as const;
+export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 
-export type MarkChanged = (...topics: ChangeTopic[]) => void;
+type ChangeListener = (changedTopics: readonly ChangeTopic[]) => void;
+
+type MarkChanged = (...topics: ChangeTopic[]) => void;
 
 /**
  * One account's SQLite database. Tasks run one at a time, so a read never sees half of a
@@ -28,14 +32,14 @@ export interface LocalDatabase {
     task: (connection: SqliteConnection, markChanged: MarkChanged) => Promise<Result>,
   ): Promise<Result>;
   /** Returns the function that unsubscribes. */
-  subscribe(topics: readonly ChangeTopic[], listener: () => void): () => void;
+  subscribe(topics: readonly ChangeTopic[], listener: ChangeListener): () => void;
   /** Closes the connection after the tasks that are already queued. */
   close(): Promise<void>;
 }
 
 interface Subscription {
   topics: readonly ChangeTopic[];
-  listener: () => void;
+  listener: ChangeListener;
 }
 
 // With synchronous = FULL a committed review also survives a power loss.
@@ -60,7 +64,7 @@ export async function openLocalDatabase(connection: SqliteConnection): Promise<L
 
   function notifySubscribers(changedTopics: readonly ChangeTopic[]): void {
     for (const { topics, listener } of [...subscriptions]) {
-      if (topics.some((topic) => changedTopics.includes(topic))) listener();
+      if (topics.some((topic) => changedTopics.includes(topic))) listener(changedTopics);
     }
   }
 

@@ -53,13 +53,15 @@ export async function readUndoableLog(connection: SqliteConnection): Promise<Rev
 /**
  * Marks the oldest logs as sent, which ends their Undo, and returns them. They stay in the outbox
  * until a response acknowledges them, so an interrupted upload is repeated with the same ids.
+ * The log that can be undone is left out unless it is `releasedLogId`.
  */
 export function startUpload(
   database: LocalDatabase,
-  { maxLogCount, isLatestLogHeld }: { maxLogCount: number; isLatestLogHeld: boolean },
+  { maxLogCount, releasedLogId }: { maxLogCount: number; releasedLogId: string | null },
 ): Promise<ReviewLog[]> {
   return database.write(async (connection, markChanged) => {
-    const heldLog = isLatestLogHeld ? await readUndoableLog(connection) : null;
+    const undoableLog = await readUndoableLog(connection);
+    const heldLog = undoableLog?.id === releasedLogId ? null : undoableLog;
     const rows = await connection.getAllAsync<OutboxRow>(
       `${SELECT_LOGS} WHERE status <> 'rejected' AND id IS NOT ? ORDER BY sequence LIMIT ?`,
       [heldLog?.id ?? null, maxLogCount],
@@ -74,20 +76,21 @@ export function startUpload(
   });
 }
 
-/** Takes a log that the server refuses out of uploads, totals and schedules, but keeps its row. */
-export function rejectLog(database: LocalDatabase, log: ReviewLog): Promise<void> {
+/** Takes logs that the server refuses out of uploads, totals and schedules, but keeps their rows. */
+export function rejectLogs(database: LocalDatabase, logs: readonly ReviewLog[]): Promise<void> {
   return database.write(async (connection, markChanged) => {
-    await connection.runAsync("UPDATE outbox SET status = 'rejected' WHERE id = ?", [log.id]);
-    await connection.runAsync('DELETE FROM achievements WHERE log_id = ?', [log.id]);
-    await refreshReviewStates(connection, [log.cardId]);
+    for (const { id, cardId } of logs) {
+      await connection.runAsync("UPDATE outbox SET status = 'rejected' WHERE id = ?", [id]);
+      await connection.runAsync('DELETE FROM achievements WHERE log_id = ?', [id]);
+      await refreshReviewStates(connection, [cardId]);
+    }
     markChanged('outbox', 'totals', 'remoteSchedules');
   });
 }
 
-export async function readRejectedLogs(connection: SqliteConnection): Promise<ReviewLog[]> {
-  const rows = await connection.getAllAsync<OutboxRow>(
-    `${SELECT_LOGS} WHERE status = 'rejected' ORDER BY sequence`,
-    [],
-  );
-  return rows.map(parseOutboxRow);
+/** Puts the rejected logs into the next upload. */
+export function restoreRejectedLogs(database: LocalDatabase): Promise<void> {
+  return database.write(async (connection) => {
+    await connection.runAsync("UPDATE outbox SET status = 'sent' WHERE status = 'rejected'", []);
+  });
 }

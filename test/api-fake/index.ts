@@ -1,5 +1,6 @@
 import { addAuthRoutes } from './auth';
 import { createFakeServer } from './fake-server';
+import { addStudyRoutes } from './study';
 
 export { FakeApiError } from './fake-server';
 
@@ -9,6 +10,7 @@ export type ApiFake = ReturnType<typeof createApiFake>;
 export function createApiFake() {
   const server = createFakeServer();
   const auth = addAuthRoutes(server);
+  const study = addStudyRoutes(server);
 
-  return { ...server, auth };
+  return { ...server, auth, study };
 }
