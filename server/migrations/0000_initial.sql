@@ -32,6 +32,38 @@ CREATE TABLE "cards" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid,
+	"first_user_id" uuid,
+	"second_user_id" uuid,
+	"last_sequence" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "conversations_groupId_unique" UNIQUE("group_id"),
+	CONSTRAINT "conversations_user_pair" UNIQUE("first_user_id","second_user_id"),
+	CONSTRAINT "conversations_ordered_users" CHECK ("conversations"."first_user_id" < "conversations"."second_user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"sender_id" uuid,
+	"kind" text NOT NULL,
+	"text" text,
+	"deck_id" uuid,
+	"live_session_id" uuid,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_conversation_sequence" UNIQUE("conversation_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "read_markers" (
+	"conversation_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_read_sequence" integer NOT NULL,
+	CONSTRAINT "read_markers_conversation_id_user_id_pk" PRIMARY KEY("conversation_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "decks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -74,6 +106,51 @@ CREATE TABLE "groups" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "live_answers" (
+	"live_session_id" uuid NOT NULL,
+	"question_index" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"result" text NOT NULL,
+	"ms_to_answer" integer NOT NULL,
+	CONSTRAINT "live_answers_live_session_id_question_index_user_id_pk" PRIMARY KEY("live_session_id","question_index","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "live_participants" (
+	"live_session_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	"left_at" timestamp (3) with time zone,
+	CONSTRAINT "live_participants_live_session_id_user_id_pk" PRIMARY KEY("live_session_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "live_questions" (
+	"live_session_id" uuid NOT NULL,
+	"question_index" integer NOT NULL,
+	"card_id" uuid NOT NULL,
+	"prompt" text NOT NULL,
+	"options" text[] NOT NULL,
+	"correct_index" integer,
+	"answer" text NOT NULL,
+	"explanation" text,
+	CONSTRAINT "live_questions_live_session_id_question_index_pk" PRIMARY KEY("live_session_id","question_index")
+);
+--> statement-breakpoint
+CREATE TABLE "live_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"group_id" uuid NOT NULL,
+	"host_id" uuid,
+	"deck_id" uuid,
+	"state" text DEFAULT 'lobby' NOT NULL,
+	"current_index" integer DEFAULT 0 NOT NULL,
+	"question_count" integer NOT NULL,
+	"revealed_count" integer DEFAULT 0 NOT NULL,
+	"question_started_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -87,6 +164,15 @@ CREATE TABLE "follows" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "follows_follower_id_followee_id_pk" PRIMARY KEY("follower_id","followee_id"),
 	CONSTRAINT "follows_distinct_users" CHECK ("follows"."follower_id" <> "follows"."followee_id")
+);
+--> statement-breakpoint
+CREATE TABLE "realtime_events" (
+	"insertion_order" bigserial PRIMARY KEY NOT NULL,
+	"id" bigint,
+	"audience_id" uuid NOT NULL,
+	"payload" json NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "realtime_events_id_unique" UNIQUE("id")
 );
 --> statement-breakpoint
 CREATE TABLE "activities" (
@@ -200,6 +286,14 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "card_tombstones" ADD CONSTRAINT "card_tombstones_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_first_user_id_users_id_fk" FOREIGN KEY ("first_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_second_user_id_users_id_fk" FOREIGN KEY ("second_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decks" ADD CONSTRAINT "decks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "decks" ADD CONSTRAINT "decks_copied_from_deck_id_decks_id_fk" FOREIGN KEY ("copied_from_deck_id") REFERENCES "public"."decks"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deck_subscriptions" ADD CONSTRAINT "deck_subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -209,6 +303,14 @@ ALTER TABLE "group_decks" ADD CONSTRAINT "group_decks_deck_id_decks_id_fk" FOREI
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_answers" ADD CONSTRAINT "live_answers_live_session_id_live_sessions_id_fk" FOREIGN KEY ("live_session_id") REFERENCES "public"."live_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_answers" ADD CONSTRAINT "live_answers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_participants" ADD CONSTRAINT "live_participants_live_session_id_live_sessions_id_fk" FOREIGN KEY ("live_session_id") REFERENCES "public"."live_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_participants" ADD CONSTRAINT "live_participants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_questions" ADD CONSTRAINT "live_questions_live_session_id_live_sessions_id_fk" FOREIGN KEY ("live_session_id") REFERENCES "public"."live_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -229,13 +331,24 @@ CREATE INDEX "card_tombstones_deck_id_version_index" ON "card_tombstones" USING 
 CREATE INDEX "cards_deck_id_position_index" ON "cards" USING btree ("deck_id","position");--> statement-breakpoint
 CREATE INDEX "cards_deck_id_version_index" ON "cards" USING btree ("deck_id","version");--> statement-breakpoint
 CREATE INDEX "cards_source_id_index" ON "cards" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "conversations_second_user_id_index" ON "conversations" USING btree ("second_user_id");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_deck_id_index" ON "messages" USING btree ("deck_id");--> statement-breakpoint
+CREATE INDEX "read_markers_user_id_index" ON "read_markers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "decks_owner_id_index" ON "decks" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "decks_copied_from_deck_id_index" ON "decks" USING btree ("copied_from_deck_id");--> statement-breakpoint
 CREATE INDEX "deck_subscriptions_deck_id_index" ON "deck_subscriptions" USING btree ("deck_id");--> statement-breakpoint
 CREATE INDEX "group_decks_deck_id_index" ON "group_decks" USING btree ("deck_id");--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "live_answers_user_id_index" ON "live_answers" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "live_participants_user_id_index" ON "live_participants" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "live_sessions_one_active_per_group" ON "live_sessions" USING btree ("group_id") WHERE "live_sessions"."state" <> 'ended';--> statement-breakpoint
+CREATE INDEX "live_sessions_group_id_index" ON "live_sessions" USING btree ("group_id");--> statement-breakpoint
+CREATE INDEX "live_sessions_deck_id_index" ON "live_sessions" USING btree ("deck_id");--> statement-breakpoint
+CREATE INDEX "live_sessions_host_id_index" ON "live_sessions" USING btree ("host_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_follower_id_index" ON "follows" USING btree ("followee_id","follower_id");--> statement-breakpoint
+CREATE INDEX "realtime_events_audience_id_id_index" ON "realtime_events" USING btree ("audience_id","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "activities_deck_id_user_id_date_index" ON "activities" USING btree ("deck_id","user_id","date");--> statement-breakpoint
 CREATE INDEX "activities_user_id_at_index" ON "activities" USING btree ("user_id","at");--> statement-breakpoint
 CREATE INDEX "card_suspensions_user_id_version_index" ON "card_suspensions" USING btree ("user_id","version");--> statement-breakpoint

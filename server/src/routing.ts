@@ -3,8 +3,10 @@ import type { Routing } from 'express-zod-api';
 import { authRoutes } from './auth/routes';
 import { cardFileRoutes } from './card-files/routes';
 import { cardRoutes } from './cards/routes';
+import { chatRoutes } from './chat/routes';
 import { deckRoutes } from './decks/routes';
 import { healthRoutes } from './http/health';
+import { liveRoutes } from './live/routes';
 import { reviewRoutes } from './reviews/routes';
 import { userRoutes } from './users/routes';
 
@@ -16,4 +18,6 @@ export const routing: Routing = {
   ...cardRoutes,
   ...reviewRoutes,
   ...cardFileRoutes,
+  ...chatRoutes,
+  ...liveRoutes,
 };

@@ -8,6 +8,7 @@ import { createApp } from './http/app';
 import { startHttpServer } from './http/http-server';
 import { jobHandlers } from './jobs/job-handlers';
 import { startJobQueue } from './jobs/job-queue';
+import { startRealtimeServer } from './realtime/realtime-server';
 
 export interface RunningServer {
   context: ServerContext;
@@ -31,9 +32,11 @@ export async function startServer(
     config.SERVER_ROLE === 'worker'
       ? undefined
       : await startHttpServer(createApp(context, middleware), config.PORT);
+  const realtime = api && (await startRealtimeServer(context, api.httpServer));
   context.logger.info({ role: config.SERVER_ROLE, port: api?.port }, 'Started');
 
   async function stopServer(): Promise<void> {
+    await realtime?.stop();
     await api?.stop();
     await jobs.stop();
     await database.$client.end();

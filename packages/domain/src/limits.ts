@@ -23,4 +23,5 @@ export const MAX_GENERATED_CARD_COUNT = 40;
 export const MAX_GROUP_NAME_LENGTH = 50;
 export const MAX_GROUP_MEMBER_COUNT = 50;
 export const MAX_MESSAGE_LENGTH = 4_000;
+export const MAX_LIVE_QUESTION_COUNT = 50;
 export const LIVE_QUESTION_SECONDS = 30;

@@ -15,11 +15,23 @@ export const STATUS_BY_ERROR_CODE = {
   deck_private: 403,
   deck_friends_only: 403,
 
+  not_in_conversation: 403,
+  chat_needs_friend: 403,
+  live_not_member: 403,
+  live_not_host: 403,
+  live_not_joined: 403,
+  live_deck_not_shared: 403,
   not_found: 404,
 
   email_taken: 409,
   handle_taken: 409,
 
+  message_id_taken: 409,
+  live_deck_empty: 409,
+  live_already_running: 409,
+  live_already_answered: 409,
+  live_question_closed: 409,
+  live_cannot_advance: 409,
   too_large: 413,
   rate_limited: 429,
   internal_error: 500,

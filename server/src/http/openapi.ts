@@ -1,10 +1,11 @@
 import { Documentation } from 'express-zod-api';
 
+import { addRealtimeSchemas } from '../realtime/openapi';
 import { routing } from '../routing';
 import { ROUTING_CONFIG } from './routing-config';
 
 export function createOpenApiDocument(): Documentation {
-  return new Documentation({
+  const document = new Documentation({
     routing,
     config: ROUTING_CONFIG,
     title: 'Riffle API',
@@ -12,4 +13,6 @@ export function createOpenApiDocument(): Documentation {
     serverUrl: '/',
     hasHeadMethod: false,
   });
+  addRealtimeSchemas(document);
+  return document;
 }
