@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { readStudyTotals, type CurrentStudyTotals } from '@/services/database/totals';
 
@@ -12,6 +12,6 @@ export function useStudyTotals(): UseQueryResult<CurrentStudyTotals> {
     queryKey: ['studyTotals', today],
     topics: ['totals'],
     read: (connection) => readStudyTotals(connection, today),
-    keepsPreviousData: true,
+    placeholderData: keepPreviousData,
   });
 }
