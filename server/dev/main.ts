@@ -5,6 +5,7 @@ import { migrateDatabase } from '../src/database/migrate';
 import { startServer } from '../src/server';
 import { stopOnSignals } from '../src/shutdown';
 import { createDatabase } from './databases';
+import { describeDemoLogins, loadDemoData } from './demo/load-demo-data';
 import { loadDevConfig } from './environment';
 
 const config = loadDevConfig({ LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' });
@@ -14,6 +15,7 @@ await createDatabase(config.DATABASE_URL).catch((error: Error) => {
   process.exit(1);
 });
 await migrateDatabase(config.DATABASE_URL);
+await loadDemoData(config.DATABASE_URL, new Date());
 
 // The browser preview has its own origin; a phone sends none.
 const allowPreviewOrigin = cors({ exposedHeaders: '*', maxAge: 3600 });
@@ -21,3 +23,4 @@ const server = await startServer(config, createAdapters(config), [allowPreviewOr
 stopOnSignals(server);
 
 console.log(`API: http://localhost:${server.port}`);
+console.log(describeDemoLogins());

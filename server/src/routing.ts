@@ -1,5 +1,6 @@
 import type { Routing } from 'express-zod-api';
 
+import { activityRoutes } from './activities/routes';
 import { authRoutes } from './auth/routes';
 import { cardFileRoutes } from './card-files/routes';
 import { cardRoutes } from './cards/routes';
@@ -7,6 +8,7 @@ import { chatRoutes } from './chat/routes';
 import { deckRoutes } from './decks/routes';
 import { healthRoutes } from './http/health';
 import { liveRoutes } from './live/routes';
+import { peopleRoutes } from './people/routes';
 import { reviewRoutes } from './reviews/routes';
 import { userRoutes } from './users/routes';
 
@@ -17,6 +19,8 @@ export const routing: Routing = {
   ...deckRoutes,
   ...cardRoutes,
   ...reviewRoutes,
+  ...peopleRoutes,
+  ...activityRoutes,
   ...cardFileRoutes,
   ...chatRoutes,
   ...liveRoutes,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 export const STATUS_BY_ERROR_CODE = {
   invalid_input: 400,
+  cannot_follow_self: 400,
   not_a_text_file: 400,
   unbalanced_quotes: 400,
   no_cards_found: 400,
@@ -14,6 +15,10 @@ export const STATUS_BY_ERROR_CODE = {
   not_owner: 403,
   deck_private: 403,
   deck_friends_only: 403,
+  person_unavailable: 403,
+  progress_private: 403,
+  progress_friends_only: 403,
+  follows_friends_only: 403,
 
   not_in_conversation: 403,
   chat_needs_friend: 403,

@@ -1,0 +1,103 @@
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import { buildActivityShownCondition, buildDeckHiddenCondition } from '../access/activities';
+import { buildProgressVisibleCondition } from '../access/people';
+import type { Queryable } from '../database/client';
+import { buildAfterCursorCondition, type TimeCursor } from '../http/time-cursor';
+import { follows } from '../people/tables';
+import { activities } from '../reviews/tables';
+import { users } from '../users/tables';
+import { reactions } from './tables';
+
+// An entry is what a viewer sees as one line: usually one activity. A user's `studied` activities
+// of one date whose decks are hidden from the viewer are the parts of a single entry, which takes
+// the id of the latest part.
+
+const parts = alias(activities, 'parts');
+
+/** Condition on `parts`: the row is merged with the `activities` row. */
+function buildMergedCondition(viewerId: string): SQL {
+  // One local date spans at most 50 hours across timezones. The bound lets the index on
+  // (user_id, at) find the rows.
+  return sql`(${parts.userId} = ${activities.userId} AND ${parts.date} = ${activities.date}
+    AND ${parts.at} BETWEEN ${activities.at} - interval '50 hours'
+      AND ${activities.at} + interval '50 hours'
+    AND ${buildDeckHiddenCondition(viewerId, activities.deckId)}
+    AND ${buildDeckHiddenCondition(viewerId, parts.deckId)})`;
+}
+
+/** A subquery with the latest `entryCount` entries of the user `authors.id`. */
+function buildAuthorEntriesQuery(viewerId: string, entryCount: number, cursor?: TimeCursor): SQL {
+  const isLatestPart = sql`NOT EXISTS (SELECT FROM ${activities} AS parts
+    WHERE ${buildMergedCondition(viewerId)}
+      AND (${parts.at}, ${parts.id}) > (${activities.at}, ${activities.id}))`;
+  const isOwnOnlyWithReaction = sql`(authors.id <> ${viewerId}
+    OR EXISTS (SELECT FROM ${reactions} WHERE ${reactions.activityId} = ${activities.id}))`;
+  const conditions = and(
+    sql`${activities.userId} = authors.id`,
+    buildAfterCursorCondition(activities, cursor),
+    isOwnOnlyWithReaction,
+    buildActivityShownCondition(viewerId),
+    isLatestPart,
+  );
+  return sql`(SELECT ${activities.id}, ${activities.at} FROM ${activities} WHERE ${conditions}
+    ORDER BY ${activities.at} DESC, ${activities.id} DESC LIMIT ${entryCount})`;
+}
+
+/**
+ * Returns the ids of one page of entries: those of the people whom the viewer follows, and the
+ * viewer's own that have a reaction.
+ */
+export async function listEntryIds(
+  database: Queryable,
+  viewerId: string,
+  pageSize: number,
+  cursor?: TimeCursor,
+): Promise<string[]> {
+  // A page has at most `pageSize` authors, so finding those first bounds the rows that are read.
+  const { rows } = await database.execute<{ id: string }>(sql`
+    WITH visible_authors AS MATERIALIZED (
+      SELECT ${users.id} FROM ${users}
+      WHERE ${buildProgressVisibleCondition(viewerId)} AND ${users.id} IN (
+        SELECT ${follows.followeeId} FROM ${follows} WHERE ${follows.followerId} = ${viewerId}
+        UNION ALL SELECT ${viewerId}::uuid)
+    ), page_authors AS (
+      SELECT authors.id FROM visible_authors AS authors,
+        LATERAL ${buildAuthorEntriesQuery(viewerId, 1, cursor)} AS entries
+      ORDER BY entries.at DESC, entries.id DESC LIMIT ${pageSize}
+    )
+    SELECT entries.id FROM page_authors AS authors,
+      LATERAL ${buildAuthorEntriesQuery(viewerId, pageSize, cursor)} AS entries
+    ORDER BY entries.at DESC, entries.id DESC LIMIT ${pageSize}`);
+  return rows.map((row) => row.id);
+}
+
+export interface EntryPart {
+  entryId: string;
+  activityId: string;
+  reviewCount: number | null;
+  correctCount: number | null;
+}
+
+/** Returns the activities that make up each of `entryIds`, as the viewer sees them. */
+export function listEntryParts(
+  database: Queryable,
+  viewerId: string,
+  entryIds: string[],
+): Promise<EntryPart[]> {
+  const selectParts = (condition: SQL) =>
+    database
+      .select({
+        entryId: activities.id,
+        activityId: parts.id,
+        reviewCount: parts.reviewCount,
+        correctCount: parts.correctCount,
+      })
+      .from(activities)
+      .innerJoin(parts, condition)
+      .where(inArray(activities.id, entryIds));
+  return selectParts(eq(parts.id, activities.id)).union(
+    selectParts(buildMergedCondition(viewerId)),
+  );
+}

@@ -1,0 +1,33 @@
+import type { Routing } from 'express-zod-api';
+import { z } from 'zod';
+
+import { userEndpoints } from '../http/endpoints';
+import { idInputSchema } from '../http/schemas';
+import { timeCursorSchema } from '../http/time-cursor';
+import { listActivities } from './list-activities';
+import { addReaction, removeReaction } from './reactions';
+import { activitySchema } from './schemas';
+
+export const activityRoutes: Routing = {
+  'get /activities': userEndpoints.build({
+    operationId: 'listActivities',
+    input: z.object({ cursor: timeCursorSchema.optional() }),
+    output: z.object({ activities: z.array(activitySchema), nextCursor: z.string().nullable() }),
+    handler: ({ input, ctx }) => listActivities(ctx.database, ctx.userId, input.cursor),
+  }),
+
+  'put /activities/:id/reaction': userEndpoints.buildVoid({
+    operationId: 'addReaction',
+    input: idInputSchema,
+    handler: ({ input, ctx }) =>
+      ctx.database.transaction((transaction) =>
+        addReaction(transaction, ctx.userId, input.id, ctx.getNow()),
+      ),
+  }),
+
+  'delete /activities/:id/reaction': userEndpoints.buildVoid({
+    operationId: 'removeReaction',
+    input: idInputSchema,
+    handler: ({ input, ctx }) => removeReaction(ctx.database, ctx.userId, input.id),
+  }),
+};

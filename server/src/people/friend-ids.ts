@@ -1,0 +1,9 @@
+import { sql, type SQL } from 'drizzle-orm';
+
+import { follows } from './tables';
+
+/** A subquery with the ids of the user's friends. */
+export function buildFriendIdsQuery(userId: string): SQL {
+  return sql`(SELECT followee_id FROM ${follows} WHERE follower_id = ${userId}
+    INTERSECT SELECT follower_id FROM ${follows} WHERE followee_id = ${userId})`;
+}

@@ -1,0 +1,42 @@
+import { subMinutes } from 'date-fns';
+import { and, desc, eq, gte, inArray, type SQL } from 'drizzle-orm';
+
+import { buildDeckVisibleCondition } from '../access/decks';
+import type { Queryable } from '../database/client';
+import { decks } from '../decks/tables';
+import { activities } from '../reviews/tables';
+
+/** A user counts as studying for this long after their latest uploaded review. */
+const STUDYING_NOW_MINUTES = 5;
+
+export interface CurrentStudy {
+  /** Null when the viewer may not see the deck. */
+  deckTitle: string | null;
+}
+
+/** Joins `decks` to `activities` only where the viewer may see the deck. */
+export function buildVisibleDeckJoin(viewerId: string): SQL | undefined {
+  return and(eq(decks.id, activities.deckId), buildDeckVisibleCondition(viewerId));
+}
+
+/** Returns what each of `userIds` is studying, by user id. The caller checks progress visibility. */
+export async function readCurrentStudies(
+  database: Queryable,
+  viewerId: string,
+  userIds: string[],
+  now: Date,
+): Promise<Map<string, CurrentStudy>> {
+  const rows = await database
+    .selectDistinctOn([activities.userId], { userId: activities.userId, deckTitle: decks.title })
+    .from(activities)
+    .leftJoin(decks, buildVisibleDeckJoin(viewerId))
+    .where(
+      and(
+        inArray(activities.userId, userIds),
+        eq(activities.kind, 'studied'),
+        gte(activities.at, subMinutes(now, STUDYING_NOW_MINUTES)),
+      ),
+    )
+    .orderBy(activities.userId, desc(activities.at));
+  return new Map(rows.map(({ userId, deckTitle }) => [userId, { deckTitle }]));
+}
