@@ -1,0 +1,43 @@
+import { createSeededRandom, type CardContent } from '@riffle/domain';
+import { expect, it } from 'vitest';
+
+import { buildCardContent } from '../../test/factories';
+import { buildQuestions } from './build-questions';
+
+function buildFlashcards(answers: string[]): (CardContent & { id: string })[] {
+  return answers.map((answer, index) => ({
+    id: `card-${index}`,
+    ...buildCardContent({ prompt: `Prompt ${index}`, answer }),
+  }));
+}
+
+it('offers the answers closest in length as the other options of a flashcard', () => {
+  const cards = buildFlashcards(['Paris', 'A much longer answer', 'Rome', 'Oslo', 'Madrid']);
+
+  const [question] = buildQuestions(cards, 1, createSeededRandom(1));
+
+  expect(question?.options.toSorted()).toEqual(['Madrid', 'Oslo', 'Paris', 'Rome']);
+});
+
+it('offers no option that equals the answer or another option', () => {
+  const cards = buildFlashcards(['Paris', 'paris.', 'Rome', 'Rome']);
+
+  const [question] = buildQuestions(cards, 1, createSeededRandom(1));
+
+  expect(question?.options.toSorted()).toEqual(['Paris', 'Rome']);
+});
+
+it('asks for a typed answer when the deck has no other answer', () => {
+  const questions = buildQuestions(buildFlashcards(['Paris']), 1, createSeededRandom(1));
+
+  expect(questions).toMatchObject([{ options: [], correctIndex: null, answer: 'Paris' }]);
+});
+
+it('keeps correctIndex on the answer after shuffling', () => {
+  const cards = buildFlashcards(['Paris', 'Rome', 'Oslo', 'Bern']);
+
+  const questions = buildQuestions(cards, 4, createSeededRandom(1));
+
+  const correctOptions = questions.map(({ options, correctIndex }) => options[correctIndex ?? -1]);
+  expect(correctOptions).toEqual(['Paris', 'Rome', 'Oslo', 'Bern']);
+});
