@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/theme';
@@ -24,12 +24,15 @@ interface Props {
   onClose: () => void;
   title?: string;
   actions: readonly SheetAction[];
+  /** Shown above the actions. */
+  children?: ReactNode;
 }
 
 /** Pressing an action calls `onClose`, then the action's `onPress`. */
-export function ActionSheet({ actions, ...sheetProps }: Props): ReactElement {
+export function ActionSheet({ actions, children, ...sheetProps }: Props): ReactElement {
   return (
     <Sheet {...sheetProps}>
+      {children}
       <RowGroup style={styles.group}>
         {actions.map(({ label, onPress, icon, description, isDestructive, isSelected }, index) => {
           const color = isDestructive ? colors.danger : colors.textPrimary;

@@ -10,7 +10,7 @@ import { ErrorState } from './EmptyState';
 import { OfflinePill, StatusPill } from './StatusPill';
 
 /** The part of a react-query result that decides which state is shown. */
-interface QueryState<Data> {
+export interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
   isFetching: boolean;

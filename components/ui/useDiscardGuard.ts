@@ -5,31 +5,39 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmation } from './ConfirmationProvider';
 
-/**
- * Asks before any navigation removes the screen while `isDirty` is true.
- * Returns a function that disables the guard; call it before leaving after a successful save.
- */
-export function useDiscardGuard(isDirty: boolean): () => void {
+function useDiscardConfirmation(): (discardDraft: () => void) => Promise<void> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const isLeavingAllowed = useRef(false);
-
-  async function confirmDiscard(): Promise<boolean> {
-    if (isLeavingAllowed.current) return true;
-    return requestConfirmation({
+  return async (discardDraft) => {
+    const isConfirmed = await requestConfirmation({
       title: t('common.discard.title'),
       message: t('common.discard.message'),
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.cancel'),
       isDestructive: true,
     });
-  }
+    if (isConfirmed) discardDraft();
+  };
+}
+
+/** Returns the `onClose` of a sheet with a form, which asks first while `isDirty` is true. */
+export function useDraftClosing(isDirty: boolean, closeSheet: () => void): () => void {
+  const confirmDiscard = useDiscardConfirmation();
+  return isDirty ? () => void confirmDiscard(closeSheet) : closeSheet;
+}
+
+/**
+ * Asks before any navigation removes the screen while `isDirty` is true.
+ * Returns a function that disables the guard; call it before leaving after a successful save.
+ */
+export function useDiscardGuard(isDirty: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+  const isLeavingAllowed = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
+    if (isLeavingAllowed.current) navigation.dispatch(data.action);
+    else void confirmDiscard(() => navigation.dispatch(data.action));
   });
 
   return useCallback(() => {

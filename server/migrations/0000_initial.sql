@@ -99,6 +99,14 @@ CREATE TABLE "group_decks" (
 	CONSTRAINT "group_decks_group_id_deck_id_pk" PRIMARY KEY("group_id","deck_id")
 );
 --> statement-breakpoint
+CREATE TABLE "group_invitations" (
+	"group_id" uuid NOT NULL,
+	"invitee_id" uuid NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "group_invitations_group_id_invitee_id_pk" PRIMARY KEY("group_id","invitee_id")
+);
+--> statement-breakpoint
 CREATE TABLE "group_members" (
 	"group_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -309,6 +317,9 @@ ALTER TABLE "deck_subscriptions" ADD CONSTRAINT "deck_subscriptions_user_id_user
 ALTER TABLE "deck_subscriptions" ADD CONSTRAINT "deck_subscriptions_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_decks" ADD CONSTRAINT "group_decks_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_decks" ADD CONSTRAINT "group_decks_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_invitations" ADD CONSTRAINT "group_invitations_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_invitations" ADD CONSTRAINT "group_invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_invitations" ADD CONSTRAINT "group_invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_members" ADD CONSTRAINT "group_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "groups" ADD CONSTRAINT "groups_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -349,6 +360,8 @@ CREATE INDEX "decks_owner_id_index" ON "decks" USING btree ("owner_id");--> stat
 CREATE INDEX "decks_copied_from_deck_id_index" ON "decks" USING btree ("copied_from_deck_id");--> statement-breakpoint
 CREATE INDEX "deck_subscriptions_deck_id_index" ON "deck_subscriptions" USING btree ("deck_id");--> statement-breakpoint
 CREATE INDEX "group_decks_deck_id_index" ON "group_decks" USING btree ("deck_id");--> statement-breakpoint
+CREATE INDEX "group_invitations_invitee_id_index" ON "group_invitations" USING btree ("invitee_id");--> statement-breakpoint
+CREATE INDEX "group_invitations_inviter_id_index" ON "group_invitations" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "live_answers_user_id_index" ON "live_answers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "live_participants_user_id_index" ON "live_participants" USING btree ("user_id");--> statement-breakpoint

@@ -3,5 +3,6 @@ export * from './credentials';
 export * from './enums';
 export * from './feed';
 export * from './limits';
+export * from './names';
 export * from './progress';
 export * from './study';

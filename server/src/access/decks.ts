@@ -10,7 +10,8 @@ import {
   type UserIdExpression,
 } from './relationships';
 
-function buildSharedWithCondition(userId: UserIdExpression): SQL<boolean> {
+/** Condition on `decks`: the deck is attached to one of the user's groups. */
+export function buildSharedWithCondition(userId: UserIdExpression): SQL<boolean> {
   return sql`(${decks.visibility} <> 'private' AND EXISTS (
     SELECT FROM ${groupDecks} AS shared JOIN ${groupMembers} AS member USING (group_id)
     WHERE shared.deck_id = ${decks.id} AND member.user_id = ${userId}))`;

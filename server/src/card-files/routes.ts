@@ -1,3 +1,4 @@
+import { deckTitleSchema } from '@riffle/domain';
 import { eq } from 'drizzle-orm';
 import type { Routing } from 'express-zod-api';
 import { v5 as createNameBasedUuid } from 'uuid';
@@ -7,7 +8,6 @@ import { requireOwnedDeck } from '../access/decks';
 import { cards } from '../cards/tables';
 import { insertCards } from '../cards/writes';
 import { createDeck } from '../decks/queries';
-import { deckTitleSchema } from '../decks/schemas';
 import { ApiError } from '../http/api-error';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';

@@ -1,4 +1,4 @@
-import { DECK_COLORS, DECK_ICONS, VISIBILITIES } from '@riffle/domain';
+import { DECK_COLORS, DECK_ICONS, deckTitleSchema, VISIBILITIES } from '@riffle/domain';
 import { desc, eq } from 'drizzle-orm';
 import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { idInputSchema, idSchema } from '../http/schemas';
 import { copyDeck } from './copy-deck';
 import { presentDeck } from './present-deck';
 import { createDeck, deleteDeck, updateDeck } from './queries';
-import { deckSchema, deckTitleSchema } from './schemas';
+import { deckSchema } from './schemas';
 import { decks } from './tables';
 
 const deckSettingsShape = {

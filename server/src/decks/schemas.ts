@@ -1,8 +1,6 @@
-import { DECK_COLORS, DECK_ICONS, MAX_DECK_TITLE_LENGTH, VISIBILITIES } from '@riffle/domain';
+import { DECK_COLORS, DECK_ICONS, VISIBILITIES } from '@riffle/domain';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
-
-export const deckTitleSchema = z.string().trim().min(1).max(MAX_DECK_TITLE_LENGTH);
 
 export const deckSchema = z
   .object({

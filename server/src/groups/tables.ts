@@ -14,6 +14,8 @@ export const groups = pgTable('groups', {
   createdAt: createTimestampColumn().notNull().defaultNow(),
 });
 
+export type GroupRow = typeof groups.$inferSelect;
+
 export const groupMembers = pgTable(
   'group_members',
   {
@@ -26,6 +28,27 @@ export const groupMembers = pgTable(
     joinedAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [primaryKey({ columns: [table.groupId, table.userId] }), index().on(table.userId)],
+);
+
+export const groupInvitations = pgTable(
+  'group_invitations',
+  {
+    groupId: uuid()
+      .notNull()
+      .references(() => groups.id, { onDelete: 'cascade' }),
+    inviteeId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    inviterId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.groupId, table.inviteeId] }),
+    index().on(table.inviteeId),
+    index().on(table.inviterId),
+  ],
 );
 
 export const groupDecks = pgTable(

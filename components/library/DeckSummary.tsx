@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Panel, Tag, Text } from '@/components/ui';
+import { colors, deckColors, radii, spacing } from '@/constants/theme';
+import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
+
+import { DeckVisibilityButton } from './DeckVisibilityButton';
+import { MasteryRing } from './MasteryRing';
+
+const LONG_TITLE_LENGTH = 24;
+
+function StudyButton({ deck }: { deck: LocalDeck }): ReactElement {
+  const { t } = useTranslation();
+
+  function getLabel(): string {
+    if (deck.dueCount > 0) return t('library.deck.studyDue', { count: deck.dueCount });
+    return t(deck.stateCounts.new > 0 ? 'library.deck.studyNew' : 'library.deck.study');
+  }
+
+  return (
+    <Button
+      label={getLabel()}
+      icon="play"
+      onPress={() => router.push({ pathname: '/study', params: { deckId: deck.id } })}
+    />
+  );
+}
+
+interface Props {
+  deck: LocalDeck;
+  isOwner: boolean;
+}
+
+export function DeckSummary({ deck, isOwner }: Props): ReactElement {
+  const { t } = useTranslation();
+  const titleVariant = deck.title.length > LONG_TITLE_LENGTH ? 'heading' : 'prompt';
+  return (
+    <Panel tint={deckColors[deck.color]} radius={radii.card} style={styles.panel}>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <Text variant={titleVariant} role="heading" isUserContent>
+            {deck.title}
+          </Text>
+          <View style={styles.facts}>
+            {isOwner ? (
+              <DeckVisibilityButton deck={deck} />
+            ) : (
+              <Tag icon="group" label={t('library.deck.groupDeck')} />
+            )}
+            <Text variant="caption" color={colors.textSecondary}>
+              {t('library.cardCount', { count: deck.cardCount })}
+            </Text>
+          </View>
+        </View>
+        <MasteryRing deck={deck} isLarge />
+      </View>
+      {deck.isPaused && (
+        <Text variant="caption" color={colors.warning}>
+          {t('library.deck.pausedNotice')}
+        </Text>
+      )}
+      {deck.cardCount > 0 && <StudyButton deck={deck} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 14, padding: spacing.xl },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: spacing.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+});

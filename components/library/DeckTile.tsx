@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile, Panel, PressableScale, Tag, Text } from '@/components/ui';
+import { colors, deckColors, spacing } from '@/constants/theme';
+import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
+
+import { MasteryRing } from './MasteryRing';
+
+function DeckStatus({ deck }: { deck: LocalDeck }): ReactElement | null {
+  const { t } = useTranslation();
+  if (deck.isPaused) return <Tag size="small" label={t('library.tile.paused')} />;
+  if (deck.dueCount > 0) {
+    const label = t('library.tile.due', { count: deck.dueCount });
+    return <Tag size="small" isSolid color={colors.primary} label={label} />;
+  }
+  if (deck.stateCounts.new > 0) {
+    const label = t('library.tile.new', { count: deck.stateCounts.new });
+    return <Tag size="small" color={deckColors[deck.color]} label={label} />;
+  }
+  if (deck.cardCount === 0) return null;
+  return (
+    <Text variant="caption" color={colors.success}>
+      {t('library.tile.done')}
+    </Text>
+  );
+}
+
+export function DeckTile({ deck }: { deck: LocalDeck }): ReactElement {
+  const { t } = useTranslation();
+  const color = deckColors[deck.color];
+  return (
+    <PressableScale onPress={() => router.push(`/decks/${deck.id}`)} style={styles.pressable}>
+      <Panel tint={deck.isPaused ? undefined : color} style={styles.tile}>
+        <View style={styles.symbols}>
+          <IconTile icon={deck.icon} color={color} />
+          <MasteryRing deck={deck} />
+        </View>
+        <Text variant="subheading" numberOfLines={2} isUserContent>
+          {deck.title}
+        </Text>
+        <View style={styles.counts}>
+          <Text variant="caption" color={colors.textSecondary}>
+            {t('library.cardCount', { count: deck.cardCount })}
+          </Text>
+          <DeckStatus deck={deck} />
+        </View>
+      </Panel>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressable: { flexGrow: 1 },
+  tile: { flexGrow: 1, minHeight: 166, gap: spacing.xs },
+  symbols: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingBottom: spacing.md,
+  },
+  counts: {
+    minHeight: 24,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+});

@@ -1,0 +1,83 @@
+import type { CardContent } from '@riffle/domain';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  FieldError,
+  OfflinePill,
+  Screen,
+  useDiscardGuard,
+  useGoBack,
+  useToast,
+} from '@/components/ui';
+import { useCardForm } from '@/hooks/library/useCardForm';
+import { useCreateCard } from '@/hooks/library/useCreateCard';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getErrorMessage } from '@/i18n/error-message';
+import { createEmptyCardDraft } from '@/lib/card-draft';
+
+import { CardFields } from './CardFields';
+
+export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const goBack = useGoBack();
+  const isOnline = useIsOnline();
+  const createCard = useCreateCard();
+  const [cardId, setCardId] = useState(randomUUID);
+  const form = useCardForm(createEmptyCardDraft('flash'));
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  function closeEditor(): void {
+    allowLeaving();
+    goBack();
+  }
+
+  function startNextCard({ type }: CardContent): void {
+    setCardId(randomUUID());
+    form.reset(createEmptyCardDraft(type));
+  }
+
+  function saveCard(onSaved: (content: CardContent) => void): void {
+    void form.handleSubmit((content) =>
+      createCard.mutate(
+        { ...content, id: cardId, deckId },
+        {
+          onSuccess() {
+            showToast({ message: t('library.editor.added'), tone: 'success' });
+            onSaved(content);
+          },
+        },
+      ),
+    )();
+  }
+
+  return (
+    <Screen
+      navigation="close"
+      title={t('library.editor.newTitle')}
+      banner={!isOnline && <OfflinePill />}
+      footer={
+        <>
+          <FieldError message={createCard.error && getErrorMessage(createCard.error)} />
+          <Button
+            label={t('common.save')}
+            isBusy={createCard.isPending}
+            onPress={() => saveCard(closeEditor)}
+          />
+        </>
+      }
+    >
+      <CardFields form={form} />
+      <Button
+        label={t('library.editor.saveAndAddAnother')}
+        icon="add"
+        variant="secondary"
+        isDisabled={createCard.isPending}
+        onPress={() => saveCard(startNextCard)}
+      />
+    </Screen>
+  );
+}

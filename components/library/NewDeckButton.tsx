@@ -1,0 +1,48 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextButton } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import { useCreateDeck } from '@/hooks/library/useCreateDeck';
+
+import { DeckDetailsSheet, type DeckDetails } from './DeckDetailsSheet';
+
+const INITIAL_DETAILS: DeckDetails = { title: '', color: 'mint', icon: 'book' };
+
+export function NewDeckButton(): ReactElement {
+  const { t } = useTranslation();
+  const createDeck = useCreateDeck();
+  const [deckId, setDeckId] = useState(randomUUID);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openCreatedDeck(): void {
+    setIsSheetVisible(false);
+    setDeckId(randomUUID());
+    router.push(`/decks/${deckId}`);
+  }
+
+  return (
+    <>
+      <TextButton
+        label={t('library.newEmptyDeck')}
+        icon="cards"
+        color={colors.textSecondary}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <DeckDetailsSheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title={t('library.details.newTitle')}
+        submitLabel={t('library.details.create')}
+        initialDetails={INITIAL_DETAILS}
+        isSaving={createDeck.isPending}
+        saveError={createDeck.error}
+        onSubmit={(details) =>
+          createDeck.mutate({ ...details, id: deckId }, { onSuccess: openCreatedDeck })
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import { z } from 'zod';
+
+import { MAX_DECK_TITLE_LENGTH, MAX_GROUP_NAME_LENGTH } from './limits';
+
+export const deckTitleSchema = z.string().trim().min(1).max(MAX_DECK_TITLE_LENGTH);
+
+export const groupNameSchema = z.string().trim().min(1).max(MAX_GROUP_NAME_LENGTH);
