@@ -55,6 +55,7 @@ export default defineConfig({
       cwd: 'server',
       command: process.env.E2E_KEEP_DATABASE ? 'npm run dev' : 'npm run db:drop && npm run dev',
       env: {
+        APP_REDIRECT_URIS: `${PREVIEW_URL}/oauth.html`,
         DATABASE_URL: getDatabaseUrl(),
         MEDIA_DIRECTORY: path.join(tmpdir(), `riffle-e2e-media-${API_PORT}`),
         PORT: String(API_PORT),

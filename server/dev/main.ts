@@ -4,6 +4,7 @@ import { createAdapters } from '../src/adapters';
 import { migrateDatabase } from '../src/database/migrate';
 import { startServer } from '../src/server';
 import { stopOnSignals } from '../src/shutdown';
+import { startAccountStandIns } from './account-stand-ins';
 import { createDatabase } from './databases';
 import { describeDemoLogins, loadDemoData } from './demo/load-demo-data';
 import { loadDevConfig } from './environment';
@@ -19,7 +20,12 @@ await loadDemoData(config.DATABASE_URL, new Date());
 
 // The browser preview has its own origin; a phone sends none.
 const allowPreviewOrigin = cors({ exposedHeaders: '*', maxAge: 3600 });
-const server = await startServer(config, createAdapters(config), [allowPreviewOrigin]);
+const adapters = createAdapters(config);
+const accounts = await startAccountStandIns(adapters);
+const server = await startServer(config, { ...adapters, ...accounts.adapters }, [
+  allowPreviewOrigin,
+  accounts.router,
+]);
 stopOnSignals(server);
 
 console.log(`API: http://localhost:${server.port}`);

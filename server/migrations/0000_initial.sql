@@ -5,6 +5,40 @@ CREATE TABLE "reactions" (
 	CONSTRAINT "reactions_activity_id_user_id_pk" PRIMARY KEY("activity_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "authorization_codes" (
+	"code_hash" text PRIMARY KEY NOT NULL,
+	"code_challenge" text NOT NULL,
+	"identity" jsonb NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "authorization_requests" (
+	"state_hash" text PRIMARY KEY NOT NULL,
+	"provider" text NOT NULL,
+	"nonce" text NOT NULL,
+	"callback_url" text NOT NULL,
+	"app_redirect_uri" text NOT NULL,
+	"app_state" text NOT NULL,
+	"code_challenge" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "identities" (
+	"issuer" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	CONSTRAINT "identities_issuer_subject_pk" PRIMARY KEY("issuer","subject"),
+	CONSTRAINT "identities_userId_unique" UNIQUE("user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "password_reset_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -181,6 +215,12 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_distinct_users" CHECK ("follows"."follower_id" <> "follows"."followee_id")
 );
 --> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
 CREATE TABLE "realtime_events" (
 	"insertion_order" bigserial PRIMARY KEY NOT NULL,
 	"id" bigint,
@@ -279,6 +319,7 @@ CREATE TABLE "sources" (
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
+	"sign_in_method" text DEFAULT 'password' NOT NULL,
 	"password_hash" text,
 	"handle" text,
 	"display_name" text DEFAULT '' NOT NULL,
@@ -293,12 +334,13 @@ CREATE TABLE "users" (
 	"review_count" integer DEFAULT 0 NOT NULL,
 	"sync_version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_handle_unique" UNIQUE("handle")
 );
 --> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_activity_id_activities_id_fk" FOREIGN KEY ("activity_id") REFERENCES "public"."activities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_tombstones" ADD CONSTRAINT "card_tombstones_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -379,4 +421,5 @@ CREATE INDEX "daily_summaries_user_id_version_index" ON "daily_summaries" USING 
 CREATE INDEX "review_states_user_id_version_index" ON "review_states" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "review_states_mastered_index" ON "review_states" USING btree ("user_id","deck_id") WHERE "review_states"."state" = 'mastered';--> statement-breakpoint
 CREATE INDEX "sources_deck_id_index" ON "sources" USING btree ("deck_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_email_index" ON "users" USING btree ("email") WHERE "users"."sign_in_method" = 'password';--> statement-breakpoint
 CREATE INDEX "users_handle_prefix_index" ON "users" USING btree ("handle" text_pattern_ops);

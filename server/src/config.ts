@@ -1,11 +1,14 @@
 import { z } from 'zod';
 
+import { accountSettings } from './auth/config';
+
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a PostgreSQL address' }),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   SERVER_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   MEDIA_DIRECTORY: z.string().min(1).default('media'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...accountSettings,
 });
 
 export type Config = z.output<typeof configSchema>;

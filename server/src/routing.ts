@@ -1,6 +1,7 @@
 import type { Routing } from 'express-zod-api';
 
 import { activityRoutes } from './activities/routes';
+import { aboutRoutes } from './about/routes';
 import { authRoutes } from './auth/routes';
 import { cardFileRoutes } from './card-files/routes';
 import { cardRoutes } from './cards/routes';
@@ -14,6 +15,7 @@ import { userRoutes } from './users/routes';
 
 export const routing: Routing = {
   ...healthRoutes,
+  ...aboutRoutes,
   ...authRoutes,
   ...userRoutes,
   ...deckRoutes,

@@ -6,6 +6,7 @@ export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentU
   return {
     id: '00000000-0000-4000-8000-000000000001',
     email: 'maya@example.com',
+    signInMethod: 'password',
     handle: 'maya_k',
     displayName: 'Maya',
     avatarKey: null,

@@ -4,6 +4,11 @@ import { HANDLE_PATTERN, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limi
 
 const MAX_EMAIL_LENGTH = 254;
 export const RESET_CODE_LENGTH = 8;
+export const RESET_CODE_LIFETIME_MINUTES = 15;
+
+export const SIGN_IN_PROVIDERS = ['apple', 'google'] as const;
+export type SignInProvider = (typeof SIGN_IN_PROVIDERS)[number];
+export const SIGN_IN_METHODS = ['password', ...SIGN_IN_PROVIDERS] as const;
 
 /** Lower-casing makes `Ann@Example.com` and `ann@example.com` one account. */
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());

@@ -1,50 +1,87 @@
-import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '@riffle/domain';
+import { emailSchema, newPasswordSchema, passwordSchema, resetCodeSchema } from '@riffle/domain';
 import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 
-import type { ServerContext } from '../context';
-import { publicEndpoints, userEndpoints } from '../http/endpoints';
-import { presentUser } from '../users/present-user';
-import { timezoneSchema, userSchema } from '../users/schemas';
-import type { UserRow } from '../users/tables';
-import { createPasswordAccount, verifyCredentials } from './password-accounts';
-import { createSession, deleteSession } from './sessions';
-
-const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
-const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH);
-const sessionSchema = z.object({ token: z.string(), user: userSchema }).meta({ id: 'Session' });
-
-async function startSession(
-  { database, getNow }: ServerContext,
-  user: UserRow,
-): Promise<z.input<typeof sessionSchema>> {
-  const now = getNow();
-  return { token: await createSession(database, user.id, now), user: presentUser(user, now) };
-}
+import { userEndpoints } from '../http/endpoints';
+import { consumeRateLimit } from '../rate-limits/rate-limiter';
+import { timezoneSchema } from '../users/schemas';
+import { oauthRoutes } from './oauth/routes';
+import {
+  createPasswordAccount,
+  replacePasswordHash,
+  requireCurrentPassword,
+  verifyCredentials,
+} from './password-accounts';
+import { requestResetCode, resetPassword } from './password-reset';
+import { hashSecret } from './secrets';
+import { sessionSchema, startSession } from './session-response';
+import { deleteSession } from './sessions';
+import { signedOutEndpoints } from './signed-out-endpoints';
 
 export const authRoutes: Routing = {
-  'post /auth/signup': publicEndpoints.build({
+  ...oauthRoutes,
+
+  'post /auth/signup': signedOutEndpoints.build({
     operationId: 'signUp',
     input: z.object({
       email: emailSchema,
-      password: passwordSchema.min(MIN_PASSWORD_LENGTH),
+      password: newPasswordSchema,
       timezone: timezoneSchema.optional(),
     }),
     output: sessionSchema,
-    handler: async ({ input, ctx }) =>
-      startSession(ctx, await createPasswordAccount(ctx.database, input)),
+    handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'signUpByAddress', ctx.clientAddress);
+      return startSession(ctx, await createPasswordAccount(ctx.database, input));
+    },
   }),
 
-  'post /auth/login': publicEndpoints.build({
+  'post /auth/login': signedOutEndpoints.build({
     operationId: 'signIn',
     input: z.object({ email: emailSchema, password: passwordSchema }),
     output: sessionSchema,
-    handler: async ({ input, ctx }) =>
-      startSession(ctx, await verifyCredentials(ctx.database, input)),
+    handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'signInByAddress', ctx.clientAddress);
+      return startSession(ctx, await verifyCredentials(ctx, input, ctx.clientAddress));
+    },
   }),
 
   'post /auth/logout': userEndpoints.buildVoid({
     operationId: 'signOut',
     handler: ({ ctx }) => deleteSession(ctx.database, ctx.sessionId),
+  }),
+
+  'post /auth/reset-code': signedOutEndpoints.buildVoid({
+    operationId: 'requestResetCode',
+    description: 'Mails a code if `email` has a password account. The response does not say.',
+    input: z.object({ email: emailSchema }),
+    handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'resetCodeByAddress', ctx.clientAddress);
+      await consumeRateLimit(ctx, 'resetCodeByEmail', input.email);
+      await requestResetCode(ctx, input.email);
+    },
+  }),
+
+  'post /auth/reset-password': signedOutEndpoints.build({
+    operationId: 'resetPassword',
+    description: 'Sets the password, ends all sessions and starts a new one.',
+    input: z.object({ email: emailSchema, code: resetCodeSchema, password: newPasswordSchema }),
+    output: sessionSchema,
+    handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'signInByAddress', ctx.clientAddress);
+      return startSession(ctx, await resetPassword(ctx, input));
+    },
+  }),
+
+  'put /me/password': userEndpoints.buildVoid({
+    operationId: 'changePassword',
+    description: 'Sets the password and ends all other sessions.',
+    input: z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema }),
+    handler: async ({ input, ctx }) => {
+      await requireCurrentPassword(ctx, ctx.userId, input.currentPassword);
+      const passwordHash = await hashSecret(input.newPassword);
+      await ctx.database.transaction((transaction) =>
+        replacePasswordHash(transaction, ctx.userId, passwordHash, ctx.sessionId),
+      );
+    },
   }),
 };

@@ -1,13 +1,14 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 
 import { addDays, differenceInDays } from 'date-fns';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/client';
 import { definePreparedStatement } from '../database/prepared';
 import { ApiError } from '../http/api-error';
+import { disconnectSession } from '../realtime/publish';
+import { createRandomToken, hashToken } from './secrets';
 import { sessions } from './tables';
 
 /** A session expires after this many days without a request. */
@@ -16,10 +17,6 @@ const SESSION_LIFETIME_DAYS = 180;
 export interface AuthenticatedSession {
   userId: string;
   sessionId: string;
-}
-
-function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
 }
 
 const getSessionStatement = definePreparedStatement((database) =>
@@ -36,7 +33,7 @@ export async function createSession(
   userId: string,
   now: Date,
 ): Promise<string> {
-  const token = randomBytes(32).toString('base64url');
+  const token = createRandomToken();
   const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
   await database.insert(sessions).values({ userId, tokenHash: hashToken(token), expiresAt });
   return token;
@@ -44,6 +41,21 @@ export async function createSession(
 
 export async function deleteSession(database: Queryable, sessionId: string): Promise<void> {
   await database.delete(sessions).where(eq(sessions.id, sessionId));
+  await disconnectSession(database, sessionId);
+}
+
+/** Signs `userId` out everywhere, except in `keptSessionId`. */
+export async function deleteUserSessions(
+  database: Queryable,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  const isNotKept = keptSessionId ? ne(sessions.id, keptSessionId) : undefined;
+  const deletedSessions = await database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), isNotKept))
+    .returning({ id: sessions.id });
+  for (const { id } of deletedSessions) await disconnectSession(database, id);
 }
 
 export async function authenticateToken(

@@ -10,6 +10,10 @@ export const STATUS_BY_ERROR_CODE = {
 
   unauthenticated: 401,
   invalid_credentials: 401,
+  incorrect_password: 401,
+  invalid_reset_code: 401,
+  provider_sign_in_failed: 401,
+  identity_mismatch: 401,
 
   forbidden: 403,
   not_owner: 403,
@@ -40,6 +44,7 @@ export const STATUS_BY_ERROR_CODE = {
   too_large: 413,
   rate_limited: 429,
   internal_error: 500,
+  mail_unavailable: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
@@ -61,5 +66,14 @@ export class ApiError extends Error {
     message: string,
   ) {
     super(message);
+  }
+}
+
+export class RateLimitError extends ApiError {
+  constructor(
+    limitName: string,
+    readonly retryAfterSeconds: number,
+  ) {
+    super('rate_limited', `Rate limit ${limitName} exceeded; retry in ${retryAfterSeconds} s`);
   }
 }

@@ -2,6 +2,7 @@ import express, { type Express, type RequestHandler } from 'express';
 import { attachRouting } from 'express-zod-api';
 import helmet from 'helmet';
 
+import { CALLBACK_PATH } from '../auth/oauth/authorization';
 import type { ServerContext } from '../context';
 import { routing } from '../routing';
 import { handleExpressError, handleUnknownRoute } from './error-response';
@@ -15,10 +16,12 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   const app = express();
   app.locals.context = context;
   app.set('etag', false);
+  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
 
   app.use(createRequestLogger(context.logger), ...middleware, helmet());
   app.use(LARGE_BODY_PATHS, express.json({ limit: '16mb' }));
   app.use(express.json({ limit: '1mb' }));
+  app.use(CALLBACK_PATH, express.urlencoded());
   attachRouting({ ...ROUTING_CONFIG, app, logger: context.logger }, routing);
   app.use(handleUnknownRoute, handleExpressError);
   return app;

@@ -4,7 +4,7 @@ import createHttpError from 'http-errors';
 import type { ZodError } from 'zod';
 
 import { isDataException, isForeignKeyViolation } from '../database/errors';
-import { ApiError, STATUS_BY_ERROR_CODE, type ErrorBody } from './api-error';
+import { ApiError, RateLimitError, STATUS_BY_ERROR_CODE, type ErrorBody } from './api-error';
 import { getServerContext } from './request-context';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
@@ -40,6 +40,7 @@ export function sendError(error: unknown, request: Request, response: Response):
   if (body.code === 'internal_error') {
     getServerContext(request).logger.error({ err: error, path: request.path }, 'Request failed');
   }
+  if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfterSeconds));
   response.status(STATUS_BY_ERROR_CODE[body.code]).json(body);
 }
 

@@ -1,5 +1,12 @@
-import { expiredSessionHandler } from '../auth/expired-sessions';
+import { expiredCredentialHandler } from '../auth/expired-credentials';
+import { tokenRevocationHandler } from '../auth/oauth/identities';
+import { resetCodeMailHandler } from '../auth/password-reset';
 import { realtimePruneHandler } from '../realtime/prune-job';
 import type { JobHandler } from './job';
 
-export const jobHandlers: JobHandler[] = [expiredSessionHandler, realtimePruneHandler];
+export const jobHandlers: JobHandler[] = [
+  expiredCredentialHandler,
+  resetCodeMailHandler,
+  tokenRevocationHandler,
+  realtimePruneHandler,
+];

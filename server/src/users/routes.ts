@@ -1,11 +1,11 @@
-import { MAX_DISPLAY_NAME_LENGTH, REVIEW_PACES, VISIBILITIES } from '@riffle/domain';
+import { handleSchema, MAX_DISPLAY_NAME_LENGTH, REVIEW_PACES, VISIBILITIES } from '@riffle/domain';
 import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 
 import { userEndpoints } from '../http/endpoints';
 import { presentUser } from './present-user';
 import { getUser, setHandle, updateUser } from './queries';
-import { handleSchema, timezoneSchema, userSchema } from './schemas';
+import { timezoneSchema, userSchema } from './schemas';
 
 export const userRoutes: Routing = {
   'get /me': userEndpoints.build({

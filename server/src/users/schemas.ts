@@ -1,9 +1,7 @@
 import { tzOffset } from '@date-fns/tz';
-import { HANDLE_PATTERN, REVIEW_PACES, VISIBILITIES } from '@riffle/domain';
+import { REVIEW_PACES, SIGN_IN_METHODS, VISIBILITIES } from '@riffle/domain';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
-
-export const handleSchema = z.string().trim().toLowerCase().regex(HANDLE_PATTERN);
 
 export const timezoneSchema = z
   .string()
@@ -15,6 +13,7 @@ export const userSchema = z
   .object({
     id: z.uuid(),
     email: z.string(),
+    signInMethod: z.enum(SIGN_IN_METHODS),
     handle: z.string().nullable(),
     displayName: z.string(),
     avatarKey: z.string().nullable(),

@@ -1,5 +1,6 @@
-import { REVIEW_PACES, VISIBILITIES } from '@riffle/domain';
-import { date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { REVIEW_PACES, SIGN_IN_METHODS, VISIBILITIES } from '@riffle/domain';
+import { sql } from 'drizzle-orm';
+import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { createTimestampColumn } from '../database/columns';
 
@@ -7,7 +8,9 @@ export const users = pgTable(
   'users',
   {
     id: uuid().primaryKey().defaultRandom(),
-    email: text().notNull().unique(),
+    /** Unique among password accounts only. Empty if the provider gave none. */
+    email: text().notNull(),
+    signInMethod: text({ enum: SIGN_IN_METHODS }).notNull().default('password'),
     passwordHash: text(),
     /** Null until the user chooses one, right after signing up. */
     handle: text().unique(),
@@ -27,7 +30,12 @@ export const users = pgTable(
     syncVersion: integer().notNull().default(1),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },
-  (table) => [index('users_handle_prefix_index').on(table.handle.op('text_pattern_ops'))],
+  (table) => [
+    uniqueIndex()
+      .on(table.email)
+      .where(sql`${table.signInMethod} = 'password'`),
+    index('users_handle_prefix_index').on(table.handle.op('text_pattern_ops')),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;
