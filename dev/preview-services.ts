@@ -1,6 +1,8 @@
 import { createDeviceServices } from '@/services/device/create-device-services';
 import type { Services } from '@/services/services';
 
+import { previewNotifications } from './preview-notifications';
+
 const TOKEN_KEY = 'preview.token';
 
 const previewTokenStorage: Services['tokenStorage'] = {
@@ -13,10 +15,15 @@ const previewSystemSettings: Services['systemSettings'] = {
   open: async () => alert("On a phone, this opens Riffle's page in the system settings."),
 };
 
+/** A browser cannot detect a screen reader, and react-native-web always reports one. */
+const previewScreenReader: Services['screenReader'] = { subscribe: () => () => undefined };
+
 /** The phone's services, with a stand-in for each one that a browser lacks. */
 export function createPreviewServices(apiUrl: string): Services {
   return {
     ...createDeviceServices(apiUrl),
+    notifications: previewNotifications,
+    screenReader: previewScreenReader,
     systemSettings: previewSystemSettings,
     tokenStorage: previewTokenStorage,
   };

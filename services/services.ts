@@ -2,6 +2,8 @@ import type { SendRequest } from './api/client';
 import type { Clipboard } from './device/clipboard';
 import type { Clock } from './device/clock';
 import type { Connectivity } from './device/connectivity';
+import type { Notifications } from './device/notifications';
+import type { ScreenReader } from './device/screen-reader';
 import type { Sqlite } from './device/sqlite';
 import type { SystemSettings } from './device/system-settings';
 import type { TokenStorage } from './device/token-storage';
@@ -14,6 +16,8 @@ export interface Services {
   clock: Clock;
   connectivity: Connectivity;
   fetch: SendRequest;
+  notifications: Notifications;
+  screenReader: ScreenReader;
   sqlite: Sqlite;
   systemSettings: SystemSettings;
   tokenStorage: TokenStorage;

@@ -3,6 +3,7 @@ import { deviceClock } from '@/services/device/clock';
 import type { Services } from '@/services/services';
 
 import type { ApiFake } from './api-fake';
+import { createFakeNotifications } from './fake-notifications';
 import { openTestConnection } from './sqlite-connection';
 
 /** A closed database keeps its content until it is deleted, as a file would. */
@@ -55,6 +56,8 @@ export function createTestServices(fake: ApiFake): Services {
     clock: deviceClock,
     connectivity: fake.connectivity,
     fetch: fake.fetch,
+    notifications: createFakeNotifications(),
+    screenReader: { subscribe: () => () => undefined },
     sqlite: createMemorySqlite(),
     systemSettings: { open: jest.fn(async () => undefined) },
     tokenStorage: createMemoryTokenStorage(),

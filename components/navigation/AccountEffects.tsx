@@ -1,4 +1,5 @@
 import { useRefreshCurrentUser } from '@/hooks/auth/useRefreshCurrentUser';
+import { useReminderSchedule } from '@/hooks/feed/useReminderSchedule';
 import { useLocalQueryInvalidation } from '@/hooks/sync/useLocalQueryInvalidation';
 import { useSyncTriggers } from '@/hooks/sync/useSyncTriggers';
 
@@ -7,5 +8,6 @@ export function AccountEffects(): null {
   useRefreshCurrentUser();
   useLocalQueryInvalidation();
   useSyncTriggers();
+  useReminderSchedule();
   return null;
 }

@@ -3,11 +3,14 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export interface Settings {
+  hasAnsweredReminderOffer: boolean;
   hasOfferedRelaxedPace: boolean;
+  hasSeenSwipeHint: boolean;
   isHapticsEnabled: boolean;
   isReminderEnabled: boolean;
-  /** Minutes after local midnight. */
-  reminderMinuteOfDay: number;
+  isStreakReminderEnabled: boolean;
+  /** Minutes after local midnight, ascending. */
+  reminderMinutesOfDay: number[];
 }
 
 interface SettingsState extends Settings {
@@ -15,10 +18,13 @@ interface SettingsState extends Settings {
 }
 
 const DEFAULT_SETTINGS: Settings = {
+  hasAnsweredReminderOffer: false,
   hasOfferedRelaxedPace: false,
+  hasSeenSwipeHint: false,
   isHapticsEnabled: true,
   isReminderEnabled: false,
-  reminderMinuteOfDay: 19 * 60,
+  isStreakReminderEnabled: false,
+  reminderMinutesOfDay: [18 * 60],
 };
 
 /** The signed-in account's preferences on this phone. */

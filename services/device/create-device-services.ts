@@ -3,6 +3,8 @@ import type { Services } from '@/services/services';
 import { deviceClipboard } from './clipboard';
 import { deviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
+import { createDeviceNotifications } from './notifications';
+import { deviceScreenReader } from './screen-reader';
 import { deviceSqlite } from './sqlite';
 import { deviceSystemSettings } from './system-settings';
 import { deviceTokenStorage } from './token-storage';
@@ -20,6 +22,8 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): Services {
     clock: deviceClock,
     connectivity: createDeviceConnectivity(apiUrl),
     fetch: (url, init) => fetch(url, init),
+    notifications: createDeviceNotifications(),
+    screenReader: deviceScreenReader,
     sqlite: deviceSqlite,
     systemSettings: deviceSystemSettings,
     tokenStorage: deviceTokenStorage,

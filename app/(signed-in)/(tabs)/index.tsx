@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/navigation/NotFoundScreen';
+export { FeedScreen as default } from '@/components/feed/FeedScreen';

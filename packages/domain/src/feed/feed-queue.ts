@@ -28,6 +28,8 @@ export const EMPTY_FEED_QUEUE: FeedQueue = { cards: [], retries: [], previousCon
 
 export const RETRY_GAP = 5;
 export const DAILY_NEW_CARD_LIMIT = 20;
+/** The caught-up page and reminders count this many due cards, and word more as "100+". */
+export const MAX_COUNTED_DUE_CARDS = 100;
 
 export function countQueuedCards(queue: FeedQueue): number {
   return queue.cards.length + queue.retries.length;

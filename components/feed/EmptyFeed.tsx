@@ -1,0 +1,104 @@
+import { SOURCE_KINDS } from '@riffle/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import {
+  Button,
+  CardsIllustration,
+  EmptyState,
+  ErrorState,
+  IconTile,
+  PressableScale,
+  Text,
+  useGoBack,
+} from '@/components/ui';
+import { colors, sourceKindColors, spacing } from '@/constants/theme';
+import { useFeedContext } from '@/hooks/feed/useFeedContext';
+import { useSyncNow } from '@/hooks/sync/useSyncNow';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { getErrorMessage } from '@/i18n/error-message';
+
+import { FeedSkeleton } from './FeedSkeleton';
+
+const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.3;
+
+function FirstMaterialPrompt(): ReactElement {
+  const { t } = useTranslation();
+  const illustrationWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
+  return (
+    <View style={styles.screen}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <CardsIllustration icon="add" width={illustrationWidth} />
+        <Text variant="title" role="heading" align="center" style={styles.title}>
+          {t('feed.empty.title')}
+        </Text>
+        <Text variant="option" color={colors.textSecondary} align="center" style={styles.message}>
+          {t('feed.empty.message')}
+        </Text>
+        <View style={styles.sourceKinds}>
+          {SOURCE_KINDS.map((kind) => (
+            <PressableScale
+              key={kind}
+              accessibilityLabel={t(`feed.empty.sourceKinds.${kind}`)}
+              onPress={() => router.push({ pathname: '/import', params: { kind } })}
+            >
+              <IconTile icon={kind} color={sourceKindColors[kind]} />
+            </PressableScale>
+          ))}
+        </View>
+      </ScrollView>
+      <Button label={t('feed.empty.action')} icon="add" onPress={() => router.push('/import')} />
+    </View>
+  );
+}
+
+export function EmptyFeed({ reason }: { reason: 'noCards' | 'allPaused' }): ReactElement {
+  const { t } = useTranslation();
+  const { scope } = useFeedContext();
+  const { isInitialSyncComplete, isSyncing, error } = useSyncStatus();
+  const syncNow = useSyncNow();
+  const goBack = useGoBack();
+
+  // Until the first sync, an empty database says nothing about the account.
+  if (!isInitialSyncComplete) {
+    if (!error) return <FeedSkeleton />;
+    return (
+      <ErrorState
+        message={getErrorMessage(error)}
+        isRetrying={isSyncing}
+        onRetry={() => void syncNow()}
+      />
+    );
+  }
+  if (reason === 'allPaused') {
+    return (
+      <EmptyState
+        icon="pause"
+        title={t('feed.empty.pausedTitle')}
+        message={t('feed.empty.pausedMessage')}
+        actionLabel={t('feed.empty.pausedAction')}
+        onAction={() => router.dismissTo('/library')}
+      />
+    );
+  }
+  if (scope.deckId === null) return <FirstMaterialPrompt />;
+  return (
+    <EmptyState
+      icon="cards"
+      title={t('feed.empty.deckTitle')}
+      message={t('feed.empty.deckMessage')}
+      actionLabel={t('common.back')}
+      onAction={goBack}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  title: { maxWidth: 260 },
+  message: { maxWidth: 340 },
+  sourceKinds: { flexDirection: 'row', gap: 10, marginTop: spacing.sm },
+});

@@ -1,0 +1,132 @@
+import {
+  memo,
+  useCallback,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+  type CarouselRenderItemInfo,
+} from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { useErrorToast } from '@/components/ui';
+import { useFeedContext, useFeedState } from '@/hooks/feed/useFeedContext';
+
+import { FeedFooter } from './FeedFooter';
+import { PageSlot } from './PageSlot';
+
+/** Mounts the current page and two on each side. */
+const RENDER_WINDOW_SIZE = 3;
+const PAGE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
+const PAGE_ANIMATION = { type: 'timing', ...PAGE_TIMING } as const;
+/** Above the touch slop of a scroll view, so that overflowing card text takes a drag first. */
+const ACTIVATION_DISTANCE = 18;
+/** The carousel snaps a release below this speed back, however far the page was dragged. */
+const SLOW_RELEASE_VELOCITY = 150;
+const SLOW_TURN_FRACTION = 0.25;
+
+function renderSlot({ index }: CarouselRenderItemInfo<number>): ReactElement {
+  return <PageSlot index={index} />;
+}
+
+interface PagerCarouselProps {
+  pageHeight: number;
+  carouselRef: RefObject<CarouselRef | null>;
+}
+
+/**
+ * The carousel's items are bare indexes, and each slot looks up its own page. An answer or a
+ * reordered queue therefore changes no prop here, and nothing moves under the user's finger.
+ */
+const PagerCarousel = memo(function PagerCarousel({ pageHeight, carouselRef }: PagerCarouselProps) {
+  const { session } = useFeedContext();
+  const showError = useErrorToast();
+  const slotCount = useFeedState((state) => state.firstIndex + state.pages.length);
+  const slots = useMemo(() => Array.from({ length: slotCount }, (_, index) => index), [slotCount]);
+  const [initialIndex] = useState(() => session.store.getState().currentIndex);
+  const scrollOffset = useSharedValue(-initialIndex * pageHeight);
+
+  const showPage = useCallback(
+    (index: number) => {
+      const { firstIndex } = session.store.getState();
+      if (index < firstIndex) carouselRef.current?.scrollTo({ index: firstIndex });
+      else session.showPage(index).catch(showError);
+    },
+    [carouselRef, session, showError],
+  );
+
+  const configurePanGesture = useCallback(
+    (gesture: CarouselPanGesture) => {
+      gesture.activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE]);
+      gesture.onEnd(({ translationY, velocityY }) => {
+        'worklet';
+        const isSlow = Math.abs(velocityY) < SLOW_RELEASE_VELOCITY;
+        if (!isSlow || Math.abs(translationY) < pageHeight * SLOW_TURN_FRACTION) return;
+        const position = -scrollOffset.get() / pageHeight;
+        const index = translationY < 0 ? Math.ceil(position) : Math.floor(position);
+        if (index < 0 || index >= slotCount) return;
+        scrollOffset.set(
+          withTiming(-index * pageHeight, PAGE_TIMING, (isFinished) => {
+            if (isFinished) scheduleOnRN(showPage, index);
+          }),
+        );
+      });
+    },
+    [pageHeight, scrollOffset, showPage, slotCount],
+  );
+
+  return (
+    <Carousel
+      ref={carouselRef}
+      orientation="vertical"
+      loop={false}
+      data={slots}
+      defaultIndex={initialIndex}
+      itemSize={pageHeight}
+      renderWindowSize={RENDER_WINDOW_SIZE}
+      animation={PAGE_ANIMATION}
+      scrollOffsetValue={scrollOffset}
+      renderItem={renderSlot}
+      onConfigurePanGesture={configurePanGesture}
+      onScrollStart={Keyboard.dismiss}
+      onSnapToItem={showPage}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
+export function FeedPager(): ReactElement {
+  const carouselRef = useRef<CarouselRef>(null);
+  const [pageHeight, setPageHeight] = useState(0);
+
+  return (
+    <View style={styles.pager}>
+      <View
+        testID="feed-pager"
+        style={styles.pager}
+        onLayout={({ nativeEvent: { layout } }) => {
+          // A hidden screen can report a height of 0.
+          if (layout.height > 0) setPageHeight(Math.round(layout.height));
+        }}
+      >
+        {pageHeight > 0 && <PagerCarousel pageHeight={pageHeight} carouselRef={carouselRef} />}
+      </View>
+      <FeedFooter
+        onNext={() => carouselRef.current?.next()}
+        onPrevious={() => carouselRef.current?.prev()}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flex: 1 },
+});
