@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, PillTabs, PressableScale } from '@/components/ui';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { PillTabs, PressableScale } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 
@@ -29,7 +30,7 @@ export function TopBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         accessibilityLabel={t('app.openProfile')}
         onPress={() => router.push('/profile')}
       >
-        <Avatar name={user.displayName} colorSeed={user.id} size={sizes.touchTarget} />
+        <PersonAvatar person={user} size={sizes.touchTarget} />
       </PressableScale>
     </View>
   );

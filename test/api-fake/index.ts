@@ -1,5 +1,6 @@
 import { addAuthRoutes } from './auth';
 import { createFakeServer } from './fake-server';
+import { addSettingsRoutes } from './settings';
 import { addStudyRoutes } from './study';
 
 export { FakeApiError } from './fake-server';
@@ -10,7 +11,8 @@ export type ApiFake = ReturnType<typeof createApiFake>;
 export function createApiFake() {
   const server = createFakeServer();
   const auth = addAuthRoutes(server);
+  const settings = addSettingsRoutes(server);
   const study = addStudyRoutes(server);
 
-  return { ...server, auth, study };
+  return { ...server, auth, settings, study };
 }

@@ -5,4 +5,5 @@ export * from './feed';
 export * from './limits';
 export * from './names';
 export * from './progress';
+export * from './reports';
 export * from './study';

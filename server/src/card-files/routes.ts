@@ -11,6 +11,7 @@ import { createDeck } from '../decks/queries';
 import { ApiError } from '../http/api-error';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { consumeRateLimit } from '../rate-limits/rate-limiter';
 import { formatCardFile } from './export-format';
 import { readCardFile, type CardFile } from './read-card-file';
 import { cardFileInputSchema, cardFilePreviewSchema, type CardFilePreview } from './schemas';
@@ -37,7 +38,10 @@ export const cardFileRoutes: Routing = {
     operationId: 'previewCardFile',
     input: cardFileInputSchema,
     output: cardFilePreviewSchema,
-    handler: async ({ input }) => createPreview(readCardFile(input)),
+    handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'upload', ctx.userId);
+      return createPreview(readCardFile(input));
+    },
   }),
 
   'post /card-files': userEndpoints.build({
@@ -50,6 +54,7 @@ export const cardFileRoutes: Routing = {
     }),
     output: z.object({ deckId: z.uuid(), cardCount: z.int() }),
     handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'import', ctx.userId);
       const newCards = readCardFile(input).cards.map((card, index) => ({
         ...card,
         id: createNameBasedUuid(String(index), input.id),

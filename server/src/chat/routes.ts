@@ -12,6 +12,7 @@ import type { Queryable } from '../database/client';
 import { ApiError } from '../http/api-error';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { consumeRateLimit } from '../rate-limits/rate-limiter';
 import { publishEvents } from '../realtime/publish';
 import { getConversation, listConversations, openDirectConversation } from './conversations';
 import { listMessages, sendMessage } from './messages';
@@ -100,7 +101,9 @@ export const chatRoutes: Routing = {
     operationId: 'sendMessage',
     input: newMessageSchema,
     output: messageSchema,
-    handler: async ({ input, ctx: { database, userId, getNow } }) => {
+    handler: async ({ input, ctx }) => {
+      const { database, userId, getNow } = ctx;
+      await consumeRateLimit(ctx, 'message', userId);
       await requireConversationSender(database, userId, input.conversationId);
       if (input.kind === 'deckShare') await requireShareableDeck(database, userId, input.deckId);
       return sendMessage(database, { ...input, senderId: userId, sentAt: getNow() });

@@ -12,6 +12,7 @@ import type { Database, Transaction } from '../database/client';
 import { ApiError } from '../http/api-error';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { consumeRateLimit } from '../rate-limits/rate-limiter';
 import { createLiveSession } from './create-session';
 import { joinSession, removeParticipants } from './participants';
 import { listMissedCards, presentSession } from './present-session';
@@ -92,6 +93,7 @@ export const liveRoutes: Routing = {
     }),
     output: liveSessionSchema,
     handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'liveSessionStart', ctx.userId);
       await requireLiveSessionStarter(ctx.database, ctx.userId, input);
       const session = await ctx.database.transaction((transaction) =>
         createLiveSession(transaction, { ...input, hostId: ctx.userId }, ctx.getNow()),

@@ -17,6 +17,7 @@ import { relatedPersonSchema } from './related-person';
 import { searchPeople } from './search';
 import { listSuggestions, suggestionSchema } from './suggestions';
 import { timeCursorSchema } from '../http/time-cursor';
+import { consumeRateLimit } from '../rate-limits/rate-limiter';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -67,9 +68,10 @@ export const peopleRoutes: Routing = {
     operationId: 'searchPeople',
     input: z.object({ query: z.string().max(MAX_QUERY_LENGTH) }),
     output: z.object({ people: z.array(relatedPersonSchema) }),
-    handler: async ({ input, ctx }) => ({
-      people: await searchPeople(ctx.database, ctx.userId, input.query),
-    }),
+    handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'search', ctx.userId);
+      return { people: await searchPeople(ctx.database, ctx.userId, input.query) };
+    },
   }),
 
   'get /people/:id': userEndpoints.build({
