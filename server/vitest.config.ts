@@ -1,4 +1,4 @@
-import { defineConfig } from 'vitest/config';
+import { defaultExclude, defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { preserveSymlinks: true },
@@ -6,6 +6,10 @@ export default defineConfig({
     globalSetup: './test/global-setup.ts',
     // Each test file starts its own server on its own database, so modules can be shared.
     isolate: false,
+    // Worker threads inherit these flags; their modules do not pass through Vite.
+    execArgv: ['--import', 'tsx', '--preserve-symlinks'],
+    // These need ffmpeg and PocketSphinx, and run as `npm run test:speech`.
+    exclude: [...defaultExclude, '**/*.speech.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // Node does not load TypeScript from node_modules, where the domain package is linked.

@@ -5,11 +5,12 @@ import { migrateDatabase } from '../src/database/migrate';
 import { startServer } from '../src/server';
 import { stopOnSignals } from '../src/shutdown';
 import { startAccountStandIns } from './account-stand-ins';
+import { selectContentProcessor, serveSamples, trustSamplePages } from './content';
 import { createDatabase } from './databases';
 import { describeDemoLogins, loadDemoData } from './demo/load-demo-data';
 import { loadDevConfig } from './environment';
 
-const config = loadDevConfig({ LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' });
+const config = trustSamplePages(loadDevConfig({ LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn' }));
 
 await createDatabase(config.DATABASE_URL).catch((error: Error) => {
   console.error(error.message);
@@ -22,11 +23,14 @@ await loadDemoData(config.DATABASE_URL, new Date());
 const allowPreviewOrigin = cors({ exposedHeaders: '*', maxAge: 3600 });
 const adapters = createAdapters(config);
 const accounts = await startAccountStandIns(adapters);
-const server = await startServer(config, { ...adapters, ...accounts.adapters }, [
+const contentProcessor = selectContentProcessor(config, adapters.contentProcessor);
+const server = await startServer(config, { ...adapters, ...accounts.adapters, contentProcessor }, [
   allowPreviewOrigin,
   accounts.router,
+  serveSamples,
 ]);
 stopOnSignals(server);
 
 console.log(`API: http://localhost:${server.port}`);
+console.log(`Sample video: http://localhost:${server.port}/samples/video-with-captions.html`);
 console.log(describeDemoLogins());

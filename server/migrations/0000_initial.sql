@@ -200,6 +200,19 @@ CREATE TABLE "live_sessions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "media" (
+	"media_key" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"kind" text NOT NULL,
+	"content_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"received_byte_count" integer DEFAULT 0 NOT NULL,
+	"is_stored" boolean DEFAULT false NOT NULL,
+	"is_claimed" boolean DEFAULT false NOT NULL,
+	"pdf" json,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reporter_id" uuid NOT NULL,
@@ -320,13 +333,46 @@ CREATE TABLE "user_achievements" (
 	CONSTRAINT "user_achievements_user_id_code_pk" PRIMARY KEY("user_id","code")
 );
 --> statement-breakpoint
+CREATE TABLE "generated_concepts" (
+	"source_id" uuid NOT NULL,
+	"concept_key" text NOT NULL,
+	"card_id" uuid,
+	CONSTRAINT "generated_concepts_source_id_concept_key_pk" PRIMARY KEY("source_id","concept_key")
+);
+--> statement-breakpoint
+CREATE TABLE "source_tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"source_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"queue_name" text NOT NULL,
+	"position" integer NOT NULL,
+	"status" text DEFAULT 'waiting' NOT NULL,
+	"input" json NOT NULL,
+	"output" json,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sources" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"deck_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"has_own_deck" boolean DEFAULT false NOT NULL,
 	"kind" text NOT NULL,
 	"name" text NOT NULL,
+	"url" text,
+	"media_keys" uuid[] DEFAULT '{}' NOT NULL,
+	"byte_count" integer DEFAULT 0 NOT NULL,
+	"page_range" json,
 	"status" text NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+	"progress" json,
+	"extracted_text" text DEFAULT '' NOT NULL,
+	"segments" json DEFAULT '[]'::json NOT NULL,
+	"unreadable_page_numbers" integer[] DEFAULT '{}' NOT NULL,
+	"failure_code" text,
+	"error" text,
+	"awarded_xp" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -386,6 +432,7 @@ ALTER TABLE "live_questions" ADD CONSTRAINT "live_questions_live_session_id_live
 ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_group_id_groups_id_fk" FOREIGN KEY ("group_id") REFERENCES "public"."groups"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -402,7 +449,11 @@ ALTER TABLE "review_logs" ADD CONSTRAINT "review_logs_user_id_users_id_fk" FOREI
 ALTER TABLE "review_states" ADD CONSTRAINT "review_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "review_states" ADD CONSTRAINT "review_states_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_achievements" ADD CONSTRAINT "user_achievements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "generated_concepts" ADD CONSTRAINT "generated_concepts_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "generated_concepts" ADD CONSTRAINT "generated_concepts_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "source_tasks" ADD CONSTRAINT "source_tasks_source_id_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sources" ADD CONSTRAINT "sources_deck_id_decks_id_fk" FOREIGN KEY ("deck_id") REFERENCES "public"."decks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sources" ADD CONSTRAINT "sources_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "reactions_user_id_index" ON "reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "card_tombstones_deck_id_version_index" ON "card_tombstones" USING btree ("deck_id","version");--> statement-breakpoint
@@ -426,6 +477,7 @@ CREATE UNIQUE INDEX "live_sessions_one_active_per_group" ON "live_sessions" USIN
 CREATE INDEX "live_sessions_group_id_index" ON "live_sessions" USING btree ("group_id");--> statement-breakpoint
 CREATE INDEX "live_sessions_deck_id_index" ON "live_sessions" USING btree ("deck_id");--> statement-breakpoint
 CREATE INDEX "live_sessions_host_id_index" ON "live_sessions" USING btree ("host_id");--> statement-breakpoint
+CREATE INDEX "media_owner_id_index" ON "media" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "reports_author_id_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "follows_followee_id_follower_id_index" ON "follows" USING btree ("followee_id","follower_id");--> statement-breakpoint
@@ -436,6 +488,11 @@ CREATE INDEX "card_suspensions_user_id_version_index" ON "card_suspensions" USIN
 CREATE INDEX "daily_summaries_user_id_version_index" ON "daily_summaries" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "review_states_user_id_version_index" ON "review_states" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "review_states_mastered_index" ON "review_states" USING btree ("user_id","deck_id") WHERE "review_states"."state" = 'mastered';--> statement-breakpoint
+CREATE INDEX "generated_concepts_card_id_index" ON "generated_concepts" USING btree ("card_id");--> statement-breakpoint
+CREATE INDEX "source_tasks_source_id_index" ON "source_tasks" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "source_tasks_owner_id_status_index" ON "source_tasks" USING btree ("owner_id","status");--> statement-breakpoint
 CREATE INDEX "sources_deck_id_index" ON "sources" USING btree ("deck_id");--> statement-breakpoint
+CREATE INDEX "sources_owner_id_index" ON "sources" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "sources_status_index" ON "sources" USING btree ("status");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_index" ON "users" USING btree ("email") WHERE "users"."sign_in_method" = 'password';--> statement-breakpoint
 CREATE INDEX "users_handle_prefix_index" ON "users" USING btree ("handle" text_pattern_ops);

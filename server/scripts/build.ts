@@ -4,7 +4,13 @@ import manifest from '../package.json';
 
 // The domain package is a devDependency, so it is bundled; runtime dependencies are not.
 await build({
-  entryPoints: { main: 'src/main.ts', migrate: 'src/migrate.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    migrate: 'src/migrate.ts',
+    'document-thread': 'src/extraction/threads/document-thread.ts',
+    'generation-thread': 'src/extraction/threads/generation-thread.ts',
+    'recognition-thread': 'src/extraction/threads/recognition-thread.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

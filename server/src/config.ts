@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { accountSettings } from './auth/config';
+import { contentSettingsShape } from './extraction/settings';
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a PostgreSQL address' }),
@@ -8,6 +9,7 @@ const configSchema = z.object({
   SERVER_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   MEDIA_DIRECTORY: z.string().min(1).default('media'),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  ...contentSettingsShape,
   ...accountSettings,
 });
 

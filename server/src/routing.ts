@@ -9,8 +9,10 @@ import { chatRoutes } from './chat/routes';
 import { deckRoutes } from './decks/routes';
 import { healthRoutes } from './http/health';
 import { liveRoutes } from './live/routes';
+import { mediaRoutes } from './media/routes';
 import { peopleRoutes } from './people/routes';
 import { reviewRoutes } from './reviews/routes';
+import { sourceRoutes } from './sources/routes';
 import { userRoutes } from './users/routes';
 
 export const routing: Routing = {
@@ -20,6 +22,8 @@ export const routing: Routing = {
   ...userRoutes,
   ...deckRoutes,
   ...cardRoutes,
+  ...mediaRoutes,
+  ...sourceRoutes,
   ...reviewRoutes,
   ...peopleRoutes,
   ...activityRoutes,

@@ -4,6 +4,7 @@ import type { Adapters } from './adapters';
 import type { Config } from './config';
 import type { ServerContext } from './context';
 import { connectDatabase } from './database/client';
+import { stopThreadPools } from './extraction/threads/thread-pools';
 import { createApp } from './http/app';
 import { startHttpServer } from './http/http-server';
 import { jobHandlers } from './jobs/job-handlers';
@@ -27,7 +28,10 @@ export async function startServer(
   const jobs = await startJobQueue(config.DATABASE_URL, jobHandlers, adapters.logger);
   const context: ServerContext = { ...adapters, config, database, jobs };
 
-  if (config.SERVER_ROLE !== 'api') await jobs.startWorkers(context);
+  if (config.SERVER_ROLE !== 'api') {
+    adapters.threadPools.generation.start();
+    await jobs.startWorkers(context);
+  }
   const api =
     config.SERVER_ROLE === 'worker'
       ? undefined
@@ -39,6 +43,7 @@ export async function startServer(
     await realtime?.stop();
     await api?.stop();
     await jobs.stop();
+    await stopThreadPools(adapters.threadPools);
     await database.$client.end();
   }
 

@@ -20,7 +20,15 @@ export async function createDemoDeck(
   const source = getOnlyRow(
     await transaction
       .insert(sources)
-      .values({ deckId: deck.id, kind: 'note', name: sourceName, status: 'ready', createdAt: at })
+      .values({
+        deckId: deck.id,
+        ownerId,
+        kind: 'note',
+        extractedText: cards.map((card) => card.excerpt).join('\n\n'),
+        name: sourceName,
+        status: 'ready',
+        createdAt: at,
+      })
       .returning(),
   );
   const newCards = cards.map((card) => ({

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { requireOwnedDeck, requireVisibleDeck } from '../access/decks';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { scheduleMediaCleanup } from '../media/cleanup';
 import { copyDeck } from './copy-deck';
 import { presentDeck } from './present-deck';
 import { createDeck, deleteDeck, updateDeck } from './queries';
@@ -68,6 +69,7 @@ export const deckRoutes: Routing = {
       ctx.database.transaction(async (transaction) => {
         await requireOwnedDeck(transaction, ctx.userId, input.id);
         await deleteDeck(transaction, input.id);
+        await scheduleMediaCleanup(ctx, transaction, ctx.userId);
       }),
   }),
 

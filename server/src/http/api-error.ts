@@ -34,6 +34,7 @@ export const STATUS_BY_ERROR_CODE = {
 
   email_taken: 409,
   handle_taken: 409,
+  source_busy: 409,
 
   message_id_taken: 409,
   live_deck_empty: 409,
@@ -41,6 +42,15 @@ export const STATUS_BY_ERROR_CODE = {
   live_already_answered: 409,
   live_question_closed: 409,
   live_cannot_advance: 409,
+  not_enough_content: 422,
+  file_empty: 422,
+  file_unsupported: 422,
+  file_unreadable: 422,
+  image_too_large: 422,
+  pdf_password_protected: 422,
+  pdf_too_many_pages: 422,
+  page_range_invalid: 422,
+
   too_large: 413,
   rate_limited: 429,
   internal_error: 500,

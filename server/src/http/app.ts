@@ -4,6 +4,7 @@ import helmet from 'helmet';
 
 import { CALLBACK_PATH } from '../auth/oauth/authorization';
 import type { ServerContext } from '../context';
+import { createMediaRouter } from '../media/routes';
 import { routing } from '../routing';
 import { handleExpressError, handleUnknownRoute } from './error-response';
 import { createRequestLogger } from './request-logger';
@@ -22,6 +23,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   app.use(LARGE_BODY_PATHS, express.json({ limit: '16mb' }));
   app.use(express.json({ limit: '1mb' }));
   app.use(CALLBACK_PATH, express.urlencoded());
+  app.use(createMediaRouter(context));
   attachRouting({ ...ROUTING_CONFIG, app, logger: context.logger }, routing);
   app.use(handleUnknownRoute, handleExpressError);
   return app;

@@ -1,5 +1,6 @@
 import { Documentation } from 'express-zod-api';
 
+import { addMediaPaths } from '../media/openapi-paths';
 import { addRealtimeSchemas } from '../realtime/openapi';
 import { routing } from '../routing';
 import { ROUTING_CONFIG } from './routing-config';
@@ -14,5 +15,6 @@ export function createOpenApiDocument(): Documentation {
     hasHeadMethod: false,
   });
   addRealtimeSchemas(document);
+  addMediaPaths(document);
   return document;
 }

@@ -1,7 +1,9 @@
 import { expiredCredentialHandler } from '../auth/expired-credentials';
 import { tokenRevocationHandler } from '../auth/oauth/identities';
 import { resetCodeMailHandler } from '../auth/password-reset';
+import { mediaCleanupHandler } from '../media/cleanup';
 import { realtimePruneHandler } from '../realtime/prune-job';
+import { sourceTaskHandlers } from '../sources/tasks/job-handlers';
 import type { JobHandler } from './job';
 
 export const jobHandlers: JobHandler[] = [
@@ -9,4 +11,6 @@ export const jobHandlers: JobHandler[] = [
   resetCodeMailHandler,
   tokenRevocationHandler,
   realtimePruneHandler,
+  mediaCleanupHandler,
+  ...sourceTaskHandlers,
 ];

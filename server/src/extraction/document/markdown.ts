@@ -1,0 +1,121 @@
+import type { ExtractedText, TextSegment } from '../../generation/types';
+import { collectVocabulary, resolveLineEnd } from './hyphenation';
+import { BULLET_PATTERN, removeBold } from './line-text';
+import type { Paragraph } from './types';
+
+/** Markdown that comes from one printed line. */
+interface Span {
+  text: string;
+  pageNumber: number;
+}
+
+const MAX_HEADING_LEVEL = 4;
+/** In multiples of the body font size. */
+const MIN_NESTING_INDENT = 0.7;
+const MAX_NESTING_INDENT = 6;
+
+function joinWrappedLines(paragraph: Paragraph, vocabulary: Set<string>): Span[] {
+  return paragraph.lines.map(({ text, pageNumber }, index) => {
+    const nextLine = paragraph.lines[index + 1];
+    if (!nextLine) return { text, pageNumber };
+    const joinedText = resolveLineEnd(text, nextLine.text, vocabulary);
+    return { text: joinedText, pageNumber };
+  });
+}
+
+/** Merges the spans of each page, so that bold text that wraps becomes one bold span. */
+function mergeSpansByPage(spans: Span[]): Span[] {
+  const merged: Span[] = [];
+  for (const span of spans) {
+    const previous = merged.at(-1);
+    if (previous?.pageNumber === span.pageNumber) previous.text += span.text;
+    else merged.push({ ...span });
+  }
+  return merged.map((span) => ({ ...span, text: span.text.replace(/\*\*( ?)\*\*/g, '$1') }));
+}
+
+/** Returns the nesting depth of each list item, from its indent relative to the items above. */
+function measureListDepths(paragraphs: Paragraph[]): number[] {
+  let parentIndents: number[] = [];
+  return paragraphs.map(({ kind, lines: [{ indent }] }) => {
+    if (kind !== 'listItem') {
+      parentIndents = [];
+      return 0;
+    }
+    const isInNextColumn = indent - (parentIndents.at(-1) ?? indent) > MAX_NESTING_INDENT;
+    const parents = isInNextColumn
+      ? []
+      : parentIndents.filter((parentIndent) => indent - parentIndent >= MIN_NESTING_INDENT);
+    parentIndents = [...parents, indent];
+    return parents.length;
+  });
+}
+
+/** Ranks headings by font size. All slide titles share one level. */
+function measureHeadingLevels(paragraphs: Paragraph[]): number[] {
+  const fontScales = new Set(
+    paragraphs.filter(({ kind }) => kind === 'heading').map(({ lines }) => lines[0].fontScale),
+  );
+  return paragraphs.map(({ isOnSlide, lines }) => {
+    const largerCount = [...fontScales].filter((scale) => scale > lines[0].fontScale).length;
+    return isOnSlide ? 1 : Math.min(largerCount + 1, MAX_HEADING_LEVEL);
+  });
+}
+
+function isSameTable(first: Paragraph | undefined, second: Paragraph | undefined): boolean {
+  return (
+    first?.kind === 'tableRow' &&
+    second?.kind === 'tableRow' &&
+    first.lines[0].text.split('\t').length === second.lines[0].text.split('\t').length
+  );
+}
+
+function formatTableRow(text: string, isHeader: boolean): string {
+  const cells = text.split('\t').map((cell) => cell.replaceAll('|', '\\|'));
+  const row = `| ${cells.join(' | ')} |`;
+  return isHeader ? `${row}\n|${' --- |'.repeat(cells.length)}` : row;
+}
+
+function getSeparator(previous: Paragraph | undefined, paragraph: Paragraph): string {
+  if (!previous) return '';
+  const isSameList = previous.kind === 'listItem' && paragraph.kind === 'listItem';
+  return isSameList || isSameTable(previous, paragraph) ? '\n' : '\n\n';
+}
+
+/** Writes paragraphs as Markdown, with a segment wherever the page changes. */
+export function writeMarkdown(paragraphs: Paragraph[]): ExtractedText {
+  const vocabulary = collectVocabulary(paragraphs);
+  const listDepths = measureListDepths(paragraphs);
+  const headingLevels = measureHeadingLevels(paragraphs);
+
+  function formatStart(paragraph: Paragraph, index: number, text: string): string {
+    const continuesTable = isSameTable(paragraphs[index - 1], paragraph);
+    if (continuesTable || isSameTable(paragraph, paragraphs[index + 1])) {
+      return formatTableRow(text, !continuesTable);
+    }
+    switch (paragraph.kind) {
+      case 'heading':
+        return `${'#'.repeat(headingLevels[index] ?? 1)} ${removeBold(text)}`;
+      case 'listItem':
+        return '  '.repeat(listDepths[index] ?? 0) + text.replace(BULLET_PATTERN, '- ');
+      case 'code':
+        return ['```', ...paragraph.lines.map((line) => removeBold(line.text)), '```'].join('\n');
+      default:
+        return text;
+    }
+  }
+
+  let text = '';
+  const segments: TextSegment[] = [];
+  paragraphs.forEach((paragraph, index) => {
+    text += getSeparator(paragraphs[index - 1], paragraph);
+    mergeSpansByPage(joinWrappedLines(paragraph, vocabulary)).forEach((span, spanIndex) => {
+      if (segments.at(-1)?.pageNumber !== span.pageNumber) {
+        segments.push({ offset: text.length, pageNumber: span.pageNumber, seconds: null });
+      }
+      const spanText = spanIndex === 0 ? formatStart(paragraph, index, span.text) : span.text;
+      text += spanText.replaceAll('\t', ' ');
+    });
+  });
+  return { text, segments };
+}

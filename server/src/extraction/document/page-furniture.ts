@@ -1,0 +1,103 @@
+import { calculateShare, findWeightedMode } from '../statistics';
+import { removeBold } from './line-text';
+import type { DocumentPage, PageLine } from './types';
+
+const MARGIN_HEIGHT = 0.14;
+const MAX_RUNNING_LINE_FONT_SCALE = 1.15;
+const MAX_FOOTNOTE_FONT_SCALE = 0.8;
+const PAGE_NUMBER_PATTERN =
+  /^(?:page\s)?[-–\s]*(?:\d{1,4}|(?=[ivx])x{0,3}(?:ix|iv|v?i{0,3}))(?:\s?(?:of|\/)\s?\d+)?[-–\s]*$/i;
+const DOT_LEADER_PATTERN = /(?:\.\s?){4}\s?(?:\d+|[ivx]+)$/;
+const LISTING_TITLE_PATTERN =
+  /^(?:(?:table of |brief )?contents|index|list of (?:figures|tables))$/i;
+
+/** Returns the outermost lines, where they lie in the top or bottom margin. */
+function findMarginLines({ lines }: DocumentPage): PageLine[] {
+  const positions = [...new Set(lines.map((line) => line.relativeY))].toSorted((a, b) => a - b);
+  const topLimit = Math.min(MARGIN_HEIGHT, positions[1] ?? 1);
+  const bottomLimit = Math.max(1 - MARGIN_HEIGHT, positions.at(-2) ?? 0);
+  return lines.filter(
+    (line) =>
+      line.fontScale <= MAX_RUNNING_LINE_FONT_SCALE &&
+      (line.relativeY <= topLimit || line.relativeY >= bottomLimit),
+  );
+}
+
+function getRepetitionKey(line: PageLine): string {
+  const edge = line.relativeY < 0.5 ? 'top' : 'bottom';
+  return `${edge} ${removeBold(line.text).replace(/\d+/g, '#').toLowerCase()}`;
+}
+
+/** Returns the differences between `pageNumber` and the numbers that start or end `line`. */
+function listNumberingOffsets(line: PageLine, pageNumber: number): number[] {
+  const numbers = removeBold(line.text).match(/^\d{1,4}(?=\s|$)|(?<=\s)\d{1,4}$/g) ?? [];
+  return numbers.map((number) => Number(number) - pageNumber);
+}
+
+/** Finds page numbers, and margin lines that repeat or that carry the printed page number. */
+function findRunningLines(pages: DocumentPage[]): Set<PageLine> {
+  const candidates = pages.flatMap((page) =>
+    findMarginLines(page).map((line) => ({
+      line,
+      key: getRepetitionKey(line),
+      offsets: listNumberingOffsets(line, page.pageNumber),
+    })),
+  );
+  const minRepetitionCount = pages.length <= 4 ? 2 : 3;
+  const keyCounts = new Map<string, number>();
+  for (const { key } of candidates) keyCounts.set(key, (keyCounts.get(key) ?? 0) + 1);
+  const allOffsets = candidates.flatMap(({ offsets }) => offsets);
+  const commonOffset = findWeightedMode(allOffsets.map((offset) => [offset, 1])) ?? 0;
+  const isNumbered =
+    allOffsets.filter((offset) => offset === commonOffset).length >= minRepetitionCount;
+
+  const runningLines = candidates.filter(
+    ({ line, key, offsets }) =>
+      PAGE_NUMBER_PATTERN.test(removeBold(line.text)) ||
+      (keyCounts.get(key) ?? 0) >= minRepetitionCount ||
+      (isNumbered && offsets.includes(commonOffset)),
+  );
+  return new Set(runningLines.map(({ line }) => line));
+}
+
+function isFootnote(line: PageLine): boolean {
+  return line.fontScale < MAX_FOOTNOTE_FONT_SCALE && line.relativeY > 0.8;
+}
+
+/** Removes tables of contents and indexes, including their untitled following pages. */
+function removeListingPages(pages: DocumentPage[]): DocumentPage[] {
+  let isInListing = false;
+  return pages.filter(({ lines }) => {
+    const texts = lines.map((line) => removeBold(line.text));
+    const hasTitle = texts.slice(0, 2).some((text) => LISTING_TITLE_PATTERN.test(text));
+    const hasLeaders = calculateShare(texts, (text) => DOT_LEADER_PATTERN.test(text)) > 0.3;
+    const hasPageNumbers = calculateShare(texts, (text) => /\d$/.test(text)) > 0.5;
+    isInListing = hasPageNumbers && (hasTitle || hasLeaders || isInListing);
+    return !isInListing;
+  });
+}
+
+function containsAllLines(page: DocumentPage | undefined, otherPage: DocumentPage): boolean {
+  const texts = new Set(page?.lines.map((line) => removeBold(line.text)));
+  return otherPage.lines.every((line) => texts.has(removeBold(line.text)));
+}
+
+/** A slide that is revealed step by step is exported once per step; only the fullest one stays. */
+function removeSlideOverlays(pages: DocumentPage[]): DocumentPage[] {
+  return pages
+    .filter((page, index) => !page.isSlide || !containsAllLines(pages[index + 1], page))
+    .filter((page, index, rest) => !page.isSlide || !containsAllLines(rest[index - 1], page));
+}
+
+/** Removes running headers, page numbers, footnotes, contents pages and repeated slides. */
+export function removePageFurniture(pages: DocumentPage[]): DocumentPage[] {
+  const runningLines = findRunningLines(pages);
+  const trimmedPages = pages.map((page) => ({
+    ...page,
+    lines: page.lines.filter((line) => !runningLines.has(line) && !isFootnote(line)),
+  }));
+  return removeSlideOverlays(removeListingPages(trimmedPages)).map((page) => ({
+    ...page,
+    lines: page.lines.filter((line) => !DOT_LEADER_PATTERN.test(removeBold(line.text))),
+  }));
+}

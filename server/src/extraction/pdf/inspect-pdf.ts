@@ -1,0 +1,90 @@
+import { MAX_PDF_PAGE_COUNT } from '@riffle/domain';
+import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+import { removeBold } from '../document/line-text';
+import type { PdfChapter, PdfSummary } from '../types';
+import { withPdfDocument } from './pdf-document';
+import { readPages } from './read-pdf';
+
+type OutlineItem = Awaited<ReturnType<PDFDocumentProxy['getOutline']>>[number];
+type ChapterStart = Omit<PdfChapter, 'lastPage'>;
+
+const MAX_TITLE_LENGTH = 120;
+/** An outline with shorter entries lists the slides of a talk or the sections of a paper. */
+const MIN_AVERAGE_CHAPTER_PAGE_COUNT = 3;
+const CHAPTER_HEADING_PATTERN = /^(?:chapter|unit|lecture|lesson|module)\s+(?:\d+|[ivxl]+)\b/i;
+const NON_CHAPTER_PATTERN =
+  /^(?:cover|title page|copyright|dedication|(?:table of |brief )?contents|preface|foreword|acknowledge?ments|about the authors?|references|bibliography|index)$/i;
+
+async function findPageNumber(
+  document: PDFDocumentProxy,
+  { dest }: OutlineItem,
+): Promise<number | null> {
+  const destination = typeof dest === 'string' ? await document.getDestination(dest) : dest;
+  const target: unknown = destination?.[0];
+  if (typeof target === 'number') return target + 1;
+  if (!target) return null;
+  // A bookmark can outlive its page, for example in an excerpt of a book.
+  return document.getPageIndex(target as { num: number; gen: number }).then(
+    (pageIndex) => pageIndex + 1,
+    () => null,
+  );
+}
+
+/** Descends through entries that only group chapters: a single root, or the parts of a book. */
+function selectChapterItems(items: OutlineItem[]): OutlineItem[] {
+  return items.flatMap((item) => {
+    const isGroup = item.items.length > 0 && (items.length === 1 || /^part\s/i.test(item.title));
+    return isGroup ? selectChapterItems(item.items as OutlineItem[]) : [item];
+  });
+}
+
+async function findOutlineStarts(document: PDFDocumentProxy): Promise<ChapterStart[]> {
+  const outline = (await document.getOutline()) as OutlineItem[] | null;
+  const starts: ChapterStart[] = [];
+  for (const item of selectChapterItems(outline ?? [])) {
+    const firstPage = await findPageNumber(document, item);
+    if (firstPage !== null) starts.push({ title: item.title, firstPage });
+  }
+  return starts;
+}
+
+async function findHeadingStarts(document: PDFDocumentProxy): Promise<ChapterStart[]> {
+  const { pages } = await readPages(document, { firstPage: 1, lastPage: document.numPages });
+  return pages.flatMap(({ pageNumber, lines }) => {
+    const headingLines = lines.slice(0, 4).filter((line) => line.fontScale >= 1.25);
+    const title = removeBold(headingLines.map((line) => line.text).join(' '));
+    return CHAPTER_HEADING_PATTERN.test(title) ? [{ title, firstPage: pageNumber }] : [];
+  });
+}
+
+function createChapters(starts: ChapterStart[], pageCount: number): PdfChapter[] {
+  const orderedStarts = starts
+    .filter(({ firstPage }) => firstPage >= 1 && firstPage <= pageCount)
+    .toSorted((first, second) => first.firstPage - second.firstPage)
+    .filter((start, index, all) => start.firstPage !== all[index - 1]?.firstPage);
+  const chapters = orderedStarts
+    .map(({ title, firstPage }, index) => ({
+      title: title
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim()
+        .slice(0, MAX_TITLE_LENGTH),
+      firstPage,
+      lastPage: (orderedStarts[index + 1]?.firstPage ?? pageCount + 1) - 1,
+    }))
+    .filter(({ title }) => title !== '' && !NON_CHAPTER_PATTERN.test(title));
+  const isSplittable =
+    chapters.length >= 2 && pageCount / chapters.length >= MIN_AVERAGE_CHAPTER_PAGE_COUNT;
+  return isSplittable ? chapters : [];
+}
+
+/** Returns the page count, and the chapters from the outline or else from the headings. */
+export function inspectPdf(filePath: string): Promise<PdfSummary> {
+  return withPdfDocument({ filePath, maxImagePixelCount: 0 }, async (document) => {
+    const pageCount = document.numPages;
+    const outlineStarts = await findOutlineStarts(document);
+    const needsHeadings = outlineStarts.length === 0 && pageCount <= MAX_PDF_PAGE_COUNT;
+    const starts = needsHeadings ? await findHeadingStarts(document) : outlineStarts;
+    return { pageCount, chapters: createChapters(starts, pageCount) };
+  });
+}

@@ -1,0 +1,58 @@
+import { DomUtils, parseDocument } from 'htmlparser2';
+import { parseText } from 'media-captions';
+
+import type { Cue } from '../types';
+
+const CAPTION_FILE_PATTERN = /^(?:WEBVTT|(?:\d+\s+)?\d+:\d\d:\d\d[,.]\d+ *-->)/;
+const CUE_TAG_PATTERN =
+  /<\/?(?:[bciuv]|font|lang|ruby|rt|\d[\d:.]*)(?:[ .][^<>]{0,200})?>|\{\\an\d\}/gi;
+const SOUND_LABEL_PATTERN = /\[[\p{L} ]{4,40}\]|\((?:applause|laugh\w*|music)\)|♪/giu;
+const SPEAKER_MARK_PATTERN = /^(?:>>+|-)\s|^[A-Z][A-Z .]{2,30}:\s|\s>>(?=\s)/g;
+const MAX_TIME_SECONDS = 1_000 * 3_600;
+
+export function isCaptionFile(text: string): boolean {
+  return CAPTION_FILE_PATTERN.test(text.trimStart());
+}
+
+/** Removes the markup of caption text and decodes its character references. */
+export function decodeCueText(text: string): string {
+  const escapedText = text.replace(CUE_TAG_PATTERN, '').replaceAll('<', '&lt;');
+  return DomUtils.textContent(parseDocument(escapedText));
+}
+
+function cleanLine(line: string): string {
+  return line
+    .replace(SOUND_LABEL_PATTERN, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .replace(SPEAKER_MARK_PATTERN, '');
+}
+
+/**
+ * Leaves the spoken words of each cue on one line. Automatic captions scroll, so that each cue
+ * repeats the last line of the one before; those repeats are dropped.
+ */
+export function cleanCues(cues: Cue[]): Cue[] {
+  let previousLine = '';
+  return cues.flatMap((cue) => {
+    const lines = cue.text.split('\n').map(cleanLine).filter(Boolean);
+    const newLines = lines[0] === previousLine ? lines.slice(1) : lines;
+    previousLine = lines.at(-1) ?? previousLine;
+    const hasValidTime = cue.startSeconds >= 0 && cue.endSeconds <= MAX_TIME_SECONDS;
+    return newLines.length > 0 && hasValidTime ? [{ ...cue, text: newLines.join(' ') }] : [];
+  });
+}
+
+/** Parses WebVTT or SubRip text. */
+export async function parseCaptions(text: string): Promise<Cue[]> {
+  const content = text.trimStart();
+  const type = content.startsWith('WEBVTT') ? 'vtt' : 'srt';
+  const { cues } = await parseText(content, { type, errors: false });
+  return cleanCues(
+    cues.map((cue) => ({
+      startSeconds: cue.startTime,
+      endSeconds: cue.endTime,
+      text: decodeCueText(cue.text),
+    })),
+  );
+}

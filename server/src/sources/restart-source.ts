@@ -1,0 +1,81 @@
+import { MAX_NOTE_LENGTH } from '@riffle/domain';
+
+import type { ServerContext } from '../context';
+import type { Transaction } from '../database/client';
+import { composeTranscript } from '../extraction/transcript/compose-transcript';
+import { parsePastedTranscript } from '../extraction/transcript/pasted-transcript';
+import type { ExtractedText } from '../generation/types';
+import { ApiError } from '../http/api-error';
+import { getSourceText, lockSource, type SourceSummary, updateSource } from './queries';
+import {
+  hasEnoughContent,
+  normalizeText,
+  realignSegments,
+  requireEnoughContent,
+} from './source-text';
+import { startExtraction, startGeneration } from './start-source';
+
+type SourceReference = Pick<SourceSummary, 'id' | 'ownerId'>;
+
+export function isRunning({ status }: Pick<SourceSummary, 'status'>): boolean {
+  return status !== 'ready' && status !== 'failed';
+}
+
+/** Generates from the stored text, or extracts again when there is too little of it. */
+async function restartSource(
+  context: ServerContext,
+  transaction: Transaction,
+  source: SourceSummary,
+): Promise<void> {
+  const { text } = await getSourceText(transaction, source.id);
+  if (hasEnoughContent(text)) await startGeneration(context, transaction, source);
+  else await startExtraction(context, transaction, source);
+}
+
+async function applyCorrection(
+  { kind }: SourceSummary,
+  original: ExtractedText,
+  text: string,
+): Promise<ExtractedText> {
+  if (kind === 'note' && text.length > MAX_NOTE_LENGTH) {
+    throw new ApiError('invalid_input', `text: A note has at most ${MAX_NOTE_LENGTH} characters`);
+  }
+  const cues = kind === 'video' || kind === 'audio' ? await parsePastedTranscript(text) : [];
+  if (cues.length > 0) return composeTranscript(cues);
+  return { text, segments: realignSegments(original, text) };
+}
+
+/** Runs a failed source again. Any other source is left alone, so a repeated request is harmless. */
+export function retrySource(context: ServerContext, reference: SourceReference): Promise<void> {
+  return context.database.transaction(async (transaction) => {
+    const source = await lockSource(transaction, reference);
+    if (source?.status === 'failed') await restartSource(context, transaction, source);
+  });
+}
+
+/** Generates again, from `correctedText` if the user corrected the text or pasted a transcript. */
+export function regenerateSource(
+  context: ServerContext,
+  reference: SourceReference,
+  correctedText: string | undefined,
+): Promise<void> {
+  return context.database.transaction(async (transaction) => {
+    const source = await lockSource(transaction, reference);
+    if (!source) return;
+    if (isRunning(source)) {
+      throw new ApiError('source_busy', `Source ${source.id} has status ${source.status}`);
+    }
+    if (correctedText !== undefined) {
+      const original = await getSourceText(transaction, source.id);
+      const { text, segments } = await applyCorrection(
+        source,
+        original,
+        normalizeText(correctedText),
+      );
+      requireEnoughContent(text);
+      const changes = { extractedText: text, segments, unreadablePageNumbers: [] };
+      await updateSource(transaction, source.id, changes, context.getNow());
+    }
+    await restartSource(context, transaction, source);
+  });
+}
