@@ -9,6 +9,7 @@ export function addSettingsRoutes(server: FakeServer): { blockedPeople: Schemas[
   server.on('post', '/blocks', () => undefined);
   server.on('delete', '/blocks/{userId}', ({ params }) => {
     data.blockedPeople = data.blockedPeople.filter(({ id }) => id !== params.userId);
+    return undefined;
   });
   server.on('post', '/reports', () => undefined);
 
