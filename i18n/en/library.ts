@@ -135,11 +135,6 @@ export const libraryMessages = {
     add: 'Add',
     addDescription: 'A photo, PDF, video, recording or note',
     unavailable: "Couldn't load the sources",
-    regenerate: 'Regenerate cards from this source',
-    regenerateTitle: 'Write the cards again?',
-    regenerateMessage:
-      "Cards you edited stay, and so does your progress on topics that remain. Deleted cards don't come back.",
-    regenerateConfirm: 'Regenerate',
   },
   card: {
     edit: 'Edit card',
@@ -189,5 +184,7 @@ export const libraryMessages = {
       correct_option_missing: 'Tap the circle beside the right option.',
     },
   },
-  errors: {},
+  errors: {
+    not_owner: "Only the deck's owner can do that.",
+  },
 } as const;

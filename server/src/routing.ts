@@ -7,6 +7,7 @@ import { cardFileRoutes } from './card-files/routes';
 import { cardRoutes } from './cards/routes';
 import { chatRoutes } from './chat/routes';
 import { deckRoutes } from './decks/routes';
+import { groupRoutes } from './groups/routes';
 import { healthRoutes } from './http/health';
 import { liveRoutes } from './live/routes';
 import { mediaRoutes } from './media/routes';
@@ -28,6 +29,7 @@ export const routing: Routing = {
   ...peopleRoutes,
   ...activityRoutes,
   ...cardFileRoutes,
+  ...groupRoutes,
   ...chatRoutes,
   ...liveRoutes,
 };

@@ -1,6 +1,8 @@
 import { addAuthRoutes } from './auth';
 import { createFakeServer } from './fake-server';
 import { addSettingsRoutes } from './settings';
+import { addGroupRoutes } from './groups';
+import { addLibraryRoutes } from './library';
 import { addStudyRoutes } from './study';
 
 export { FakeApiError } from './fake-server';
@@ -13,6 +15,8 @@ export function createApiFake() {
   const auth = addAuthRoutes(server);
   const settings = addSettingsRoutes(server);
   const study = addStudyRoutes(server);
+  addLibraryRoutes(server, auth, study);
+  const groups = addGroupRoutes(server);
 
-  return { ...server, auth, settings, study };
+  return { ...server, auth, settings, study, groups };
 }
