@@ -11,6 +11,10 @@ const previewTokenStorage: Services['tokenStorage'] = {
   clear: async () => localStorage.removeItem(TOKEN_KEY),
 };
 
+const previewShareSheet: Services['shareSheet'] = {
+  shareText: async (text) => void prompt('On a phone, this opens the share sheet with:', text),
+};
+
 const previewSystemSettings: Services['systemSettings'] = {
   open: async () => alert("On a phone, this opens Riffle's page in the system settings."),
 };
@@ -24,6 +28,7 @@ export function createPreviewServices(apiUrl: string): Services {
     ...createDeviceServices(apiUrl),
     notifications: previewNotifications,
     screenReader: previewScreenReader,
+    shareSheet: previewShareSheet,
     systemSettings: previewSystemSettings,
     tokenStorage: previewTokenStorage,
   };

@@ -4,6 +4,7 @@ import type { Clock } from './device/clock';
 import type { Connectivity } from './device/connectivity';
 import type { Notifications } from './device/notifications';
 import type { ScreenReader } from './device/screen-reader';
+import type { ShareSheet } from './device/share-sheet';
 import type { Sqlite } from './device/sqlite';
 import type { SystemSettings } from './device/system-settings';
 import type { TokenStorage } from './device/token-storage';
@@ -18,6 +19,7 @@ export interface Services {
   fetch: SendRequest;
   notifications: Notifications;
   screenReader: ScreenReader;
+  shareSheet: ShareSheet;
   sqlite: Sqlite;
   systemSettings: SystemSettings;
   tokenStorage: TokenStorage;

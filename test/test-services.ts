@@ -58,6 +58,7 @@ export function createTestServices(fake: ApiFake): Services {
     fetch: fake.fetch,
     notifications: createFakeNotifications(),
     screenReader: { subscribe: () => () => undefined },
+    shareSheet: { shareText: jest.fn(async () => undefined) },
     sqlite: createMemorySqlite(),
     systemSettings: { open: jest.fn(async () => undefined) },
     tokenStorage: createMemoryTokenStorage(),

@@ -54,11 +54,7 @@ async function normalizeLog(connection: SqliteConnection, log: ReviewLog): Promi
 }
 
 /** The count stops at the highest target, so its cost does not grow with the library. */
-async function readMasteryStatistics(
-  connection: SqliteConnection,
-  { state, lapses }: ReviewState,
-): Promise<Partial<AchievementStatistics>> {
-  if (state !== 'mastered') return {};
+export async function countMasteredCards(connection: SqliteConnection): Promise<number> {
   const [row] = await connection.getAllAsync<{ cardCount: number }>(
     `SELECT count(*) AS cardCount FROM (
        SELECT 1 FROM review_states
@@ -66,8 +62,16 @@ async function readMasteryStatistics(
      )`,
     [ACHIEVEMENT_RULES.mastered_500.target],
   );
+  return row?.cardCount ?? 0;
+}
+
+async function readMasteryStatistics(
+  connection: SqliteConnection,
+  { state, lapses }: ReviewState,
+): Promise<Partial<AchievementStatistics>> {
+  if (state !== 'mastered') return {};
   return {
-    masteredCardCount: row?.cardCount,
+    masteredCardCount: await countMasteredCards(connection),
     recoveredCardCount: lapses >= RECOVERED_CARD_LAPSE_COUNT ? 1 : 0,
   };
 }

@@ -5,6 +5,7 @@ import { deviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
 import { createDeviceNotifications } from './notifications';
 import { deviceScreenReader } from './screen-reader';
+import { deviceShareSheet } from './share-sheet';
 import { deviceSqlite } from './sqlite';
 import { deviceSystemSettings } from './system-settings';
 import { deviceTokenStorage } from './token-storage';
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): Services {
     fetch: (url, init) => fetch(url, init),
     notifications: createDeviceNotifications(),
     screenReader: deviceScreenReader,
+    shareSheet: deviceShareSheet,
     sqlite: deviceSqlite,
     systemSettings: deviceSystemSettings,
     tokenStorage: deviceTokenStorage,

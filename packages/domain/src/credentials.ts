@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { HANDLE_PATTERN, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './limits';
+import {
+  HANDLE_PATTERN,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_PASSWORD_LENGTH,
+  MIN_PASSWORD_LENGTH,
+} from './limits';
 
 const MAX_EMAIL_LENGTH = 254;
 export const RESET_CODE_LENGTH = 8;
@@ -14,6 +19,7 @@ export const SIGN_IN_METHODS = ['password', ...SIGN_IN_PROVIDERS] as const;
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).check(z.email());
 export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+export const displayNameSchema = z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH);
 export const handleSchema = z.string().trim().toLowerCase().regex(HANDLE_PATTERN);
 export const resetCodeSchema = z
   .string()

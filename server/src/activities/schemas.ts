@@ -4,16 +4,16 @@ import { z } from 'zod';
 
 import { personSchema } from '../people/person';
 
-const activityDeckSchema = z.object({ id: z.uuid(), title: z.string(), cardCount: z.int() });
+const deckShape = { id: z.uuid(), title: z.string(), cardCount: z.int() };
 
 const payloadSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('studied'),
-    deck: activityDeckSchema.nullable().describe('Null for decks that the caller may not see'),
+    deck: z.object(deckShape).nullable().describe('Null for decks that the caller may not see'),
     reviewCount: z.int(),
     correctCount: z.int(),
   }),
-  z.object({ kind: z.literal('deckCreated'), deck: activityDeckSchema }),
+  z.object({ kind: z.literal('deckCreated'), deck: z.object(deckShape) }),
   z.object({ kind: z.literal('levelUp'), level: z.int() }),
   z.object({ kind: z.literal('achievement'), code: z.enum(ACHIEVEMENT_CODES) }),
 ]);

@@ -1,3 +1,4 @@
+import { rankByWeeklyXp } from '@riffle/domain';
 import { and, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -82,9 +83,9 @@ export async function listWeeklyRanking(
   now: Date,
 ): Promise<z.output<typeof rankingEntrySchema>[]> {
   const members = await listViewerAndFriends(database, viewerId, now);
-  const entries = members
-    .flatMap(({ person, totals }) => (totals ? [{ person, weeklyXp: totals.weeklyXp }] : []))
-    .sort((first, second) => second.weeklyXp - first.weeklyXp);
-  const sortedXp = entries.map((entry) => entry.weeklyXp);
-  return entries.map((entry) => ({ ...entry, rank: sortedXp.indexOf(entry.weeklyXp) + 1 }));
+  return rankByWeeklyXp(
+    members.flatMap(({ person, totals }) =>
+      totals ? [{ person, weeklyXp: totals.weeklyXp }] : [],
+    ),
+  );
 }

@@ -1,4 +1,4 @@
-import { handleSchema, MAX_DISPLAY_NAME_LENGTH, REVIEW_PACES, VISIBILITIES } from '@riffle/domain';
+import { displayNameSchema, handleSchema, REVIEW_PACES, VISIBILITIES } from '@riffle/domain';
 import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 
@@ -19,7 +19,7 @@ export const userRoutes: Routing = {
   'patch /me': userEndpoints.build({
     operationId: 'updateMe',
     input: z.object({
-      displayName: z.string().trim().min(1).max(MAX_DISPLAY_NAME_LENGTH).optional(),
+      displayName: displayNameSchema.optional(),
       handle: handleSchema.optional(),
       timezone: timezoneSchema.optional(),
       progressVisibility: z.enum(VISIBILITIES).optional(),

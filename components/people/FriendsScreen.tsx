@@ -1,0 +1,42 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChipGroup } from '@/components/ui';
+import { colors, sizes, spacing } from '@/constants/theme';
+
+import { PeopleSection } from './PeopleSection';
+
+const SECTIONS = ['people'] as const;
+
+/** The section is a route parameter, so that a link can open any of them. */
+export function FriendsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ section?: string }>();
+  const section = SECTIONS.find((name) => name === params.section) ?? 'people';
+
+  return (
+    <View style={styles.screen}>
+      <View style={styles.chips}>
+        <ChipGroup
+          options={SECTIONS.map((value) => ({ value, label: t(`people.sections.${value}`) }))}
+          value={section}
+          onChange={(value) => router.setParams({ section: value })}
+        />
+      </View>
+      {section === 'people' && <PeopleSection />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  chips: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+});

@@ -1,0 +1,68 @@
+import { calculateLevelProgress, sumStudyTotals } from '@riffle/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FollowButton } from '@/components/people/FollowButton';
+import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { Text } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import type { Schemas } from '@/services/api/types';
+
+import { FollowCounts } from './FollowCounts';
+
+interface Props {
+  profile: Schemas['Profile'];
+  /** Undefined while it is loading or hidden. */
+  progress: Schemas['PersonProgress'] | undefined;
+}
+
+function StatusLine({ profile, progress }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  if (progress?.currentStudy) {
+    const title = progress.currentStudy.deckTitle;
+    return (
+      <Text variant="caption" color={colors.success} numberOfLines={2}>
+        {title === null ? t('profile.studyingNow') : t('profile.studyingDeckNow', { title })}
+      </Text>
+    );
+  }
+  if (!profile.isFollower || profile.isFollowing) return null;
+  return <Text variant="captionStrong">{t('people.follow.followsYou')}</Text>;
+}
+
+export function FriendHeader({ profile, progress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { handle } = profile;
+  const level = progress && calculateLevelProgress(sumStudyTotals(progress.dailySummaries).xp);
+
+  return (
+    <>
+      <View style={styles.identity}>
+        <PersonAvatar person={profile} size={88} ringProgress={level?.fraction} />
+        <View style={styles.text}>
+          <Text variant="title" role="heading" numberOfLines={2}>
+            {profile.displayName}
+          </Text>
+          <Text color={colors.textSecondary}>
+            {level
+              ? t('profile.handleAndLevel', { handle, level: level.level })
+              : t('people.handle', { handle })}
+          </Text>
+          <StatusLine profile={profile} progress={progress} />
+          <FollowCounts profile={profile} />
+        </View>
+      </View>
+      <View style={styles.buttons}>
+        <FollowButton person={profile} size="regular" style={styles.button} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  button: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+import { format } from 'date-fns/format';
+
+export function formatMilestoneDate(at: string): string {
+  return format(at, 'd MMM yyyy');
+}

@@ -1,0 +1,19 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+
+import { useAccount } from '@/hooks/useAccount';
+import { unwrapResponse } from '@/services/api/client';
+import type { Schemas } from '@/services/api/types';
+
+export const ACTIVITIES_KEY = ['people', 'activities'];
+
+export function useActivities(): UseInfiniteQueryResult<Schemas['Activity'][]> {
+  const { api } = useAccount();
+  return useInfiniteQuery({
+    queryKey: ACTIVITIES_KEY,
+    queryFn: ({ pageParam: cursor }) =>
+      unwrapResponse(api.GET('/activities', { params: { query: { cursor } } })),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.activities),
+  });
+}
