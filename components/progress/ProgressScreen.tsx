@@ -1,9 +1,10 @@
 import { countCards, summarizeProgress } from '@riffle/domain';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { QueryContent, Screen, Skeleton } from '@/components/ui';
-import { radii } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useOwnProgress } from '@/hooks/progress/useOwnProgress';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
@@ -54,7 +55,7 @@ export function ProgressScreen(): ReactElement {
   const initialSync = { data: undefined, error, isFetching: isSyncing, refetch: syncNow };
 
   return (
-    <Screen isTab onRefresh={syncNow}>
+    <Screen isTab onRefresh={syncNow} contentStyle={styles.content}>
       <QueryContent
         query={isInitialSyncComplete ? progress : initialSync}
         skeleton={SKELETON_HEIGHTS.map((height) => (
@@ -66,3 +67,7 @@ export function ProgressScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md },
+});

@@ -10,6 +10,8 @@ import { formatCalendarDate, formatDayLabel } from './format-progress';
 
 const CHART_HEIGHT = 100;
 const MIN_BAR_HEIGHT = 3;
+/** With fewer days of reviews, every day gets a track, so that the chart keeps its shape. */
+const MIN_DAY_COUNT_WITHOUT_TRACKS = 10;
 
 interface Props {
   /** Oldest first, ending with today. */
@@ -29,6 +31,7 @@ export function ReviewsChart({ days, selectedDate, onSelectDate }: Props): React
   const { t } = useTranslation();
   // The scale has a floor, so that a first review does not draw a full bar.
   const maxCount = Math.max(STREAK_REVIEW_COUNT, ...days.map((day) => day.reviewCount));
+  const hasTracks = days.filter((day) => day.reviewCount > 0).length < MIN_DAY_COUNT_WITHOUT_TRACKS;
   const axisLabels = days
     .filter((_, index) => index === 0 || index === Math.floor((days.length - 1) / 2))
     .map((day) => formatCalendarDate(day.date, 'd MMM'));
@@ -47,9 +50,11 @@ export function ReviewsChart({ days, selectedDate, onSelectDate }: Props): React
               role="button"
               aria-label={formatDayLabel(day)}
               onPress={() => onSelectDate(isSelected ? null : day.date)}
-              style={[styles.column, isSelected && styles.selectedColumn]}
+              style={styles.column}
             >
-              <View style={[styles.bar, { height, backgroundColor }]} />
+              <View style={[styles.track, (hasTracks || isSelected) && styles.visibleTrack]}>
+                <View style={[styles.bar, { height, backgroundColor }]} />
+              </View>
             </Pressable>
           );
         })}
@@ -73,8 +78,9 @@ export function ReviewsChart({ days, selectedDate, onSelectDate }: Props): React
 const styles = StyleSheet.create({
   chart: { gap: spacing.sm },
   bars: { height: CHART_HEIGHT, flexDirection: 'row' },
-  column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', borderRadius: 4 },
-  selectedColumn: { backgroundColor: colors.overlay },
-  bar: { width: '72%', borderRadius: 4 },
+  column: { flex: 1, alignItems: 'center' },
+  track: { flex: 1, width: '72%', justifyContent: 'flex-end', borderRadius: 4 },
+  visibleTrack: { backgroundColor: withOpacity(colors.primary, 0.04) },
+  bar: { borderRadius: 4 },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   concept: { flex: 1 },
-  bar: { width: '28%' },
+  bar: { width: '28%', flexShrink: 1 },
   percent: { minWidth: 34 },
 });

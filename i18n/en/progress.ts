@@ -7,8 +7,8 @@ export const progressMessages = {
     underMinute: '<1 min',
   },
   level: {
-    title: 'Level {{level}}',
-    remaining: '{{xp, number}} XP to level {{level}}',
+    title: 'Level\u00A0{{level}}',
+    remaining: '{{xp, number}} XP to level\u00A0{{level}}',
     streak_one: '{{count}} day',
     streak_other: '{{count}} days',
     streakLabel: '{{count}}-day streak',
@@ -55,7 +55,7 @@ export const progressMessages = {
   },
   forecast: {
     title: 'Coming up',
-    dueToday: '{{count, number}} due today',
+    dueToday: '{{count, number}} due by midnight',
     dayLabel_one: '{{day}}: {{count}} card due',
     dayLabel_other: '{{day}}: {{count}} cards due',
     empty: 'Nothing is due in the next 7 days',

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { NEW_REVIEW_STATE, scheduleReview } from '@riffle/domain';
 
+import type { DeckRow } from '../src/decks/tables';
 import type { ReviewLog } from '../src/reviews/review-log';
 import type { SyncPage } from '../src/reviews/schemas';
-import type { TestUser } from './factories';
+import { createTestCard, createTestDeck, createTestUser, type TestUser } from './factories';
+import type { TestServer } from './test-server';
 
 export type LogBody = Omit<ReviewLog, 'at'> & { at: string };
 
@@ -33,4 +35,13 @@ export async function syncReviews(
 ): Promise<SyncPage> {
   const response = await user.api.post('/reviews/sync').send({ logs, cursor }).expect(200);
   return response.body as SyncPage;
+}
+
+/** A user with one deck of one card. */
+export async function createTestLearner(
+  server: TestServer,
+): Promise<{ user: TestUser; deck: DeckRow; cardId: string }> {
+  const user = await createTestUser(server);
+  const deck = await createTestDeck(server, user);
+  return { user, deck, cardId: (await createTestCard(server, deck)).id };
 }

@@ -1,21 +1,19 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
-import { createTestCard, createTestDeck, createTestUser } from '../../test/factories';
-import { buildLogBodies, buildLogBody, syncReviews } from '../../test/review-factories';
+import { createTestUser } from '../../test/factories';
+import {
+  buildLogBodies,
+  buildLogBody,
+  createTestLearner,
+  syncReviews,
+} from '../../test/review-factories';
 import { startTestServer } from '../../test/test-server';
 import { getUser } from '../users/queries';
 import { reviewLogs } from './tables';
 
 const server = await startTestServer();
 const { database } = server.context;
-
-async function createLearner() {
-  const user = await createTestUser(server);
-  const deck = await createTestDeck(server, user);
-  const card = await createTestCard(server, deck);
-  return { user, deck, cardId: card.id };
-}
 
 function listLogs(userId: string) {
   return database
@@ -27,7 +25,7 @@ function listLogs(userId: string) {
 
 describe('POST /reviews/sync: upload', () => {
   it('returns the state of the log, due its interval after `at`', async () => {
-    const { user, cardId } = await createLearner();
+    const { user, cardId } = await createTestLearner(server);
 
     const page = await syncReviews(user, [
       buildLogBody({ cardId, at: '2025-05-10T10:00:00.123Z' }),
@@ -78,7 +76,7 @@ describe('POST /reviews/sync: upload', () => {
   });
 
   it('counts each log once when overlapping batches arrive concurrently', async () => {
-    const { user, cardId } = await createLearner();
+    const { user, cardId } = await createTestLearner(server);
     const logs = buildLogBodies(12, { cardId });
 
     await Promise.all([4, 8, 12, 12, 8].map((count) => syncReviews(user, logs.slice(0, count))));
@@ -106,7 +104,7 @@ describe('POST /reviews/sync: upload', () => {
   });
 
   it('keeps the state of the later log when the earlier one arrives last', async () => {
-    const { user, cardId } = await createLearner();
+    const { user, cardId } = await createTestLearner(server);
     await syncReviews(user, [
       buildLogBody({ cardId, result: 'again', at: '2025-05-10T10:05:00Z' }),
     ]);
@@ -118,7 +116,7 @@ describe('POST /reviews/sync: upload', () => {
   });
 
   it('breaks a tie in `at` by the greater id', async () => {
-    const { user, cardId } = await createLearner();
+    const { user, cardId } = await createTestLearner(server);
     const greaterId = 'ffffffff-0000-4000-8000-000000000000';
     const lesserId = '00000000-0000-4000-8000-000000000000';
     await syncReviews(user, [buildLogBody({ id: greaterId, cardId, result: 'easy' })]);
@@ -145,7 +143,7 @@ describe('POST /reviews/sync: upload', () => {
 
   it('lets a later log win over one from a clock that is a year ahead', async () => {
     server.setNow('2025-05-10T10:00:00Z');
-    const { user, cardId } = await createLearner();
+    const { user, cardId } = await createTestLearner(server);
     await syncReviews(user, [buildLogBody({ cardId, at: '2026-05-10T10:00:00Z' })]);
     server.setNow('2025-05-10T10:01:00Z');
 
@@ -157,7 +155,7 @@ describe('POST /reviews/sync: upload', () => {
   });
 
   it("awards XP but stores no state for a card of another user's private deck", async () => {
-    const { cardId } = await createLearner();
+    const { cardId } = await createTestLearner(server);
     const user = await createTestUser(server);
 
     const page = await syncReviews(user, [buildLogBody({ cardId })]);
@@ -166,7 +164,7 @@ describe('POST /reviews/sync: upload', () => {
   });
 
   it('keeps XP and logs when their deck is deleted', async () => {
-    const { user, deck, cardId } = await createLearner();
+    const { user, deck, cardId } = await createTestLearner(server);
     await syncReviews(user, [buildLogBody({ cardId })]);
 
     await user.api.delete(`/decks/${deck.id}`).expect(204);
