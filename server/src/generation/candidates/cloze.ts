@@ -1,15 +1,18 @@
 import { isSelfContained, measureSpecificity } from '../grammar/context-dependence';
-import { compilePattern, matchAll } from '../grammar/token-pattern';
+import { compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
 import { isFiniteVerb, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 
 const MAX_CLAUSE_LENGTH = 195;
-const MIN_SPECIFICITY = 2.5;
+const MIN_SPECIFICITY = 1;
 
 /** A trailing part that a clause can lose without changing what it asserts. */
 const OPTIONAL_TAIL = compilePattern(`
-  (?<tail> : | — | , (which | such as | including | because | so | as | although | though | but | where | while
+  (?<! (, | —) (called | known as) WORD{1,4}) (?<tail> : | — | , (which | for (example | instance) | such as | including | because | so | as | although | though | but | where | while
     | #ADVERB? #GERUND (?! , | and | or)))`);
+
+/** What is left of "The heart, which pumps blood, has four chambers" when it is cut too early. */
+const INTERRUPTED_SUBJECT = compilePattern('^ PHRASE OF_PHRASE* (, | —) WORD+ $');
 
 function hasMainVerb(tokens: Token[]): boolean {
   const mainStart =
@@ -27,7 +30,12 @@ export function shortenClause(tokens: Token[], lastToken?: Token): Token[] | nul
     .filter((length) => length >= minLength)
     .map((length) => tokens.slice(0, length))
     .find((start) => renderTokens(start).length <= MAX_CLAUSE_LENGTH && isSelfContained(start));
-  return clause && hasMainVerb(clause) && clause.at(-1)?.word !== ':' ? clause : null;
+  return clause &&
+    hasMainVerb(clause) &&
+    !hasMatch(INTERRUPTED_SUBJECT, clause) &&
+    clause.at(-1)?.word !== ':'
+    ? clause
+    : null;
 }
 
 /** Splits the clause around `answer`, or returns null if the rest would not identify the answer. */

@@ -4,20 +4,22 @@ import {
   hasUnresolvedPronoun,
   measureSpecificity,
 } from '../grammar/context-dependence';
-import { isSubjectiveAdjective } from '../grammar/general-vocabulary';
+import { canStartTerm, isSubjectiveAdjective } from '../grammar/general-vocabulary';
 import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
 import { isNoun } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { createWordSet } from '../text/words';
+
+import type { Term } from './types';
 
 const MIN_SPECIFICITY = 1.5;
 
 /** Where a defining phrase ends and a comment on it begins. */
 const COMMENT_START = compilePattern(`
   ^ (?<phrase> ANY{2,}?)
-  ( — | : | ; | ,? (because | although | whereas) | ,? and #ADVERB? #BE
+  ( — | : | ; | , because | ,? (although | whereas) | ,? and (, #GERUND | #ADVERB? #BE)
   | , (such as | like | including | which | but | so | as | while | where | with | for (example | instance)
-      | e.g. | i.e. | that is | #ADVERB (#PREPOSITION | #PAST | #GERUND) | #GERUND (?! , | and | or)
+      | e.g. | i.e. | similar to | each | that is | #ADVERB (#PREPOSITION | #PAST | #GERUND) | #GERUND (?! , | and | or)
       | and (#AUXILIARY | #PRONOUN | #DEMONSTRATIVE | so) | #BE | #AUXILIARY) )`);
 
 const INCOMPLETE_END = compilePattern(
@@ -25,8 +27,13 @@ const INCOMPLETE_END = compilePattern(
 );
 
 /** A noun phrase that runs into a main verb is a clause. */
-const CLAUSE_START = compilePattern(
-  '^ PHRASE OF_PHRASE* #ADVERB? (#BE | #AUXILIARY | #PRESENT | #VERB)',
+const CLAUSE_START = compilePattern(`
+  ^ (#PRONOUN (?<! anything | something | someone)
+    | ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | to #VERB) ANY)+ (#BE | #AUXILIARY | #PAST (#ARTICLE | #POSSESSIVE | #NAME | that)))`);
+
+/** A relative clause without "that": "the skills people have". */
+const CONTACT_CLAUSE = compilePattern(
+  'HEAD (#ARTICLE MODIFIER* HEAD | people | things) (#AUXILIARY | #BE)',
 );
 
 /** "X is a consequence of Y" relates X to something without saying what X is. */
@@ -35,32 +42,51 @@ const RELATIONAL_NOUNS = new Set(
     ...createWordSet(`
       advantage aspect attempt basis beginning case cause challenge concern consequence constituent
       example exception factor feature focus generalization goal issue key matter opposite problem
-      question reason restatement result reverse sign subject success thing time topic`),
+      part question reason restatement result reverse sign step violation subject success thing time topic`),
   ].map(removeInflection),
 );
 
+export function removeComment(tokens: Token[]): Token[] {
+  return matchFirst(COMMENT_START, tokens)?.phrase ?? tokens;
+}
+
+function findHeadIndex(phrase: Token[]): number {
+  return phrase.findIndex((token, index) => isNoun(token) && !isNoun(phrase[index + 1]));
+}
+
+export function agreesInNumber(definition: Token[], term: Term): boolean {
+  const isPlural = definition[findHeadIndex(definition)]?.tag === 'PLURAL';
+  // A singular term may be a collective: "antimatter, particles with ...".
+  return isPlural ? term.isPlural || term.article === '' : !term.isPlural;
+}
+
 /** Returns the defining phrase at the start of `tokens`, or null if it cannot stand alone. */
-export function extractDefinition(tokens: Token[]): Token[] | null {
-  const phrase = matchFirst(COMMENT_START, tokens)?.phrase ?? tokens;
+export function extractDefinition(
+  tokens: Token[],
+  minSpecificity = MIN_SPECIFICITY,
+): Token[] | null {
+  const phrase = removeComment(tokens);
   const isUsable =
-    measureSpecificity(phrase) >= MIN_SPECIFICITY &&
+    measureSpecificity(phrase) >= minSpecificity &&
     !hasOutsideReference(phrase) &&
     !hasUnresolvedPronoun(phrase) &&
     !hasMatch(INCOMPLETE_END, phrase) &&
-    !hasMatch(CLAUSE_START, phrase);
+    (!hasMatch(CLAUSE_START, phrase) || hasMatch(CONTACT_CLAUSE, phrase));
   return isUsable ? phrase : null;
 }
 
 /** Whether the phrase judges or relates its subject instead of saying what it is. */
 export function isComment(definition: Token[]): boolean {
-  const headIndex = definition.findIndex(
-    (token, index) => isNoun(token) && !isNoun(definition[index + 1]),
-  );
+  const headIndex = findHeadIndex(definition);
   const modifiers = definition.slice(0, Math.max(headIndex, 0));
   return (
     RELATIONAL_NOUNS.has(removeInflection(definition[headIndex]?.word ?? '')) ||
     modifiers.some(
-      (token) => isSubjectiveAdjective(token) || /^(?:not|no|very|another|also)$/.test(token.word),
+      (token) =>
+        (isSubjectiveAdjective(token) && !canStartTerm(token)) ||
+        /^(?:not|no|very|another|also|more|less|many|one|third|second|significant|critical|major)$/.test(
+          token.word,
+        ),
     )
   );
 }

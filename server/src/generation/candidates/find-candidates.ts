@@ -1,7 +1,10 @@
 import { analyzeSentences } from '../grammar/analyze-sentences';
 import type { SourceDocument } from '../structure/types';
 import type { ResolveConceptKey } from '../text/abbreviations';
+import { findBackwardNamings } from './find-backward-namings';
+import { findContrast } from './find-contrast';
 import { findDefinitions } from './find-definitions';
+import { findGlosses } from './find-glosses';
 import { findQuestions } from './find-questions';
 import { findStatements } from './find-statements';
 import { findOutlineFacts } from './find-outline-facts';
@@ -14,7 +17,7 @@ export function analyzeDocument(
   document: SourceDocument,
   resolveConceptKey: ResolveConceptKey,
 ): Material {
-  const analysis = analyzeSentences(document.isEnglish ? document.sentences : []);
+  const analysis = analyzeSentences(document);
   const keyTerms = collectKeyTerms(document, analysis.clauses, resolveConceptKey);
   return { ...document, ...analysis, keyTerms, resolveConceptKey };
 }
@@ -24,6 +27,9 @@ export function findCandidates(material: Material): Candidate[] {
   return [
     ...material.clauses.flatMap((clause) => [
       ...findDefinitions(clause),
+      ...findBackwardNamings(clause, material),
+      ...findContrast(clause, material),
+      ...findGlosses(clause, material),
       ...findQuestions(clause),
       ...findStatements(clause),
     ]),

@@ -1,40 +1,54 @@
-import { countVagueReferences, isIllustration } from '../grammar/context-dependence';
+import {
+  countVagueReferences,
+  isIllustration,
+  isSelfContained,
+  measureSpecificity,
+} from '../grammar/context-dependence';
 import { type Captures, compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
 import { isFiniteVerb, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
+import { measureOverlap } from '../text/stems';
 import { getWordRarity } from '../text/word-rarity';
 import { createCloze } from './cloze';
-import { DEFINITION_PATTERNS, NAMING_PATTERNS, type SentencePattern } from './definition-patterns';
-import { extractDefinition, isComment } from './definition-phrase';
-import { createTerm, isTermLike } from './terms';
-import type { Candidate, Term } from './types';
+import {
+  DEFINITION_PATTERNS,
+  DESCRIPTION_PATTERNS,
+  NAMING_PATTERNS,
+  type SentencePattern,
+} from './definition-patterns';
+import { agreesInNumber, extractDefinition, isComment, removeComment } from './definition-phrase';
+import { isBold, isMinorName, isTermLike, readCapturedTerm } from './terms';
+import type { Candidate, Fact, Term } from './types';
+
+interface Match {
+  entry: SentencePattern;
+  captures: Captures;
+  term: Term;
+  clause: Clause;
+}
+
+/** Returns the fact, and the words of it that say something about the term. */
+type ReadFact = (match: Match) => { fact: Fact; content: Token[] } | null;
 
 /** From this confidence, the wording itself announces a definition. */
 const EXPLICIT_CONFIDENCE = 0.9;
-
-const compileTable = (patterns: SentencePattern[]): (SentencePattern & { pattern: RegExp })[] =>
-  patterns.map((entry) => ({ ...entry, pattern: compilePattern(entry.source) }));
-
-const DEFINITION_TABLE = compileTable(DEFINITION_PATTERNS);
-const NAMING_TABLE = compileTable(NAMING_PATTERNS);
+const UNAMBIGUOUS_SPECIFICITY = 3;
+const MIN_DESCRIPTION_SPECIFICITY = 2.5;
 
 const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
   '^ (this | these) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
 );
-
-function readTerm({ term = [], article, alias, verb }: Captures): Term {
-  const result = createTerm(term, article?.[0]?.word ?? '');
-  if (alias) result.aliases.push(renderTokens(alias));
-  return verb
-    ? { ...result, isPlural: /^(?:are|were)$/.test(verb[0]?.word ?? '') && result.isPlural }
-    : result;
-}
+const NAMING_VERB = /^(?:call|called|known|referred|termed)$/;
+const OBJECT_PRONOUN = compilePattern('(it | them) ($ | #PREPOSITION | #PUNCTUATION)');
+const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
 
 /** Joins the parts of a definition, and turns "this flow of ..." into "the flow of ...". */
-function readDefinition({ definition = [], continuation = [] }: Captures): Token[] {
+function joinDefinition({ definition = [], continuation = [] }: Captures): Token[] {
   const tokens = [
     ...definition,
-    ...continuation.map((token, index) => (index === 0 ? { ...token, text: 'that' } : token)),
+    ...continuation.map((token, index) =>
+      token.word === 'which' && index === 0 ? { ...token, text: 'that' } : token,
+    ),
   ];
   const [first, ...rest] = tokens;
   return first && hasMatch(RICH_DEMONSTRATIVE_PHRASE, tokens)
@@ -49,62 +63,112 @@ function isBackReference({ term = [], article, qualifier }: Captures): boolean {
   return article?.[0]?.word === 'the' && isCommonWord && !qualifier;
 }
 
-function createDefinition(
-  entry: SentencePattern,
-  captures: Captures,
-  clause: Clause,
-): Candidate | null {
-  const definition = extractDefinition(readDefinition(captures));
-  if (!definition || !isTermLike(captures.term ?? [])) return null;
-  const isImplicit = entry.confidence < EXPLICIT_CONFIDENCE;
-  if (
-    isImplicit &&
-    (isComment(definition) || isBackReference(captures) || isIllustration(clause.tokens))
-  ) {
+const readDefinition: ReadFact = ({ entry, captures, term, clause }) => {
+  const content = extractDefinition(
+    joinDefinition(captures),
+    isBold(term, clause) ? 0.5 : undefined,
+  );
+  // "a reward that encourages an action, or a penalty that ..." lists alternatives.
+  if (!content || (!captures.verb && measureOverlap(term.text, renderTokens(content)) === 1))
     return null;
+  const isExplicit = entry.confidence >= EXPLICIT_CONFIDENCE || isBold(term, clause);
+
+  const isDoubtful =
+    isComment(content) ||
+    isBackReference(captures) ||
+    isIllustration(clause.tokens) ||
+    (!captures.verb && !agreesInNumber(content, term));
+  if (!isExplicit && isDoubtful) return null;
+
+  const definition = renderTokens(content);
+  if (isExplicit && hasMatch(TERM_ONLY, content)) {
+    const synonym = { ...term, aliases: [...term.aliases, definition] };
+    return {
+      fact: {
+        kind: 'term-question',
+        term: synonym,
+        prompt: `What is another name for ${definition}?`,
+      },
+      content,
+    };
   }
-  const term = readTerm(captures);
-  const isPast = captures.verb
-    ? /^(?:was|were)$/.test(captures.verb[0]?.word ?? '')
-    : term.category !== 'common' && clause.tokens.find(isFiniteVerb)?.tag === 'PAST';
+  const verb = captures.verb?.[0] ?? clause.tokens.find(isFiniteVerb);
+  const isPast =
+    /^(?:was|were)$/.test(verb?.word ?? '') || (verb?.tag === 'PAST' && term.category !== 'common');
+  const isUnambiguous = isExplicit || measureSpecificity(content) >= UNAMBIGUOUS_SPECIFICITY;
   const qualifier = renderTokens(captures.qualifier ?? []);
   return {
-    concept: term.text,
-    fact: { kind: 'definition', term, definition: renderTokens(definition), qualifier, isPast },
-    confidence: entry.confidence - (isImplicit ? 0.1 * countVagueReferences(definition) : 0),
-    passage: clause.sentence,
-    rule: entry.name,
+    fact: { kind: 'definition', term, definition, qualifier, isPast, isUnambiguous },
+    content,
   };
+};
+
+const readDescription: ReadFact = ({ captures, term }) => {
+  const content = removeComment(captures.description ?? captures.predicate ?? []);
+  // The term is the antecedent of a possessive, but not of an object: "refused to support it".
+  const subject =
+    hasMatch(OBJECT_PRONOUN, content) || !captures.predicate ? [] : (captures.term ?? []);
+  if (
+    !isSelfContained([...subject, ...content]) ||
+    measureSpecificity(content) < MIN_DESCRIPTION_SPECIFICITY
+  )
+    return null;
+  const text = renderTokens(content);
+  const fact: Fact = captures.predicate
+    ? { kind: 'statement', term, predicate: text }
+    : { kind: 'description', term, description: text, topic: '' };
+  return { fact, content };
+};
+
+const readNaming: ReadFact = ({ entry, captures, term, clause }) => {
+  const cloze = createCloze(clause.tokens, captures.term ?? []);
+  const isUnambiguous = entry.confidence >= EXPLICIT_CONFIDENCE;
+  const content = clause.tokens.filter(
+    (token) => !captures.term?.includes(token) && !NAMING_VERB.test(token.word),
+  );
+  if (!cloze || measureSpecificity(content) < MIN_DESCRIPTION_SPECIFICITY) return null;
+  return { fact: { kind: 'cloze', term, ...cloze, isUnambiguous }, content };
+};
+
+const PATTERN_TABLE = (
+  [
+    [DEFINITION_PATTERNS, readDefinition],
+    [DESCRIPTION_PATTERNS, readDescription],
+    [NAMING_PATTERNS, readNaming],
+  ] as const
+).flatMap(([entries, readFact]) =>
+  entries.map((entry) => ({ entry, readFact, pattern: compilePattern(entry.source) })),
+);
+
+/** A fuller description is better; a passing remark about a person or place is seldom a lesson. */
+function adjustConfidence(content: Token[], term: Term): number {
+  const isIncidentalName = isMinorName(term);
+  return (
+    (Math.min(measureSpecificity(content), 5) - 3) * 0.05 -
+    0.06 * countVagueReferences(content) -
+    (isIncidentalName ? 0.25 : 0)
+  );
 }
 
-function createNaming(
-  entry: SentencePattern,
-  captures: Captures,
-  clause: Clause,
-): Candidate | null {
-  const term = readTerm(captures);
-  const cloze = isTermLike(captures.term ?? []) && createCloze(clause.tokens, captures.term ?? []);
-  if (!cloze) return null;
-  return {
-    concept: term.text,
-    fact: { kind: 'cloze', term, ...cloze, isUnambiguous: entry.confidence >= EXPLICIT_CONFIDENCE },
-    confidence: entry.confidence - 0.1 * countVagueReferences(clause.tokens),
-    passage: clause.sentence,
-    rule: entry.name,
-  };
-}
-
+/** Finds the terms that a clause defines, describes or names. */
 export function findDefinitions(clause: Clause): Candidate[] {
-  return [
-    ...DEFINITION_TABLE.flatMap((entry) =>
-      matchAll(entry.pattern, clause.tokens).map((captures) =>
-        createDefinition(entry, captures, clause),
-      ),
-    ),
-    ...NAMING_TABLE.flatMap((entry) =>
-      matchAll(entry.pattern, clause.tokens).map((captures) =>
-        createNaming(entry, captures, clause),
-      ),
-    ),
-  ].filter((candidate) => candidate !== null);
+  return PATTERN_TABLE.flatMap(({ entry, readFact, pattern }) =>
+    matchAll(pattern, clause.tokens).flatMap((captures) => {
+      if (!isTermLike(captures.term ?? [])) return [];
+      const term = readCapturedTerm(captures);
+      const result = readFact({ entry, captures, term, clause });
+      if (!result) return [];
+      const isAnecdote =
+        result.fact.kind === 'definition' && result.fact.isPast && term.category === 'common';
+      const confidence =
+        entry.confidence + adjustConfidence(result.content, term) - (isAnecdote ? 0.1 : 0);
+      return {
+        concept: term.text,
+        fact: result.fact,
+        confidence,
+        passage: clause.passage,
+        rule: entry.name,
+      };
+    }),
+  );
 }

@@ -1,3 +1,5 @@
+import { CLOZE_BLANK } from '@riffle/domain';
+
 import { hasOutsideReference } from '../grammar/context-dependence';
 import { parseLabelledLine } from '../structure/labelled-line';
 import { joinPassages } from '../structure/split-sentences';
@@ -6,7 +8,7 @@ import { countWords, removeFinalPunctuation } from '../text/words';
 import { isEditorialLabel } from './labels';
 import type { Candidate, Material } from './types';
 
-const MIN_ITEM_COUNT = 2;
+const MIN_ITEM_COUNT = 3;
 const MAX_ITEM_COUNT = 7;
 const MAX_ITEM_WORD_COUNT = 7;
 const MAX_STEP_WORD_COUNT = 16;
@@ -16,6 +18,8 @@ const SEQUENCE_TITLE = /\b(?:steps?|stages?|phases?|procedure|process|cycle|orde
 const PLURAL_TITLE =
   /^(?:the )?(?<phrase>(?:[\w-]+ ){0,3}[\w-]+[^su\W]s(?: (?:of|in|for|to) .+)?)$/i;
 const THERE_ARE = /^there are (?<phrase>(?:two|three|four|five|six|seven|\d) .+)$/i;
+const SUBJECT_HAS =
+  /^(?<subject>[\w -]+?)(?: is [^,]+, and)? (?:has|have) (?:many|several|\d|two|three|four|five|six) (?<parts>(?:\w+ )?\w+s)\b/i;
 const SUBJECT_ARE = /^the (?<phrase>.+) (?:are|include)$/i;
 
 function writeListPrompt(
@@ -24,10 +28,14 @@ function writeListPrompt(
   isSequence: boolean,
   material: Material,
 ): string | null {
-  if (!material.isEnglish) return `${title}: … (${itemCount})`;
-  const phrase = [THERE_ARE, SUBJECT_ARE, PLURAL_TITLE]
-    .map((pattern) => pattern.exec(title)?.groups?.phrase)
-    .find(Boolean);
+  if (!material.isEnglish)
+    return `${title}: ${Array<string>(itemCount).fill(CLOZE_BLANK).join(', ')}`;
+  const { subject: owner, parts } = SUBJECT_HAS.exec(title)?.groups ?? {};
+  const phrase = owner
+    ? `${parts} of ${owner.toLowerCase()}`
+    : [THERE_ARE, SUBJECT_ARE, PLURAL_TITLE]
+        .map((pattern) => pattern.exec(title)?.groups?.phrase)
+        .find(Boolean);
   if (!phrase) return isSequence ? `${title}: what are the ${itemCount} steps, in order?` : null;
   const tokens = material.tokenize(`the ${phrase}`);
   if (hasOutsideReference(tokens) || tokens.some(({ tag }) => tag === 'BE')) return null;
@@ -40,7 +48,7 @@ export function findListFacts(block: Block, material: Material): Candidate[] {
   const { children } = block;
   const lastItem = children.at(-1);
   if (!lastItem || children.length < MIN_ITEM_COUNT || children.length > MAX_ITEM_COUNT) return [];
-  if (children.some(({ kind }) => kind !== 'item')) return [];
+  if (children.some(({ kind, sentences }) => kind !== 'item' || sentences.length === 0)) return [];
 
   const title = removeFinalPunctuation(block.sentences.at(-1)?.text ?? block.text);
   const isSequence = lastItem.isNumbered && SEQUENCE_TITLE.test(title);
@@ -58,7 +66,9 @@ export function findListFacts(block: Block, material: Material): Candidate[] {
     .join('\n');
   return [
     {
-      concept: title.replace(/^there are |^the | (?:are|include)$/gi, ''),
+      concept: material.isEnglish
+        ? prompt.replace(/^What are the |(?:, in order|: what are .*)?\?$/g, '')
+        : title,
       fact: { kind: 'open-question', prompt, answer },
       confidence: 1,
       passage: joinPassages(material.text, block.sentences.at(-1) ?? block, lastItem),

@@ -1,28 +1,40 @@
 import { parseLabelledLine } from '../structure/labelled-line';
 import type { Block } from '../structure/types';
-import { countWords, removeFinalPunctuation } from '../text/words';
+import { countWords, incrementCount, removeFinalPunctuation } from '../text/words';
 import { describeTerm } from './describe-term';
 import { findListFacts } from './find-list-facts';
-import { findWrittenQuestion } from './find-written-question';
+import { findWrittenQuestion, isQuestionOrAnswerLine } from './find-written-question';
 import { isEditorialLabel, readLabel } from './labels';
 import type { Candidate, Material } from './types';
 
+const MAX_TOPIC_LENGTH = 45;
+const MAX_SUBJECT_WORD_COUNT = 7;
+/** A line that recurs this often is part of the template of the notes: "Answer", "Keywords". */
+const MIN_TEMPLATE_COUNT = 3;
+
 const VALUE = /^[<>~≈]?\s?[-−+$€£]?\d[\d.,:/–-]*\s?(?:%|\S{1,12})?$/;
 
+/** Returns the title of the block's parent if it is short and names a subject, or ''. */
+function getTopic({ parent }: Block): string {
+  const title = removeFinalPunctuation(parent?.text ?? '');
+  return title.length > MAX_TOPIC_LENGTH || isEditorialLabel(title) || /[?？(=]/.test(title)
+    ? ''
+    : title;
+}
+
+function isLabelled(block: Block | undefined): boolean {
+  return parseLabelledLine(block?.sentences[0]?.text ?? '') !== null;
+}
+
 /** "Boiling point: 78 °C" and "Location: liver" describe the subject of the line above. */
-function findAttribute(
-  block: Block,
-  label: string,
-  value: string,
-  material: Material,
-): Candidate[] {
-  const subject = removeFinalPunctuation(block.parent?.text ?? '');
-  if (subject === '' || subject.length > 60 || isEditorialLabel(subject)) return [];
+function findAttribute(block: Block, label: string, value: string): Candidate[] {
+  const topic = getTopic(block);
+  if (topic === '' || label.length < 3) return [];
   return [
     {
-      concept: `${subject}: ${label}`,
-      fact: { kind: 'open-question', prompt: `${subject} — ${label}?`, answer: value },
-      confidence: material.isEnglish && VALUE.test(value) ? 0.8 : 1,
+      concept: `${topic}: ${label}`,
+      fact: { kind: 'open-question', prompt: `${topic} — ${label}?`, answer: value },
+      confidence: VALUE.test(value) ? 0.85 : 1,
       passage: block,
       rule: 'attribute',
     },
@@ -31,23 +43,25 @@ function findAttribute(
 
 function findLabelledFact(
   block: Block,
-  repeatedLabels: Set<string>,
+  isInSeries: boolean,
+  labelCounts: Map<string, number>,
   material: Material,
 ): Candidate[] {
   const [sentence] = block.sentences;
   const line = sentence && parseLabelledLine(sentence.text);
   if (!sentence || !line) return [];
   const { label, value } = line;
-  if (repeatedLabels.has(label) || VALUE.test(value))
-    return findAttribute(block, label, value, material);
-
   const term = readLabel(label, material);
-  const fact = term && describeTerm(term, value, material);
+  const fact =
+    term && describeTerm(term, value, block.kind === 'item' ? getTopic(block) : '', material);
+  const isDefinition = fact?.kind === 'definition';
+  const isAttribute = VALUE.test(value) || ((labelCounts.get(label) ?? 0) > 1 && !isDefinition);
+  if (isAttribute) return isInSeries ? findAttribute(block, label, value) : [];
   if (!term || !fact) return [];
-  // In running prose, a colon follows many things other than a term.
-  const isInProse =
-    block.kind === 'paragraph' && block.sentences.length > 2 && sentence.boldTerms.length === 0;
-  const confidence = (fact.kind === 'definition' ? 1.2 : 1.05) - (isInProse ? 0.5 : 0);
+
+  // A single colon or dash follows many things other than a term.
+  const isEntry = isInSeries || sentence.boldTerms.includes(label);
+  const confidence = (isDefinition ? 1.2 : 1.05) - (isEntry ? 0 : 0.5);
   return [{ concept: term.text, fact, confidence, passage: sentence, rule: 'labelled line' }];
 }
 
@@ -57,37 +71,48 @@ function findBulletFact(block: Block, material: Material): Candidate[] {
     parent,
     sentences: [sentence],
   } = block;
-  if (!parent || !sentence || parseLabelledLine(sentence.text) || !material.isEnglish) return [];
-  const isFragment =
-    block.kind === 'item' || (block.sentences.length === 1 && !block.text.endsWith('.'));
-  const term =
-    isFragment &&
-    countWords(parent.text) <= 6 &&
-    readLabel(removeFinalPunctuation(parent.text), material);
-  const fact = term && describeTerm(term, sentence.text, material);
+  if (!parent || !sentence || isLabelled(block) || !material.isEnglish) return [];
+  const isLineOfNotes =
+    block.kind === 'item' || !/\n\s*\n/.test(material.text.slice(parent.offset, block.offset));
+  if (!isLineOfNotes || countWords(parent.text) > MAX_SUBJECT_WORD_COUNT) return [];
+
+  const term = readLabel(removeFinalPunctuation(parent.text), material);
+  const fact = term && describeTerm(term, sentence.text, '', material);
   if (!term || !fact) return [];
   const isFirst = parent.children[0] === block;
   if (fact.kind !== 'statement' && !(isFirst && fact.kind === 'definition')) return [];
-  const confidence = isFirst ? 1.05 : 1;
-  return [{ concept: term.text, fact, confidence, passage: sentence, rule: 'bullet' }];
-}
-
-function findRepeatedLabels(blocks: Block[]): Set<string> {
-  const labels = blocks.flatMap(({ text }) => parseLabelledLine(text)?.label ?? []);
-  const seenLabels = new Set<string>();
-  return new Set(labels.filter((label) => seenLabels.has(label) || !seenLabels.add(label)));
+  return [
+    { concept: term.text, fact, confidence: isFirst ? 1.2 : 1, passage: sentence, rule: 'bullet' },
+  ];
 }
 
 /** Finds the facts that the layout of notes expresses: labels, bullets, lists and questions. */
 export function findOutlineFacts(material: Material): Candidate[] {
-  if (material.isSpeech) return [];
-  const repeatedLabels = findRepeatedLabels(material.blocks);
-  return material.blocks.flatMap((block, index) => {
-    const writtenQuestions = findWrittenQuestion(block, material.blocks[index + 1], material);
-    if (writtenQuestions.length > 0 || /^(?:Q|A|Question|Answer)\d*:/.test(block.text))
-      return writtenQuestions;
+  const { blocks, isSpeech } = material;
+  if (isSpeech) return [];
+  const lineCounts = new Map<string, number>();
+  const labelCounts = new Map<string, number>();
+  for (const { text } of blocks) {
+    incrementCount(lineCounts, text);
+    incrementCount(labelCounts, parseLabelledLine(text)?.label ?? '');
+  }
+  const isTemplate = (block: Block | null): boolean =>
+    (lineCounts.get(block?.text ?? '') ?? 0) >= MIN_TEMPLATE_COUNT;
+
+  return blocks.flatMap((block, index) => {
+    if (isTemplate(block)) return [];
+    const [previous, next] = [blocks[index - 1], blocks[index + 1]];
+    const writtenQuestions = findWrittenQuestion(block, previous, next, material);
+    if (writtenQuestions.length > 0 || isQuestionOrAnswerLine(block)) return writtenQuestions;
+    if (isTemplate(block.parent) && !material.isEnglish) return [];
+    const isInSeries = [previous, next].some(
+      (neighbour) =>
+        neighbour?.kind === block.kind &&
+        isLabelled(neighbour) &&
+        (block.kind === 'item' || neighbour.sentences.length <= 3),
+    );
     return [
-      ...findLabelledFact(block, repeatedLabels, material),
+      ...findLabelledFact(block, isInSeries, labelCounts, material),
       ...findBulletFact(block, material),
       ...findListFacts(block, material),
     ];

@@ -16,7 +16,7 @@ const QUESTION_TABLE = QUESTION_PATTERNS.map((entry) => ({
 }));
 
 /** Finds causes, lists, dates and quantities. Each term of the topic may serve as the concept. */
-export function findQuestions({ tokens, sentence }: Clause): Candidate[] {
+export function findQuestions({ tokens, passage }: Clause): Candidate[] {
   if (isIllustration(tokens) || hasOutsideReference(tokens)) return [];
   return QUESTION_TABLE.flatMap(({ name, pattern, confidence, createFact }) =>
     matchAll(pattern, tokens).flatMap((captures) => {
@@ -27,7 +27,7 @@ export function findQuestions({ tokens, sentence }: Clause): Candidate[] {
         concept: term.text,
         fact,
         confidence: confidence - 0.2 * countVagueReferences(topic) - 0.05 * index,
-        passage: sentence,
+        passage,
         rule: name,
       }));
     }),

@@ -5,26 +5,36 @@ import { hasTag, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import { createCloze, shortenClause } from './cloze';
 import { findMentions, type Mention } from './key-terms';
+import { isBold, isMinorName } from './terms';
 import type { Candidate } from './types';
 
-const STATEMENT_CONFIDENCE = 0.4;
+const STATEMENT_CONFIDENCE = 0.52;
 const CLOZE_CONFIDENCE = 0.2;
-const BOLD_CONFIDENCE = 0.5;
+const BOLD_CONFIDENCE = 0.7;
 
-const PREDICATE_START = compilePattern('^ #ADVERB? FINITE');
+/** A later verb shows that the first was a noun: "sodium channels in the axon open". */
+const PREDICATE_START = compilePattern(
+  '^ #ADVERB? FINITE (?! OF_PHRASE+ (#BE | #VERB | #PRESENT | #ADJECTIVE ,))',
+);
 
 /** A negated, hedged or additive claim holds for many subjects. */
 const WEAK_CLAIM = compilePattern(`
   not | no | never | cannot | may | might | would | could | should | also | too | some | sometimes
-  | other | another | then | still | now | (#BE | be) #ADVERB? #ADJECTIVE $`);
+  | had #PAST | several | another | then | still | now | we | you | our | your | us | (#BE | be) #ADVERB? #ADJECTIVE $`);
 
-function rateClause(tokens: Token[]): number {
+/** Verbs with which an author says what something is for, or what it is made of. */
+const CHARACTERIZING_VERB = compilePattern(`
+  ^ #ADVERB? (acts as | act as | serves as | serve as | consists of | consist of | involves | involve
+  | allows | allow | enables | enable | gives | give | measures | measure | describes | shows
+  | #BE (responsible for | (composed | made up?) of | used (to | for) | characterized by | based on))`);
+
+/** Rates how surely the words around a term single it out, from about -0.5 to 0.1. */
+function rateContext(tokens: Token[]): number {
   return (
-    Math.min(measureSpecificity(tokens), 7) * 0.04 -
-    0.2 -
+    (Math.min(measureSpecificity(tokens), 6) - 4.5) * 0.06 -
     0.15 * countVagueReferences(tokens) -
     0.1 * tokens.filter(isSubjectiveAdjective).length -
-    (hasMatch(WEAK_CLAIM, tokens) ? 0.2 : 0)
+    (hasMatch(WEAK_CLAIM, tokens) ? 0.25 : 0)
   );
 }
 
@@ -41,31 +51,37 @@ function isListed({ tokens, start }: Mention, clauseTokens: Token[]): boolean {
 
 function createMentionCandidate(mention: Mention, clause: Clause): Candidate | null {
   const { term, tokens, start } = mention;
+  const isEmphasized = isBold(term, clause);
   const cloze = createCloze(clause.tokens, tokens);
   const shortClause = shortenClause(clause.tokens, tokens.at(-1));
   if (!cloze || !shortClause) return null;
 
   const predicate = shortClause.slice(start + tokens.length);
   const isSubject = start === (term.article ? 1 : 0) && hasMatch(PREDICATE_START, predicate);
-  const isBold = clause.sentence.boldTerms.some(
-    (bold) => bold.toLowerCase() === term.text.toLowerCase(),
-  );
-  const adjustment =
-    rateClause(shortClause.filter((token) => !tokens.includes(token))) -
-    (isListed(mention, shortClause) ? 0.25 : 0);
-  const common = { concept: term.text, passage: clause.sentence };
+
+  // The subject of a narrative sentence is often a people or a surname that does many things.
+  const isActor = isMinorName(term) || (term.category === 'name' && tokens.length === 1);
+  const contextRating =
+    rateContext(shortClause.filter((token) => !tokens.includes(token))) - (isActor ? 0.2 : 0);
+  const common = { concept: term.text, passage: clause.passage };
   if (isSubject) {
     return {
       ...common,
       fact: { kind: 'statement', term, predicate: renderTokens(predicate) },
-      confidence: (isBold ? BOLD_CONFIDENCE : STATEMENT_CONFIDENCE) + adjustment,
+      confidence:
+        STATEMENT_CONFIDENCE +
+        contextRating +
+        (hasMatch(CHARACTERIZING_VERB, predicate) ? 0.15 : 0),
       rule: 'statement',
     };
   }
   return {
     ...common,
     fact: { kind: 'cloze', term, ...cloze, isUnambiguous: false },
-    confidence: (isBold ? BOLD_CONFIDENCE : CLOZE_CONFIDENCE) + adjustment,
+    confidence:
+      (isEmphasized ? BOLD_CONFIDENCE : CLOZE_CONFIDENCE) +
+      contextRating -
+      (isListed(mention, shortClause) ? 0.25 : 0),
     rule: 'mention',
   };
 }

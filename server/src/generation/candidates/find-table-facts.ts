@@ -1,11 +1,14 @@
 import type { Block } from '../structure/types';
 import { countWords, removeFinalPunctuation } from '../text/words';
 import { describeTerm } from './describe-term';
+import { readLabel } from './labels';
 import { createLiteralTerm } from './terms';
 import type { Candidate, Fact, Material } from './types';
 
 const MAX_SUBJECT_WORD_COUNT = 5;
 const MAX_VALUE_LENGTH = 200;
+const MAX_ROW_COUNT = 200;
+const MAX_NOTES_PROSE_LENGTH = 5_000;
 const DEFINITION_HEADER = /^(?:definition|meaning|description)s?$/i;
 const NUMERIC_VALUE = /^[^\p{L}]*\d/u;
 
@@ -31,17 +34,28 @@ function listCells(header: Block, rows: Block[]): Cell[] {
 
 function createCellFact({ subject, attribute, value }: Cell, material: Material): Fact | null {
   if (attribute === '' || DEFINITION_HEADER.test(attribute)) {
-    return describeTerm(createLiteralTerm(subject), value, material);
+    return describeTerm(createLiteralTerm(subject), value, '', material);
   }
   if (!material.isEnglish)
     return { kind: 'open-question', prompt: `${subject} — ${attribute}?`, answer: value };
   const name = attribute.replace(/\b\p{Lu}(?=\p{Ll}{2})/gu, (letter) => letter.toLowerCase());
+  if (/^examples?$/.test(name))
+    return { kind: 'open-question', prompt: `Give an example of “${subject}”.`, answer: value };
   const verb = /[^su]s$/.test(name) ? 'are' : 'is';
   return {
     kind: 'open-question',
-    prompt: `What ${verb} the ${name} of ${subject}?`,
+    prompt: `What ${verb} the ${name} of ${readLabel(subject, material)?.text ?? subject}?`,
     answer: value,
   };
+}
+
+/** In notes, a table is the lesson. In a book, it supplements the prose. */
+function getCellConfidence({ blocks }: Material): number {
+  const proseLength = blocks.reduce(
+    (sum, { kind, text }) => sum + (kind === 'paragraph' ? text.length : 0),
+    0,
+  );
+  return proseLength > MAX_NOTES_PROSE_LENGTH ? 0.5 : 1;
 }
 
 function findCellFacts(header: Block, material: Material): Candidate[] {
@@ -62,12 +76,11 @@ function findCellFacts(header: Block, material: Material): Candidate[] {
     const isDistinctive = !cells.some(
       (other) => other !== cell && other.attribute === attribute && other.value === value,
     );
-    const confidence = NUMERIC_VALUE.test(value) || !isDistinctive ? 0.2 : 1;
+    const isTrivia = NUMERIC_VALUE.test(value) || !isDistinctive || attribute.endsWith('?');
+    const confidence = isTrivia ? 0.1 : getCellConfidence(material);
     return { concept: subject, fact, confidence, passage: row, rule: 'table cell' };
   });
 }
-
-const MAX_ROW_COUNT = 200;
 
 export function findTableFacts(material: Material): Candidate[] {
   return material.blocks

@@ -32,7 +32,9 @@ function createWordCloze(sentence: Sentence, word: string, confidence: number): 
     ? context.length >= MIN_UNSPACED_CONTEXT_LENGTH
     : countWords(context) >= MIN_CONTEXT_WORD_COUNT;
   if (!hasContext) return [];
-  const term = createLiteralTerm(word, /^\d{4}$/.test(word) ? 'year' : 'common');
+  // In many languages, the word before a noun shows its gender and case, as a distractor should.
+  const article = before.trimEnd().split(' ').at(-1)?.toLowerCase() ?? '';
+  const term = { ...createLiteralTerm(word, /^\d{4}$/.test(word) ? 'year' : 'common'), article };
   const fact = { kind: 'cloze', term, before, after, isUnambiguous: true } as const;
   return [{ concept: word, fact, confidence, passage: sentence, rule: 'keyword' }];
 }
@@ -71,7 +73,9 @@ export function findWordClozes({ sentences, isEnglish }: Material): Candidate[] 
   const hasBoldTerms = sentences.filter(({ boldTerms }) => boldTerms.length > 0).length >= 5;
 
   return shortSentences.flatMap((sentence, index) => [
-    ...sentence.boldTerms.flatMap((word) => createWordCloze(sentence, word, 1.05)),
+    ...sentence.boldTerms.flatMap((word) =>
+      createWordCloze(sentence, word, 1.1 - 0.12 * (countWords(word) - 1)),
+    ),
     ...(keywords[index] ?? []).flatMap((word) => {
       const count = counts.get(word.toLowerCase()) ?? 1;
       const rating = rateKeyword(word, sentence, count / shortSentences.length, count);

@@ -5,10 +5,10 @@ import { findMentions } from './key-terms';
 import type { Candidate, Material } from './types';
 
 const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
-const ANSWER_LABEL = /^(?:A|Answer)\s?\d*[:.]\s*/i;
+const ANSWER_LABEL = /^(?:A|Answer)\s?\d*:\s*/i;
 const QUESTION_END = /[?？]$/;
 const MAX_ANSWER_LENGTH = 320;
-const MAX_SUBHEADING_LENGTH = 20;
+
 const MAX_CONCEPT_LENGTH = 100;
 
 function listWithDescendants(block: Block): Block[] {
@@ -19,7 +19,7 @@ function listWithDescendants(block: Block): Block[] {
 function selectAnswerBlocks(blocks: Block[]): Block[] {
   const groups: Block[][] = [[]];
   for (const block of blocks) {
-    const isSubheading = block.kind !== 'item' && block.text.length <= MAX_SUBHEADING_LENGTH;
+    const isSubheading = block.kind === 'heading';
     if (isSubheading && blocks.length > 1) groups.push([]);
     else groups.at(-1)?.push(block);
   }
@@ -39,6 +39,11 @@ function findAnswerBlocks(question: Block, nextBlock: Block | undefined): Block[
   return isAnswered || (nextBlock && ANSWER_LABEL.test(nextBlock.text)) ? [nextBlock] : [];
 }
 
+function getBullet({ kind, level }: Block): string {
+  if (kind !== 'item') return '';
+  return level > 0 ? '   – ' : '• ';
+}
+
 /** Returns the first lines of the answer that fit a card. Prose is cut after a sentence. */
 function composeAnswer(blocks: Block[]): { answer: string; lastBlock: Block | undefined } {
   let answer = '';
@@ -46,7 +51,7 @@ function composeAnswer(blocks: Block[]): { answer: string; lastBlock: Block | un
   for (const block of blocks) {
     for (const [index, { text }] of block.sentences.entries()) {
       if (answer.length + text.length > MAX_ANSWER_LENGTH) return { answer, lastBlock };
-      answer += (index === 0 ? '\n' : ' ') + text;
+      answer += (index === 0 ? `\n${blocks.length > 1 ? getBullet(block) : ''}` : ' ') + text;
       lastBlock = block;
     }
     if (block.kind === 'paragraph' && block.children.length === 0) break;
@@ -54,25 +59,36 @@ function composeAnswer(blocks: Block[]): { answer: string; lastBlock: Block | un
   return { answer, lastBlock };
 }
 
+export function isQuestionOrAnswerLine({ text }: Block): boolean {
+  return QUESTION_LABEL.test(text) || ANSWER_LABEL.test(text);
+}
+
 /** Finds a question that the author wrote as a heading or a line, with the answer below it. */
 export function findWrittenQuestion(
   block: Block,
+  previousBlock: Block | undefined,
   nextBlock: Block | undefined,
   material: Material,
 ): Candidate[] {
   const isLabelled = QUESTION_LABEL.test(block.text);
-  if (!isLabelled && !QUESTION_END.test(block.text)) return [];
+  // The text after a run of questions does not answer the last one in particular.
+  const isInRun = block.kind !== 'heading' && QUESTION_END.test(previousBlock?.text ?? '');
+  if (!isLabelled && (!QUESTION_END.test(block.text) || isInRun)) return [];
   const prompt = block.text.replace(QUESTION_LABEL, '');
   const { answer, lastBlock } = composeAnswer(findAnswerBlocks(block, nextBlock));
   if (!lastBlock || /[?？]/.test(answer)) return [];
 
-  const tokens = material.isEnglish ? material.tokenize(prompt.replace(QUESTION_END, '')) : [];
+  const tokens = material.isEnglish ? material.tokenize(prompt.replaceAll('?', '')) : [];
   if (!isLabelled && hasOutsideReference(tokens)) return [];
   const mentions = findMentions(tokens);
   const subject = mentions.length === 1 && tokens.length <= 5 ? mentions[0]?.term.text : undefined;
   // In a book, the text under a question leads up to the answer instead of starting with it.
   const isEssay =
-    block.children.reduce((sum, { text }) => sum + text.length, 0) > 3 * MAX_ANSWER_LENGTH;
+    block.children.reduce(
+      (sum, { kind, text }) => sum + (kind === 'paragraph' ? text.length : 0),
+      0,
+    ) >
+    3 * MAX_ANSWER_LENGTH;
   return [
     {
       concept: subject ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),

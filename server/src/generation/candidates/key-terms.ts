@@ -23,10 +23,28 @@ export interface Mention {
   start: number;
 }
 
+/** Reduces "the famous chemist Marie Curie" to the name, and "a typical enzyme" to the noun. */
+function removeDescriptiveWords(phrase: Token[]): Token[] {
+  const endsWithName =
+    phrase.at(-1)?.tag === 'NAME' &&
+    /\p{Ll}{2}/u.test(phrase.at(-1)?.text ?? '') &&
+    phrase.every(({ tag }) => tag !== 'LINK');
+  const isDescriptive = (token: Token): boolean =>
+    isSubjectiveAdjective(token) || (endsWithName && token.tag !== 'NAME');
+  return phrase.slice(phrase.findLastIndex(isDescriptive) + 1);
+}
+
+function areListedTogether(first: Mention, second: Mention, clauseTokens: Token[]): boolean {
+  const between = clauseTokens.slice(first.start + first.tokens.length, second.start);
+  return /^(?:, )?(?:and|or|than|versus)(?: the| an?)?$|^,$/.test(
+    between.map(({ word }) => word).join(' '),
+  );
+}
+
 /** Returns the noun phrases of a clause that can name a concept. */
 export function findMentions(clauseTokens: Token[]): Mention[] {
   return matchAll(TERM_PATTERN, clauseTokens).flatMap(({ term: phrase = [] }) => {
-    const tokens = phrase.slice(phrase.findLastIndex(isSubjectiveAdjective) + 1);
+    const tokens = removeDescriptiveWords(phrase);
     if (!isTermLike(tokens)) return [];
     const start = clauseTokens.findIndex((token) => token === tokens[0]);
     const article = getPrecedingArticle(clauseTokens, start - (phrase.length - tokens.length));
@@ -40,7 +58,7 @@ function measureTermSpecificity({ term, tokens }: Mention): number {
   if (tokens.length === 1) return SPECIFICITY_BY_RARITY[rarity] ?? 0;
   const head = tokens.at(-1);
   if (term.category !== 'common') return 1.15;
-  return head && isAbstractNoun(head) ? 0.7 : 1;
+  return rarity === 0 || (head && isAbstractNoun(head)) ? 0.8 : 1;
 }
 
 /** Collects the terms of a document, and rates each by frequency, rarity and emphasis. */
@@ -49,11 +67,25 @@ export function collectKeyTerms(
   clauses: Clause[],
   resolveConceptKey: ResolveConceptKey,
 ): Map<string, KeyTerm> {
-  const mentionsByKey = new Map<string, { mention: Mention; offsets: number[] }>();
+  const mentionsByKey = new Map<
+    string,
+    { mention: Mention; offsets: number[]; siblingKeys: Set<string> }
+  >();
   for (const { tokens, sentence } of clauses) {
-    for (const mention of findMentions(tokens)) {
+    const mentions = findMentions(tokens);
+    for (const [index, mention] of mentions.entries()) {
       const key = resolveConceptKey(mention.term.text);
-      const entry = mentionsByKey.get(key) ?? { mention, offsets: [] };
+      const entry = mentionsByKey.get(key) ?? {
+        mention,
+        offsets: [],
+        siblingKeys: new Set<string>(),
+      };
+      const previous = mentions[index - 1];
+      if (previous && areListedTogether(previous, mention, tokens)) {
+        const previousKey = resolveConceptKey(previous.term.text);
+        entry.siblingKeys.add(previousKey);
+        mentionsByKey.get(previousKey)?.siblingKeys.add(key);
+      }
       entry.mention.term.aliases.push(...(entry.mention === mention ? [] : mention.term.aliases));
       entry.offsets.push(sentence.offset);
       mentionsByKey.set(key, entry);
@@ -70,7 +102,7 @@ export function collectKeyTerms(
     document.sentences.flatMap(({ boldTerms }) => boldTerms.map(resolveConceptKey)),
   );
   return new Map(
-    [...mentionsByKey].map(([key, { mention, offsets }]) => {
+    [...mentionsByKey].map(([key, { mention, offsets, siblingKeys }]) => {
       const frequency = Math.min(
         Math.log(offsets.length + 0.5) / Math.log(SATURATING_MENTION_COUNT),
         1,
@@ -80,7 +112,10 @@ export function collectKeyTerms(
         (headingKeys.has(key) ? HEADING_BONUS : 0) +
         (boldKeys.has(key) ? BOLD_BONUS : 0) +
         (mention.term.aliases.length > 0 ? ALIAS_BONUS : 0);
-      return [key, { term: mention.term, importance: Math.min(importance, 1), offsets }];
+      return [
+        key,
+        { term: mention.term, importance: Math.min(importance, 1), offsets, siblingKeys },
+      ];
     }),
   );
 }

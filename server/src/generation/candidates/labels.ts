@@ -1,12 +1,12 @@
 import { isAbstractNoun } from '../grammar/general-vocabulary';
 import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
 import { splitWords } from '../text/words';
-import { createLiteralTerm, createTerm } from './terms';
+import { createLiteralTerm, createTerm, isTermLike } from './terms';
 import type { Material, Term } from './types';
 
 /** Labels that organize a page instead of naming a concept. */
 const EDITORIAL_LABEL =
-  /^(?:e\.?g\.?|i\.?e\.?|ex|n\.?b\.?|[qa]|tip|hint|warning|important|source|todo|see also|other|misc|intro(?:duction)?|overview|background|methods?|recap|review|date|author|e-?mail|homework|reading|keywords?|pros|cons|https?|(?:chapter|week|lecture|unit|part|step|figure|table|page) \w+)$/i;
+  /^(?:e\.?g\.?|i\.?e\.?|ex|n\.?b\.?|[qa]|tip|hint|warning|important|source|todo|see also|other|misc|intro(?:duction)?|overview|background|methods?|recap|review|date|author|e-?mail|homework|reading|keywords?|correspondence|abstract|objectives?|conclusions?|glossary|pros|cons|https?|(?:chapter|week|lecture|unit|part|step|figure|table|page) \w+)$/i;
 
 const NOUN_LABEL = compilePattern(
   '^ (?<article> #ARTICLE)? (?<term> (MODIFIER | HEAD | #GERUND | #VERB | #PAST | #NUMBER | #LINK | of | as a | and)+) $',
@@ -32,10 +32,11 @@ export function readLabel(label: string, material: Material): Term | null {
   const keyTerm = material.keyTerms.get(material.resolveConceptKey(label))?.term;
   const tokens = material.tokenize(label);
   const { term, article } = matchFirst(NOUN_LABEL, tokens) ?? {};
-  if (!term || hasMatch(SENTENCE_LABEL, tokens)) return null;
+  if (!term || hasMatch(SENTENCE_LABEL, tokens) || (article && !isTermLike(term))) return null;
   const labelTerm = createTerm(term, article?.[0]?.word ?? null);
   const isSameWording = keyTerm?.text.toLowerCase() === labelTerm.text.toLowerCase();
-  if (keyTerm && isSameWording) return { ...keyTerm, aliases: labelTerm.aliases };
+  if (keyTerm && isSameWording)
+    return { ...keyTerm, article: keyTerm.article || null, aliases: labelTerm.aliases };
   // The capitals of a label do not show whether it is a name, so it keeps its spelling.
   const text = label.replace(/^(?:the|an?) | \(.*\)$/gi, '');
   return { ...labelTerm, text, category: labelTerm.category === 'person' ? 'person' : 'common' };

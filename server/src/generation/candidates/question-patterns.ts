@@ -17,6 +17,9 @@ const COUNT = '(?<count> two | three | four | five | six | seven | #NUMBER)';
 const LIST = '(?<list> WORD+ (, WORD+)* ,? (and | or) WORD+) $';
 const YEAR = /^(?:1\d|20)\d\d$/;
 
+/** The year may date such a word's phrase instead of the event: "ruled until her death in 1603". */
+const TIME_WORD = /^(?:until|since|before|after|when|that|which|who|\d{4})$/;
+
 function render(tokens: Token[] | undefined): string {
   return renderTokens(tokens ?? []);
 }
@@ -34,7 +37,7 @@ function askAbout(questionWord: string, clause: Token[] | undefined, answer: str
 
 function askForYear({ topic = [], year }: Captures, clause: Token[]): Fact | null {
   const term = createLiteralTerm(render(year), 'year');
-  if (!YEAR.test(term.text)) return null;
+  if (!YEAR.test(term.text) || topic.some(({ word }) => TIME_WORD.test(word))) return null;
   const question = invertClause(topic);
   if (question) return { kind: 'term-question', term, prompt: `In what year ${question}?` };
   const cloze = createCloze(clause, year ?? []);
@@ -153,7 +156,7 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     name: 'quantity',
     example: 'An adult human skeleton contains about 206 bones.',
     source: `^ (in PHRASE ,)? (?<topic> PHRASE OF_PHRASE?) #ADVERB? (is | are | has | have | #PRESENT | #VERB) WORD{0,4}?
-      (?<! #NUMBER ANY?) (?<amount> (?! one | two) #NUMBER) (?= HEAD) (?! ANY* #NUMBER)`,
+      (?<! #NUMBER ANY?) (?<amount> (?! one | two | three | four | five) #NUMBER) (?= HEAD) (?! ANY* #NUMBER)`,
     confidence: 0.55,
     createFact: ({ amount = [] }, clause) => {
       const term = createLiteralTerm(render(amount), 'quantity');

@@ -1,6 +1,7 @@
 import { isAbstractNoun, isSubjectiveAdjective } from '../grammar/general-vocabulary';
-import { hasTag } from '../grammar/tokens';
-import type { Token } from '../grammar/types';
+import type { Captures } from '../grammar/token-pattern';
+import { hasTag, renderTokens } from '../grammar/tokens';
+import type { Clause, Token } from '../grammar/types';
 import { countWords } from '../text/words';
 import type { Term } from './types';
 
@@ -21,7 +22,9 @@ function getHead(tokens: Token[]): Token | undefined {
 function getCategory(tokens: Token[], article: string | null): Term['category'] {
   const head = getHead(tokens);
   const isAcronym = tokens.length === 1 && /^.+\p{Lu}|[⁺⁻\d]/u.test(head?.text ?? '');
-  if (head?.tag !== 'NAME' || isAcronym || head.text.length < 3) return 'common';
+  if (isAcronym) return 'abbreviation';
+  if (head?.tag !== 'NAME' || head.text.length < 3 || /^.+\p{Lu}$/u.test(head.text))
+    return 'common';
   if (tokens.every(({ entity }) => entity === 'place')) return 'place';
   const isPerson = head.entity === 'person' && tokens.every(({ tag }) => tag === 'NAME');
   return isPerson && !article ? 'person' : 'name';
@@ -38,6 +41,12 @@ export function createTerm(tokens: Token[], article: string | null): Term {
     category,
     aliases: findAliases(tokens),
   };
+}
+
+/** Creates the term of a pattern that captures `term`, and optionally `article` and `alias`. */
+export function readCapturedTerm({ term = [], article, alias }: Captures): Term {
+  const result = createTerm(term, article?.[0]?.word ?? '');
+  return alias ? { ...result, aliases: [...result.aliases, renderTokens(alias)] } : result;
 }
 
 /** Creates a term from text that is not tagged, such as a label in another language. */
@@ -60,4 +69,17 @@ export function isTermLike(tokens: Token[]): boolean {
 export function getPrecedingArticle(tokens: Token[], index: number): string {
   const previous = tokens[index - 1];
   return previous?.tag === 'ARTICLE' ? previous.word : '';
+}
+
+export function isBold(term: Term, { sentence }: Clause): boolean {
+  return sentence.boldTerms.some((boldTerm) => boldTerm.toLowerCase() === term.text.toLowerCase());
+}
+
+/** A person, a place or a one-word name, which a text mentions more often than it teaches. */
+export function isMinorName({ category, text, isPlural }: Term): boolean {
+  return (
+    category === 'person' ||
+    category === 'place' ||
+    (category === 'name' && !isPlural && !text.includes(' '))
+  );
 }

@@ -7,7 +7,7 @@ export interface Term {
   /** Empty for a term that takes no article, null when the source does not show which it takes. */
   article: string | null;
   isPlural: boolean;
-  category: 'common' | 'name' | 'person' | 'place' | 'year' | 'quantity';
+  category: 'common' | 'abbreviation' | 'name' | 'person' | 'place' | 'year' | 'quantity';
   /** Other names that the source gives for the term. */
   aliases: string[];
 }
@@ -21,6 +21,8 @@ interface Definition {
   /** Restricts the term: "of an object". */
   qualifier: string;
   isPast: boolean;
+  /** Whether the definition fits no other term, so that the card needs no options. */
+  isUnambiguous: boolean;
 }
 
 /** "Inertia: a body keeps its velocity." The description has any form and language. */
@@ -28,6 +30,8 @@ interface Description {
   kind: 'description';
   term: Term;
   description: string;
+  /** The title under which the description stands, or an empty string. */
+  topic: string;
 }
 
 /** "Levers multiply force." */
@@ -79,6 +83,8 @@ export interface KeyTerm {
   importance: number;
   /** The offset of each sentence that mentions the term. */
   offsets: number[];
+  /** The keys of the terms with which the source lists it: "acids and bases". */
+  siblingKeys: Set<string>;
 }
 
 export interface Material extends SourceDocument, Analysis {

@@ -12,15 +12,14 @@ export interface PoolTerm {
 }
 
 const MIN_IMPORTANCE = 0.4;
-const MIN_CONFIDENCE = 0.8;
+const MIN_SCORE = 1;
 const MAX_POOL_SIZE = 500;
 
 /** Collects the terms that the source defines, followed by its other key terms. */
 export function collectTermPool(candidates: RankedCandidate[], material: Material): PoolTerm[] {
   const pool = new Map<string, PoolTerm>();
-  for (const { fact, confidence, passage, rule } of candidates) {
-    if (fact.kind === 'open-question' || (confidence < MIN_CONFIDENCE && material.isEnglish))
-      continue;
+  for (const { fact, score, passage, rule } of candidates) {
+    if (fact.kind === 'open-question' || (score < MIN_SCORE && material.isEnglish)) continue;
     const key = material.resolveConceptKey(fact.term.text);
     const definition = fact.kind === 'definition' ? fact.definition : '';
     if (!pool.has(key))

@@ -1,14 +1,20 @@
-import type { Sentence } from '../structure/types';
+import { removeInflection } from '../concept-key';
+import { joinPassages } from '../structure/split-sentences';
+import type { Sentence, SourceDocument } from '../structure/types';
 import { sampleEvenly } from '../text/sample-evenly';
+import { getWordRarity } from '../text/word-rarity';
 import { repairTags } from './repair-tags';
-import { splitClauses } from './split-clauses';
+import { resolvePronoun } from './resolve-pronoun';
+import { type ClauseTokens, splitClauses } from './split-clauses';
 import { tokenizeSentence } from './tokenize';
+import { hasTag, isContentWord, isNoun } from './tokens';
 import type { Clause, Token } from './types';
 import { measureWordUsage, type WordUsage } from './word-usage';
 
 const MAX_SENTENCE_LENGTH = 450;
 /** Tagging takes most of the time, so a long source is tagged in part. */
 const MAX_SENTENCE_COUNT = 1_000;
+const MAX_BOLD_TERM_WORD_COUNT = 3;
 const DEFINITION_CUE =
   /\b(?:called|known as|defined|refers? to|termed|(?:is|are) (?:an?|the))\b|: /;
 
@@ -35,32 +41,84 @@ function preselectSentences(sentences: Sentence[]): Sentence[] {
   return shortSentences.filter((sentence) => selection.has(sentence));
 }
 
-function repairSentence(tokens: Token[], usage: WordUsage): Token[] {
+/** Tags a short bold phrase as one noun phrase, since the author marked it as a term. */
+function tagBoldTerm(tokens: Token[], boldTerm: string): void {
+  const words = boldTerm.toLowerCase().split(' ');
+  const start = tokens.findIndex((_, index) =>
+    words.every((word, offset) => tokens[index + offset]?.word === word),
+  );
+  const span = start < 0 ? [] : tokens.slice(start, start + words.length);
+  const isLink = ({ word }: Token, index: number): boolean =>
+    index === 1 && words.length === 3 && /^(?:and|of|to)$/.test(word);
+  if (
+    span.length > MAX_BOLD_TERM_WORD_COUNT ||
+    !span.every((token, index) => isContentWord(token) || isLink(token, index))
+  )
+    return;
+  if (hasTag(span.at(-1), 'PAST') || (span.length > 1 && !span.some(isNoun))) return;
+  span.forEach((token, index) => {
+    if (isLink(token, index)) token.tag = 'LINK';
+    else if (!isNoun(token)) token.tag = 'NOUN';
+  });
+}
+
+function repairSentence(tokens: Token[], usage: WordUsage, boldTerms: string[] = []): Token[] {
   repairTags(tokens, usage);
+  for (const boldTerm of boldTerms) tagBoldTerm(tokens, boldTerm);
   const [first] = tokens;
   const isName = first?.tag === 'NAME' || first?.text === 'I';
   const isNameGenitive =
-    first?.tag === 'GENITIVE' && !usage.lowerCaseWords.has(first.word.slice(0, -2));
+    first?.tag === 'GENITIVE' &&
+    !usage.lowerCaseCounts.has(removeInflection(first.word.slice(0, -2))) &&
+    getWordRarity(first.word.slice(0, -2)) > 0;
   // Any part of the sentence can then be quoted inside a question.
   if (first && !isName && !isNameGenitive) first.text = first.text.toLowerCase();
   return tokens;
 }
 
 /** Tags English sentences and splits them into clauses. */
-export function analyzeSentences(sentences: Sentence[]): Analysis {
-  const taggedSentences = preselectSentences(sentences).map((sentence) => ({
-    sentence,
-    tokens: tokenizeSentence(sentence.text),
-  }));
-  const usage = measureWordUsage(taggedSentences.map(({ tokens }) => tokens));
+function createClause(
+  clauseTokens: ClauseTokens,
+  sentence: Sentence,
+  previous: Clause | null,
+  text: string,
+): Clause {
+  const clause = { ...clauseTokens, sentence, passage: sentence, previous };
+  const tokens = previous && resolvePronoun(clause.tokens, previous.tokens);
+  return tokens
+    ? { ...clause, tokens, passage: joinPassages(text, previous.passage, sentence) }
+    : clause;
+}
+
+/** Tags the sentences of an English document and splits them into clauses. */
+export function analyzeSentences({
+  text,
+  sentences,
+  isEnglish,
+  isSpeech,
+}: SourceDocument): Analysis {
+  const tokensBySentence = new Map(
+    preselectSentences(isEnglish ? sentences : []).map((sentence) => [
+      sentence,
+      tokenizeSentence(sentence.text),
+    ]),
+  );
+  const usage = measureWordUsage([...tokensBySentence.values()]);
+  const clauses: Clause[] = [];
+  let previous: Clause | null = null;
+  for (const sentence of sentences) {
+    const tokens = tokensBySentence.get(sentence);
+    if (!tokens || previous?.sentence.block !== sentence.block) previous = null;
+    for (const clauseTokens of tokens
+      ? splitClauses(repairSentence(tokens, usage, sentence.boldTerms), isSpeech)
+      : []) {
+      previous = createClause(clauseTokens, sentence, previous, text);
+      clauses.push(previous);
+    }
+  }
   return {
-    clauses: taggedSentences.flatMap(({ sentence, tokens }) =>
-      splitClauses(repairSentence(tokens, usage)).map((clauseTokens, index) => ({
-        tokens: clauseTokens,
-        sentence,
-        index,
-      })),
-    ),
-    tokenize: (text) => repairSentence(tokenizeSentence(text.slice(0, MAX_SENTENCE_LENGTH)), usage),
+    clauses,
+    tokenize: (phrase) =>
+      repairSentence(tokenizeSentence(phrase.slice(0, MAX_SENTENCE_LENGTH)), usage),
   };
 }

@@ -7,8 +7,9 @@ import type { Token } from './types';
 /** Wording that points to the source, its author, its reader or an earlier sentence. */
 const OUTSIDE_REFERENCE = compilePattern(`
   this | these | such (?! as | that) | those (?! who | that | of | in | with | #PAST)
-  | (^ | #PREPOSITION | #LINK | #BE) that (#NOUN | #BE | $)
-  | (i | me | my | we | us | our | you | your | here | let's | we'll | you'll | we're | you're | i'm)
+  | (^ | #PREPOSITION | #LINK | #BE) that (#NOUN | #BE | $) | that ($ | ,) | (do | call) that
+  | (?= #PRONOUN) i | me | my | here | let's | we'll | you'll | we're | we've | i'm | i'll | i've | gonna
+  | (we | you) (will | have | #PAST | #BE | #ADVERB)
   | (figure | table | chapter | section | example | slide | page | equation) #NUMBER
   | the (former | latter | following | above | figure | diagram | graph | table | picture)
   | (above | below | earlier | previously | again) ($ | #PUNCTUATION)
@@ -17,7 +18,7 @@ const OUTSIDE_REFERENCE = compilePattern(`
 /** A supposition, an illustration or a question, which asserts no general fact. */
 const NON_ASSERTION = compilePattern(`
   ^ (suppose | imagine | consider | assume | let | say | for (example | instance) | as (an | another) example | e.g. | #VERB | #RELATIVE | #AUXILIARY | #BE)
-  | , for (example | instance) , | ^ if ANY+ (would | could | were)`);
+  | , for (example | instance) (, | $) | ^ if ANY+ (would | could | were)`);
 
 const PRONOUN = compilePattern(`
   (?<pronoun> it | its | they | their | them | he | his | him | she | her | it's | they're | that's)`);
@@ -73,7 +74,9 @@ export function countVagueReferences(tokens: Token[]): number {
 
 /** Estimates how much `tokens` say: technical words and names count more than common words. */
 export function measureSpecificity(tokens: Token[]): number {
-  return tokens
-    .filter((token) => isContentWord(token) && !isAbstractNoun(token))
-    .reduce((sum, { word, tag }) => sum + (tag === 'NAME' || getWordRarity(word) > 0 ? 1 : 0.5), 0);
+  const measureWord = (token: Token): number => {
+    if (isAbstractNoun(token)) return 0.25;
+    return token.tag === 'NAME' || getWordRarity(token.word) > 0 ? 1 : 0.5;
+  };
+  return tokens.filter(isContentWord).reduce((sum, token) => sum + measureWord(token), 0);
 }

@@ -13,7 +13,7 @@ const WORDS_BY_TAG: [Tag, string][] = [
     'PRONOUN',
     `i you he she it we they me him us them itself themselves himself herself there here others
     ones something anything everything nothing someone anyone everyone somebody everybody none
-    it's that's there's they're we're you're i'm we'll you'll i'll we've you've i've let's what's`,
+    it's that's there's they're we're you're i'm we'll you'll i'll we've you've i've let's what's there're`,
   ],
   ['BE', "is are was were am isn't aren't wasn't weren't"],
   [
@@ -38,7 +38,7 @@ const WORDS_BY_TAG: [Tag, string][] = [
   [
     'ADVERB',
     `not never also often usually always sometimes very only just then thus however therefore
-    still even now too again already later together rather instead almost perhaps away`,
+    still even now too again already later together rather instead almost perhaps away ago down`,
   ],
 ];
 

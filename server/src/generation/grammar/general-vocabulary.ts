@@ -10,10 +10,10 @@ const ABSTRACT_NOUNS = new Set(
       bit book case category cause challenge change chapter characteristic choice class combination
       concept conclusion condition consequence context course day definition degree detail
       development diagram difference difficulty disadvantage discussion effect end event example
-      exception explanation fact factor feature figure finding focus form function goal group half
+      exception explanation fact factor feature figure finding focus folk form function goal group guy half
       idea illustration image impact importance increase instance issue item job key kind lecture
       lesson level list lot majority matter meaning means mechanism method moment name note notion
-      number object option outcome page part pattern people percent period person phenomenon picture
+      number object option order outcome page part pattern people percent period person phenomenon picture
       piece place point possibility problem process purpose question reason relationship rest result
       role section sense series set side situation slide solution sort stage step story study stuff
       subject summary system table task term theme thing time topic trick type use value variety
@@ -23,17 +23,28 @@ const ABSTRACT_NOUNS = new Set(
 
 /** Adjectives that judge, or that refer to the surrounding text, and belong to no term. */
 const SUBJECTIVE_ADJECTIVES = createWordSet(`
-  above actual additional amazing bad basic best better big certain clever common cool crucial
-  current different difficult earlier easy entire essential excellent familiar famous final following
-  former fundamental further given good great greater hard huge important interesting key last
-  latter little main major new next nice notable numerous obvious only original overall own
-  particular popular possible previous real recent remarkable resulting same serious significant
-  similar simple so-called special specific substantial super true typical unique useful usual whole`);
+  above actual additional amazing bad best better certain clever cool crucial different difficult
+  earlier easy entire excellent familiar famous following former further given good greater huge
+  important interesting key last latter little main next nice notable numerous obvious only overall
+  own particular possible previous recent remarkable resulting same serious similar so-called
+  substantial super typical unique useful usual`);
+
+/** Adjectives that usually judge, but belong to a term where the source repeats the phrase. */
+const AMBIGUOUS_ADJECTIVES = createWordSet(`
+  basic big common current essential final fundamental great hard major new original popular real
+  significant simple special specific true whole`);
+
+export function canStartTerm({ word }: Token): boolean {
+  return AMBIGUOUS_ADJECTIVES.has(word);
+}
 
 export function isAbstractNoun({ word }: Pick<Token, 'word'>): boolean {
   return ABSTRACT_NOUNS.has(removeInflection(word));
 }
 
 export function isSubjectiveAdjective({ word, tag }: Token): boolean {
-  return tag !== 'NAME' && SUBJECTIVE_ADJECTIVES.has(word);
+  return (
+    (tag !== 'NAME' && SUBJECTIVE_ADJECTIVES.has(word)) ||
+    (tag === 'ADJECTIVE' && AMBIGUOUS_ADJECTIVES.has(word))
+  );
 }

@@ -1,5 +1,7 @@
 import nlp from 'compromise/two';
 
+import { getWordRarity } from '../text/word-rarity';
+
 interface LibraryMethods {
   two: {
     transform: {
@@ -25,18 +27,40 @@ export function toSingular(word: string): string {
   return noun.toSingular(word, nlp.model());
 }
 
-const verbCache = new Map<string, boolean>();
-const MAX_CACHE_SIZE = 20_000;
+interface LibraryModel {
+  one: { lexicon: Record<string, string | string[] | undefined> };
+  /** The classes of each ambiguous word, such as "Noun|Verb". */
+  two: { switches: Record<string, string | undefined> };
+}
 
-/** Whether the word, or its form without a final -s, can be a verb. */
+const {
+  one: { lexicon },
+  two: { switches },
+} = nlp.model() as LibraryModel;
+
+function getBaseForm(word: string): string {
+  return word.endsWith('s') ? toInfinitive(word, 'PRESENT') : word;
+}
+
+function hasCommonPastTense(baseForm: string): boolean {
+  const pastTenses = [`${baseForm.replace(/e$/, '')}ed`, `${baseForm}${baseForm.slice(-1)}ed`];
+  return pastTenses.some((pastTense) => getWordRarity(pastTense) < 2);
+}
+
+/** Whether the word is a present-tense verb and nothing else, as "refers" is and "uses" is not. */
+export function isOnlyVerb(word: string): boolean {
+  const baseForm = getBaseForm(word);
+  if (switches[baseForm] !== undefined) return false;
+  return lexicon[baseForm] === undefined
+    ? hasCommonPastTense(baseForm)
+    : lexicon[baseForm] === 'Infinitive';
+}
+
 export function canBeVerb(word: string): boolean {
-  const cachedResult = verbCache.get(word);
-  if (cachedResult !== undefined) return cachedResult;
-  if (verbCache.size >= MAX_CACHE_SIZE) verbCache.clear();
-  const result = nlp(`${word.endsWith('s') ? 'it' : 'they'} ${word} the rest`)
-    .terms()
-    .eq(1)
-    .has('#Verb');
-  verbCache.set(word, result);
-  return result;
+  const baseForm = getBaseForm(word);
+  return (
+    isOnlyVerb(word) ||
+    /Verb|Present/.test(String(switches[baseForm])) ||
+    hasCommonPastTense(baseForm)
+  );
 }

@@ -1,5 +1,7 @@
 import { getWordRarity } from '../text/word-rarity';
-import { canBeVerb } from './inflection';
+import { FUNCTION_WORD_TAGS } from './function-words';
+import { canStartTerm } from './general-vocabulary';
+import { canBeVerb, isOnlyVerb } from './inflection';
 import { hasTag, isFiniteVerb, isNoun } from './tokens';
 import type { Tag, Token } from './types';
 import { getPhraseKey, type WordUsage } from './word-usage';
@@ -25,6 +27,10 @@ function isUsedAsNoun(token: Token, usage: WordUsage): boolean {
   return (usage.nounCounts.get(key) ?? 0) > (usage.verbCounts.get(key) ?? 0);
 }
 
+function isSurelyVerb(token: Token, usage: WordUsage): boolean {
+  return isOnlyVerb(token.word) && !isUsedAsNoun(token, usage);
+}
+
 function countPhrase(usage: WordUsage, ...tokens: (Token | undefined)[]): number {
   return usage.phraseCounts.get(getPhraseKey(...tokens)) ?? 0;
 }
@@ -33,71 +39,159 @@ function startsObject(token: Token | undefined): boolean {
   return hasTag(token, 'ARTICLE', 'POSSESSIVE');
 }
 
+/** Whether only adjectives stand between a determiner and `tokens[index]`. */
+function followsDeterminer(tokens: Token[], index: number): boolean {
+  const token = tokens.slice(0, index).findLast(({ tag }) => tag !== 'ADJECTIVE');
+  return hasTag(token, 'ARTICLE', 'POSSESSIVE', 'GENITIVE');
+}
+
+function followsNamingVerb(tokens: Token[], index: number): boolean {
+  const precedingWords = tokens.slice(Math.max(index - 3, 0), index).map(({ word }) => word);
+  return /\b(?:called|termed|(?:known|to) as)(?: an?| the)?$/.test(precedingWords.join(' '));
+}
+
 /** The capital of a sentence's first word says nothing; the word's other occurrences do. */
 const repairInitialName: RepairRule = ({ token, next, index, usage }) => {
-  if (index > 0 || !(isNoun(token) || hasTag(token, 'ADJECTIVE', 'VERB', 'PRESENT'))) return null;
+  if (
+    index > 0 ||
+    FUNCTION_WORD_TAGS.has(token.word) ||
+    hasTag(token, 'GENITIVE', 'NUMBER', 'ADVERB')
+  )
+    return null;
   const key = getPhraseKey(token);
-  const isName = usage.lowerCaseWords.has(key)
-    ? usage.capitalizedWords.has(key) && next?.tag === 'NAME'
-    : usage.capitalizedWords.has(key) || (token.entity !== null && getWordRarity(token.word) > 1);
-  return isName || /^.+\p{Lu}/u.test(token.text) ? 'NAME' : null;
+  const [capitalizedCount = 0, lowerCaseCount = 0] = [
+    usage.capitalizedCounts.get(key),
+    usage.lowerCaseCounts.get(key),
+  ];
+  const isName =
+    /^.+\p{Lu}/u.test(token.text) ||
+    (next?.tag === 'NAME'
+      ? capitalizedCount > 0 || token.entity !== null || getWordRarity(token.word) === 3
+      : capitalizedCount > lowerCaseCount &&
+        (capitalizedCount > 1 || getWordRarity(token.word) > 1)) ||
+    (lowerCaseCount === 0 && token.entity !== null && getWordRarity(token.word) === 3);
+  return isName ? 'NAME' : null;
 };
 
 /** "sodium channels open": a noun that was taken for a verb. */
-const repairNoun: RepairRule = ({ token, previous, next, index, usage }) => {
+const repairNoun: RepairRule = ({ token, previous, next, index, tokens, usage }) => {
   if (!hasTag(token, 'VERB', 'PRESENT') || previous?.word === 'to' || startsObject(next)) {
     return null;
   }
   const isNounPosition =
-    hasTag(previous, 'ARTICLE', 'POSSESSIVE', 'GENITIVE', 'PREPOSITION') ||
+    followsDeterminer(tokens, index) ||
+    hasTag(previous, 'PREPOSITION') ||
+    previous?.word === 'such' ||
     hasTag(next, 'BE', 'AUXILIARY') ||
-    (next?.word === 'of' && !/^consist/.test(token.word)) ||
+    (next?.word === 'of' && !isOnlyVerb(token.word)) ||
     (index === 0 && hasTag(next, 'PRESENT', 'PAST'));
-  const isCompoundHead = isNoun(previous) && countPhrase(usage, previous, token) > 0;
+  const isCompoundHead =
+    isNoun(previous) && countPhrase(usage, previous, token) > 0 && !isSurelyVerb(token, usage);
   const isModifiedNoun =
-    (index === 0 || hasTag(previous, 'ADJECTIVE')) && isUsedAsNoun(token, usage);
-  return isNounPosition || isCompoundHead || isModifiedNoun ? getNounTag(token) : null;
+    (index === 0 || hasTag(previous, 'ADJECTIVE')) &&
+    (isUsedAsNoun(token, usage) || hasTag(next, 'PUNCTUATION'));
+  // "a symbol or name": a base form can only be joined to an earlier base form.
+  const isJoinedToNoun =
+    token.tag === 'VERB' &&
+    hasTag(previous, 'CONJUNCTION') &&
+    !tokens
+      .slice(0, index)
+      .some(
+        (earlier) => hasTag(earlier, 'VERB', 'NONFINITE', 'AUXILIARY') || earlier.word === 'are',
+      );
+  return isNounPosition || isCompoundHead || isModifiedNoun || isJoinedToNoun
+    ? getNounTag(token)
+    : null;
+};
+
+/** "the action potential is", "a firm uses": a noun that was taken for another word class. */
+const repairHead: RepairRule = ({ token, previous, next, index, tokens, usage }) => {
+  if (!hasTag(token, 'ADJECTIVE', 'GERUND', 'ADVERB') || FUNCTION_WORD_TAGS.has(token.word))
+    return null;
+  const isBeforeVerb =
+    hasTag(next, 'PLURAL') && startsObject(tokens[index + 2]) && /^an?$/.test(previous?.word ?? '');
+  if (isBeforeVerb || (next && token.word.endsWith('ing') && isOnlyVerb(next.word))) return 'NOUN';
+  const isListed =
+    hasTag(next, 'PUNCTUATION', 'CONJUNCTION') &&
+    token.tag === 'ADJECTIVE' &&
+    hasTag(tokens[index + 2], 'ADJECTIVE', 'ADVERB', 'NOUN');
+  if (
+    isNoun(next) ||
+    hasTag(next, 'ADJECTIVE', 'GERUND') ||
+    startsObject(next) ||
+    token.word.endsWith('ly')
+  )
+    return null;
+
+  const isBeforePredicate = hasTag(next, 'BE', 'AUXILIARY', 'PRESENT');
+  const isGerund = token.word.endsWith('ing');
+  const isCompoundHead =
+    isNoun(previous) &&
+    (countPhrase(usage, previous, token) > 0 ||
+      (token.tag === 'ADJECTIVE' && isUsedAsNoun(token, usage)));
+  const isVerbalNoun =
+    isGerund &&
+    (hasTag(previous, 'ADJECTIVE') ||
+      isBeforePredicate ||
+      !next ||
+      (hasTag(previous, 'PREPOSITION', 'VERB') && next.word === ','));
+  const isHead =
+    isCompoundHead ||
+    isVerbalNoun ||
+    (!isListed && followsDeterminer(tokens, index)) ||
+    (!previous && isBeforePredicate) ||
+    followsNamingVerb(tokens, index);
+  return isHead ? 'NOUN' : null;
 };
 
 /** "channels that change their shape": a verb that was taken for a noun. */
 const repairVerb: RepairRule = ({ token, previous, next, index, tokens, usage }) => {
   if (!hasTag(token, 'NOUN', 'PLURAL') || hasTag(next, 'BE', 'AUXILIARY')) return null;
+  if (token.word.endsWith('ing')) {
+    const isParticiple =
+      startsObject(next) || (previous?.word === ',' && hasTag(next, 'ADJECTIVE'));
+    return isParticiple ? 'GERUND' : null;
+  }
   const isPlural = token.tag === 'PLURAL';
   const isAfterRelative = /^(?:that|which|who)$/.test(previous?.word ?? '');
-  const subject = isAfterRelative ? tokens[index - 2] : previous;
+  const subject = tokens
+    .slice(0, isAfterRelative ? index - 1 : index)
+    .findLast(({ word, tag }) => tag !== 'ADVERB' && (!isAfterRelative || word !== ','));
   const agreesWithSubject = isNoun(subject) && isPlural !== (subject?.tag === 'PLURAL');
   const isVerbPosition =
-    (agreesWithSubject && (isAfterRelative || startsObject(next))) ||
-    (previous?.word === 'to' && !isPlural && startsObject(next)) ||
+    (agreesWithSubject && (isAfterRelative || startsObject(next) || isSurelyVerb(token, usage))) ||
+    (hasTag(previous, 'PUNCTUATION') &&
+      isPlural &&
+      (startsObject(next) || hasTag(next, 'DEMONSTRATIVE'))) ||
+    (previous?.word === 'to' && !isPlural && (startsObject(next) || isOnlyVerb(token.word))) ||
     (agreesWithSubject && !isPlural && !isUsedAsNoun(token, usage)) ||
     (agreesWithSubject && next !== undefined && !tokens.some(isFiniteVerb));
   if (!isVerbPosition || next?.word === 'of' || !canBeVerb(token.word)) return null;
   return isPlural ? 'PRESENT' : 'VERB';
 };
 
-/** "the action potential is": a noun that was taken for an adjective or a gerund. */
-const repairHead: RepairRule = ({ token, previous, next, usage }) => {
-  if (!hasTag(token, 'ADJECTIVE', 'GERUND') || isNoun(next) || hasTag(next, 'ADJECTIVE'))
+/** "a charged membrane", "voltage-gated channels": a participle that modifies a noun. */
+const repairModifier: RepairRule = ({ token, previous, next, index, tokens }) => {
+  if (!hasTag(token, 'PAST', 'GERUND', 'VERB') || (!isNoun(next) && !hasTag(next, 'ADJECTIVE')))
     return null;
-  const isPhraseEnd = !next || hasTag(next, 'BE', 'AUXILIARY', 'PRESENT') || next.word === 'of';
-  const isHead =
-    (isNoun(previous) && (isUsedAsNoun(token, usage) || countPhrase(usage, previous, token) > 0)) ||
-    (isPhraseEnd && hasTag(previous, 'ARTICLE', 'ADJECTIVE', 'GENITIVE')) ||
-    (!previous && hasTag(next, 'BE')) ||
-    (token.tag === 'GERUND' && hasTag(previous, 'ADJECTIVE') && hasTag(next, 'PUNCTUATION'));
-  return isHead && !startsObject(next) ? 'NOUN' : null;
+  const isAfterAdverb =
+    hasTag(previous, 'ADVERB') &&
+    hasTag(tokens[index - 2], 'ARTICLE', 'BE') &&
+    token.tag === 'PAST';
+  const isInsidePhrase =
+    isAfterAdverb ||
+    followsNamingVerb(tokens, index) ||
+    hasTag(previous, 'ARTICLE', 'POSSESSIVE', 'GENITIVE', 'ADJECTIVE') ||
+    (token.tag === 'PAST' &&
+      (!previous || (hasTag(previous, 'PREPOSITION', 'PUNCTUATION') && previous.word !== ',')));
+  const isNamingVerb = /^(?:called|termed|named|considered)$/.test(token.word);
+  return isInsidePhrase && !isNamingVerb ? 'ADJECTIVE' : null;
 };
 
-/** "a charged membrane", "voltage-gated channels": a participle that modifies a noun. */
-const repairModifier: RepairRule = ({ token, previous, next }) => {
-  if (!hasTag(token, 'PAST', 'GERUND', 'VERB', 'ADVERB')) return null;
-  if (!isNoun(next) && !hasTag(next, 'ADJECTIVE')) return null;
-  if (token.word.includes('-')) return 'ADJECTIVE';
-  const isInsidePhrase =
-    hasTag(previous, 'ARTICLE', 'POSSESSIVE', 'GENITIVE', 'ADJECTIVE') ||
-    (token.tag === 'PAST' && (!previous || hasTag(previous, 'PREPOSITION')));
-  const isNamingVerb = /^(?:called|termed|named)$/.test(token.word);
-  return isInsidePhrase && token.tag !== 'ADVERB' && !isNamingVerb ? 'ADJECTIVE' : null;
+/** "special relativity": an adjective that is part of a term rather than a judgement. */
+const repairTermAdjective: RepairRule = ({ token, next, index, tokens, usage }) => {
+  const isInTerm = countPhrase(usage, token, next) > 1 || followsNamingVerb(tokens, index);
+  return token.tag === 'ADJECTIVE' && canStartTerm(token) && isInTerm ? 'NOUN' : null;
 };
 
 /** "barriers to entry", "Treaty of Paris": a preposition inside a recurring phrase or a name. */
@@ -114,6 +208,7 @@ const REPAIR_RULES = [
   repairHead,
   repairVerb,
   repairModifier,
+  repairTermAdjective,
   repairLink,
 ];
 

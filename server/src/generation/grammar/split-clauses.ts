@@ -3,38 +3,73 @@ import { isFiniteVerb } from './tokens';
 import type { Token } from './types';
 
 const CLAUSE_BOUNDARY = compilePattern(`
-  (?<boundary> ; | , (and | but | whereas | while) (?= PHRASE OF_PHRASE{0,2} #ADVERB? FINITE)
-  | , (and | but) (?= (#PRONOUN | #DEMONSTRATIVE)))`);
+  (?<boundary> ; (and | or)? | (: | —) (?= (it | they | these | this) FINITE)
+  | ,? (whereas | while) (?= PHRASE OF_PHRASE{0,2} #ADVERB? FINITE)
+  | , (and | but) (?= PHRASE OF_PHRASE{0,2} #ADVERB? FINITE | the ((?! #RELATIVE) WORD){1,8} #BE | #PRONOUN | #DEMONSTRATIVE))`);
+
+/** A transcript has no commas where one thought ends and the next begins. */
+const SPOKEN_BOUNDARY = compilePattern(`
+  (?<boundary> ,? (and | but | so | well | then | because | 'cause)+ ,? (?= #PRONOUN | this | PHRASE #ADVERB? (#BE | #AUXILIARY))
+  | ; | — | (?<! as | #BE) (well | ok | okay) ,?
+  | (?<= HEAD | #ADJECTIVE) (?<! the HEAD | ^ #SUBORDINATOR ANY*) ,? (?= it's | there's | that's | they're | (it | this | you | we | i) FINITE)) (?= (?<next> ANY))`);
+
+const LEADING_CONTRAST = compilePattern(`
+  ^ (?<conjunction> while | whereas) (?<first> PHRASE #ADVERB? FINITE WORD+) (?<comma> ,)
+  (?<second> PHRASE ANY+)`);
 
 const INTRODUCTION = compilePattern(`
   ^ ( (and | but | so | thus | hence | therefore | however | then | yet | also) ,?
     | (#ADVERB speaking? | first | second | third | next | last | together | today | overall) ,
-    | in (fact | general | short | addition | contrast | other words | turn | summary | essence) ,
+    | in (fact | general | short | addition | contrast | comparison | other words | turn | summary | essence) ,
     | (as a (result | consequence) | by contrast | on the other hand | of course | that is) ,
+    | (in contrast to | unlike | like) PHRASE ,
     | (to sum up | taken together | (simply | more) #ADVERB? put?) ,
-    | (note | recall | remember | notice) that
+    | (note | recall | remember | notice | (i | we) (think | know | say)) that | what (that | this) means is that?
     )+
   (?<rest> ANY+)`);
 
 const INTERJECTION = compilePattern(`
-  (?<interjection> , (however | therefore | then | though | in (contrast | turn | fact)
-    | on the other hand | of course) ,)`);
+  (?<interjection> , (however | therefore | then | though | in (contrast | turn | fact) | by contrast
+    | on the other hand | of course | according to WORD+) , | (?<= who | which) , like PHRASE ,)`);
+
+export interface ClauseTokens {
+  tokens: Token[];
+  /** Whether "whereas" or "while" opposes the clause to the previous one. */
+  isContrast: boolean;
+}
+
+/** "While A, B" says the same as "A, while B". */
+function moveLeadingContrast(tokens: Token[]): Token[] {
+  const match = matchFirst(LEADING_CONTRAST, tokens);
+  return match
+    ? [match.first, match.comma, match.conjunction, match.second].flatMap((part) => part ?? [])
+    : tokens;
+}
 
 /** Splits a sentence into independent clauses, and removes the words that link them to others. */
-export function splitClauses(sentence: Token[]): Token[][] {
+export function splitClauses(sentence: Token[], isSpeech: boolean): ClauseTokens[] {
   const interjections = matchAll(INTERJECTION, sentence).flatMap((match) => match.interjection);
-  const tokens = sentence.filter((token) => !interjections.includes(token));
-  const clauses: Token[][] = [];
+  const tokens = moveLeadingContrast(sentence.filter((token) => !interjections.includes(token)));
+  const clauses: ClauseTokens[] = [];
   let start = 0;
-  for (const { boundary = [] } of matchAll(CLAUSE_BOUNDARY, tokens)) {
-    const end = tokens.findIndex((token) => token === boundary[0]);
+  let isContrast = false;
+  for (const { boundary = [], next = [] } of matchAll(
+    isSpeech ? SPOKEN_BOUNDARY : CLAUSE_BOUNDARY,
+    tokens,
+  )) {
+    const end = tokens.findIndex((token) => token === (boundary[0] ?? next[0]));
     const clause = tokens.slice(start, end);
-    const isListItem =
-      boundary[1]?.word === 'and' && clause.slice(-4).some(({ word }) => word === ',');
-    if (isListItem || !clause.some(isFiniteVerb)) continue;
-    clauses.push(clause);
+    const conjunction = boundary.at(-1)?.word ?? '';
+    const isListItem = conjunction === 'and' && clause.slice(-4).some(({ word }) => word === ',');
+    const isCertain = isSpeech || boundary[0]?.word === ';';
+    if (!isCertain && (isListItem || !clause.some(isFiniteVerb))) continue;
+    clauses.push({ tokens: clause, isContrast });
     start = end + boundary.length;
+    isContrast = /^wh/.test(conjunction);
   }
-  clauses.push(tokens.slice(start));
-  return clauses.map((clause) => matchFirst(INTRODUCTION, clause)?.rest ?? clause);
+  clauses.push({ tokens: tokens.slice(start), isContrast });
+  return clauses.map((clause) => ({
+    ...clause,
+    tokens: matchFirst(INTRODUCTION, clause.tokens)?.rest ?? clause.tokens,
+  }));
 }

@@ -7,10 +7,12 @@ const MACROS: Record<string, string> = {
   HEAD: '(#NOUN | #PLURAL | #NAME)',
   COMPOUND: '(MODIFIER{0,4} HEAD)',
   TERM: '(COMPOUND (#LINK (COMPOUND | #NUMBER))? (?! HEAD | #LINK))',
-  LONG_TERM: '(COMPOUND ((of | #LINK) (COMPOUND | #NUMBER))? (?! HEAD | #LINK))',
+  LONG_TERM:
+    '(COMPOUND ((of | #LINK) (COMPOUND | #NUMBER) | (?<= #NAME) of the #NAME+)? (?! HEAD | #LINK))',
   PHRASE:
     '(DETERMINER? #NUMBER? (#ADVERB? MODIFIER ((, | and | or) (?= #ADJECTIVE))?){0,5} HEAD (?! HEAD))',
   OF_PHRASE: '((#PREPOSITION | #LINK) PHRASE)',
+  CALLED: '(called | termed | (known | referred to?) as)',
   FINITE: '(#BE | #AUXILIARY | #PRESENT | #VERB | #PAST)',
   WORD: '((?! #PUNCTUATION) ANY)',
 };

@@ -12,7 +12,9 @@ interface AnalyzedTerm {
 const CROSS_REFERENCE =
   /,? (?:as |which (?:is|are) |and (?:is|are) )?(?:shown|illustrated|seen|depicted|listed|summarized) in (?:Figure|Table) \d+(?:\.\d+)?[a-z]?,?/g;
 
-const ASIDE = /\s\(((?:[^()]|\([^()]*\))*)\)/g;
+const HYPHENATED_MODIFIER = /-(?:\p{L}+(?:ed|ing)|up|down|in|out|off|on|like|term|bound)$/u;
+const NAMING_ASIDE = / \(((?:called|known as) [\p{L} -]{1,40})\)/gu;
+const ASIDE = /\s[([]((?:[^()[\]]|\([^()]*\))*)[)\]]/g;
 const TOKEN = /(\s*["“‘]*)([,;:—!?]|(?<= )[-–](?= )|[^\s,;:—!?"“”]+(?:[,:]\d+)*)(["”]*)/g;
 
 /** In order of precedence. */
@@ -29,15 +31,18 @@ const TAGS_BY_LIBRARY_TAG: [string, Tag][] = [
   ['Plural', 'PLURAL'],
 ];
 
-function chooseTag(text: string, libraryTags: string[], isFirst: boolean): Tag {
+function chooseTag(text: string, libraryTags: string[], previousText?: string): Tag {
+  if (text === 'I' && !/^\p{Lu}|^(?:type|class|phase|stage)$/u.test(previousText ?? ''))
+    return 'PRONOUN';
+  const isFirst = previousText === undefined;
   const word = text.toLowerCase().replace('’', "'");
   const functionTag = FUNCTION_WORD_TAGS.get(word);
   if (!/[\p{L}\p{N}&]/u.test(text)) return 'PUNCTUATION';
-  if (functionTag && (isFirst || text === 'I' || !/^\p{Lu}+$/u.test(text))) return functionTag;
+  if (functionTag && (isFirst || !/^\p{Lu}+$/u.test(text))) return functionTag;
   if (/(?:'s|s')$/.test(word)) return 'GENITIVE';
   if (/^[-−+$€£]?\d[\d.,–-]*(?:%|s)?$/.test(text)) return 'NUMBER';
-  if (/^\p{Lu}/u.test(text) && !isFirst) return 'NAME';
-  if (libraryTags.includes('Ordinal')) return 'ADJECTIVE';
+  if (/^\p{Lu}/u.test(text) && !isFirst && !/-\p{Ll}+$/u.test(text)) return 'NAME';
+  if (libraryTags.includes('Ordinal') || HYPHENATED_MODIFIER.test(word)) return 'ADJECTIVE';
   return TAGS_BY_LIBRARY_TAG.find(([name]) => libraryTags.includes(name))?.[1] ?? 'NOUN';
 }
 
@@ -63,13 +68,15 @@ export function tokenizeSentence(sentence: string): Token[] {
   const { body, asides } = extractAsides(
     sentence
       .replace(CROSS_REFERENCE, '')
+      .replace(NAMING_ASIDE, ', $1,')
+      .replace(/,([,.])/g, '$1')
       .replace(/(?<!\.\p{Lu}|etc)\.(["”’]?)$/u, '$1')
       .replace(/‘([^’]+)’/g, '“$1”'),
   );
   const terms = (nlp(body).json({ offset: true }) as { terms: AnalyzedTerm[] }[]).flatMap(
     (analyzedSentence) => analyzedSentence.terms,
   );
-  return [...body.matchAll(TOKEN)].map((match, index) => {
+  return [...body.matchAll(TOKEN)].map((match, index, matches) => {
     const [, prefix = '', text = '', suffix = ''] = match;
     const start = match.index + prefix.length;
     const end = match.index + match[0].length;
@@ -80,7 +87,7 @@ export function tokenizeSentence(sentence: string): Token[] {
     return {
       text,
       word: text.toLowerCase().replace('’', "'"),
-      tag: chooseTag(text, libraryTags, index === 0),
+      tag: chooseTag(text, libraryTags, matches[index - 1]?.[2]),
       prefix,
       suffix,
       aside: asides.get(end) ?? null,

@@ -1,4 +1,4 @@
-import type { Sentence } from '../structure/types';
+import type { Passage, Sentence } from '../structure/types';
 
 export type Tag =
   | 'ARTICLE'
@@ -45,6 +45,10 @@ export interface Token {
 export interface Clause {
   tokens: Token[];
   sentence: Sentence;
-  /** Position among the clauses of the sentence. */
-  index: number;
+  /** The sentence, or two sentences when a pronoun was replaced with the subject of the first. */
+  passage: Passage;
+  /** The clause before this one in the same paragraph. */
+  previous: Clause | null;
+  /** Whether "whereas" or "while" opposes the clause to `previous`. */
+  isContrast: boolean;
 }

@@ -9,8 +9,9 @@ export interface WordUsage {
   verbCounts: Map<string, number>;
   /** Counts of "word word" inside noun phrases, and of "word preposition word". */
   phraseCounts: Map<string, number>;
-  lowerCaseWords: Set<string>;
-  capitalizedWords: Set<string>;
+  lowerCaseCounts: Map<string, number>;
+  /** Not counting the first word of a sentence. */
+  capitalizedCounts: Map<string, number>;
 }
 
 export function getPhraseKey(...tokens: (Token | undefined)[]): string {
@@ -34,20 +35,22 @@ export function measureWordUsage(sentences: Token[][]): WordUsage {
     nounCounts: new Map(),
     verbCounts: new Map(),
     phraseCounts: new Map(),
-    lowerCaseWords: new Set(),
-    capitalizedWords: new Set(),
+    lowerCaseCounts: new Map(),
+    capitalizedCounts: new Map(),
   };
   for (const tokens of sentences) {
     tokens.forEach((token, index) => {
       const [previous, next] = [tokens[index - 1], tokens[index + 1]];
       const key = getPhraseKey(token);
-      if (token.text === token.word) usage.lowerCaseWords.add(key);
-      else if (index > 0) usage.capitalizedWords.add(key);
+      if (token.text === token.word) incrementCount(usage.lowerCaseCounts, key);
+      else if (index > 0) incrementCount(usage.capitalizedCounts, key);
 
       if (isCertainNoun(previous, next)) incrementCount(usage.nounCounts, key);
       else if (isCertainVerb(previous, next)) incrementCount(usage.verbCounts, key);
 
-      if (isNoun(previous) && (isNoun(token) || isCertainNoun(previous, next))) {
+      const isHead =
+        isNoun(token) || (isCertainNoun(previous, next) && !hasTag(token, 'BE', 'AUXILIARY'));
+      if (isHead && (isNoun(previous) || hasTag(previous, 'ADJECTIVE'))) {
         incrementCount(usage.phraseCounts, getPhraseKey(previous, token));
       }
       if (token.tag === 'PREPOSITION') {

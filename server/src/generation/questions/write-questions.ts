@@ -21,47 +21,57 @@ function conjugateBe({ isPlural }: Term, isPast: boolean): string {
   return isPlural ? 'are' : 'is';
 }
 
-function writeDefinitionQuestions(fact: FactOfKind<'definition'>): Question[] {
-  const { term, definition, qualifier, isPast } = fact;
-  const be = conjugateBe(term, isPast);
+function askForMeaning(term: Term, isPast = false, qualifier = ''): string {
+  if (term.article === null) return `What is meant by “${term.text}”?`;
   const subject = [term.article, term.text, qualifier].filter(Boolean).join(' ');
+  return `What ${conjugateBe(term, isPast)} ${subject}?`;
+}
+
+function writeDefinitionQuestions(fact: FactOfKind<'definition'>): Question[] {
+  const { term, definition, qualifier, isPast, isUnambiguous } = fact;
+  const be = conjugateBe(term, isPast);
+
   const answer = formatSentence(definition);
   if (term.category === 'person') return askForTerm(term, `Who ${be} ${definition}?`, ['mcq']);
 
-  const prompt =
-    term.article === null ? `What is meant by “${term.text}”?` : `What ${be} ${subject}?`;
+  const prompt = askForMeaning(term, isPast, qualifier);
   const flash: Question = { type: 'flash', prompt, answer };
   // Without its qualifier, the definition may not make sense: "the space that it occupies".
   if (qualifier !== '' && /\b(?:it|its|they|their)\b/.test(definition)) return [flash];
-  if (term.category !== 'common') {
+  if (term.category === 'name' || term.category === 'place') {
     return [
       flash,
-      ...askForTerm(term, `What ${isPast ? 'was' : 'is'} the name of ${definition}?`, [
-        'mcq',
-        'short',
-      ]),
+      ...askForTerm(
+        term,
+        `What ${isPast ? 'was' : 'is'} the name of ${definition}?`,
+        isUnambiguous ? ['mcq', 'short'] : ['mcq'],
+      ),
     ];
   }
   return [
     flash,
     ...askForTerm(term, `Which term refers to ${definition}?`, ['mcq']),
-    ...askForTerm(term, `What is the term for ${definition}?`, ['short']),
+    ...askForTerm(term, `What is the term for ${definition}?`, isUnambiguous ? ['short'] : []),
   ];
 }
 
 function writeDescriptionQuestions(
-  { term, description }: FactOfKind<'description'>,
+  fact: FactOfKind<'description'>,
   isEnglish: boolean,
 ): Question[] {
+  const { term, description, topic } = fact;
+  const prefix = topic === '' ? '' : `${topic}\n`;
   if (!isEnglish) {
     return [
-      { type: 'flash', prompt: term.text, answer: description },
-      ...askForTerm(term, `${CLOZE_BLANK}: ${description}`, ['mcq', 'short']),
+      { type: 'flash', prompt: `${prefix}${term.text}`, answer: description },
+      ...askForTerm(term, `${prefix}${CLOZE_BLANK}: ${description}`, ['mcq', 'short']),
     ];
   }
   const prompt = `Which term matches the description “${capitalizeText(description)}”?`;
+  const meaningPrompt =
+    topic === '' ? askForMeaning({ ...term, article: null }) : `${topic}: explain “${term.text}”.`;
   return [
-    { type: 'flash', prompt: `Explain “${term.text}”.`, answer: formatSentence(description) },
+    { type: 'flash', prompt: meaningPrompt, answer: formatSentence(description) },
     ...askForTerm(term, prompt, ['mcq']),
   ];
 }
@@ -89,7 +99,7 @@ export function writeQuestions(fact: Fact, isEnglish: boolean): Question[] {
     case 'cloze':
       return writeClozeQuestions(fact, isEnglish);
     case 'term-question':
-      return askForTerm(fact.term, fact.prompt, ['mcq', 'short']);
+      return askForTerm(fact.term, fact.prompt, ['mcq', 'short', 'flash']);
     case 'open-question':
       return [{ type: 'flash', prompt: fact.prompt, answer: fact.answer }];
   }

@@ -15,7 +15,8 @@ const TYPEABLE_ANSWER = /^[\p{L}\p{M}\d '’.,%-]+$/u;
 
 /** Whether the words of the prompt lead to the term without any knowledge of it. */
 function revealsTerm({ type, prompt }: Question, term: Term, distractors: string[]): boolean {
-  if (term.aliases.some((alias) => containsPhrase(prompt, alias))) return true;
+  if (term.aliases.some((alias) => /^\p{Lu}+$/u.test(alias) && containsPhrase(prompt, alias)))
+    return true;
   const promptStems = new Set(getContentStems(prompt));
   const stems = getContentStems(term.text);
   const revealedStems = stems.filter((stem) => promptStems.has(stem));
@@ -30,7 +31,11 @@ function isFair(question: Question, term: Term, distractors: string[]): boolean 
   if (question.answer !== term.text) return true;
   if (question.type === 'mcq' && distractors.length === 0) return false;
   // A student who types the other name of a term would be marked wrong.
-  if (question.type === 'short' && (term.aliases.length > 0 || !TYPEABLE_ANSWER.test(term.text)))
+  if (
+    question.type === 'short' &&
+    (term.aliases.some((alias) => !containsPhrase(question.prompt, alias)) ||
+      !TYPEABLE_ANSWER.test(term.text))
+  )
     return false;
   return !revealsTerm(question, term, distractors);
 }

@@ -8,8 +8,8 @@ export interface RankedCandidate extends Candidate {
 
 /** How much the importance of the concept adds to the confidence in the wording. */
 const IMPORTANCE_WEIGHT = 0.7;
-/** An author explains a term where it first appears. */
-const FIRST_MENTION_BONUS = 0.05;
+/** By the number of earlier mentions: an author explains a term soon after it first appears. */
+const MENTION_BONUSES = [0.12, 0.1, 0.05];
 
 /** Stage 3, ranking: orders the candidates, best first. */
 export function rankCandidates(candidates: Candidate[], material: Material): RankedCandidate[] {
@@ -20,7 +20,8 @@ export function rankCandidates(candidates: Candidate[], material: Material): Ran
       const score =
         candidate.confidence +
         importance * IMPORTANCE_WEIGHT +
-        (offsets[0] === candidate.passage.offset ? FIRST_MENTION_BONUS : 0);
+        (MENTION_BONUSES[offsets.filter((offset) => offset < candidate.passage.offset).length] ??
+          0);
       return { ...candidate, conceptKey, score };
     })
     .sort((first, second) => second.score - first.score);

@@ -15,26 +15,26 @@ export interface Draft {
 type WriteVariants = (candidate: RankedCandidate) => CardContent[];
 
 const GOOD_SCORE = 1;
+/** A sentence yields a further card only for a term that it clearly defines. */
+const MIN_SHARING_CONFIDENCE = 0.6;
 /** Bounds the work on a long source. */
 const MAX_DRAFT_COUNT = 160;
 const SECTION_COUNT = 10;
 /** What each card of a section subtracts from the score of the section's next card. */
 const CROWDING_PENALTY = 0.1;
 
-/** A cloze or a question that shows the rest of its sentence reveals the sentence's other cards. */
 function isRedundant(
-  { passage, fact, conceptKey }: RankedCandidate,
+  candidate: RankedCandidate,
   drafts: Draft[],
   canShareSentence: boolean,
 ): boolean {
+  const { passage, fact, conceptKey, confidence } = candidate;
   return drafts.some(({ candidate: other }) => {
     if (other.conceptKey === conceptKey || other.fact === fact) return true;
-    if (canShareSentence || other.passage.offset !== passage.offset) return false;
-    return (
-      fact.kind !== 'definition' &&
-      !(fact.kind === 'cloze' && fact.isUnambiguous && other.rule === 'called') &&
-      passage.excerpt === other.passage.excerpt
-    );
+    const isSameSentence =
+      other.passage.offset === passage.offset && other.passage.excerpt === passage.excerpt;
+    const isDefined = confidence >= MIN_SHARING_CONFIDENCE && candidate.rule !== 'keyword';
+    return isSameSentence && !canShareSentence && !isDefined;
   });
 }
 

@@ -24,6 +24,13 @@ function findLongForm(abbreviation: string, precedingText: string): string | und
   )?.join(' ');
 }
 
+export function isAbbreviationOf(abbreviation: string, longForm: string): boolean {
+  const words = splitWords(longForm);
+  return (
+    /^\p{Lu}{2,6}$/u.test(abbreviation) && findLongForm(abbreviation, longForm) === words.join(' ')
+  );
+}
+
 export type ResolveConceptKey = (concept: string) => string;
 
 /** Extends `getConceptKey`: an abbreviation that `text` introduces gets the key of its long form. */

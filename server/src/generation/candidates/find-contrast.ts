@@ -1,0 +1,48 @@
+import { isSelfContained } from '../grammar/context-dependence';
+import { compilePattern, matchFirst } from '../grammar/token-pattern';
+import { renderTokens } from '../grammar/tokens';
+import type { Clause } from '../grammar/types';
+import { measureOverlap } from '../text/stems';
+import { formatSentence } from '../text/words';
+import { isTermLike } from './terms';
+import type { Candidate, Material } from './types';
+
+const MAX_ANSWER_LENGTH = 280;
+const MIN_IMPORTANCE = 0.35;
+
+const SUBJECT = compilePattern(
+  '^ (?<subject> #ARTICLE? (?<term> TERM)) #ADVERB? (?<verb> FINITE) ANY{2}',
+);
+
+/** Finds two terms that one sentence opposes: "Arteries ..., whereas veins ...". */
+export function findContrast(
+  { tokens, previous, passage, isContrast }: Clause,
+  material: Material,
+): Candidate[] {
+  if (!isContrast || !previous) return [];
+  const [first, second] = [previous.tokens, tokens].map((clause) => matchFirst(SUBJECT, clause));
+  if (!first?.term || !second?.term || !isTermLike(first.term) || !isTermLike(second.term))
+    return [];
+  const [firstName, secondName] = [first, second].map(({ subject = [] }) => renderTokens(subject));
+  const answer = formatSentence(
+    `${renderTokens(previous.tokens)}, whereas ${renderTokens(tokens)}`,
+  );
+  if (firstName === secondName || answer.length > MAX_ANSWER_LENGTH) return [];
+  if (!isSelfContained([...previous.tokens, ...tokens])) return [];
+
+  const isPast =
+    first.verb?.[0]?.tag === 'PAST' || /^(?:was|were)$/.test(first.verb?.[0]?.word ?? '');
+  const fact = {
+    kind: 'open-question',
+    prompt: `How ${isPast ? 'did' : 'do'} ${firstName} and ${secondName} differ?`,
+    answer,
+  } as const;
+  const concepts = [renderTokens(first.term), renderTokens(second.term)] as const;
+  const areBothImportant = concepts.every(
+    (concept) =>
+      (material.keyTerms.get(material.resolveConceptKey(concept))?.importance ?? 0) >=
+      MIN_IMPORTANCE,
+  );
+  const confidence = areBothImportant || measureOverlap(...concepts) > 0 ? 0.8 : 0.2;
+  return concepts.map((concept) => ({ concept, fact, confidence, passage, rule: 'contrast' }));
+}

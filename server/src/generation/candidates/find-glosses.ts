@@ -1,0 +1,38 @@
+import { compilePattern, hasMatch } from '../grammar/token-pattern';
+import { renderTokens } from '../grammar/tokens';
+import type { Clause } from '../grammar/types';
+import { getWordRarity } from '../text/word-rarity';
+import { agreesInNumber, extractDefinition, isComment } from './definition-phrase';
+import { findMentions } from './key-terms';
+import type { Candidate, Material } from './types';
+
+const GLOSS = compilePattern(`
+  ^ (?! #NUMBER | e.g. | #QUANTIFIER) #GERUND? PHRASE (#RELATIVE | of | #LINK | within | between | with | #PAST) WORD+ $`);
+
+/** Finds a technical term that a parenthesis explains: "the stomata (pores that admit air)". */
+export function findGlosses({ tokens, passage }: Clause, material: Material): Candidate[] {
+  if (tokens.every(({ aside }) => aside === null)) return [];
+  return findMentions(tokens).flatMap(({ term, tokens: termTokens }) => {
+    const aside = termTokens.at(-1)?.aside;
+    const isTechnical = getWordRarity(termTokens.at(-1)?.word ?? '') > 1;
+    if (!aside || !isTechnical || term.category !== 'common' || /\d/.test(aside)) return [];
+    const gloss = material.tokenize(aside);
+    const phrase = hasMatch(GLOSS, gloss) && extractDefinition(gloss);
+    if (!phrase || isComment(phrase) || !agreesInNumber(phrase, term)) return [];
+    const definition = renderTokens(phrase);
+    return {
+      concept: term.text,
+      fact: {
+        kind: 'definition',
+        term,
+        definition,
+        qualifier: '',
+        isPast: false,
+        isUnambiguous: false,
+      },
+      confidence: 0.8,
+      passage,
+      rule: 'gloss',
+    };
+  });
+}
