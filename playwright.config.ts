@@ -40,6 +40,7 @@ export default defineConfig({
         '--disable-quic',
         '--disable-sync',
         '--no-first-run',
+        '--use-fake-device-for-media-stream',
       ],
     },
   },

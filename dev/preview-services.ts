@@ -1,7 +1,10 @@
 import { createDeviceServices } from '@/services/device/create-device-services';
 import type { Services } from '@/services/services';
 
+import { previewFiles } from './preview-files';
 import { previewNotifications } from './preview-notifications';
+import { previewPickers } from './preview-pickers';
+import { previewRecorder } from './preview-recorder';
 
 const TOKEN_KEY = 'preview.token';
 
@@ -26,9 +29,12 @@ const previewScreenReader: Services['screenReader'] = { subscribe: () => () => u
 export function createPreviewServices(apiUrl: string): Services {
   return {
     ...createDeviceServices(apiUrl),
+    files: previewFiles,
     notifications: previewNotifications,
     screenReader: previewScreenReader,
     shareSheet: previewShareSheet,
+    pickers: previewPickers,
+    recorder: previewRecorder,
     systemSettings: previewSystemSettings,
     tokenStorage: previewTokenStorage,
   };

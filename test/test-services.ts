@@ -3,6 +3,12 @@ import { deviceClock } from '@/services/device/clock';
 import type { Services } from '@/services/services';
 
 import type { ApiFake } from './api-fake';
+import {
+  createTestFiles,
+  createTestPickers,
+  createTestRecorder,
+  testImages,
+} from './capture-services';
 import { createFakeNotifications } from './fake-notifications';
 import { openTestConnection } from './sqlite-connection';
 
@@ -56,9 +62,13 @@ export function createTestServices(fake: ApiFake): Services {
     clock: deviceClock,
     connectivity: fake.connectivity,
     fetch: fake.fetch,
+    files: createTestFiles(),
+    images: testImages,
     notifications: createFakeNotifications(),
     screenReader: { subscribe: () => () => undefined },
     shareSheet: { shareText: jest.fn(async () => undefined) },
+    pickers: createTestPickers(),
+    recorder: createTestRecorder(),
     sqlite: createMemorySqlite(),
     systemSettings: { open: jest.fn(async () => undefined) },
     tokenStorage: createMemoryTokenStorage(),

@@ -1,6 +1,7 @@
 import { Redirect, Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { ImportEffects } from '@/components/import/ImportEffects';
 import { useOpenPendingLink, useStorePendingLink } from '@/hooks/auth/usePendingLink';
 import { useSessionStore } from '@/hooks/auth/useSessionStore';
 import { useHideSplashScreen } from '@/hooks/useHideSplashScreen';
@@ -42,6 +43,7 @@ export function SignedInLayout(): ReactElement {
   return (
     <AccountProvider key={session.token} session={session}>
       <AccountEffects />
+      <ImportEffects />
       <SignedInStack />
     </AccountProvider>
   );

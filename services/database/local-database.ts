@@ -14,6 +14,8 @@ export const CHANGE_TOPICS = [
   'totals',
   // A log entered or left the outbox, its upload started, or a sync stored a page.
   'outbox',
+  // Photos or a recording entered or left the upload queue, or their status changed.
+  'pendingImports',
 ] as const;
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 

@@ -105,6 +105,10 @@ const INITIAL_SCHEMA = `
     log_id TEXT REFERENCES outbox (id) ON DELETE CASCADE
   ) WITHOUT ROWID;
 
+  -- Each value is JSON: see PendingImport and useImportDraft.
+  CREATE TABLE pending_imports (id TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+  CREATE TABLE import_drafts (kind TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
+
   CREATE TABLE sync_state (cursor TEXT, last_synced_at INTEGER);
   INSERT INTO sync_state DEFAULT VALUES;
 `;

@@ -3,7 +3,11 @@ import type { Services } from '@/services/services';
 import { deviceClipboard } from './clipboard';
 import { deviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
+import { deviceFiles } from './files';
+import { deviceImages } from './images';
 import { createDeviceNotifications } from './notifications';
+import { devicePickers } from './pickers';
+import { deviceRecorder } from './recorder';
 import { deviceScreenReader } from './screen-reader';
 import { deviceShareSheet } from './share-sheet';
 import { deviceSqlite } from './sqlite';
@@ -23,9 +27,13 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): Services {
     clock: deviceClock,
     connectivity: createDeviceConnectivity(apiUrl),
     fetch: (url, init) => fetch(url, init),
+    files: deviceFiles,
+    images: deviceImages,
     notifications: createDeviceNotifications(),
     screenReader: deviceScreenReader,
     shareSheet: deviceShareSheet,
+    pickers: devicePickers,
+    recorder: deviceRecorder,
     sqlite: deviceSqlite,
     systemSettings: deviceSystemSettings,
     tokenStorage: deviceTokenStorage,

@@ -1,8 +1,9 @@
 import { addAuthRoutes } from './auth';
 import { createFakeServer } from './fake-server';
-import { addSettingsRoutes } from './settings';
 import { addGroupRoutes } from './groups';
+import { addImportRoutes } from './import';
 import { addLibraryRoutes } from './library';
+import { addSettingsRoutes } from './settings';
 import { addStudyRoutes } from './study';
 
 export { FakeApiError } from './fake-server';
@@ -18,5 +19,5 @@ export function createApiFake() {
   addLibraryRoutes(server, auth, study);
   const groups = addGroupRoutes(server);
 
-  return { ...server, auth, settings, study, groups };
+  return { ...server, import: addImportRoutes(server), auth, settings, study, groups };
 }

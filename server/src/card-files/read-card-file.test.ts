@@ -70,6 +70,9 @@ describe('rows and columns', () => {
   it.each([
     ['a title row', 'Biology,\n\nIon,charged\nAtom,neutral'],
     ['a header row', 'Term,Definition\nIon,charged\nAtom,neutral'],
+    ['the answers first', 'Answer,Question\ncharged,Ion\nneutral,Atom'],
+    ['a code fence', '```csv\nIon,charged\nAtom,neutral\n```\n'],
+    ['an outdated separator header', '#separator:tab,\nIon,charged\nAtom,neutral'],
     ['empty rows', 'Ion,charged\n,\n\nAtom,neutral\n,'],
     ['carriage returns', 'Ion,charged\rAtom,neutral\r'],
     ['an empty first column', ',Ion,charged\n,Atom,neutral'],

@@ -13,6 +13,7 @@ import { convertHtmlToText, hasHtmlMarkup, parseAnkiCloze } from './field-text';
 import {
   dropTitleRows,
   findTextColumns,
+  inferSideColumns,
   isHeaderRow,
   joinContinuationRows,
   joinOverflowCells,
@@ -21,6 +22,8 @@ import type { CardFileInput, CardFileLayout, CardFilePreview } from './schemas';
 import { findCommonWidth, inferSeparator, parseTable, type TableRow } from './table';
 
 const MAX_COLUMN_COUNT = 100;
+/** Surrounds a table that was copied from a chat. */
+const CODE_FENCE = /^```\w*\n(.*)\n```$/s;
 
 interface CardTable {
   layout: CardFileLayout;
@@ -48,9 +51,9 @@ function readCardTable(
   text: string,
   chosen: Partial<CardFileLayout> & Pick<CardFileLayout, 'encoding'>,
 ): CardTable {
-  const { header, body } = splitAnkiHeader(text);
+  const { header, body } = splitAnkiHeader(CODE_FENCE.exec(text.trim())?.[1] ?? text);
   const isAnkiExport = header.lineCount > 0;
-  const separator = chosen.separator ?? header.separator ?? inferSeparator(body);
+  const separator = chosen.separator ?? inferSeparator(body, header.separator);
 
   let rows = parseTable(body, separator, header.lineCount);
   if (!isAnkiExport) rows = dropTitleRows(rows);
@@ -62,8 +65,7 @@ function readCardTable(
     (index) => !header.metadataColumns.includes(index),
   );
   const layout: CardFileLayout = {
-    frontColumn: textColumns[0] ?? 0,
-    backColumn: textColumns[1] ?? (textColumns[0] ?? 0) + 1,
+    ...inferSideColumns(rows[0]?.cells.slice(0, width) ?? [], textColumns),
     hasHeaderRow: !isAnkiExport && isHeaderRow(rows[0]?.cells ?? []),
     isHtml: header.isHtml ?? hasHtmlMarkup(body),
     ...chosen,

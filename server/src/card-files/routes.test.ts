@@ -11,7 +11,7 @@ function buildImport(overrides = {}) {
   return {
     id: randomUUID(),
     file: { text: 'Ion,charged\nAtom,neutral' },
-    deck: { title: 'Chemistry' },
+    deck: { deckTitle: 'Chemistry' },
     ...overrides,
   };
 }
@@ -51,7 +51,9 @@ it("refuses an import into another user's deck", async () => {
   const deck = await createTestDeck(server, await createTestUser(server), { visibility: 'public' });
   const user = await createTestUser(server);
 
-  const response = await user.api.post('/card-files').send(buildImport({ deck: { id: deck.id } }));
+  const response = await user.api
+    .post('/card-files')
+    .send(buildImport({ deck: { deckId: deck.id } }));
 
   expect(response.status).toBe(403);
 });

@@ -50,7 +50,7 @@ export const cardFileRoutes: Routing = {
       'Adds the cards to an existing or a new deck. A retry with the same `id` adds nothing.',
     input: cardFileInputSchema.extend({
       id: idSchema,
-      deck: z.union([idInputSchema, z.object({ title: deckTitleSchema })]),
+      deck: z.union([z.object({ deckId: idSchema }), z.object({ deckTitle: deckTitleSchema })]),
     }),
     output: z.object({ deckId: z.uuid(), cardCount: z.int() }),
     handler: async ({ input, ctx }) => {
@@ -64,11 +64,11 @@ export const cardFileRoutes: Routing = {
       return ctx.database.transaction(async (transaction) => {
         const now = ctx.getNow();
         const deck =
-          'id' in input.deck
-            ? await requireOwnedDeck(transaction, ctx.userId, input.deck.id)
+          'deckId' in input.deck
+            ? await requireOwnedDeck(transaction, ctx.userId, input.deck.deckId)
             : await createDeck(
                 transaction,
-                { ...input.deck, id: input.id, ownerId: ctx.userId },
+                { title: input.deck.deckTitle, id: input.id, ownerId: ctx.userId },
                 now,
               );
         await insertCards(transaction, deck.id, newCards, now);

@@ -1,8 +1,8 @@
 import { SEPARATORS, type CardFileLayout } from './schemas';
 import { countFilledCells, type TableRow } from './table';
 
-const COLUMN_HEADING =
-  /^(front|back|term|definition|question|answer|word|translation|meaning|prompt)s?$/i;
+const FRONT_HEADING = /^(front|term|question|word|prompt)s?$/i;
+const BACK_HEADING = /^(back|definition|answer|translation|meaning)s?$/i;
 const ROW_NUMBER_HEADING = /^(#|no\.?|id|index)?$/i;
 
 /** Drops the titles and notes that stand alone above the table. */
@@ -11,8 +11,27 @@ export function dropTitleRows(rows: TableRow[]): TableRow[] {
   return rows.slice(Math.max(0, firstTableIndex));
 }
 
+function findHeading(cells: string[], heading: RegExp): number {
+  return cells.findIndex((cell) => heading.test(cell.trim()));
+}
+
 export function isHeaderRow(cells: string[]): boolean {
-  return cells.filter((cell) => COLUMN_HEADING.test(cell.trim())).length >= 2;
+  return findHeading(cells, FRONT_HEADING) >= 0 && findHeading(cells, BACK_HEADING) >= 0;
+}
+
+/** Follows the headings in `firstCells` if it has any, and otherwise the order of the columns. */
+export function inferSideColumns(
+  firstCells: string[],
+  textColumns: number[],
+): Pick<CardFileLayout, 'frontColumn' | 'backColumn'> {
+  if (isHeaderRow(firstCells)) {
+    return {
+      frontColumn: findHeading(firstCells, FRONT_HEADING),
+      backColumn: findHeading(firstCells, BACK_HEADING),
+    };
+  }
+  const [frontColumn = 0, backColumn = frontColumn + 1] = textColumns;
+  return { frontColumn, backColumn };
 }
 
 /** Returns the indexes of the columns that hold text, without a column of row numbers. */

@@ -42,11 +42,17 @@ function parseCells(
   return isUnquoted ? Papa.parse<string[]>(body, { ...config, fastMode: true }) : result;
 }
 
-/** Papa Parse's own guess fails on Quizlet exports, where an answer's later lines have one cell. */
-export function inferSeparator(body: string): SeparatorName {
-  const rowCounts = INFERRED_SEPARATORS.map(
-    (separator) => findCommonWidth(parseCells(body, separator, INFERENCE_ROW_COUNT).data).rowCount,
-  );
+/**
+ * Returns `declaredSeparator` if it splits the rows, which it no longer does once a spreadsheet
+ * has re-saved the file. Otherwise returns the separator that splits the most rows alike. Papa
+ * Parse's own guess fails on Quizlet exports, where an answer's later lines have one cell.
+ */
+export function inferSeparator(body: string, declaredSeparator?: SeparatorName): SeparatorName {
+  const countSplitRows = (separator: SeparatorName): number =>
+    findCommonWidth(parseCells(body, separator, INFERENCE_ROW_COUNT).data).rowCount;
+  if (declaredSeparator && countSplitRows(declaredSeparator) > 0) return declaredSeparator;
+
+  const rowCounts = INFERRED_SEPARATORS.map(countSplitRows);
   return INFERRED_SEPARATORS[rowCounts.indexOf(Math.max(...rowCounts))] ?? 'tab';
 }
 

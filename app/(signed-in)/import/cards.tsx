@@ -1,0 +1,1 @@
+export { CardFileImportScreen as default } from '@/components/import/card-file/CardFileImportScreen';

@@ -1,0 +1,1 @@
+export { NoteImportScreen as default } from '@/components/import/NoteImportScreen';

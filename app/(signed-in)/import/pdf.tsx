@@ -1,0 +1,1 @@
+export { PdfImportScreen as default } from '@/components/import/pdf/PdfImportScreen';

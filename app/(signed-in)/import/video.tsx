@@ -1,0 +1,1 @@
+export { VideoImportScreen as default } from '@/components/import/VideoImportScreen';

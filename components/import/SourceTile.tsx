@@ -1,0 +1,41 @@
+import type { SourceKind } from '@riffle/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Panel, PressableScale, Text } from '@/components/ui';
+import { colors, sourceKindColors, spacing } from '@/constants/theme';
+
+interface Props {
+  kind: SourceKind;
+  onPress: (kind: SourceKind) => void;
+}
+
+export function SourceTile({ kind, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const title = t(`import.kinds.${kind}.title`);
+  const hint = t(`import.kinds.${kind}.hint`);
+  return (
+    <PressableScale
+      accessibilityLabel={`${title}. ${hint}`}
+      onPress={() => onPress(kind)}
+      style={styles.tile}
+    >
+      <Panel tint={sourceKindColors[kind]} style={styles.panel}>
+        <Icon name={kind} size={36} color={sourceKindColors[kind]} />
+        <View style={styles.text}>
+          <Text variant="heading">{title}</Text>
+          <Text variant="caption" color={colors.textSecondary}>
+            {hint}
+          </Text>
+        </View>
+      </Panel>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+  panel: { flexGrow: 1, minHeight: 156, justifyContent: 'space-between' },
+  text: { gap: 2, marginTop: spacing.md },
+});

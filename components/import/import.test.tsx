@@ -1,0 +1,175 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createApiFake, FakeApiError } from '@/test/api-fake';
+import { buildSource } from '@/test/api-fake/import';
+import { createTestFiles, createTestPickers, createTestRecorder } from '@/test/capture-services';
+import { advanceTime, renderApp } from '@/test/render-app';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime(300);
+}
+
+async function submitNote(text) {
+  fireEvent.changeText(screen.getByLabelText('Your note'), text);
+  await pressButton('Make cards');
+}
+
+function listSourceRequests(fake) {
+  return fake.requests
+    .filter(({ method, path }) => method === 'post' && path === '/sources')
+    .map(({ body }) => body);
+}
+
+describe('note', () => {
+  it('opens the deck when the job is ready', async () => {
+    const app = await renderApp({ initialUrl: '/import/note' });
+    await submitNote('Cell Biology\nCells divide.');
+
+    Object.assign(app.fake.import.sources[0], { status: 'ready', deckId: 'deck-1', cardCount: 12 });
+    await advanceTime(1000);
+
+    expect(app.getPathname()).toBe('/decks/deck-1');
+  });
+
+  it('announces a job that finishes after the user left', async () => {
+    const { fake } = await renderApp({ initialUrl: '/import/note' });
+    await submitNote('Cells divide.');
+    await pressButton('Back to the feed');
+
+    Object.assign(fake.import.sources[0], { status: 'ready', cardCount: 12, awardedXp: 50 });
+    await advanceTime(2500);
+
+    expect(await screen.findByText('12 cards are ready. +50 XP')).toBeOnTheScreen();
+  });
+
+  it('keeps the draft of a rejected note across a restart', async () => {
+    const app = await renderApp({ initialUrl: '/import/note' });
+    app.fake.fail('post', '/sources', new FakeApiError(422, 'not_enough_content'));
+    await submitNote('Too short');
+
+    await app.restart('/import/note');
+
+    expect(await screen.findByDisplayValue('Too short')).toBeOnTheScreen();
+  });
+
+  it('sends the same id when a failed request is repeated', async () => {
+    const { fake } = await renderApp({ initialUrl: '/import/note' });
+    fake.fail('post', '/sources', new FakeApiError(500, 'internal_error'));
+    await submitNote('Cells divide.');
+
+    await pressButton('Make cards');
+
+    const [firstRequest, secondRequest] = listSourceRequests(fake);
+    expect(secondRequest.id).toBe(firstRequest.id);
+  });
+});
+
+describe('camera permission', () => {
+  const pickers = createTestPickers({
+    isCameraBlocked: async () => true,
+    pickDocument: async () => ({ uri: 'book', name: 'Book.pdf', byteCount: 1000 }),
+  });
+
+  it('acceptance check 9: a denied camera is explained, with a link to the settings', async () => {
+    const { services } = await renderApp({ initialUrl: '/import', services: { pickers } });
+    await pressButton(/^Photo/);
+    expect(screen.getByText("Riffle can't use your camera")).toBeOnTheScreen();
+
+    await pressButton('Open Settings');
+
+    expect(services.systemSettings.open).toHaveBeenCalledTimes(1);
+  });
+
+  it('acceptance check 9: a PDF can be imported while the camera is denied', async () => {
+    const media = {
+      mediaKey: 'key',
+      kind: 'pdf',
+      byteCount: 1000,
+      pdf: { pageCount: 3, chapters: [] },
+    };
+    const files = createTestFiles({
+      uploadFile: async () => ({ status: 200, body: JSON.stringify(media) }),
+    });
+    const { fake } = await renderApp({ initialUrl: '/import', services: { pickers, files } });
+    await pressButton(/^PDF/);
+    await pressButton('Choose a PDF');
+
+    await pressButton('Make cards');
+
+    expect(listSourceRequests(fake)).toMatchObject([
+      { kind: 'pdf', mediaKeys: ['key'], deckTitle: 'Book' },
+    ]);
+  });
+});
+
+describe('photos', () => {
+  const pickers = createTestPickers({ pickPhotos: async () => ['first', 'second'] });
+
+  it('uploads the pages in the order that the user set', async () => {
+    const { fake } = await renderApp({ initialUrl: '/import/photo', services: { pickers } });
+    await pressButton('Choose from my photos');
+    await pressButton('Page 2');
+    await pressButton('Move earlier');
+
+    await pressButton('Make cards');
+
+    expect(listSourceRequests(fake)).toMatchObject([
+      { mediaKeys: ['media-second', 'media-first'] },
+    ]);
+  });
+
+  it('repeats a failed upload on Retry', async () => {
+    const uploadFile = jest
+      .fn(createTestFiles().uploadFile)
+      .mockRejectedValueOnce(new Error('Reset'));
+    const services = { pickers, files: createTestFiles({ uploadFile }) };
+    const { fake } = await renderApp({ initialUrl: '/import/photo', services });
+    await pressButton('Choose from my photos');
+    await pressButton('Make cards');
+
+    await pressButton('Retry');
+
+    expect(listSourceRequests(fake)).toHaveLength(1);
+  });
+});
+
+describe('recording', () => {
+  it('keeps a recording that was finished offline', async () => {
+    const app = await renderApp({ initialUrl: '/import/record' });
+    await pressButton('Start recording');
+    app.fake.setOnline(false);
+    await pressButton('Finish and make cards');
+
+    await app.restart('/library');
+
+    expect(await screen.findByText('Waiting for a connection')).toBeOnTheScreen();
+  });
+
+  it('explains a denied microphone', async () => {
+    const recorder = { ...createTestRecorder(), requestPermission: async () => false };
+    await renderApp({ initialUrl: '/import/record', services: { recorder } });
+
+    await pressButton('Start recording');
+
+    expect(screen.getByText("Riffle can't use your microphone")).toBeOnTheScreen();
+  });
+});
+
+it('makes cards from a transcript that is pasted for a video without captions', async () => {
+  const fake = createApiFake();
+  fake.import.sources.push(
+    buildSource({ id: 'video-1', kind: 'video', status: 'failed', failureCode: 'no_transcript' }),
+  );
+  await renderApp({ initialUrl: '/sources/video-1', fake });
+  await pressButton('Paste the transcript');
+  fireEvent.changeText(screen.getByLabelText('Text'), 'Today: mitosis.');
+
+  await pressButton('Make cards');
+
+  expect(fake.requests).toContainEqual({
+    method: 'post',
+    path: '/sources/video-1/regenerate',
+    body: { text: 'Today: mitosis.' },
+  });
+});

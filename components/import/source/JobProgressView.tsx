@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Screen } from '@/components/ui';
+
+import { useOfflineBanner } from '../useOfflineBanner';
+import { JobSteps, type JobStepsProps } from './JobSteps';
+
+interface Props extends JobStepsProps {
+  name: string;
+  isWaitingForConnection?: boolean;
+  action?: ReactNode;
+}
+
+export function JobProgressView({
+  name,
+  isWaitingForConnection = false,
+  action,
+  ...steps
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      navigation="close"
+      title={name}
+      action={action}
+      banner={useOfflineBanner()}
+      footer={
+        <Button
+          label={t('import.job.backToFeed')}
+          variant="secondary"
+          onPress={() => router.dismissTo('/')}
+        />
+      }
+    >
+      {isWaitingForConnection ? (
+        <EmptyState
+          icon="offline"
+          title={t('import.job.waiting')}
+          message={t('import.job.waitingMessage')}
+        />
+      ) : (
+        <EmptyState
+          icon="sparkles"
+          title={t(`import.job.headings.${steps.currentStep}`)}
+          message={t('import.job.canLeave')}
+        />
+      )}
+      <JobSteps {...steps} />
+    </Screen>
+  );
+}

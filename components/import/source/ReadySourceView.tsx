@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  FieldError,
+  Panel,
+  Screen,
+  SectionHeader,
+  Text,
+  useErrorToast,
+} from '@/components/ui';
+import { colors, sourceKindColors } from '@/constants/theme';
+import { useRegenerateSource } from '@/hooks/import/useRegenerateSource';
+import type { SourceDetail } from '@/hooks/import/useSource';
+
+import { ImportHero } from '../ImportHero';
+import { describeSourceStatus, getSourceName } from '../source-wording';
+import { useOfflineBanner } from '../useOfflineBanner';
+import { RemoveSourceButton } from './RemoveSourceButton';
+
+/** Laying out a whole book as one text would freeze the screen. */
+const SHOWN_TEXT_LENGTH = 6000;
+
+export function ReadySourceView({ source }: { source: SourceDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { id, kind, extractedText, unreadablePageNumbers } = source;
+  const regeneration = useRegenerateSource(id);
+  const showErrorToast = useErrorToast();
+
+  return (
+    <Screen
+      navigation="back"
+      action={<RemoveSourceButton sourceId={id} />}
+      banner={useOfflineBanner()}
+      footer={
+        <Button
+          label={t('import.source.regenerate')}
+          icon="refresh"
+          variant="secondary"
+          isBusy={regeneration.isPending}
+          onPress={() => regeneration.mutate({}, { onError: showErrorToast })}
+        />
+      }
+    >
+      <ImportHero
+        icon={kind}
+        color={sourceKindColors[kind]}
+        title={getSourceName(source)}
+        message={describeSourceStatus(source)}
+      />
+      {unreadablePageNumbers.length > 0 && (
+        <FieldError
+          message={t('import.source.unreadablePages', {
+            count: unreadablePageNumbers.length,
+            pages: unreadablePageNumbers.join(', '),
+          })}
+        />
+      )}
+      <SectionHeader
+        title={t('import.source.text')}
+        actionLabel={t('import.source.correct')}
+        onAction={() => router.push(`/sources/${id}/text`)}
+      />
+      <Panel>
+        <Text selectable isUserContent>
+          {extractedText.slice(0, SHOWN_TEXT_LENGTH)}
+        </Text>
+      </Panel>
+      {extractedText.length > SHOWN_TEXT_LENGTH && (
+        <Text variant="caption" color={colors.textSecondary} align="center">
+          {t('import.source.truncated')}
+        </Text>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+
+import { QueryContent, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { radii } from '@/constants/theme';
+import { useImportStore } from '@/hooks/import/useImportStore';
+import { usePendingImports } from '@/hooks/import/usePendingImports';
+import { useSource, type SourceDetail } from '@/hooks/import/useSource';
+import { formatByteCount } from '@/lib/format-media';
+
+import { describeProgress, getSourceName } from '../source-wording';
+import { FailedSourceView } from './FailedSourceView';
+import { JobProgressView } from './JobProgressView';
+import type { JobStep } from './JobSteps';
+import { PendingImportView } from './PendingImportView';
+import { ReadySourceView } from './ReadySourceView';
+
+const POLL_INTERVAL_MS = 400;
+
+const skeleton = (
+  <>
+    <Skeleton height={160} radius={radii.panel} />
+    <SkeletonRows rowCount={4} />
+  </>
+);
+
+function RunningSourceView({
+  source,
+  step,
+}: {
+  source: SourceDetail;
+  step: JobStep;
+}): ReactElement {
+  const { byteCount, progress } = source;
+  return (
+    <JobProgressView
+      name={getSourceName(source)}
+      currentStep={step}
+      fraction={step === 'extracting' && progress ? progress.completed / progress.total : undefined}
+      details={{
+        uploading: byteCount ? formatByteCount(byteCount) : undefined,
+        extracting: progress && progress.unit !== 'bytes' ? describeProgress(progress) : undefined,
+      }}
+    />
+  );
+}
+
+function ServerSourceView({ sourceId }: { sourceId: string }): ReactElement {
+  const query = useSource(sourceId, POLL_INTERVAL_MS);
+  // A watched source that is ready is about to be replaced by its deck.
+  const isWatched = useImportStore((state) => state.watchedSourceIds.includes(sourceId));
+  const source = query.data;
+
+  if (!source) {
+    return (
+      <Screen navigation="close">
+        <QueryContent query={query} skeleton={skeleton}>
+          {() => null}
+        </QueryContent>
+      </Screen>
+    );
+  }
+  if (source.status === 'failed') return <FailedSourceView source={source} />;
+  if (source.status === 'ready' && !isWatched) return <ReadySourceView source={source} />;
+  return <RunningSourceView source={source} step={source.status} />;
+}
+
+export function SourceScreen({ sourceId }: { sourceId: string }): ReactElement {
+  const { data: pendingImports, isFetchedAfterMount } = usePendingImports();
+  const pendingImport = pendingImports?.find(({ id }) => id === sourceId);
+  if (pendingImport) return <PendingImportView pendingImport={pendingImport} />;
+  return isFetchedAfterMount ? (
+    <ServerSourceView sourceId={sourceId} />
+  ) : (
+    <Screen navigation="close">{skeleton}</Screen>
+  );
+}

@@ -1,0 +1,131 @@
+import type { Page } from '@playwright/test';
+
+import { captureScreen } from '../support/capture-screen';
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import { createSampleFiles, pickFiles, SAMPLE_NOTE } from '../support/material';
+import { createUser, signInUser } from '../support/users';
+
+async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+test('choosing a source', async ({ openApp }) => {
+  const page = await openApp(await signInUser('maya@example.com', 'riffle-demo'), '/import');
+  await expect(page.getByText('What are you learning from?')).toBeVisible();
+  await captureScreen(page, 'sources');
+
+  await page.context().grantPermissions([]);
+  await pressButton(page, /^Photo/);
+  await captureScreen(page, 'camera-denied');
+
+  await page.reload();
+  await pressButton(page, /^Add to/);
+  await captureScreen(page, 'deck-picker');
+});
+
+test('a note', async ({ openApp }) => {
+  const page = await openApp(await createUser(), '/import/note');
+  const field = page.getByRole('textbox', { name: 'Your note' });
+  await expect(field).toBeVisible();
+  await captureScreen(page, 'note-empty');
+
+  await field.fill(SAMPLE_NOTE.slice(0, 100));
+  await pressButton(page, 'Make cards');
+  await captureScreen(page, 'note-refused');
+
+  await field.fill(SAMPLE_NOTE);
+  await page.route(`${API_URL}/sources/*`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), status: 'generating' } });
+  });
+  await pressButton(page, 'Make cards');
+  await captureScreen(page, 'job');
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await page.waitForURL(/\/decks\//);
+  await captureScreen(page, 'ready');
+
+  await pressButton(page, /^Cell Biology\s*\d+ cards/);
+  await captureScreen(page, 'source');
+  await pressButton(page, 'Correct');
+  await captureScreen(page, 'source-text');
+});
+
+test('photos', async ({ openApp }) => {
+  const page = await openApp(await createUser(), '/import/photo');
+  const { photo } = await createSampleFiles(page);
+  await captureScreen(page, 'photo-empty');
+
+  await pickFiles(page, 'Choose from my photos', [photo, photo, photo, photo]);
+  await pressButton(page, 'Page 2');
+  await captureScreen(page, 'photo-menu');
+
+  await pressButton(page, 'Crop and rotate');
+  await page.getByRole('slider', { name: 'Bottom right corner' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(340, 400, { steps: 8 });
+  await page.mouse.up();
+  await captureScreen(page, 'photo-crop');
+
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'photo-pages');
+
+  await page.route(`${API_URL}/media`, (route) => route.fulfill({ status: 503 }));
+  await pressButton(page, 'Make cards');
+  await expect(page.getByText("The upload didn't finish").last()).toBeVisible();
+  await captureScreen(page, 'upload-failed');
+});
+
+test('a PDF', async ({ openApp }) => {
+  const page = await openApp(await createUser(), '/import/pdf');
+  const { pdf } = await createSampleFiles(page);
+  await captureScreen(page, 'pdf-empty');
+
+  await pickFiles(page, 'Choose a PDF', [{ ...pdf, buffer: pdf.buffer.subarray(0, 400) }]);
+  await captureScreen(page, 'pdf-refused');
+
+  await pickFiles(page, 'Change', [pdf]);
+  await page.getByText('Pages', { exact: true }).click();
+  await captureScreen(page, 'pdf-range');
+  await page.getByText('Chapters', { exact: true }).click();
+  await captureScreen(page, 'pdf-chapters');
+});
+
+test('a video', async ({ openApp }) => {
+  const page = await openApp(await createUser(), '/import/video');
+  await page.getByRole('textbox').fill(`${API_URL}/samples/video-without-captions.html`);
+  await captureScreen(page, 'video');
+
+  await pressButton(page, 'Make cards');
+  await expect(page.getByRole('heading', { name: 'No transcript available' })).toBeVisible();
+  await captureScreen(page, 'video-failed');
+});
+
+test('a recording', async ({ openApp }) => {
+  const page = await openApp(await createUser(), '/import/record');
+  await page.context().grantPermissions(['microphone']);
+  await expect(page.getByRole('timer')).toBeVisible();
+  await captureScreen(page, 'record-ready');
+
+  await pressButton(page, 'Start recording');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('timer')).toHaveText('0:05');
+  await captureScreen(page, 'record-offline');
+
+  await pressButton(page, 'Finish and make cards');
+  await captureScreen(page, 'record-waiting');
+});
+
+test('a card file', async ({ openApp }) => {
+  const page = await openApp(await createUser(), '/import/cards');
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await captureScreen(page, 'cards-empty');
+
+  const buffer = Buffer.from(
+    'Term;Definition\nla casa;the house\nel árbol;the tree\nel río;\nla luz;the light',
+  );
+  await pickFiles(page, /^Choose a file/, [{ name: 'Spanish.csv', mimeType: 'text/csv', buffer }]);
+  await expect(page.getByText('the house')).toBeVisible();
+  await captureScreen(page, 'cards-preview');
+});

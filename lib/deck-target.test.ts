@@ -1,0 +1,28 @@
+import {
+  resolveDeckTarget,
+  suggestFileTitle,
+  suggestNoteTitle,
+  truncateTitle,
+} from './deck-target';
+
+it('names a note after its heading', () => {
+  expect(suggestNoteTitle('\n# **Cell Biology**\nCells divide.')).toBe('Cell Biology');
+});
+
+it('names a note without a heading after its first words', () => {
+  expect(suggestNoteTitle('All living things are made of cells, which divide to grow.')).toBe(
+    'All living things are',
+  );
+});
+
+it('names a file without its extension', () => {
+  expect(suggestFileTitle('chapter_4.pdf')).toBe('chapter 4');
+});
+
+it('does not cut an emoji in half', () => {
+  expect(truncateTitle(`${'a'.repeat(79)}😀`)).toBe('a'.repeat(79));
+});
+
+it('uses the suggestion when the chosen title is blank', () => {
+  expect(resolveDeckTarget({ deckTitle: ' ' }, 'Genetics')).toEqual({ deckTitle: 'Genetics' });
+});

@@ -1,0 +1,80 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const UPLOAD_DIRECTORY = 'uploads';
+
+export interface MultipartUpload {
+  uri: string;
+  mimeType: string;
+  url: string;
+  headers: Record<string, string>;
+  onProgress: (sentByteCount: number) => void;
+  signal: AbortSignal;
+}
+
+/**
+ * A `path` is relative to the app's document directory, whose absolute location changes when iOS
+ * updates the app. Store paths, never URIs.
+ */
+export interface Files {
+  /** Copies a file out of the cache, which the system may clear, and returns its path. */
+  storeFile(uri: string): Promise<string>;
+  getUri(path: string): string;
+  /** Returns 0 for a missing file. */
+  getByteCount(path: string): number;
+  readBytes(path: string, offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>;
+  deleteFile(path: string): void;
+  readBase64(uri: string): Promise<string>;
+  /** Sends the file as the multipart field `file`. Resolves for any HTTP status. */
+  uploadFile(upload: MultipartUpload): Promise<{ status: number; body: string }>;
+  /** Opens the system's share sheet for a new text file. */
+  shareText(file: { fileName: string; mimeType: string; text: string }): Promise<void>;
+}
+
+function getStoredFile(path: string): File {
+  return new File(Paths.document, path);
+}
+
+export const deviceFiles: Files = {
+  async storeFile(uri) {
+    const file = new File(uri);
+    const path = `${UPLOAD_DIRECTORY}/${randomUUID()}${file.extension}`;
+    new Directory(Paths.document, UPLOAD_DIRECTORY).create({ idempotent: true });
+    await file.copy(getStoredFile(path));
+    return path;
+  },
+  getUri: (path) => getStoredFile(path).uri,
+  getByteCount(path) {
+    const file = getStoredFile(path);
+    return file.exists ? file.size : 0;
+  },
+  async readBytes(path, offset, length) {
+    // `File.slice` would read the whole file.
+    const handle = getStoredFile(path).open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  },
+  deleteFile(path) {
+    const file = getStoredFile(path);
+    if (file.exists) file.delete();
+  },
+  readBase64: (uri) => new File(uri).base64(),
+  uploadFile: ({ uri, url, onProgress, ...options }) =>
+    new File(uri).upload(url, {
+      ...options,
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      onProgress: ({ bytesSent }) => onProgress(bytesSent),
+    }),
+  async shareText({ fileName, mimeType, text }) {
+    const file = new File(Paths.cache, fileName);
+    file.create({ overwrite: true });
+    file.write(text);
+    await shareAsync(file.uri, { mimeType });
+  },
+};
