@@ -9,6 +9,7 @@ import {
   QueryContent,
   Row,
   RowGroup,
+  Screen,
   SectionHeader,
   SkeletonRows,
 } from '@/components/ui';
@@ -47,14 +48,14 @@ function GroupRows({ groups, onCreate }: GroupRowsProps): ReactElement {
   );
 }
 
-/** The Groups section of the Friends tab. The parent scrolls. */
+/** The Groups section of the Friends tab. */
 export function GroupList(): ReactElement {
   const { t } = useTranslation();
   const groupListQuery = useGroupList();
   const [isCreating, setIsCreating] = useState(false);
 
   return (
-    <>
+    <Screen isTab onRefresh={groupListQuery.refetch}>
       <QueryContent query={groupListQuery} skeleton={<SkeletonRows />}>
         {({ groups, invitations }) => (
           <>
@@ -78,6 +79,6 @@ export function GroupList(): ReactElement {
         )}
       </QueryContent>
       <NewGroupSheet isVisible={isCreating} onClose={() => setIsCreating(false)} />
-    </>
+    </Screen>
   );
 }

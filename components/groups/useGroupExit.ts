@@ -26,7 +26,7 @@ export function useGroupExit(): GroupExit {
 
   function closeGroup(message: string): void {
     showToast({ message, tone: 'success' });
-    router.dismissTo('/friends');
+    router.dismissTo('/friends?section=groups');
   }
 
   function getLeavingMessage(group: Group): string {

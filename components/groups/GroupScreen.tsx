@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  IconButton,
+  IconTile,
+  QueryContent,
+  Row,
+  RowGroup,
+  Screen,
+  ScreenTitle,
+  Skeleton,
+  SkeletonRows,
+  TextButton,
+} from '@/components/ui';
+import { colors, deckColors, radii } from '@/constants/theme';
+import { useGroup, type Group } from '@/hooks/groups/useGroup';
+import { useAccount } from '@/hooks/useAccount';
+import { isApiError } from '@/lib/api-error';
+
+import { formatGroupSize } from './format-group';
+import { MemberList } from './MemberList';
+import { Podium } from './Podium';
+import { SharedDecks } from './SharedDecks';
+import { useGroupExit } from './useGroupExit';
+
+function GroupSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton width="55%" height={52} />
+      <Skeleton height={246} radius={radii.panel} />
+      <SkeletonRows rowCount={1} />
+      <SkeletonRows rowCount={2} />
+    </>
+  );
+}
+
+function openSettings(groupId: string): void {
+  router.push(`/groups/${groupId}/settings`);
+}
+
+function GroupContent({ group, onLeave }: { group: Group; onLeave: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ScreenTitle
+        title={group.name}
+        subtitle={formatGroupSize(group.members.length, group.decks.length)}
+      />
+      {group.members.length === 1 && (
+        <RowGroup>
+          <Row
+            title={t('groups.invite.prompt')}
+            subtitle={t('groups.invite.pendingCount', { count: group.invitees.length })}
+            leading={<IconTile icon="personAdd" color={deckColors.violet} />}
+            onPress={() => openSettings(group.id)}
+          />
+        </RowGroup>
+      )}
+      <Podium members={group.members} />
+      <SharedDecks group={group} />
+      <MemberList group={group} />
+      <TextButton label={t('groups.leave.action')} color={colors.danger} onPress={onLeave} />
+    </>
+  );
+}
+
+export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = useAccount();
+  const groupQuery = useGroup(groupId);
+  const { confirmLeaving, isExiting } = useGroupExit();
+  const isRefused = isApiError(groupQuery.error, 'forbidden', 'notFound');
+  const group = isRefused ? undefined : groupQuery.data;
+
+  if (isExiting) {
+    return (
+      <Screen navigation="back">
+        <GroupSkeleton />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      navigation="back"
+      onRefresh={groupQuery.refetch}
+      action={
+        group?.ownerId === userId && (
+          <IconButton
+            icon="settings"
+            accessibilityLabel={t('groups.settings.title')}
+            onPress={() => openSettings(groupId)}
+          />
+        )
+      }
+    >
+      <QueryContent query={groupQuery} skeleton={<GroupSkeleton />}>
+        {(loadedGroup) => (
+          <GroupContent group={loadedGroup} onLeave={() => void confirmLeaving(loadedGroup)} />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}

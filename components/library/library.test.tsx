@@ -1,0 +1,191 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createApiFake, type ApiFake } from '@/test/api-fake';
+import { buildSyncedCard, buildSyncedDeck, buildSyncedReviewState } from '@/test/local-data';
+import { advanceTime, renderApp } from '@/test/render-app';
+import { pressButton, pressRadio, typeInto } from '@/test/user-actions';
+
+const NOW = Date.parse('2027-01-10T09:00:00Z');
+
+/** One deck with a due choice card and a mastered flashcard. */
+function createFilledFake(): ApiFake {
+  const fake = createApiFake();
+  fake.study.decks = [buildSyncedDeck({ ownerId: fake.auth.user.id })];
+  fake.study.cards = [
+    buildSyncedCard({
+      id: 'golgi',
+      type: 'mcq',
+      prompt: 'Which organelle packages proteins?',
+      options: ['Lysosome', 'Golgi apparatus'],
+      correctIndex: 1,
+      answer: 'Golgi apparatus',
+    }),
+    buildSyncedCard({ id: 'cytosol', position: 1, prompt: 'What is cytosol?' }),
+  ];
+  fake.study.reviewStates = [
+    buildSyncedReviewState({ cardId: 'golgi', dueAt: NOW - 1 }),
+    buildSyncedReviewState({ cardId: 'cytosol', state: 'mastered', dueAt: NOW + 1e9 }),
+  ];
+  return fake;
+}
+
+function openScreen(initialUrl: string, fake = createFilledFake()) {
+  return renderApp({ initialUrl, fake, now: NOW });
+}
+
+describe('Library', () => {
+  it("shows a deck's due count and mastery", async () => {
+    await openScreen('/library');
+
+    const tile = await screen.findByRole('button', { name: /Cell Biology/ });
+
+    expect(tile).toHaveTextContent(/50%.*2 cards.*1 due/);
+  });
+
+  it('finds a card by its answer while offline', async () => {
+    const { fake } = await openScreen('/library');
+    await screen.findByText('Cell Biology');
+    fake.setOnline(false);
+
+    await typeInto('Search decks and cards', 'golgi app');
+
+    expect(await screen.findByText('Which organelle packages proteins?')).toBeOnTheScreen();
+    expect(screen.queryByText('What is cytosol?')).toBeNull();
+  });
+
+  it('does not claim to be empty before the first sync', async () => {
+    const fake = createFilledFake();
+    fake.setOnline(false);
+
+    await openScreen('/library', fake);
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByText('No decks yet')).toBeNull();
+  });
+
+  it('opens a new empty deck', async () => {
+    await openScreen('/library');
+    await pressButton('Start an empty deck');
+    await typeInto('Name', 'Spanish');
+
+    await pressButton('Create deck');
+
+    expect(await screen.findByText('No cards yet')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Spanish' })).toBeOnTheScreen();
+  });
+});
+
+describe('Deck', () => {
+  it('keeps the deck when its deletion is cancelled', async () => {
+    const { fake } = await openScreen('/decks/deck-1');
+    await pressButton('Deck options');
+    await pressButton('Delete deck');
+
+    await pressButton('Cancel');
+
+    expect(fake.study.decks).toHaveLength(1);
+  });
+
+  it('changes who sees the deck', async () => {
+    await openScreen('/decks/deck-1');
+    await pressButton('Who sees this deck: Private');
+
+    await pressRadio(/^Public/);
+
+    expect(await screen.findByLabelText('Who sees this deck: Public')).toBeOnTheScreen();
+  });
+
+  it('offers to change the visibility before sharing a private deck', async () => {
+    await openScreen('/decks/deck-1');
+    await pressButton('Deck options');
+
+    await pressButton('Share a link');
+
+    expect(screen.getByRole('heading', { name: 'This deck is private' })).toBeOnTheScreen();
+  });
+
+  it('unsuspends a card', async () => {
+    const fake = createFilledFake();
+    fake.study.suspensions = [{ cardId: 'golgi', isSuspended: true }];
+    await openScreen('/decks/deck-1', fake);
+    await pressButton(/Which organelle/);
+
+    await pressButton('Unsuspend card');
+    await advanceTime(1_000);
+
+    expect(screen.getByRole('button', { name: /Which organelle/ })).toHaveTextContent(/Review$/);
+  });
+
+  it("offers no editing in a group member's deck", async () => {
+    const fake = createFilledFake();
+    fake.study.decks = [buildSyncedDeck({ ownerId: 'another-user' })];
+    await openScreen('/decks/deck-1', fake);
+
+    await pressButton(/Which organelle/);
+
+    expect(await screen.findByRole('button', { name: 'Suspend card' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Edit card' })).toBeNull();
+  });
+});
+
+describe('Card Editor', () => {
+  async function openEditor() {
+    const app = await openScreen('/decks/deck-1');
+    await pressButton(/Which organelle/);
+    await pressButton('Edit card');
+    await advanceTime(1_000);
+    return app;
+  }
+
+  it('shows the saved change in the deck', async () => {
+    await openEditor();
+    await pressRadio('Option 1 is right');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: /Which organelle/ })).toHaveTextContent(
+      /Lysosome/,
+    );
+  });
+
+  it('refuses a repeated option', async () => {
+    const { fake } = await openEditor();
+    await typeInto('Option 2', 'Lysosome');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('This option is already in the list.')).toBeOnTheScreen();
+    expect(fake.study.cards[0]?.options).toEqual(['Lysosome', 'Golgi apparatus']);
+  });
+
+  it('keeps the draft when saving offline', async () => {
+    const { fake } = await openEditor();
+    await typeInto('Question', 'Where are proteins sorted?');
+    fake.setOnline(false);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+    expect(screen.getByLabelText('Question')).toHaveDisplayValue('Where are proteins sorted?');
+  });
+
+  it('asks before dropping a draft', async () => {
+    await openEditor();
+    await typeInto('Question', 'Where are proteins sorted?');
+
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('empties the form after "Save and add another"', async () => {
+    const { fake } = await openScreen('/decks/deck-1/new-card');
+    await typeInto('Front', 'ATP');
+    await typeInto('Back', 'Adenosine triphosphate');
+
+    await pressButton('Save and add another');
+
+    expect(fake.study.cards[2]).toMatchObject({ prompt: 'ATP', answer: 'Adenosine triphosphate' });
+    expect(screen.getByLabelText('Front')).toHaveDisplayValue('');
+  });
+});

@@ -1,0 +1,55 @@
+import { unwrapResponse } from '@/services/api/client';
+
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/fixtures';
+import { createUser, signInUser } from '../support/users';
+
+test('an active group', async ({ openApp }) => {
+  const page = await openApp(await signInUser('maya@example.com', 'riffle-demo'), '/friends');
+  await page.getByRole('tab', { name: /Groups/ }).click();
+  await captureScreen(page, 'list');
+
+  await page.getByRole('button', { name: /Bio 101 crew/ }).click();
+  await expect(page.getByText('Resets Monday')).toBeVisible();
+  await captureScreen(page, 'group');
+  await page.getByRole('button', { name: 'Leave group' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'members');
+
+  await page.getByRole('button', { name: /Genetics/ }).click();
+  await captureScreen(page, 'shared-deck');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Share a deck' }).click();
+  await captureScreen(page, 'share-deck');
+  await page.getByRole('button', { name: /Microeconomics/ }).click();
+  await captureScreen(page, 'share-private-deck');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Group settings' }).click();
+  await page.getByRole('textbox', { name: 'Invite by handle' }).fill('nobody_here');
+  await page.getByRole('button', { name: 'Invite', exact: true }).click();
+  await captureScreen(page, 'settings');
+});
+
+test('a first group', async ({ openApp }) => {
+  const page = await openApp(await createUser({ displayName: 'Ada' }), '/friends');
+  await page.getByRole('tab', { name: /Groups/ }).click();
+  await captureScreen(page, 'empty');
+
+  await page.getByRole('button', { name: 'New group' }).click();
+  await page.getByRole('textbox', { name: 'Group name' }).fill('Organic chemistry, section B');
+  await captureScreen(page, 'create');
+
+  await page.getByRole('button', { name: 'Create group' }).click();
+  await expect(page.getByText('Invite your friends')).toBeVisible();
+  await captureScreen(page, 'new-group');
+});
+
+test("another's group", async ({ openApp }) => {
+  const owner = await createUser();
+  const group = await unwrapResponse(owner.api.POST('/groups', { body: { name: 'Closed' } }));
+  const page = await openApp(await createUser(), `/groups/${group.id}`);
+  await expect(page.getByText('Only members can see this group.')).toBeVisible();
+  await captureScreen(page, 'refused');
+});

@@ -1,0 +1,93 @@
+import type { Page } from '@playwright/test';
+
+import { unwrapResponse } from '@/services/api/client';
+
+import { captureScreen } from '../support/capture-screen';
+import { expect, test } from '../support/fixtures';
+import { createUser, signInUser } from '../support/users';
+
+const LONG_TITLE =
+  'Comparative anatomy and physiology of vertebrates, second semester, lectures 1–9';
+
+async function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+test('a full library', async ({ openApp }) => {
+  const page = await openApp(await signInUser('maya@example.com', 'riffle-demo'), '/library');
+  await expect(page.getByRole('button', { name: /Cell Biology/ })).toBeVisible();
+  await captureScreen(page, 'decks');
+
+  await page.getByRole('textbox', { name: 'Search decks and cards' }).fill('cell');
+  await captureScreen(page, 'search');
+
+  await page.getByRole('button', { name: /Cell Biology/ }).click();
+  await captureScreen(page, 'deck');
+  await clickButton(page, /^Who sees this deck/);
+  await captureScreen(page, 'visibility');
+  await page.keyboard.press('Escape');
+
+  await clickButton(page, 'Deck options');
+  await captureScreen(page, 'deck-menu');
+  await clickButton(page, 'Delete deck');
+  await captureScreen(page, 'delete-deck');
+  await clickButton(page, 'Cancel');
+
+  await page
+    .getByRole('button', { name: /Which organelle/ })
+    .filter({ visible: true })
+    .first()
+    .click();
+  await captureScreen(page, 'card');
+  await clickButton(page, 'Edit card');
+  await page.getByRole('radio', { name: 'Choice' }).click();
+  await page.getByRole('textbox', { name: 'Option 1' }).fill('Lysosome');
+  await page.getByRole('textbox', { name: 'Option 2' }).fill('Lysosome');
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'editor-invalid');
+});
+
+test('an empty library', async ({ openApp }) => {
+  const page = await openApp(await createUser({ displayName: 'Ada' }), '/library');
+  await expect(page.getByText('No decks yet')).toBeVisible();
+  await captureScreen(page, 'empty');
+
+  await clickButton(page, 'Start an empty deck');
+  await page.getByRole('textbox', { name: 'Name' }).fill('World History');
+  await page.getByRole('radio', { name: 'Yellow' }).click();
+  await page.getByRole('radio', { name: 'History' }).click();
+  await captureScreen(page, 'new-deck');
+
+  await clickButton(page, 'Create deck');
+  await expect(page.getByText('No cards yet')).toBeVisible();
+  await captureScreen(page, 'deck-empty');
+
+  await clickButton(page, 'New card');
+  await page.getByRole('textbox', { name: 'Front' }).fill('מתי נפלה חומת ברלין?');
+  await page.getByRole('textbox', { name: 'Back' }).fill('9 November 1989');
+  await page.context().setOffline(true);
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'editor-offline');
+});
+
+test('a paused deck with a long title, offline', async ({ openApp }) => {
+  const learner = await createUser({ displayName: 'Ada' });
+  const body = { title: LONG_TITLE, isPaused: true };
+  const deck = await unwrapResponse(learner.api.POST('/decks', { body }));
+  await learner.api.POST('/cards', {
+    body: { deckId: deck.id, type: 'flash', prompt: 'Notochord', answer: 'A flexible rod' },
+  });
+  const page = await openApp(learner, '/library');
+  await expect(page.getByText(LONG_TITLE)).toBeVisible();
+  await page.context().setOffline(true);
+  await captureScreen(page, 'offline');
+
+  await page.getByText(LONG_TITLE).click();
+  await captureScreen(page, 'deck-offline');
+});
+
+test('a deck that is gone', async ({ openApp }) => {
+  const page = await openApp(await createUser({ displayName: 'Ada' }), '/decks/unknown');
+  await expect(page.getByText("This deck isn't in your library")).toBeVisible();
+  await captureScreen(page, 'deck-missing');
+});
