@@ -252,6 +252,10 @@ export const importMessages = {
       title: 'This picture has too many pixels',
       message: 'Add a smaller copy of it.',
     },
+    pdf_password_protected: {
+      title: 'This PDF is locked',
+      message: 'Save a copy without a password and add that.',
+    },
     text_unreadable: {
       title: "The text can't be read",
       message:
