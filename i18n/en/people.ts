@@ -93,6 +93,9 @@ export const peopleMessages = {
   },
   errors: {
     cannot_follow_self: "You can't follow yourself.",
+    deck_private: 'This deck is private.',
+    deck_friends_only:
+      "This deck is for its owner's friends. You're friends once you follow each other.",
     person_unavailable: "This profile isn't available.",
     progress_private: 'They keep their progress to themselves.',
     progress_friends_only:

@@ -17,7 +17,8 @@ export const HISTORY_DAY_COUNT = 45;
 export interface DemoLibraryEntry {
   deck: DemoDeck;
   daysAgo: number;
-  visibility: Visibility;
+  /** `group` subscribes to the original, which a group shares, instead of copying it. */
+  visibility: Visibility | 'group';
 }
 
 export interface DemoAccount {
@@ -58,8 +59,8 @@ export const jonas: DemoAccount = {
   library: [
     { deck: geneticsDeck, daysAgo: 44, visibility: 'friends' },
     { deck: psychologyDeck, daysAgo: 38, visibility: 'private' },
-    { deck: astronomyDeck, daysAgo: 25, visibility: 'private' },
-    { deck: organicChemistryDeck, daysAgo: 12, visibility: 'public' },
+    { deck: organicChemistryDeck, daysAgo: 30, visibility: 'public' },
+    { deck: cellBiologyDeck, daysAgo: 13, visibility: 'group' },
   ],
   dailyReviewCount: 14,
   missedDaysAgo: [34],
@@ -75,7 +76,7 @@ export const aiko: DemoAccount = {
   library: [
     { deck: spanishDeck, daysAgo: 24, visibility: 'public' },
     { deck: psychologyDeck, daysAgo: 16, visibility: 'private' },
-    { deck: cellBiologyDeck, daysAgo: 7, visibility: 'friends' },
+    { deck: cellBiologyDeck, daysAgo: 12, visibility: 'group' },
   ],
   dailyReviewCount: 12,
   missedDaysAgo: [9, 15],
@@ -89,6 +90,7 @@ export const tomas: DemoAccount = {
   timezone: 'Europe/Madrid',
   library: [
     { deck: psychologyDeck, daysAgo: 30, visibility: 'private' },
+    { deck: geneticsDeck, daysAgo: 14, visibility: 'group' },
     { deck: organicChemistryDeck, daysAgo: 9, visibility: 'friends' },
     { deck: romanHistoryDeck, daysAgo: 0, visibility: 'public' },
   ],
@@ -103,7 +105,7 @@ export const noor: DemoAccount = {
   displayName: 'Noor',
   library: [
     { deck: astronomyDeck, daysAgo: 18, visibility: 'friends' },
-    { deck: cellBiologyDeck, daysAgo: 6, visibility: 'private' },
+    { deck: cellBiologyDeck, daysAgo: 10, visibility: 'group' },
   ],
   dailyReviewCount: 11,
   missedDaysAgo: [4, 8, 9, 14],
@@ -121,7 +123,7 @@ export const lena: DemoAccount = {
 };
 
 /** A friend of Maya's who hides her progress. */
-const priya: DemoAccount = {
+export const priya: DemoAccount = {
   id: '00000000-0000-4000-8000-000000000009',
   handle: 'priya',
   displayName: 'Priya',

@@ -21,7 +21,8 @@ import {
   maya,
   tomas,
 } from './accounts';
-import { replayHistory } from './replay-history';
+import { createGroupsAndChats } from './create-groups';
+import { getOriginalDeckId, replayHistory } from './replay-history';
 
 async function createAccounts(transaction: Transaction, now: Date): Promise<void> {
   const passwordHash = await hash(DEMO_PASSWORD);
@@ -74,7 +75,12 @@ async function insertDemoData(transaction: Transaction, now: Date): Promise<void
 
   await createAccounts(transaction, now);
   await createFollows(transaction, now);
-  await replayHistory(transaction, now);
+  const originalDecks = await replayHistory(transaction, now);
+  await createGroupsAndChats({
+    transaction,
+    now,
+    getDeckId: (deck) => getOriginalDeckId(originalDecks, deck),
+  });
   await createReactions(transaction, now);
 }
 

@@ -15,6 +15,7 @@ import type { Transaction } from '../../src/database/client';
 import { copyDeck } from '../../src/decks/copy-deck';
 import { updateDeck } from '../../src/decks/queries';
 import type { DeckRow } from '../../src/decks/tables';
+import { subscribeToDeck } from '../../src/groups/shared-decks';
 import { recordReviews } from '../../src/reviews/record-reviews';
 import { getDateInTimezone } from '../../src/users/present-user';
 import {
@@ -43,23 +44,42 @@ interface Learner {
   random: RandomSource;
 }
 
-async function addDeck(
+export function getOriginalDeckId(originalDecks: Map<DemoDeck, DeckRow>, deck: DemoDeck): string {
+  const original = originalDecks.get(deck);
+  if (!original) throw new Error(`The demo deck "${deck.title}" has not been created yet`);
+  return original.id;
+}
+
+/** Returns the id of the deck that the learner studies for `entry`. */
+async function acquireDeck(
   { transaction, originalDecks }: Replay,
-  { account, random, cards: learnerCards }: Learner,
-  entry: DemoLibraryEntry,
+  { account, random }: Learner,
+  { deck: demoDeck, visibility }: DemoLibraryEntry,
   at: Date,
-): Promise<void> {
-  const original = originalDecks.get(entry.deck);
+): Promise<string> {
+  if (visibility === 'group') {
+    const deckId = getOriginalDeckId(originalDecks, demoDeck);
+    await subscribeToDeck(transaction, account.id, deckId);
+    return deckId;
+  }
+  const original = originalDecks.get(demoDeck);
   const deck = original
     ? await copyDeck(transaction, original, { ownerId: account.id }, at)
-    : await createDemoDeck(transaction, account.id, entry.deck, { at, random });
-  if (!original) originalDecks.set(entry.deck, deck);
-  await updateDeck(transaction, deck.id, { visibility: entry.visibility }, at);
+    : await createDemoDeck(transaction, account.id, demoDeck, { at, random });
+  if (!original) originalDecks.set(demoDeck, deck);
+  await updateDeck(transaction, deck.id, { visibility }, at);
+  return deck.id;
+}
 
+async function addCards(
+  transaction: Transaction,
+  { cards: learnerCards, random }: Learner,
+  deckId: string,
+): Promise<void> {
   const deckCards = await transaction
     .select({ id: cards.id })
     .from(cards)
-    .where(eq(cards.deckId, deck.id))
+    .where(eq(cards.deckId, deckId))
     .orderBy(cards.position);
   for (const { id } of deckCards) {
     learnerCards.push({ id, difficulty: 0.4 * random() ** 2, reviewState: NEW_REVIEW_STATE });
@@ -88,7 +108,8 @@ async function replayDay(replay: Replay, learner: Learner, daysAgo: number): Pro
       : midnight + Math.round(studyHour * millisecondsInHour);
 
   for (const entry of account.library.filter((candidate) => candidate.daysAgo === daysAgo)) {
-    await addDeck(replay, learner, entry, new Date(startsAt));
+    const deckId = await acquireDeck(replay, learner, entry, new Date(startsAt));
+    await addCards(replay.transaction, learner, deckId);
   }
   const logs = simulateSession(learner.cards, { startsAt, utcOffsetMinutes, reviewCount }, random);
   await recordReviews(replay.transaction, account.id, logs, replay.now);

@@ -8,9 +8,11 @@ import {
 } from '../access/people';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { avatarRoutes } from './avatar-routes';
 import { followUser, unfollowUser } from './follow';
 import { FOLLOW_LIST_KINDS, listFollows } from './follow-lists';
 import { friendSchema, listFriends, listWeeklyRanking, rankingEntrySchema } from './friends';
+import { linkRoutes } from './link-routes';
 import { getProfile, listProfileDecks, profileDeckSchema, profileSchema } from './profile';
 import { personProgressSchema, readPersonProgress } from './progress';
 import { relatedPersonSchema } from './related-person';
@@ -24,6 +26,9 @@ const MAX_QUERY_LENGTH = 100;
 const followInputSchema = z.object({ followeeId: idSchema });
 
 export const peopleRoutes: Routing = {
+  ...avatarRoutes,
+  ...linkRoutes,
+
   'post /follows': userEndpoints.buildVoid({
     operationId: 'followUser',
     input: followInputSchema,

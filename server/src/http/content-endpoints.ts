@@ -1,0 +1,19 @@
+import { EndpointsFactory, ez, ResultHandler } from 'express-zod-api';
+
+import { errorBodySchema } from './api-error';
+import { sendError } from './error-response';
+
+/** Builds endpoints that send the `content` buffer of their output as the response body. */
+export function createContentEndpoints(mimeType: string, cacheControl: string): EndpointsFactory {
+  return new EndpointsFactory(
+    new ResultHandler({
+      positive: { mimeType, schema: ez.buffer() },
+      negative: { statusCode: 400, schema: errorBodySchema },
+      handler: ({ error, output, request, response }) => {
+        if (error) return sendError(error, request, response);
+        const content = output.content as Buffer;
+        response.type(mimeType).set('Cache-Control', cacheControl).send(content);
+      },
+    }),
+  );
+}
