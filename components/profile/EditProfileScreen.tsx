@@ -15,6 +15,8 @@ import { useUpdateCurrentUser } from '@/hooks/auth/useUpdateCurrentUser';
 import { getErrorMessage } from '@/i18n/error-message';
 import { isApiError } from '@/lib/api-error';
 
+import { AvatarEditor } from './AvatarEditor';
+
 const profileSchema = z.object({ displayName: displayNameSchema, handle: handleSchema });
 
 export function EditProfileScreen(): ReactElement {
@@ -53,6 +55,7 @@ export function EditProfileScreen(): ReactElement {
         </>
       }
     >
+      <AvatarEditor />
       <FormField
         control={control}
         name="displayName"

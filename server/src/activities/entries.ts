@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import { buildActivityShownCondition, buildDeckHiddenCondition } from '../access/activities';
 import { buildProgressVisibleCondition } from '../access/people';
+import { buildBlockedCondition } from '../access/relationships';
 import type { Queryable } from '../database/client';
 import { buildAfterCursorCondition, type TimeCursor } from '../http/time-cursor';
 import { follows } from '../people/tables';
@@ -33,7 +34,8 @@ function buildAuthorEntriesQuery(viewerId: string, entryCount: number, cursor?: 
     WHERE ${buildMergedCondition(viewerId)}
       AND (${parts.at}, ${parts.id}) > (${activities.at}, ${activities.id}))`;
   const isOwnOnlyWithReaction = sql`(authors.id <> ${viewerId}
-    OR EXISTS (SELECT FROM ${reactions} WHERE ${reactions.activityId} = ${activities.id}))`;
+    OR (SELECT true FROM ${reactions} WHERE ${reactions.activityId} = ${activities.id}
+      AND NOT ${buildBlockedCondition(viewerId, reactions.userId)} LIMIT 1))`;
   const conditions = and(
     sql`${activities.userId} = authors.id`,
     buildAfterCursorCondition(activities, cursor),
