@@ -1,4 +1,4 @@
-import { defaultExclude, defineConfig } from 'vitest/config';
+import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { preserveSymlinks: true },
@@ -8,8 +8,6 @@ export default defineConfig({
     isolate: false,
     // Worker threads inherit these flags; their modules do not pass through Vite.
     execArgv: ['--import', 'tsx', '--preserve-symlinks'],
-    // These need ffmpeg and PocketSphinx, and run as `npm run test:speech`.
-    exclude: [...defaultExclude, '**/*.speech.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // Node does not load TypeScript from node_modules, where the domain package is linked.

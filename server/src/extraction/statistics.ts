@@ -1,10 +1,15 @@
-/** Returns the key with the highest total weight, or undefined for no entries. */
-export function findWeightedMode<Key>(entries: [key: Key, weight: number][]): Key | undefined {
+/** Returns each key with its total weight, heaviest first. */
+export function rankByWeight<Key>(entries: [key: Key, weight: number][]): [Key, number][] {
   const totals = new Map<Key, number>();
   for (const [key, weight] of entries) {
     totals.set(key, (totals.get(key) ?? 0) + weight);
   }
-  return [...totals].toSorted(([, first], [, second]) => second - first)[0]?.[0];
+  return [...totals].toSorted(([, first], [, second]) => second - first);
+}
+
+/** Returns the key with the highest total weight, or undefined for no entries. */
+export function findWeightedMode<Key>(entries: [key: Key, weight: number][]): Key | undefined {
+  return rankByWeight(entries)[0]?.[0];
 }
 
 /** Returns the upper median, or 0 for no values. */

@@ -52,5 +52,9 @@ export function realignSegments(original: ExtractedText, correctedText: string):
     return { ...segment, offset: segment.offset + shift };
   });
   if (segments.length === 1) return segments.map((segment) => ({ ...segment, offset: 0 }));
-  return anchoredCount >= segments.length * MIN_ANCHORED_SHARE ? segments : [];
+  if (anchoredCount < segments.length * MIN_ANCHORED_SHARE) return [];
+  // The segment of a deleted passage now lies at or beyond the start of a later one.
+  return segments.filter(({ offset }, index) =>
+    segments.slice(index + 1).every((next) => next.offset > offset),
+  );
 }

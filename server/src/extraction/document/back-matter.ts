@@ -5,32 +5,41 @@ import type { Paragraph } from './types';
 const REFERENCES_HEADING_PATTERN =
   /^(?:[\d.]+\s)?(?:references|bibliography|works cited|literature cited|further reading)$/i;
 const CREDITS_HEADING_PATTERN =
-  /^(?:acknowledge?ments?\b.*|authors?['’]?s? (?:details|contributions)|competing interests|conflicts? of interest|about the authors?|(?:copyright|printing) (?:details|history))$/i;
+  /^(?:acknowledge?ments?(?: (?:and|&|\/) \w+)?|authors?['’]?s? (?:details|contributions)|competing interests|conflicts? of interest|about the authors?|(?:copyright|printing) (?:details|history))$/i;
 const COPYRIGHT_PATTERN = /^(?:copyright\s)?(?:©|\(c\)\s\d{4})|all rights reserved\.?$|^ISBN\b/i;
 const CITATION_PATTERN = /\b(?:1[89]|20)\d\d\b|https?:/;
 const MIN_CITATION_LINE_SHARE = 0.15;
+/** Bounds the loss where the heading that ends the credits was not recognised. */
+const MAX_CREDITS_LINE_COUNT = 40;
+
+/** These titles are often set in a font that nothing marks as a heading. */
+function startsSection(paragraph: Paragraph): boolean {
+  const text = getPlainText(paragraph);
+  return (
+    paragraph.kind === 'heading' ||
+    REFERENCES_HEADING_PATTERN.test(text) ||
+    CREDITS_HEADING_PATTERN.test(text)
+  );
+}
 
 function splitIntoSections(paragraphs: Paragraph[]): Paragraph[][] {
   const sections: Paragraph[][] = [];
   for (const paragraph of paragraphs) {
     const section = sections.at(-1);
-    if (section && paragraph.kind !== 'heading') section.push(paragraph);
+    if (section && !startsSection(paragraph)) section.push(paragraph);
     else sections.push([paragraph]);
   }
   return sections;
 }
 
 function isBackMatter([heading, ...body]: Paragraph[]): boolean {
-  if (heading?.kind !== 'heading') return false;
-  const title = getPlainText(heading);
+  const title = heading ? getPlainText(heading) : '';
+  const lines = body.flatMap((paragraph) => paragraph.lines);
+  if (CREDITS_HEADING_PATTERN.test(title)) return lines.length <= MAX_CREDITS_LINE_COUNT;
   // "References" is also a topic in programming courses, so the section must hold citations.
-  const citationShare = calculateShare(
-    body.flatMap((paragraph) => paragraph.lines),
-    (line) => CITATION_PATTERN.test(line.text),
-  );
   return (
-    CREDITS_HEADING_PATTERN.test(title) ||
-    (REFERENCES_HEADING_PATTERN.test(title) && citationShare >= MIN_CITATION_LINE_SHARE)
+    REFERENCES_HEADING_PATTERN.test(title) &&
+    calculateShare(lines, (line) => CITATION_PATTERN.test(line.text)) >= MIN_CITATION_LINE_SHARE
   );
 }
 

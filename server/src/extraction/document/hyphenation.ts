@@ -1,3 +1,4 @@
+import { getWordRarity } from '../../generation/text/word-rarity';
 import { removeBold } from './line-text';
 import type { Paragraph } from './types';
 
@@ -22,14 +23,16 @@ export function collectVocabulary(paragraphs: Paragraph[]): Set<string> {
 function isCompound(head: string, tail: string, vocabulary: Set<string>): boolean {
   if (vocabulary.has(head + tail)) return false;
   if (vocabulary.has(`${head}-${tail}`)) return true;
-  return [head, tail].every(
-    (part) => part.length >= MIN_COMPOUND_PART_LENGTH && vocabulary.has(part),
-  );
+  const isEnglishWord = (word: string): boolean => getWordRarity(word) < 3;
+  const isWord = (part: string): boolean =>
+    part.length >= MIN_COMPOUND_PART_LENGTH && (vocabulary.has(part) || isEnglishWord(part));
+  return !isEnglishWord(head + tail) && isWord(head) && isWord(tail);
 }
 
 /**
  * Returns `line` with the ending that joins it to `nextLine`: a space, or nothing where a word is
- * broken. The document's own spelling decides whether the hyphen belongs to the word.
+ * broken. The document's own spelling, and then the dictionary, decides
+ * whether the hyphen belongs to the word.
  */
 export function resolveLineEnd(line: string, nextLine: string, vocabulary: Set<string>): string {
   if (UNSPACED_SCRIPT_PATTERN.test(line) || line.endsWith('—')) return line;

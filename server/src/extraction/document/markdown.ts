@@ -1,6 +1,7 @@
 import type { ExtractedText, TextSegment } from '../../generation/types';
 import { collectVocabulary, resolveLineEnd } from './hyphenation';
 import { BULLET_PATTERN, removeBold } from './line-text';
+import { measureListDepths } from './list-depths';
 import type { Paragraph } from './types';
 
 /** Markdown that comes from one printed line. */
@@ -10,16 +11,15 @@ interface Span {
 }
 
 const MAX_HEADING_LEVEL = 4;
-/** In multiples of the body font size. */
-const MIN_NESTING_INDENT = 0.7;
-const MAX_NESTING_INDENT = 6;
+/** In multiples of the font size. */
+const MONOSPACE_CHARACTER_WIDTH = 0.6;
+const MAX_CODE_INDENT = 40;
 
 function joinWrappedLines(paragraph: Paragraph, vocabulary: Set<string>): Span[] {
   return paragraph.lines.map(({ text, pageNumber }, index) => {
     const nextLine = paragraph.lines[index + 1];
     if (!nextLine) return { text, pageNumber };
-    const joinedText = resolveLineEnd(text, nextLine.text, vocabulary);
-    return { text: joinedText, pageNumber };
+    return { text: resolveLineEnd(text, nextLine.text, vocabulary), pageNumber };
   });
 }
 
@@ -32,23 +32,6 @@ function mergeSpansByPage(spans: Span[]): Span[] {
     else merged.push({ ...span });
   }
   return merged.map((span) => ({ ...span, text: span.text.replace(/\*\*( ?)\*\*/g, '$1') }));
-}
-
-/** Returns the nesting depth of each list item, from its indent relative to the items above. */
-function measureListDepths(paragraphs: Paragraph[]): number[] {
-  let parentIndents: number[] = [];
-  return paragraphs.map(({ kind, lines: [{ indent }] }) => {
-    if (kind !== 'listItem') {
-      parentIndents = [];
-      return 0;
-    }
-    const isInNextColumn = indent - (parentIndents.at(-1) ?? indent) > MAX_NESTING_INDENT;
-    const parents = isInNextColumn
-      ? []
-      : parentIndents.filter((parentIndent) => indent - parentIndent >= MIN_NESTING_INDENT);
-    parentIndents = [...parents, indent];
-    return parents.length;
-  });
 }
 
 /** Ranks headings by font size. All slide titles share one level. */
@@ -76,6 +59,15 @@ function formatTableRow(text: string, isHeader: boolean): string {
   return isHeader ? `${row}\n|${' --- |'.repeat(cells.length)}` : row;
 }
 
+function formatCode({ lines }: Paragraph): string {
+  const codeLines = lines.map(({ text, indent, fontScale }) => {
+    const spaceCount = (indent - lines[0].indent) / (MONOSPACE_CHARACTER_WIDTH * fontScale);
+    const indentation = ' '.repeat(Math.min(Math.max(Math.round(spaceCount), 0), MAX_CODE_INDENT));
+    return indentation + removeBold(text);
+  });
+  return ['```', ...codeLines, '```'].join('\n');
+}
+
 function getSeparator(previous: Paragraph | undefined, paragraph: Paragraph): string {
   if (!previous) return '';
   const isSameList = previous.kind === 'listItem' && paragraph.kind === 'listItem';
@@ -99,7 +91,7 @@ export function writeMarkdown(paragraphs: Paragraph[]): ExtractedText {
       case 'listItem':
         return '  '.repeat(listDepths[index] ?? 0) + text.replace(BULLET_PATTERN, '- ');
       case 'code':
-        return ['```', ...paragraph.lines.map((line) => removeBold(line.text)), '```'].join('\n');
+        return formatCode(paragraph);
       default:
         return text;
     }

@@ -4,7 +4,9 @@ import type { DocumentPage, PageLine } from './types';
 
 const MARGIN_HEIGHT = 0.14;
 const MAX_RUNNING_LINE_FONT_SCALE = 1.15;
-const MAX_FOOTNOTE_FONT_SCALE = 0.8;
+/** A slide's content reaches into its margins, so only small print counts there. */
+const MAX_SLIDE_FOOTER_FONT_SCALE = 0.75;
+const MAX_FOOTNOTE_FONT_SCALE = 0.75;
 const PAGE_NUMBER_PATTERN =
   /^(?:page\s)?[-–\s]*(?:\d{1,4}|(?=[ivx])x{0,3}(?:ix|iv|v?i{0,3}))(?:\s?(?:of|\/)\s?\d+)?[-–\s]*$/i;
 const DOT_LEADER_PATTERN = /(?:\.\s?){4}\s?(?:\d+|[ivx]+)$/;
@@ -12,13 +14,14 @@ const LISTING_TITLE_PATTERN =
   /^(?:(?:table of |brief )?contents|index|list of (?:figures|tables))$/i;
 
 /** Returns the outermost lines, where they lie in the top or bottom margin. */
-function findMarginLines({ lines }: DocumentPage): PageLine[] {
+function findMarginLines({ lines, isSlide }: DocumentPage): PageLine[] {
+  const maxFontScale = isSlide ? MAX_SLIDE_FOOTER_FONT_SCALE : MAX_RUNNING_LINE_FONT_SCALE;
   const positions = [...new Set(lines.map((line) => line.relativeY))].toSorted((a, b) => a - b);
   const topLimit = Math.min(MARGIN_HEIGHT, positions[1] ?? 1);
   const bottomLimit = Math.max(1 - MARGIN_HEIGHT, positions.at(-2) ?? 0);
   return lines.filter(
     (line) =>
-      line.fontScale <= MAX_RUNNING_LINE_FONT_SCALE &&
+      line.fontScale <= maxFontScale &&
       (line.relativeY <= topLimit || line.relativeY >= bottomLimit),
   );
 }
@@ -61,7 +64,7 @@ function findRunningLines(pages: DocumentPage[]): Set<PageLine> {
 }
 
 function isFootnote(line: PageLine): boolean {
-  return line.fontScale < MAX_FOOTNOTE_FONT_SCALE && line.relativeY > 0.8;
+  return line.fontScale <= MAX_FOOTNOTE_FONT_SCALE && line.relativeY > 0.8;
 }
 
 /** Removes tables of contents and indexes, including their untitled following pages. */
@@ -89,15 +92,23 @@ function removeSlideOverlays(pages: DocumentPage[]): DocumentPage[] {
     .filter((page, index, rest) => !page.isSlide || !containsAllLines(rest[index - 1], page));
 }
 
+/** The line after a removed one starts a paragraph, so that it does not join unrelated text. */
+function removeLines(page: DocumentPage, isRemoved: (line: PageLine) => boolean): DocumentPage {
+  const lines = page.lines.flatMap((line, index) => {
+    if (isRemoved(line)) return [];
+    const previous = page.lines[index - 1];
+    return previous && isRemoved(previous) ? { ...line, startsParagraph: true } : line;
+  });
+  return { ...page, lines };
+}
+
 /** Removes running headers, page numbers, footnotes, contents pages and repeated slides. */
 export function removePageFurniture(pages: DocumentPage[]): DocumentPage[] {
   const runningLines = findRunningLines(pages);
-  const trimmedPages = pages.map((page) => ({
-    ...page,
-    lines: page.lines.filter((line) => !runningLines.has(line) && !isFootnote(line)),
-  }));
-  return removeSlideOverlays(removeListingPages(trimmedPages)).map((page) => ({
-    ...page,
-    lines: page.lines.filter((line) => !DOT_LEADER_PATTERN.test(removeBold(line.text))),
-  }));
+  const trimmedPages = pages.map((page) =>
+    removeLines(page, (line) => runningLines.has(line) || isFootnote(line)),
+  );
+  return removeSlideOverlays(removeListingPages(trimmedPages)).map((page) =>
+    removeLines(page, (line) => DOT_LEADER_PATTERN.test(removeBold(line.text))),
+  );
 }

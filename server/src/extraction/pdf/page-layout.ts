@@ -1,6 +1,6 @@
 import { BULLET_PATTERN, endsSentence, isEntirelyBold, removeBold } from '../document/line-text';
 import type { DocumentPage, PageLine } from '../document/types';
-import { findWeightedMode } from '../statistics';
+import { findWeightedMode, rankByWeight } from '../statistics';
 import { arrangeInReadingOrder, type TextBlock } from './reading-order';
 import { groupRunsIntoRows, type TextRow, type TextRun } from './text-rows';
 
@@ -18,6 +18,7 @@ interface BodyStyle {
 }
 
 const MIN_PARAGRAPH_SPACING_RATIO = 1.2;
+const MAX_BODY_FONT_SCALE = 1.15;
 const DEFAULT_BODY_STYLE: BodyStyle = { fontSize: 10, lineSpacing: 1.2 };
 
 function roundToTenth(value: number): number {
@@ -28,13 +29,19 @@ function measureSpacing(previous: TextRow, row: TextRow): number {
   return (row.baseline - previous.baseline) / row.fontSize;
 }
 
-/** Small print can outweigh the body in a short paper, so rows count by area, not by characters. */
-function measureBodyStyle(blocks: TextBlock[]): BodyStyle {
-  const fontSize = findWeightedMode(
-    blocks
-      .flatMap((block) => block.rows)
-      .map((row) => [roundToTenth(row.fontSize), row.text.length * row.fontSize ** 2]),
+/** The most used size, or a slightly larger runner-up: references can outweigh a short paper. */
+function measureBodyFontSize(rows: TextRow[]): number | undefined {
+  const [first, second] = rankByWeight(
+    rows.map((row) => [roundToTenth(row.fontSize), row.text.length]),
   );
+  if (!first || !second) return first?.[0];
+  const sizeRatio = second[0] / first[0];
+  const isSmallPrint = sizeRatio > 1 && sizeRatio < 1.4 && second[1] > first[1] / 4;
+  return isSmallPrint ? second[0] : first[0];
+}
+
+function measureBodyStyle(blocks: TextBlock[]): BodyStyle {
+  const fontSize = measureBodyFontSize(blocks.flatMap((block) => block.rows));
   const wrappedRowSpacings = blocks.flatMap(({ rows }) =>
     rows.flatMap((row, index): [number, number][] => {
       const previous = rows[index - 1];
@@ -71,14 +78,26 @@ function startsParagraph(block: TextBlock, index: number, bodyStyle: BodyStyle):
   return isFirstLineIndent || isForcedBreak(previous, row, block);
 }
 
+/** Recognises a list without bullets: unpunctuated lines that each start with a capital. */
+function isPlainList({ rows }: TextBlock, bodyStyle: BodyStyle): boolean {
+  return rows.every(
+    ({ text, fontSize }) =>
+      fontSize <= bodyStyle.fontSize * MAX_BODY_FONT_SCALE &&
+      !isEntirelyBold(text) &&
+      /^\p{Lu}\S*(?: \S+)* \p{Ll}\S*[^\s,-]$/u.test(removeBold(text)) &&
+      !endsSentence(text),
+  );
+}
+
 function createLines(block: TextBlock, pageHeight: number, bodyStyle: BodyStyle): PageLine[] {
+  const isList = isPlainList(block, bodyStyle);
   return block.rows.map((row, index) => ({
     text: row.text,
     relativeY: row.baseline / pageHeight,
     fontScale: Math.round((row.fontSize / bodyStyle.fontSize) * 20) / 20,
     indent: roundToTenth(row.left / bodyStyle.fontSize),
     isMonospace: row.isMonospace,
-    startsParagraph: startsParagraph(block, index, bodyStyle),
+    startsParagraph: isList || startsParagraph(block, index, bodyStyle),
   }));
 }
 

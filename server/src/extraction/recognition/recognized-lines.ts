@@ -17,8 +17,8 @@ const MIN_ACCEPTED_WORD_SHARE = 0.5;
 /** Row heights vary on a curved page, so only a clearly larger row counts as a heading. */
 const MIN_HEADING_HEIGHT_RATIO = 1.35;
 const MAX_HEADING_WORD_COUNT = 10;
-/** Tesseract's readings of a round bullet. */
-const MISREAD_BULLET_PATTERN = /^[e¢«»°+®*]\s(?=\p{Lu})/u;
+/** Tesseract's readings of a bullet. */
+const MISREAD_BULLET_PATTERN = /^(?:[e+]\s(?=\p{Lu})|[¢«»°®*=]{1,2}\s(?=[\p{Lu}\d].*\p{L}{4}))/u;
 
 function getText(line: DetectedLine): string {
   return line.words.map((word) => word.text).join(' ');

@@ -5,9 +5,9 @@ import type { Cue } from '../types';
 
 const CAPTION_FILE_PATTERN = /^(?:WEBVTT|(?:\d+\s+)?\d+:\d\d:\d\d[,.]\d+ *-->)/;
 const CUE_TAG_PATTERN =
-  /<\/?(?:[bciuv]|font|lang|ruby|rt|\d[\d:.]*)(?:[ .][^<>]{0,200})?>|\{\\an\d\}/gi;
+  /<\/?(?:(?:[bciu]|ruby|rt)(?:\.[\w.-]+)?|(?:v|lang|font)\b[^<>]{0,200}|\d+:[\d:.]+)>|\{\\an\d\}/gi;
 const SOUND_LABEL_PATTERN = /\[[\p{L} ]{4,40}\]|\((?:applause|laugh\w*|music)\)|♪/giu;
-const SPEAKER_MARK_PATTERN = /^(?:>>+|-)\s|^[A-Z][A-Z .]{2,30}:\s|\s>>(?=\s)/g;
+const SPEAKER_MARK_PATTERN = /^(?:(?:>>+|-)\s)?(?:[A-Z][A-Z .]{4,30}:\s)?|\s>>(?=\s)/g;
 const MAX_TIME_SECONDS = 1_000 * 3_600;
 
 export function isCaptionFile(text: string): boolean {
