@@ -12,6 +12,7 @@ import type { ShareSheet } from './device/share-sheet';
 import type { Sqlite } from './device/sqlite';
 import type { SystemSettings } from './device/system-settings';
 import type { TokenStorage } from './device/token-storage';
+import type { OpenSocket } from './realtime/socket';
 
 /** What differs between a phone, the preview and a test. Each entry point supplies its own. */
 export interface Services {
@@ -28,6 +29,7 @@ export interface Services {
   shareSheet: ShareSheet;
   pickers: Pickers;
   recorder: Recorder;
+  openSocket: OpenSocket;
   sqlite: Sqlite;
   systemSettings: SystemSettings;
   tokenStorage: TokenStorage;

@@ -10,6 +10,7 @@ import {
   testImages,
 } from './capture-services';
 import { createFakeNotifications } from './fake-notifications';
+import { createMemorySocketOpener } from './memory-socket';
 import { openTestConnection } from './sqlite-connection';
 
 /** A closed database keeps its content until it is deleted, as a file would. */
@@ -69,6 +70,7 @@ export function createTestServices(fake: ApiFake): Services {
     shareSheet: { shareText: jest.fn(async () => undefined) },
     pickers: createTestPickers(),
     recorder: createTestRecorder(),
+    openSocket: createMemorySocketOpener(fake.realtime),
     sqlite: createMemorySqlite(),
     systemSettings: { open: jest.fn(async () => undefined) },
     tokenStorage: createMemoryTokenStorage(),

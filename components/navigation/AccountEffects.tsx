@@ -1,5 +1,6 @@
 import { useRefreshCurrentUser } from '@/hooks/auth/useRefreshCurrentUser';
 import { useReminderSchedule } from '@/hooks/feed/useReminderSchedule';
+import { useRealtimeConnection } from '@/hooks/realtime/useRealtimeConnection';
 import { useLocalQueryInvalidation } from '@/hooks/sync/useLocalQueryInvalidation';
 import { useSyncTriggers } from '@/hooks/sync/useSyncTriggers';
 
@@ -9,5 +10,6 @@ export function AccountEffects(): null {
   useLocalQueryInvalidation();
   useSyncTriggers();
   useReminderSchedule();
+  useRealtimeConnection();
   return null;
 }

@@ -2,6 +2,7 @@ import { Redirect, Stack } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { ImportEffects } from '@/components/import/ImportEffects';
+import { LiveBannerLayout } from '@/components/live/LiveBannerLayout';
 import { useOpenPendingLink, useStorePendingLink } from '@/hooks/auth/usePendingLink';
 import { useSessionStore } from '@/hooks/auth/useSessionStore';
 import { useHideSplashScreen } from '@/hooks/useHideSplashScreen';
@@ -44,7 +45,9 @@ export function SignedInLayout(): ReactElement {
     <AccountProvider key={session.token} session={session}>
       <AccountEffects />
       <ImportEffects />
-      <SignedInStack />
+      <LiveBannerLayout>
+        <SignedInStack />
+      </LiveBannerLayout>
     </AccountProvider>
   );
 }

@@ -8,13 +8,19 @@ import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { PillTabs, PressableScale } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useUnreadCount } from '@/hooks/chat/useUnreadCount';
 
 const TAB_NAMES = ['index', 'library', 'progress', 'friends'] as const;
 
 export function TopBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const options = TAB_NAMES.map((value) => ({ value, label: t(`app.tabs.${value}`) }));
+  const unreadCount = useUnreadCount();
+  const options = TAB_NAMES.map((value) => ({
+    value,
+    label: t(`app.tabs.${value}`),
+    count: value === 'friends' ? unreadCount : 0,
+  }));
 
   return (
     <View style={[styles.bar, { paddingTop: insets.top + spacing.sm }]}>

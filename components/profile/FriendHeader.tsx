@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MessageButton } from '@/components/chat/MessageButton';
 import { FollowButton } from '@/components/people/FollowButton';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Text } from '@/components/ui';
@@ -55,6 +56,7 @@ export function FriendHeader({ profile, progress }: Props): ReactElement {
       </View>
       <View style={styles.buttons}>
         <FollowButton person={profile} size="regular" style={styles.button} />
+        <MessageButton userId={profile.id} style={styles.button} />
       </View>
     </>
   );

@@ -16,6 +16,8 @@ export const CHANGE_TOPICS = [
   'outbox',
   // Photos or a recording entered or left the upload queue, or their status changed.
   'pendingImports',
+  // A chat message was saved for sending, or was sent or discarded.
+  'unsentMessages',
 ] as const;
 export type ChangeTopic = (typeof CHANGE_TOPICS)[number];
 

@@ -109,6 +109,14 @@ const INITIAL_SCHEMA = `
   CREATE TABLE pending_imports (id TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
   CREATE TABLE import_drafts (kind TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
 
+  -- Chat messages that the server has not acknowledged.
+  CREATE TABLE unsent_messages (
+    id TEXT PRIMARY KEY NOT NULL,
+    conversation_id TEXT NOT NULL,
+    body TEXT NOT NULL, -- JSON: the request body
+    created_at INTEGER NOT NULL
+  );
+
   CREATE TABLE sync_state (cursor TEXT, last_synced_at INTEGER);
   INSERT INTO sync_state DEFAULT VALUES;
 `;

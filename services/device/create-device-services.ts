@@ -13,6 +13,7 @@ import { deviceShareSheet } from './share-sheet';
 import { deviceSqlite } from './sqlite';
 import { deviceSystemSettings } from './system-settings';
 import { deviceTokenStorage } from './token-storage';
+import { openDeviceSocket } from './web-socket';
 
 function getConfiguredApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -34,6 +35,7 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): Services {
     shareSheet: deviceShareSheet,
     pickers: devicePickers,
     recorder: deviceRecorder,
+    openSocket: openDeviceSocket,
     sqlite: deviceSqlite,
     systemSettings: deviceSystemSettings,
     tokenStorage: deviceTokenStorage,

@@ -13,6 +13,8 @@ interface RealtimeClientOptions {
   url: string;
   token: string;
   openSocket: OpenSocket;
+  /** Returns the live session in which heartbeats report the user as present. */
+  getLiveSessionId: () => string | null;
   onEvent: (event: RealtimeEvent) => void;
   onStatusChange: (status: ConnectionStatus) => void;
   /** Events before this point were not replayed, so cached server data may be stale. */
@@ -27,7 +29,6 @@ type Timer = ReturnType<typeof setTimeout>;
 export class RealtimeClient {
   private socket: Socket | null = null;
   private lastEventId: number | null = null;
-  private liveSessionId: string | null = null;
   private failureCount = 0;
   /** The next ping while connected; the next connection attempt otherwise. */
   private nextActionTimer: Timer | undefined;
@@ -48,11 +49,6 @@ export class RealtimeClient {
     const { socket } = this;
     this.socket = null;
     socket?.close();
-  }
-
-  /** Sets the live session in which heartbeats report the user as present. */
-  setLiveSessionId(liveSessionId: string | null): void {
-    this.liveSessionId = liveSessionId;
   }
 
   private openSocket(): void {
@@ -82,7 +78,7 @@ export class RealtimeClient {
         this.handleCheckpoint(frame);
         if (!frame.isResumed) this.options.onReset();
         this.options.onStatusChange('connected');
-        if (this.liveSessionId !== null) this.sendPing();
+        if (this.options.getLiveSessionId() !== null) this.sendPing();
         return;
       case 'pong':
         this.handleCheckpoint(frame);
@@ -119,7 +115,7 @@ export class RealtimeClient {
   }
 
   private sendPing(): void {
-    this.sendFrame({ type: 'ping', liveSessionId: this.liveSessionId });
+    this.sendFrame({ type: 'ping', liveSessionId: this.options.getLiveSessionId() });
     this.startResponseTimer();
   }
 

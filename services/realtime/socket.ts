@@ -15,5 +15,5 @@ export type OpenSocket = (url: string, handlers: SocketHandlers) => Socket;
 
 /** Returns the WebSocket address of the server at the HTTP or HTTPS address `apiUrl`. */
 export function getRealtimeUrl(apiUrl: string): string {
-  return `${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/realtime`;
+  return `${apiUrl.replace(/^http/, 'ws')}/realtime`;
 }

@@ -1,5 +1,8 @@
+import { ScriptedRealtime } from '../scripted-realtime';
 import { addAuthRoutes } from './auth';
+import { addChatRoutes } from './chat';
 import { createFakeServer } from './fake-server';
+import { addLiveRoutes } from './live';
 import { addGroupRoutes } from './groups';
 import { addImportRoutes } from './import';
 import { addLibraryRoutes } from './library';
@@ -18,6 +21,19 @@ export function createApiFake() {
   const study = addStudyRoutes(server);
   addLibraryRoutes(server, auth, study);
   const groups = addGroupRoutes(server);
+  const chat = addChatRoutes(server, auth);
+  const live = addLiveRoutes(server);
+  const realtime = new ScriptedRealtime();
 
-  return { ...server, import: addImportRoutes(server), auth, settings, study, groups };
+  return {
+    ...server,
+    chat,
+    live,
+    realtime,
+    import: addImportRoutes(server),
+    auth,
+    settings,
+    study,
+    groups,
+  };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { allowNull } from '../http/schemas';
 import { personSchema } from '../people/person';
 import { MESSAGE_KINDS } from './tables';
 
@@ -9,7 +10,7 @@ export const messageSchema = z
     conversationId: z.uuid(),
     sequence: z.int(),
     senderId: z.uuid().nullable(),
-    sender: personSchema.nullable().describe('Null when the account is deleted'),
+    sender: allowNull(personSchema).describe('Null when the account is deleted'),
     kind: z.enum(MESSAGE_KINDS),
     text: z.string().nullable(),
     deckId: z.uuid().nullable(),
@@ -26,9 +27,9 @@ export const conversationSchema = z
     kind: z.enum(['direct', 'group']),
     groupId: z.uuid().nullable(),
     groupName: z.string().nullable(),
-    otherUser: personSchema.nullable().describe('Null in a group or for a deleted account'),
+    otherUser: allowNull(personSchema).describe('Null in a group or for a deleted account'),
     canSend: z.boolean().describe('False when a direct conversation has no mutual follow'),
-    lastMessage: messageSchema.nullable(),
+    lastMessage: allowNull(messageSchema),
     lastReadSequence: z.int(),
     unreadCount: z.int(),
   })

@@ -72,6 +72,14 @@ function advanceSession(caller: Caller, id: string): Promise<void> {
   });
 }
 
+/** Commands lock the session and reach every participant, so one member must not flood them. */
+const commandEndpoints = userEndpoints.addMiddleware({
+  handler: async ({ ctx }) => {
+    await consumeRateLimit(ctx, 'liveCommand', ctx.userId);
+    return {};
+  },
+});
+
 export const liveRoutes: Routing = {
   'get /live-sessions': userEndpoints.build({
     operationId: 'listActiveLiveSessions',
@@ -109,7 +117,7 @@ export const liveRoutes: Routing = {
     handler: ({ input, ctx }) => readSession(ctx, input.id),
   }),
 
-  'post /live-sessions/:id/join': userEndpoints.build({
+  'post /live-sessions/:id/join': commandEndpoints.build({
     operationId: 'joinLiveSession',
     input: idInputSchema,
     output: liveSessionSchema,
@@ -121,7 +129,7 @@ export const liveRoutes: Routing = {
     },
   }),
 
-  'post /live-sessions/:id/leave': userEndpoints.buildVoid({
+  'post /live-sessions/:id/leave': commandEndpoints.buildVoid({
     operationId: 'leaveLiveSession',
     input: idInputSchema,
     handler: ({ input, ctx }) =>
@@ -133,7 +141,7 @@ export const liveRoutes: Routing = {
       ),
   }),
 
-  'post /live-sessions/:id/answers': userEndpoints.buildVoid({
+  'post /live-sessions/:id/answers': commandEndpoints.buildVoid({
     operationId: 'answerLiveQuestion',
     input: idInputSchema.extend({
       questionIndex: z.int32().nonnegative(),
@@ -143,7 +151,7 @@ export const liveRoutes: Routing = {
       submitAnswer(database, { ...answer, liveSessionId: id, userId, now: getNow() }),
   }),
 
-  'post /live-sessions/:id/advance': userEndpoints.buildVoid({
+  'post /live-sessions/:id/advance': commandEndpoints.buildVoid({
     operationId: 'advanceLiveSession',
     input: idInputSchema,
     handler: ({ input, ctx }) => advanceSession(ctx, input.id),

@@ -1,6 +1,7 @@
 import { DECK_COLORS, DECK_ICONS, REVIEW_RESULTS } from '@riffle/domain';
 import { z } from 'zod';
 
+import { allowNull } from '../http/schemas';
 import { personSchema } from '../people/person';
 import { LIVE_STATES } from './tables';
 
@@ -62,10 +63,10 @@ export const liveSessionSchema = z
     version: z.int(),
     serverTime: z.iso.datetime(),
     participants: z.array(liveParticipantSchema),
-    question: liveQuestionSchema.nullable(),
+    question: allowNull(liveQuestionSchema),
     answeredUserIds: z.array(z.uuid()),
     ownAnswerText: z.string().nullable(),
-    reveal: liveRevealSchema.nullable(),
+    reveal: allowNull(liveRevealSchema),
     scores: z.array(liveScoreSchema).describe('Over the revealed questions, best first'),
   })
   .meta({ id: 'LiveSession' });

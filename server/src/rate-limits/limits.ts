@@ -21,6 +21,7 @@ export const RATE_LIMITS = {
   search: { points: 180, duration: MINUTE },
   message: { points: 120, duration: MINUTE },
   liveSessionStart: { points: 10, duration: MINUTE },
+  liveCommand: { points: 120, duration: MINUTE },
   report: { points: 20, duration: HOUR },
 } as const;
 

@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  EmptyState,
+  IconTile,
+  QueryContent,
+  Row,
+  RowGroup,
+  Sheet,
+  SkeletonRows,
+  useConfirmation,
+  useErrorToast,
+} from '@/components/ui';
+import { colors, deckColors } from '@/constants/theme';
+import { type LocalDeck, useLibraryDecks } from '@/hooks/library/useLibraryDecks';
+import { useUpdateDeck } from '@/hooks/library/useUpdateDeck';
+
+interface Props {
+  isVisible: boolean;
+  onClose: () => void;
+  /** Receives a deck that is not private. */
+  onSelect: (deckId: string) => void;
+}
+
+export function DeckPickerSheet({ isVisible, onClose, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const decksQuery = useLibraryDecks();
+  const updateDeck = useUpdateDeck();
+  const requestConfirmation = useConfirmation();
+  const showError = useErrorToast();
+
+  async function selectDeck({ id, title, visibility }: LocalDeck): Promise<void> {
+    onClose();
+    if (visibility !== 'private') {
+      onSelect(id);
+      return;
+    }
+    const isConfirmed = await requestConfirmation({
+      title: t('chat.deck.makeVisibleTitle'),
+      message: t('chat.deck.makeVisibleMessage', { title }),
+      confirmLabel: t('chat.deck.makeVisibleConfirm'),
+    });
+    if (!isConfirmed) return;
+    updateDeck.mutate(
+      { id, visibility: 'friends' },
+      { onSuccess: () => onSelect(id), onError: showError },
+    );
+  }
+
+  function describeDeck(deck: LocalDeck): string {
+    const cardCount = t('chat.deck.cardCount', { count: deck.cardCount });
+    return deck.visibility === 'private' ? t('chat.deck.private', { cardCount }) : cardCount;
+  }
+
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={t('chat.composer.shareDeck')}>
+      <QueryContent query={decksQuery} skeleton={<SkeletonRows rowCount={3} />}>
+        {(decks) =>
+          decks.length === 0 ? (
+            <EmptyState
+              isCompact
+              icon="cards"
+              title={t('chat.deck.emptyTitle')}
+              message={t('chat.deck.emptyMessage')}
+            />
+          ) : (
+            <RowGroup style={styles.rows}>
+              {decks.map((deck) => (
+                <Row
+                  key={deck.id}
+                  title={deck.title}
+                  subtitle={describeDeck(deck)}
+                  leading={<IconTile icon={deck.icon} color={deckColors[deck.color]} />}
+                  onPress={() => void selectDeck(deck)}
+                />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryContent>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { backgroundColor: colors.surfaceRaised },
+});

@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { deckColors } from '@/constants/theme';
+import { useMessageDeck } from '@/hooks/chat/useMessageDeck';
+import { getErrorMessage } from '@/i18n/error-message';
+import { isApiError } from '@/lib/api-error';
+
+import { AttachmentCard } from './AttachmentCard';
+
+export function DeckShareCard({ deckId }: { deckId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { data: deck, error } = useMessageDeck(deckId);
+  const title = t('chat.deck.unavailable');
+  const action = {
+    label: t('chat.deck.open'),
+    onPress: () => router.push(`/shared-decks/${deckId}`),
+  };
+
+  if (isApiError(error, 'forbidden', 'notFound')) {
+    return <AttachmentCard icon="lock" title={title} subtitle={getErrorMessage(error)} />;
+  }
+  if (!deck) {
+    const subtitle = error ? getErrorMessage(error) : t('common.loading');
+    return <AttachmentCard icon="cards" title={title} subtitle={subtitle} action={action} />;
+  }
+  return (
+    <AttachmentCard
+      icon={deck.icon}
+      color={deckColors[deck.color]}
+      title={deck.title}
+      subtitle={t('chat.deck.cardCount', { count: deck.cardCount })}
+      action={action}
+    />
+  );
+}

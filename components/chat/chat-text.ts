@@ -1,0 +1,56 @@
+import { differenceInCalendarDays, isSameYear } from 'date-fns';
+import type { TFunction } from 'i18next';
+
+import type { Schemas } from '@/services/api/types';
+
+const WEEKDAY_NAME_DAY_COUNT = 7;
+
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'long' });
+const dayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
+const fullDateFormat = new Intl.DateTimeFormat(undefined, {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+});
+
+function formatDay(t: TFunction, time: number, now: Date): string {
+  const dayCount = differenceInCalendarDays(now, time);
+  if (dayCount === 0) return t('chat.today');
+  if (dayCount === 1) return t('chat.yesterday');
+  if (dayCount > 0 && dayCount < WEEKDAY_NAME_DAY_COUNT) return weekdayFormat.format(time);
+  return (isSameYear(now, time) ? dayFormat : fullDateFormat).format(time);
+}
+
+/** The chat library uses this text as a list key, so it includes the time of day. */
+export function formatSeparator(t: TFunction, time: number, now: Date): string {
+  return `${formatDay(t, time, now)}, ${timeFormat.format(time)}`;
+}
+
+export function formatListTime(t: TFunction, time: number, now: Date): string {
+  return differenceInCalendarDays(now, time) === 0
+    ? timeFormat.format(time)
+    : formatDay(t, time, now);
+}
+
+export function getPersonName(t: TFunction, person: Schemas['Person'] | null): string {
+  return person ? person.displayName : t('chat.deletedUser');
+}
+
+export function getConversationTitle(t: TFunction, conversation: Schemas['Conversation']): string {
+  return conversation.groupName ?? getPersonName(t, conversation.otherUser);
+}
+
+export function getConversationPreview(
+  t: TFunction,
+  { kind, lastMessage }: Schemas['Conversation'],
+  ownUserId: string,
+): string {
+  if (!lastMessage) return t('chat.list.noMessages');
+  const text =
+    lastMessage.kind === 'text' ? (lastMessage.text ?? '') : t(`chat.list.${lastMessage.kind}`);
+  if (lastMessage.senderId === ownUserId)
+    return t('chat.list.senderPreview', { name: t('chat.you'), text });
+  if (kind === 'direct') return text;
+  return t('chat.list.senderPreview', { name: getPersonName(t, lastMessage.sender), text });
+}

@@ -1,0 +1,142 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ChatAvatar } from '@/components/chat/ChatAvatar';
+import {
+  Button,
+  Icon,
+  IconTile,
+  Panel,
+  Row,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  StatRow,
+  Text,
+  useGoBack,
+} from '@/components/ui';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useLibraryDecks } from '@/hooks/library/useLibraryDecks';
+import { useAccount } from '@/hooks/useAccount';
+import type { Schemas } from '@/services/api/types';
+
+import { findPerson, getParticipantName } from './live-people';
+import { MissedCards } from './MissedCards';
+
+interface Props {
+  session: Schemas['LiveSession'];
+}
+
+function WinnerPanel({ session }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { userId } = useAccount();
+  const winner = session.scores.find((score) => score.correctCount > 0);
+  const ownScore = session.scores.find((score) => score.userId === userId);
+
+  function getTitle(): string {
+    if (!winner) return t('live.results.noWinner');
+    if (ownScore?.rank === 1) return t('live.results.won');
+    return t('live.results.winner', {
+      name: getParticipantName(t, session, winner.userId, userId),
+    });
+  }
+
+  return (
+    <Panel tint={winner && colors.warning} radius={radii.card} style={styles.winnerPanel}>
+      <View style={styles.winner}>
+        {winner ? (
+          <>
+            <Icon name="crown" size={32} color={colors.warning} />
+            <ChatAvatar person={findPerson(session, winner.userId)} size={80} />
+          </>
+        ) : (
+          <IconTile icon="live" color={colors.textSecondary} size={80} isRound />
+        )}
+      </View>
+      <View>
+        <Text variant="title" role="heading" align="center">
+          {getTitle()}
+        </Text>
+        <Text color={colors.textSecondary} align="center">
+          {session.deckTitle}
+        </Text>
+      </View>
+      {ownScore && (
+        <StatRow
+          stats={[
+            {
+              value: t('live.results.rankValue', { rank: ownScore.rank }),
+              label: t('live.results.rank'),
+            },
+            { value: String(ownScore.correctCount), label: t('live.results.correct') },
+            {
+              value: t('live.reveal.xp', { xp: ownScore.xp }),
+              label: t('live.results.xpEarned'),
+              color: colors.accent,
+            },
+          ]}
+        />
+      )}
+    </Panel>
+  );
+}
+
+function Standings({ session }: Props): ReactElement {
+  const { t } = useTranslation();
+  const ownUserId = useAccount().userId;
+  return (
+    <RowGroup>
+      {session.scores.map(({ userId, rank, correctCount, xp }) => (
+        <Row
+          key={userId}
+          title={getParticipantName(t, session, userId, ownUserId)}
+          subtitle={t('live.results.correctCount', { correctCount })}
+          value={t('live.results.xp', { xp })}
+          leading={
+            <>
+              <Text variant="bodyStrong" color={colors.textSecondary} style={styles.rank}>
+                {rank}
+              </Text>
+              <ChatAvatar person={findPerson(session, userId)} size={40} />
+            </>
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export function LiveResults({ session }: Props): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const { deckId } = session;
+  const isInLibrary = useLibraryDecks().data?.some((deck) => deck.id === deckId) ?? false;
+
+  return (
+    <Screen
+      navigation="close"
+      title={t('live.title')}
+      footer={<Button label={t('common.done')} onPress={goBack} />}
+    >
+      <WinnerPanel session={session} />
+      {session.scores.length > 0 && <SectionHeader title={t('live.results.standings')} />}
+      <Standings session={session} />
+      <MissedCards session={session} />
+      <Button
+        label={t(isInLibrary ? 'live.results.studyDeck' : 'live.results.openDeck')}
+        variant="secondary"
+        onPress={() =>
+          router.replace(isInLibrary ? `/study?deckId=${deckId}` : `/shared-decks/${deckId}`)
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  winnerPanel: { gap: spacing.lg, paddingVertical: spacing.xl },
+  winner: { alignItems: 'center' },
+  rank: { minWidth: spacing.lg },
+});
