@@ -40,6 +40,7 @@ test('a note', async ({ openApp }) => {
     await route.fulfill({ response, json: { ...(await response.json()), status: 'generating' } });
   });
   await pressButton(page, 'Make cards');
+  await expect(page.getByRole('heading', { name: 'Writing questions' })).toBeVisible();
   await captureScreen(page, 'job');
 
   await page.unrouteAll({ behavior: 'wait' });
@@ -55,6 +56,7 @@ test('a note', async ({ openApp }) => {
 test('photos', async ({ openApp }) => {
   const page = await openApp(await createUser(), '/import/photo');
   const { photo } = await createSampleFiles(page);
+  await expect(page.getByText('Snap your pages')).toBeVisible();
   await captureScreen(page, 'photo-empty');
 
   await pickFiles(page, 'Choose from my photos', [photo, photo, photo, photo]);
@@ -80,9 +82,11 @@ test('photos', async ({ openApp }) => {
 test('a PDF', async ({ openApp }) => {
   const page = await openApp(await createUser(), '/import/pdf');
   const { pdf } = await createSampleFiles(page);
+  await expect(page.getByText('Pick a PDF')).toBeVisible();
   await captureScreen(page, 'pdf-empty');
 
   await pickFiles(page, 'Choose a PDF', [{ ...pdf, buffer: pdf.buffer.subarray(0, 400) }]);
+  await expect(page.getByText("That PDF didn't work")).toBeVisible();
   await captureScreen(page, 'pdf-refused');
 
   await pickFiles(page, 'Change', [pdf]);

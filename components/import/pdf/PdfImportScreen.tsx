@@ -2,7 +2,7 @@ import { MAX_PDF_BYTES } from '@riffle/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, FieldError, ProgressBar, Screen } from '@/components/ui';
+import { Button, EmptyState, ErrorState, ProgressBar, Screen } from '@/components/ui';
 import { sourceKindColors } from '@/constants/theme';
 import { useUploadPdf } from '@/hooks/import/useUploadPdf';
 import { useServices } from '@/hooks/useServices';
@@ -88,13 +88,16 @@ export function PdfImportScreen(): ReactElement {
         onChange={chooseFile}
       />
       {upload.isPending ? (
-        <ProgressBar
-          progress={total && completed / total}
-          color={sourceKindColors.pdf}
-          accessibilityLabel={t('import.job.headings.uploading')}
-        />
+        <>
+          <ProgressBar
+            progress={total && completed / total}
+            color={sourceKindColors.pdf}
+            accessibilityLabel={t('import.job.headings.uploading')}
+          />
+          <EmptyState icon="upload" title={t('import.job.headings.uploading')} />
+        </>
       ) : (
-        <FieldError message={getFailureMessage()} />
+        <ErrorState title={t('import.pdf.failedTitle')} message={getFailureMessage()} />
       )}
     </Screen>
   );

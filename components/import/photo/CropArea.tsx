@@ -101,6 +101,7 @@ export function CropArea({
   page: PhotoPage;
   onChange: UpdateCrop;
 }): ReactElement {
+  const { t } = useTranslation();
   const [bounds, setBounds] = useState<Size | null>(null);
   const size =
     bounds &&
@@ -110,7 +111,11 @@ export function CropArea({
     <View style={styles.area} onLayout={(event) => setBounds(event.nativeEvent.layout)}>
       {size && size.width > 0 && (
         <View style={{ width: size.width + 2 * MARGIN, height: size.height + 2 * MARGIN }}>
-          <Image source={{ uri: image.uri }} alt="" style={[styles.layer, size]} />
+          <Image
+            source={{ uri: image.uri }}
+            alt={t('import.photo.picture')}
+            style={[styles.layer, size]}
+          />
           <CropMask crop={crop} size={size} />
           {CORNERS.map((corner, index) => (
             <CropHandle key={index} corner={corner} crop={crop} size={size} onChange={onChange} />

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { convertCropToPixels, fitSize, type Size } from '@/lib/crop';
@@ -7,6 +8,7 @@ import type { PhotoPage } from '@/services/uploads/photo-pages';
 
 /** Shows the cropped region of a page, as large as its parent allows. */
 export function PageThumbnail({ page: { image, crop } }: { page: PhotoPage }): ReactElement {
+  const { t } = useTranslation();
   const [bounds, setBounds] = useState<Size>({ width: 0, height: 0 });
   const region = convertCropToPixels(crop, image);
   const frame = fitSize(region, bounds);
@@ -21,7 +23,11 @@ export function PageThumbnail({ page: { image, crop } }: { page: PhotoPage }): R
   return (
     <View style={styles.bounds} onLayout={(event) => setBounds(event.nativeEvent.layout)}>
       <View style={[styles.frame, frame]}>
-        <Image source={{ uri: image.uri }} alt="" style={[styles.image, imageStyle]} />
+        <Image
+          source={{ uri: image.uri }}
+          alt={t('import.photo.picture')}
+          style={[styles.image, imageStyle]}
+        />
       </View>
     </View>
   );

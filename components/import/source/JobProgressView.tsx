@@ -9,16 +9,10 @@ import { JobSteps, type JobStepsProps } from './JobSteps';
 
 interface Props extends JobStepsProps {
   name: string;
-  isWaitingForConnection?: boolean;
   action?: ReactNode;
 }
 
-export function JobProgressView({
-  name,
-  isWaitingForConnection = false,
-  action,
-  ...steps
-}: Props): ReactElement {
+export function JobProgressView({ name, action, ...steps }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen
@@ -34,7 +28,7 @@ export function JobProgressView({
         />
       }
     >
-      {isWaitingForConnection ? (
+      {steps.currentStep === null ? (
         <EmptyState
           icon="offline"
           title={t('import.job.waiting')}

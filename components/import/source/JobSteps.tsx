@@ -12,13 +12,15 @@ export type JobStep = Exclude<SourceStatus, 'failed'>;
 type StepState = 'done' | 'active' | 'pending';
 
 export interface JobStepsProps {
-  currentStep: JobStep;
+  /** Null before the first step has begun. */
+  currentStep: JobStep | null;
   /** Progress of the current step from 0 to 1, if it can be measured. */
   fraction?: number;
   details: Partial<Record<JobStep, string>>;
 }
 
-function getStepState(step: JobStep, currentStep: JobStep): StepState {
+function getStepState(step: JobStep, currentStep: JobStep | null): StepState {
+  if (currentStep === null) return 'pending';
   if (step === currentStep && step !== 'ready') return 'active';
   return STEPS.indexOf(step) <= STEPS.indexOf(currentStep) ? 'done' : 'pending';
 }

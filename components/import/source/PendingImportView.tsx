@@ -66,7 +66,7 @@ export function PendingImportView({
       >
         <ErrorState
           title={t('import.job.uploadFailed')}
-          message={`${reason}\n${t('import.job.uploadFailedHint')}`}
+          message={`${reason} ${t('import.job.uploadFailedHint')}`}
         />
       </Screen>
     );
@@ -81,8 +81,7 @@ export function PendingImportView({
     <JobProgressView
       name={name}
       action={discardButton}
-      isWaitingForConnection={!isOnline}
-      currentStep="uploading"
+      currentStep={isOnline ? 'uploading' : null}
       fraction={progress ? progress.completed / progress.total : undefined}
       details={{ uploading: progress ? describeProgress(progress) : undefined }}
     />

@@ -44,10 +44,14 @@ function RunningSourceView({
   );
 }
 
-function ServerSourceView({ sourceId }: { sourceId: string }): ReactElement {
+function ServerSourceView({
+  sourceId,
+  isWatched,
+}: {
+  sourceId: string;
+  isWatched: boolean;
+}): ReactElement {
   const query = useSource(sourceId, POLL_INTERVAL_MS);
-  // A watched source that is ready is about to be replaced by its deck.
-  const isWatched = useImportStore((state) => state.watchedSourceIds.includes(sourceId));
   const source = query.data;
 
   if (!source) {
@@ -60,17 +64,18 @@ function ServerSourceView({ sourceId }: { sourceId: string }): ReactElement {
     );
   }
   if (source.status === 'failed') return <FailedSourceView source={source} />;
+  // A watched source that is ready is about to be replaced by its deck.
   if (source.status === 'ready' && !isWatched) return <ReadySourceView source={source} />;
   return <RunningSourceView source={source} step={source.status} />;
 }
 
 export function SourceScreen({ sourceId }: { sourceId: string }): ReactElement {
   const { data: pendingImports, isFetchedAfterMount } = usePendingImports();
+  const isWatched = useImportStore((state) => state.watchedSourceIds.includes(sourceId));
   const pendingImport = pendingImports?.find(({ id }) => id === sourceId);
+
   if (pendingImport) return <PendingImportView pendingImport={pendingImport} />;
-  return isFetchedAfterMount ? (
-    <ServerSourceView sourceId={sourceId} />
-  ) : (
-    <Screen navigation="close">{skeleton}</Screen>
-  );
+  const isOnServer = isWatched || isFetchedAfterMount;
+  if (isOnServer) return <ServerSourceView sourceId={sourceId} isWatched={isWatched} />;
+  return <Screen navigation="close">{skeleton}</Screen>;
 }
