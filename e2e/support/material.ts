@@ -18,16 +18,17 @@ interface PickedFile {
   buffer: Buffer;
 }
 
-/** Prints the sample note with Chromium, as a PDF with one chapter per paragraph and as a photo. */
+/** Prints the sample note with Chromium, as a PDF with two chapters of three pages and as a photo. */
 export async function createSampleFiles(
   page: Page,
 ): Promise<{ pdf: PickedFile; photo: PickedFile }> {
   const printPage = await page.context().newPage();
-  const chapters = PARAGRAPHS.map((text, index) => `<h1>Chapter ${index + 1}</h1><p>${text}</p>`);
+  const headings = ['<h1>Inside the cell</h1>', '', '', '<h1>Transport and division</h1>'];
+  const pages = PARAGRAPHS.map((text, index) => `${headings[index] ?? ''}<p>${text}</p>`);
   await printPage.setViewportSize({ width: 1500, height: 2000 });
   await printPage.setContent(`<meta name="viewport" content="width=1500">
     <style>body { margin: 80px; font: 32px/1.4 serif; background: #f6f1e7 }
-    h1 { font-size: 36px; break-before: page }</style>${chapters.join('')}`);
+    p { break-after: page }</style>${pages.join('')}`);
   const pdf = await printPage.pdf({ outline: true, tagged: true });
   const photo = await printPage.screenshot({ type: 'jpeg' });
   await printPage.close();
