@@ -1,6 +1,7 @@
 import { createDeviceServices } from '@/services/device/create-device-services';
 import type { Services } from '@/services/services';
 
+import { createPreviewAuthBrowser } from './preview-auth-browser';
 import { previewFiles } from './preview-files';
 import { previewNotifications } from './preview-notifications';
 import { previewPickers } from './preview-pickers';
@@ -29,6 +30,7 @@ const previewScreenReader: Services['screenReader'] = { subscribe: () => () => u
 export function createPreviewServices(apiUrl: string): Services {
   return {
     ...createDeviceServices(apiUrl),
+    authBrowser: createPreviewAuthBrowser(),
     files: previewFiles,
     notifications: previewNotifications,
     screenReader: previewScreenReader,

@@ -5,6 +5,7 @@ import { createQueryClient } from './api/query-client';
 import { type LocalDatabase, openLocalDatabase } from './database/local-database';
 import type { Services } from './services';
 import { startSyncEngine, type SyncEngine } from './sync/sync-engine';
+import { readPendingImports } from './uploads/pending-imports';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared between accounts. */
 export interface Account {
@@ -22,7 +23,7 @@ interface OpenAccountOptions {
   onSessionRejected: () => void;
 }
 
-export function getDatabaseFileName(userId: string): string {
+function getDatabaseFileName(userId: string): string {
   return `riffle-${userId}.db`;
 }
 
@@ -41,4 +42,14 @@ export async function closeAccount({ database, queryClient, sync }: Account): Pr
   sync.stop();
   queryClient.clear();
   await database.close();
+}
+
+/** Closes the account and removes its database and its unsent files from the phone. */
+export async function eraseAccount({ files, sqlite }: Services, account: Account): Promise<void> {
+  const pendingImports = await account.database.read(readPendingImports);
+  await closeAccount(account);
+  await sqlite.delete(getDatabaseFileName(account.userId));
+  for (const { path } of pendingImports.flatMap((pendingImport) => pendingImport.files)) {
+    files.deleteFile(path);
+  }
 }

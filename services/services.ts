@@ -1,4 +1,5 @@
 import type { SendRequest } from './api/client';
+import type { AuthBrowser } from './device/auth-browser';
 import type { Clipboard } from './device/clipboard';
 import type { Clock } from './device/clock';
 import type { Connectivity } from './device/connectivity';
@@ -18,6 +19,7 @@ import type { OpenSocket } from './realtime/socket';
 export interface Services {
   /** The server's address, without a trailing slash. */
   apiUrl: string;
+  authBrowser: AuthBrowser;
   clipboard: Clipboard;
   clock: Clock;
   connectivity: Connectivity;

@@ -15,7 +15,7 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual<object>('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
+jest.mock('expo-crypto', () => jest.requireActual('./node-expo-crypto'));
 jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
 jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: false, firstWeekday: 2 }],

@@ -58,6 +58,7 @@ function createMemoryClipboard(): Services['clipboard'] {
 export function createTestServices(fake: ApiFake): Services {
   return {
     apiUrl: 'http://api.test',
+    authBrowser: { redirectUri: 'riffle://oauth', open: async () => null },
     clipboard: createMemoryClipboard(),
     // Jest's fake timers drive both `Date` and `performance`.
     clock: deviceClock,

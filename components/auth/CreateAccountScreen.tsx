@@ -5,13 +5,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, Screen } from '@/components/ui';
+import { Screen } from '@/components/ui';
 import { deckColors } from '@/constants/theme';
 import { useCreateAccount } from '@/hooks/auth/useCreateAccount';
 
 import { EmailField, NewPasswordField } from './CredentialFields';
 import { FormIntroduction } from './FormIntroduction';
-import { RequestError } from './RequestError';
+import { LegalAgreement } from './LegalAgreement';
+import { SubmitFooter } from './SubmitFooter';
 
 const createAccountSchema = z.object({ email: emailSchema, password: newPasswordSchema });
 
@@ -28,14 +29,11 @@ export function CreateAccountScreen({ initialEmail }: { initialEmail: string }):
     <Screen
       navigation="back"
       footer={
-        <>
-          <RequestError error={createAccount.error} />
-          <Button
-            label={t('auth.createAccount.submit')}
-            isBusy={createAccount.isPending}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitFooter
+          label={t('auth.createAccount.submit')}
+          mutation={createAccount}
+          onPress={submitForm}
+        />
       }
     >
       <FormIntroduction
@@ -58,6 +56,7 @@ export function CreateAccountScreen({ initialEmail }: { initialEmail: string }):
         returnKeyType="go"
         onSubmitEditing={() => submitForm()}
       />
+      <LegalAgreement />
     </Screen>
   );
 }

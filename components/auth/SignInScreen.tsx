@@ -8,13 +8,18 @@ import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { Button, Screen, TextButton } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { useSignIn } from '@/hooks/auth/useSignIn';
 
 import { EmailField, PasswordField } from './CredentialFields';
+import { LegalAgreement } from './LegalAgreement';
+import { ProviderButtons } from './ProviderButtons';
 import { RequestError } from './RequestError';
 import { SessionEndNotice } from './SessionEndNotice';
 import { SignInHero } from './SignInHero';
+
+/** From the e-mail field down to the end of the button. */
+const KEYBOARD_CLEARANCE = 2 * (sizes.control + spacing.xxl);
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
@@ -32,7 +37,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
       <SignInHero />
       <SessionEndNotice />
       <EmailField
@@ -52,6 +57,7 @@ export function SignInScreen(): ReactElement {
       />
       <RequestError error={signIn.error} />
       <Button label={t('auth.signIn.submit')} isBusy={signIn.isPending} onPress={submitForm} />
+      <ProviderButtons />
       <View style={styles.links}>
         <TextButton
           label={t('auth.signIn.forgotPassword')}
@@ -64,6 +70,7 @@ export function SignInScreen(): ReactElement {
           onPress={() => openWithEmail('/create-account')}
         />
       </View>
+      <LegalAgreement />
     </Screen>
   );
 }

@@ -18,6 +18,8 @@ interface Props extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** A tab screen lies below the tab bar, which handles the top inset. */
   isTab?: boolean;
+  /** Height kept clear below the focused field, for a button that scrolls with it. */
+  keyboardClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -28,6 +30,7 @@ export function Screen({
   onRefresh,
   isScrollable = true,
   isTab = false,
+  keyboardClearance = spacing.xxl,
   contentStyle,
   children,
   ...headerProps
@@ -46,7 +49,7 @@ export function Screen({
         {Boolean(banner) && <View style={styles.banner}>{banner}</View>}
         {isScrollable ? (
           <KeyboardAwareScrollView
-            bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
+            bottomOffset={(footer ? footerHeight : 0) + keyboardClearance}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             refreshControl={refreshControl}

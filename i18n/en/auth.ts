@@ -1,6 +1,8 @@
 export const authMessages = {
   appName: 'Riffle',
   tagline: 'Scroll your notes. Remember them.',
+  agreement:
+    'By continuing, you agree to the <terms>Terms</terms> and the <privacy>Privacy Policy</privacy>.',
   fields: {
     email: 'E-mail',
     emailError: 'Enter an address like name@example.com.',
@@ -20,14 +22,11 @@ export const authMessages = {
   providers: {
     apple: 'Sign in with Apple',
     google: 'Sign in with Google',
-    divider: 'or',
   },
   createAccount: {
     title: 'Create your account',
-    subtitle: 'Your decks and your streak follow you to every phone.',
+    subtitle: 'Keep your decks and streak on any phone.',
     submit: 'Create account',
-    agreement:
-      'By continuing, you agree to the <terms>Terms</terms> and the <privacy>Privacy Policy</privacy>.',
   },
   handle: {
     title: 'Pick your handle',
@@ -45,7 +44,8 @@ export const authMessages = {
   },
   resetPassword: {
     title: 'Check your e-mail',
-    subtitle: 'If {{email}} has an account, a code is on its way. It works for 15 minutes.',
+    subtitle:
+      'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
     code: 'Code',
     codeError: 'Enter the {{length}} digits from the e-mail.',
     submit: 'Set password and sign in',

@@ -1,6 +1,5 @@
 export const settingsMessages = {
   title: 'Settings',
-  editProfile: 'Edit profile',
   sections: {
     study: 'Study',
     privacy: 'Privacy',
@@ -8,7 +7,7 @@ export const settingsMessages = {
     about: 'About',
     account: 'Account',
   },
-  reminders: { title: 'Reminders', off: 'Off' },
+  reminders: { title: 'Reminders', on: 'On', off: 'Off' },
   reviewPace: {
     title: 'Review pace',
     standard: 'Standard',
@@ -20,8 +19,7 @@ export const settingsMessages = {
   sync: {
     title: 'Sync',
     action: 'Sync now',
-    syncing: 'Syncing…',
-    upToDate: 'Up to date, {{time}}',
+    lastSynced: 'Synced {{time}}',
     never: 'Not synced yet',
     unsent_one: '{{count}} answer waiting to sync',
     unsent_other: '{{count}} answers waiting to sync',
@@ -69,7 +67,7 @@ export const settingsMessages = {
     apple: "You'll sign in with Apple once more to confirm.",
     google: "You'll sign in with Google once more to confirm.",
     submit: 'Delete my account',
-    confirmTitle: 'Delete @{{handle}} for good?',
+    confirmTitle: 'Delete everything?',
     confirm: 'Delete for good',
   },
   blockedPeople: {

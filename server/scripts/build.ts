@@ -7,6 +7,7 @@ await build({
   entryPoints: {
     main: 'src/main.ts',
     migrate: 'src/migrate.ts',
+    moderate: 'src/moderate.ts',
     'document-thread': 'src/extraction/threads/document-thread.ts',
     'generation-thread': 'src/extraction/threads/generation-thread.ts',
     'recognition-thread': 'src/extraction/threads/recognition-thread.ts',

@@ -1,5 +1,6 @@
 import type { Routing } from 'express-zod-api';
 
+import { accountRoutes } from './accounts/routes';
 import { activityRoutes } from './activities/routes';
 import { aboutRoutes } from './about/routes';
 import { authRoutes } from './auth/routes';
@@ -11,6 +12,7 @@ import { groupRoutes } from './groups/routes';
 import { healthRoutes } from './http/health';
 import { liveRoutes } from './live/routes';
 import { mediaRoutes } from './media/routes';
+import { moderationRoutes } from './moderation/routes';
 import { peopleRoutes } from './people/routes';
 import { reviewRoutes } from './reviews/routes';
 import { sourceRoutes } from './sources/routes';
@@ -21,12 +23,14 @@ export const routing: Routing = {
   ...aboutRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...accountRoutes,
   ...deckRoutes,
   ...cardRoutes,
   ...mediaRoutes,
   ...sourceRoutes,
   ...reviewRoutes,
   ...peopleRoutes,
+  ...moderationRoutes,
   ...activityRoutes,
   ...cardFileRoutes,
   ...groupRoutes,

@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { deviceAuthBrowser } from './auth-browser';
 import { deviceClipboard } from './clipboard';
 import { deviceClock } from './clock';
 import { createDeviceConnectivity } from './connectivity';
@@ -24,6 +25,7 @@ function getConfiguredApiUrl(): string {
 export function createDeviceServices(apiUrl = getConfiguredApiUrl()): Services {
   return {
     apiUrl,
+    authBrowser: deviceAuthBrowser,
     clipboard: deviceClipboard,
     clock: deviceClock,
     connectivity: createDeviceConnectivity(apiUrl),

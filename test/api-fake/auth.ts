@@ -1,4 +1,4 @@
-import type { CurrentUser } from '@/services/api/types';
+import type { CurrentUser, Schemas } from '@/services/api/types';
 
 import type { FakeServer } from './fake-server';
 
@@ -22,9 +22,14 @@ export function buildCurrentUser(overrides: Partial<CurrentUser> = {}): CurrentU
   };
 }
 
-/** `user` is the account that every sign-in opens. */
-export function addAuthRoutes(server: FakeServer): { user: CurrentUser } {
-  const data = { user: buildCurrentUser() };
+interface AuthData {
+  /** The account that every sign-in opens. */
+  user: CurrentUser;
+  about: Schemas['About'];
+}
+
+export function addAuthRoutes(server: FakeServer): AuthData {
+  const data: AuthData = { user: buildCurrentUser(), about: { signInProviders: [] } };
 
   function updateUser(changes: Partial<CurrentUser>): CurrentUser {
     data.user = { ...data.user, ...changes };
@@ -40,8 +45,14 @@ export function addAuthRoutes(server: FakeServer): { user: CurrentUser } {
     return createSession();
   });
   server.on('post', '/auth/login', createSession);
+  server.on('post', '/auth/oauth', createSession);
+  server.on('post', '/auth/reset-code', () => undefined);
+  server.on('post', '/auth/reset-password', createSession);
   server.on('post', '/auth/logout', () => undefined);
   server.on('post', '/handle', ({ body }) => updateUser(body));
+  server.on('put', '/me/password', () => undefined);
+  server.on('get', '/about', () => data.about);
+  server.on('get', '/health', () => undefined);
   server.on('get', '/me', () => data.user);
   server.on('patch', '/me', ({ body }) => updateUser(body));
 

@@ -11,6 +11,8 @@ export function addSettingsRoutes(server: FakeServer): { blockedPeople: Schemas[
     data.blockedPeople = data.blockedPeople.filter(({ id }) => id !== params.userId);
     return undefined;
   });
+  server.on('get', '/me/export', () => ({ exportedAt: new Date().toISOString(), tables: {} }));
+  server.on('delete', '/me', () => undefined);
   server.on('post', '/reports', () => undefined);
 
   return data;

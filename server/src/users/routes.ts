@@ -3,13 +3,11 @@ import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 
 import { userEndpoints } from '../http/endpoints';
-import { moderationRoutes } from '../moderation/routes';
 import { presentUser } from './present-user';
 import { getUser, setHandle, updateUser } from './queries';
 import { timezoneSchema, userSchema } from './schemas';
 
 export const userRoutes: Routing = {
-  ...moderationRoutes,
   'get /me': userEndpoints.build({
     operationId: 'getMe',
     output: userSchema,

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui';
+
+import { RequestError } from './RequestError';
+
+interface Props {
+  label: string;
+  mutation: { error: Error | null; isPending: boolean };
+  onPress: () => void;
+  variant?: 'primary' | 'danger';
+}
+
+/** A form's submit button, under the error of its last request. */
+export function SubmitFooter({ mutation, ...buttonProps }: Props): ReactElement {
+  return (
+    <>
+      <RequestError error={mutation.error} />
+      <Button {...buttonProps} isBusy={mutation.isPending} />
+    </>
+  );
+}

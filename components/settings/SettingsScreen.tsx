@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PersonAvatar } from '@/components/people/PersonAvatar';
+import { ProgressVisibilityRow } from '@/components/progress/ProgressVisibilityRow';
+import { OfflinePill, Row, RowGroup, Screen } from '@/components/ui';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { AboutSection } from './AboutSection';
+import { AccountSection } from './AccountSection';
+import { DataSection } from './DataSection';
+import { SettingsRow, SettingsSection } from './SettingsRow';
+import { StudySection } from './StudySection';
+
+function ProfileRow(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { email, signInMethod } = user;
+
+  return (
+    <RowGroup>
+      <Row
+        leading={<PersonAvatar person={user} size={52} />}
+        title={user.displayName}
+        titleVariant="subheading"
+        subtitle={signInMethod === 'password' ? email : t(`settings.signInMethods.${signInMethod}`)}
+        onPress={() => router.push('/profile/edit')}
+      />
+    </RowGroup>
+  );
+}
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  return (
+    <Screen navigation="back" title={t('settings.title')} banner={!isOnline && <OfflinePill />}>
+      <ProfileRow />
+      <StudySection />
+      <SettingsSection title={t('settings.sections.privacy')}>
+        <ProgressVisibilityRow />
+        <SettingsRow
+          icon="block"
+          title={t('settings.blockedPeople.title')}
+          onPress={() => router.push('/settings/blocked')}
+        />
+      </SettingsSection>
+      <DataSection />
+      <AboutSection />
+      <AccountSection />
+    </Screen>
+  );
+}

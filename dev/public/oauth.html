@@ -1,0 +1,2 @@
+<!doctype html>
+<title>Signed in</title>

@@ -1,0 +1,26 @@
+import type { SignInProvider } from '@riffle/domain';
+import { useMutation } from '@tanstack/react-query';
+
+import { useServices } from '@/hooks/useServices';
+import { unwrapResponse } from '@/services/api/client';
+import { requestGrant } from '@/services/session/request-grant';
+
+import type { SessionMutation } from './useSessionMutation';
+import { startSession } from './useSessionStore';
+import { useSignedOutApi } from './useSignedOutApi';
+
+export function useProviderSignIn(): SessionMutation<SignInProvider> {
+  const services = useServices();
+  const api = useSignedOutApi();
+
+  return useMutation({
+    async mutationFn(provider: SignInProvider) {
+      // Fails with "offline" here, rather than with the browser's own error page.
+      await api.GET('/health');
+      const grant = await requestGrant(services, provider);
+      if (!grant) return;
+      const session = await unwrapResponse(api.POST('/auth/oauth', { body: grant }));
+      await startSession(services.tokenStorage, session);
+    },
+  });
+}

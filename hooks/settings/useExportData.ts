@@ -1,0 +1,21 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { format } from 'date-fns';
+
+import { useAccount } from '@/hooks/useAccount';
+import { useServices } from '@/hooks/useServices';
+import { unwrapResponse } from '@/services/api/client';
+
+/** Downloads everything that the server holds about the user and offers it as a JSON file. */
+export function useExportData(): UseMutationResult<void, Error, void> {
+  const { api, sync } = useAccount();
+  const { clock, files } = useServices();
+
+  return useMutation({
+    async mutationFn() {
+      await sync.flushOutbox();
+      const text = await unwrapResponse(api.GET('/me/export', { parseAs: 'text' }));
+      const fileName = `riffle-${format(clock.now(), 'yyyy-MM-dd')}.json`;
+      await files.shareText({ fileName, mimeType: 'application/json', text });
+    },
+  });
+}
