@@ -2,6 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GroupChatRow } from '@/components/chat/GroupChatRow';
+import { LiveSessionButton } from '@/components/live/LiveSessionButton';
 import {
   IconButton,
   IconTile,
@@ -21,9 +23,9 @@ import { isApiError } from '@/lib/api-error';
 
 import { formatGroupSize } from './format-group';
 import { MemberList } from './MemberList';
-import { Podium } from './Podium';
 import { SharedDecks } from './SharedDecks';
 import { useGroupExit } from './useGroupExit';
+import { WeeklyLeaderboard } from './WeeklyLeaderboard';
 
 function GroupSkeleton(): ReactElement {
   return (
@@ -58,7 +60,8 @@ function GroupContent({ group, onLeave }: { group: Group; onLeave: () => void })
           />
         </RowGroup>
       )}
-      <Podium members={group.members} />
+      <WeeklyLeaderboard members={group.members} />
+      <GroupChatRow conversationId={group.conversationId} />
       <SharedDecks group={group} />
       <MemberList group={group} />
       <TextButton label={t('groups.leave.action')} color={colors.danger} onPress={onLeave} />
@@ -94,6 +97,7 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
           />
         )
       }
+      footer={group && <LiveSessionButton groupId={group.id} decks={group.decks} />}
     >
       <QueryContent query={groupQuery} skeleton={<GroupSkeleton />}>
         {(loadedGroup) => (

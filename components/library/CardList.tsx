@@ -51,6 +51,7 @@ export function CardList({
           </RowGroupItem>
         )}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={filter ? undefined : styles.soleHeader}
         ListEmptyComponent={
           filter && (
             <QueryContent query={query} skeleton={<SkeletonRows />}>
@@ -79,4 +80,5 @@ export function CardList({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  soleHeader: { flexGrow: 1 },
 });

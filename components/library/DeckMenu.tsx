@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ShareDeckSheet } from '@/components/chat/ShareDeckSheet';
 import { ActionSheet, IconButton, useErrorToast, type SheetAction } from '@/components/ui';
+import { useExportDeck } from '@/hooks/import/useExportDeck';
 import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
 import { useUpdateDeck } from '@/hooks/library/useUpdateDeck';
 import { useShareLink } from '@/hooks/people/useShareLink';
@@ -22,6 +24,7 @@ export function DeckMenu({ deck, onDelete }: Props): ReactElement {
   const shareWhenVisible = useShareableDeck();
   const updateDetails = useUpdateDeck();
   const updatePause = useUpdateDeck();
+  const exportDeck = useExportDeck();
   const [openSheet, setOpenSheet] = useState<'menu' | 'details' | 'chat' | null>(null);
   const { id, title, color, icon, isPaused } = deck;
 
@@ -43,6 +46,16 @@ export function DeckMenu({ deck, onDelete }: Props): ReactElement {
       icon: 'link',
       onPress: () => void shareWhenVisible(deck, () => void shareDeck(deck)),
     },
+    {
+      label: t('library.deck.sendInChat'),
+      icon: 'chat',
+      onPress: () => void shareWhenVisible(deck, () => setOpenSheet('chat')),
+    },
+    {
+      label: t('library.deck.export'),
+      icon: 'share',
+      onPress: () => exportDeck.mutate({ id, title }, { onError: showError }),
+    },
     { label: t('library.deck.delete'), icon: 'trash', isDestructive: true, onPress: onDelete },
   ];
 
@@ -51,7 +64,7 @@ export function DeckMenu({ deck, onDelete }: Props): ReactElement {
       <IconButton
         icon="more"
         accessibilityLabel={t('library.deck.menu')}
-        isBusy={updatePause.isPending}
+        isBusy={updatePause.isPending || exportDeck.isPending}
         onPress={() => setOpenSheet('menu')}
       />
       <ActionSheet
@@ -70,6 +83,7 @@ export function DeckMenu({ deck, onDelete }: Props): ReactElement {
         saveError={updateDetails.error}
         onSubmit={(details) => updateDetails.mutate({ ...details, id }, { onSuccess: closeSheet })}
       />
+      <ShareDeckSheet deck={deck} isVisible={openSheet === 'chat'} onClose={closeSheet} />
     </>
   );
 }

@@ -19,6 +19,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { DeckCards } from './DeckCards';
 import { DeckMenu } from './DeckMenu';
+import { DeckSources } from './DeckSources';
 import { DeckSummary } from './DeckSummary';
 import { useDeckListState } from './useDeckListState';
 import { useDeckRemoval } from './useDeckRemoval';
@@ -87,6 +88,7 @@ export function DeckScreen({ deckId }: { deckId: string }): ReactElement {
     >
       <DeckCards deck={deck} isOwner={isOwner}>
         <DeckSummary deck={deck} isOwner={isOwner} />
+        {isOwner && <DeckSources deckId={deck.id} />}
       </DeckCards>
     </Screen>
   );

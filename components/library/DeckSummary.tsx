@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Panel, Tag, Text } from '@/components/ui';
+import { Button, FittedTitle, Panel, Tag, Text } from '@/components/ui';
 import { colors, deckColors, radii, spacing } from '@/constants/theme';
 import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
 
@@ -41,9 +41,9 @@ export function DeckSummary({ deck, isOwner }: Props): ReactElement {
     <Panel tint={deckColors[deck.color]} radius={radii.card} style={styles.panel}>
       <View style={styles.row}>
         <View style={styles.text}>
-          <Text variant={titleVariant} role="heading" isUserContent>
+          <FittedTitle variant={titleVariant} role="heading">
             {deck.title}
-          </Text>
+          </FittedTitle>
           <View style={styles.facts}>
             {isOwner ? (
               <DeckVisibilityButton deck={deck} />

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { IconTile, Panel, PressableScale, Tag, Text } from '@/components/ui';
-import { colors, deckColors, spacing } from '@/constants/theme';
+import { FittedTitle, IconTile, Panel, PressableScale, Tag, Text } from '@/components/ui';
+import { colors, deckColors, sizes, spacing } from '@/constants/theme';
 import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
 
 import { MasteryRing } from './MasteryRing';
@@ -30,17 +30,21 @@ function DeckStatus({ deck }: { deck: LocalDeck }): ReactElement | null {
 
 export function DeckTile({ deck }: { deck: LocalDeck }): ReactElement {
   const { t } = useTranslation();
+  const isCompact = useWindowDimensions().width < sizes.compactWindowWidth;
   const color = deckColors[deck.color];
   return (
     <PressableScale onPress={() => router.push(`/decks/${deck.id}`)} style={styles.pressable}>
-      <Panel tint={deck.isPaused ? undefined : color} style={styles.tile}>
+      <Panel
+        tint={deck.isPaused ? undefined : color}
+        style={[styles.tile, isCompact && styles.compactTile]}
+      >
         <View style={styles.symbols}>
           <IconTile icon={deck.icon} color={color} />
           <MasteryRing deck={deck} />
         </View>
-        <Text variant="subheading" numberOfLines={2} isUserContent>
+        <FittedTitle variant="subheading" numberOfLines={2}>
           {deck.title}
-        </Text>
+        </FittedTitle>
         <View style={styles.counts}>
           <Text variant="caption" color={colors.textSecondary}>
             {t('library.cardCount', { count: deck.cardCount })}
@@ -55,6 +59,7 @@ export function DeckTile({ deck }: { deck: LocalDeck }): ReactElement {
 const styles = StyleSheet.create({
   pressable: { flexGrow: 1 },
   tile: { flexGrow: 1, minHeight: 166, gap: spacing.xs },
+  compactTile: { minHeight: 148, padding: spacing.md },
   symbols: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ImportList } from '@/components/import/ImportList';
 import {
   EmptyState,
   IconButton,
@@ -56,6 +57,7 @@ function DeckOverview({ decks }: { decks: readonly LocalDeck[] }): ReactElement 
   const { t } = useTranslation();
   return (
     <>
+      <ImportList />
       {decks.length > 0 ? (
         <DeckGrid decks={decks} />
       ) : (
@@ -133,5 +135,5 @@ export function LibraryScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: 0, paddingBottom: 0 },
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  header: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

@@ -2,6 +2,7 @@ import type { CardContent } from '@riffle/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -12,6 +13,7 @@ import {
   useGoBack,
   useToast,
 } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useCardForm } from '@/hooks/library/useCardForm';
 import { useCreateCard } from '@/hooks/library/useCreateCard';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -62,22 +64,31 @@ export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
       footer={
         <>
           <FieldError message={createCard.error && getErrorMessage(createCard.error)} />
-          <Button
-            label={t('common.save')}
-            isBusy={createCard.isPending}
-            onPress={() => saveCard(closeEditor)}
-          />
+          <View style={styles.buttons}>
+            <Button
+              label={t('library.editor.saveAndAddAnother')}
+              variant="secondary"
+              isDisabled={createCard.isPending}
+              onPress={() => saveCard(startNextCard)}
+              style={styles.secondaryButton}
+            />
+            <Button
+              label={t('common.save')}
+              isBusy={createCard.isPending}
+              onPress={() => saveCard(closeEditor)}
+              style={styles.primaryButton}
+            />
+          </View>
         </>
       }
     >
       <CardFields form={form} />
-      <Button
-        label={t('library.editor.saveAndAddAnother')}
-        icon="add"
-        variant="secondary"
-        isDisabled={createCard.isPending}
-        onPress={() => saveCard(startNextCard)}
-      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.md },
+  secondaryButton: { flex: 2 },
+  primaryButton: { flex: 1 },
+});

@@ -143,9 +143,7 @@ describe('Card Editor', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByRole('button', { name: /Which organelle/ })).toHaveTextContent(
-      /Lysosome/,
-    );
+    expect(await screen.findByRole('button', { name: /Lysosome/ })).toBeOnTheScreen();
   });
 
   it('refuses a repeated option', async () => {

@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.sm,
     maxWidth: sizes.maxContentWidth,
+    paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     width: '100%',
   },

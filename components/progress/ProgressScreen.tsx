@@ -1,10 +1,9 @@
 import { countCards, summarizeProgress } from '@riffle/domain';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { QueryContent, Screen, Skeleton } from '@/components/ui';
-import { radii, spacing } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { useOwnProgress } from '@/hooks/progress/useOwnProgress';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
@@ -55,7 +54,7 @@ export function ProgressScreen(): ReactElement {
   const initialSync = { data: undefined, error, isFetching: isSyncing, refetch: syncNow };
 
   return (
-    <Screen isTab onRefresh={syncNow} contentStyle={styles.content}>
+    <Screen isTab onRefresh={syncNow}>
       <QueryContent
         query={isInitialSyncComplete ? progress : initialSync}
         skeleton={SKELETON_HEIGHTS.map((height) => (
@@ -67,7 +66,3 @@ export function ProgressScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: spacing.md },
-});

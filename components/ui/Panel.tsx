@@ -10,9 +10,9 @@ interface Props extends ViewProps {
   radius?: number;
 }
 
-/** The endpoints of a 165° gradient in the unit square. */
-const TINT_START = { x: 0.37, y: 0 };
-const TINT_END = { x: 0.63, y: 1 };
+/** Endpoints in the unit square, which give about 165° on a typical panel. */
+const TINT_START = { x: 0.43, y: 0 };
+const TINT_END = { x: 0.57, y: 1 };
 
 export function Panel({
   tint,

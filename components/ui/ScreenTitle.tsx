@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
 
+import { FittedTitle } from './FittedTitle';
 import { Text } from './Text';
 
 interface Props {
@@ -15,9 +16,9 @@ export function ScreenTitle({ title, subtitle, action }: Props): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <Text variant="title" role="heading" isUserContent>
+        <FittedTitle variant="title" role="heading">
           {title}
-        </Text>
+        </FittedTitle>
         {subtitle !== undefined && <Text color={colors.textSecondary}>{subtitle}</Text>}
       </View>
       {action}

@@ -8,6 +8,7 @@ export { useConfirmation } from './ConfirmationProvider';
 export { CountBadge } from './CountBadge';
 export { EmptyState, ErrorState } from './EmptyState';
 export { FieldError } from './FieldError';
+export { FittedTitle } from './FittedTitle';
 export { Flame } from './Flame';
 export { Glow } from './Glow';
 export { Icon } from './Icon';

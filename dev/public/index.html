@@ -16,6 +16,10 @@
         color-scheme: dark;
         overflow: hidden;
       }
+      /* A multiline input grows with its text, as it does on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       #root {
         display: flex;
       }

@@ -7,9 +7,12 @@ import { getOnlyRow } from '../database/rows';
 import { ApiError } from '../http/api-error';
 import { personColumns } from '../people/person';
 import { publishRefresh } from '../realtime/publish';
+import type { RefreshTopic } from '../realtime/schemas';
 import { users } from '../users/tables';
 import type { GroupInvitation, GroupSummary } from './schemas';
 import { groupDecks, groupInvitations, groupMembers, groups, type GroupRow } from './tables';
+
+const REFRESH_TOPICS: RefreshTopic[] = ['groups', 'conversations', 'live-sessions'];
 
 const summaryColumns = {
   id: groups.id,
@@ -40,14 +43,14 @@ export async function lockGroup(transaction: Transaction, groupId: string): Prom
   return requireExistingGroup(rows, groupId);
 }
 
-/** Makes the apps of the group's members, and of `otherUserIds`, refetch their groups and chats. */
+/** Makes the apps of the group's members, and of `otherUserIds`, refetch what depends on it. */
 export async function publishGroupChange(
   transaction: Transaction,
   groupId: string,
   otherUserIds: string[] = [],
 ): Promise<void> {
-  await publishRefresh(transaction, { groupId }, ['groups', 'conversations']);
-  await publishRefresh(transaction, { userIds: otherUserIds }, ['groups', 'conversations']);
+  await publishRefresh(transaction, { groupId }, REFRESH_TOPICS);
+  await publishRefresh(transaction, { userIds: otherUserIds }, REFRESH_TOPICS);
 }
 
 /** Creates a group, or returns the owner's existing group when `group.id` is a retry. */
