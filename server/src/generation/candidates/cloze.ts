@@ -8,7 +8,7 @@ const MIN_SPECIFICITY = 1;
 
 /** A trailing part that a clause can lose without changing what it asserts. */
 const OPTIONAL_TAIL = compilePattern(`
-  (?<! (, | —) (called | known as) WORD{1,4}) (?<tail> : | — | , (which | for (example | instance) | such as | including | because | so | as | although | though | but | where | while
+  (?<! (, | —) (called | known as) WORD{1,4}) (?<tail> : | — | , (and (?= #PAST) | in which | which | for (example | instance) | such as | including | because | so | as | although | though | but | where | while
     | #ADVERB? #GERUND (?! , | and | or)))`);
 
 /** What is left of "The heart, which pumps blood, has four chambers" when it is cut too early. */

@@ -13,6 +13,7 @@ import { createWordSet } from '../text/words';
 import type { Term } from './types';
 
 const MIN_SPECIFICITY = 1.5;
+const MIN_MARKED_SPECIFICITY = 0.5;
 
 /** Where a defining phrase ends and a comment on it begins. */
 const COMMENT_START = compilePattern(`
@@ -22,9 +23,14 @@ const COMMENT_START = compilePattern(`
       | e.g. | i.e. | similar to | each | that is | #ADVERB (#PREPOSITION | #PAST | #GERUND) | #GERUND (?! , | and | or)
       | and (#AUXILIARY | #PRONOUN | #DEMONSTRATIVE | so) | #BE | #AUXILIARY) )`);
 
-const INCOMPLETE_END = compilePattern(
-  '(#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of) $',
+const DASH_INSERTION = compilePattern(
+  '^ (?<before> (WORD | ,)+) — (WORD | ,)+ — (?<after> WORD ANY*)',
 );
+
+/** The phrase was cut after a function word, or inside a relative clause that has no verb yet. */
+const INCOMPLETE_END = compilePattern(`
+  (#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of) $
+  | (?<= FINITE | in) (that | which) (#PAST | (?! FINITE) WORD)* (?<= HEAD) (?<! HEAD #PAST WORD*) $`);
 
 /** A noun phrase that runs into a main verb is a clause. */
 const CLAUSE_START = compilePattern(`
@@ -33,7 +39,7 @@ const CLAUSE_START = compilePattern(`
 
 /** A relative clause without "that": "the skills people have". */
 const CONTACT_CLAUSE = compilePattern(
-  'HEAD (#ARTICLE MODIFIER* HEAD | people | things) (#AUXILIARY | #BE)',
+  '(HEAD (#ARTICLE MODIFIER* HEAD | people) | things) (#AUXILIARY | #BE)',
 );
 
 /** "X is a consequence of Y" relates X to something without saying what X is. */
@@ -46,8 +52,19 @@ const RELATIONAL_NOUNS = new Set(
   ].map(removeInflection),
 );
 
+/** After a comma, these sum up the whole clause: "He resigned, a move that ...". */
+const SUMMARIZING_NOUNS = createWordSet(`
+  act action argument change claim continuation decision development effort event fact feat gesture
+  idea line move outcome policy position practice situation stance view`);
+
+/** Removes an insertion between two dashes, and the comment that follows a phrase. */
 export function removeComment(tokens: Token[]): Token[] {
-  return matchFirst(COMMENT_START, tokens)?.phrase ?? tokens;
+  const { before = tokens, after = [] } = matchFirst(DASH_INSERTION, tokens) ?? {};
+  const joinedTokens = [
+    ...before,
+    ...after.map((token, index) => (index === 0 ? { ...token, prefix: ' ' } : token)),
+  ];
+  return matchFirst(COMMENT_START, joinedTokens)?.phrase ?? joinedTokens;
 }
 
 function findHeadIndex(phrase: Token[]): number {
@@ -60,19 +77,28 @@ export function agreesInNumber(definition: Token[], term: Term): boolean {
   return isPlural ? term.isPlural || term.article === '' : !term.isPlural;
 }
 
-/** Returns the defining phrase at the start of `tokens`, or null if it cannot stand alone. */
+/**
+ * Returns the defining phrase at the start of `tokens`, or null if it cannot stand alone.
+ * `isMarked` says that bold type or the wording leaves no doubt that the phrase is a definition.
+ */
 export function extractDefinition(
   tokens: Token[],
-  minSpecificity = MIN_SPECIFICITY,
+  { isMarked } = { isMarked: false },
 ): Token[] | null {
   const phrase = removeComment(tokens);
   const isUsable =
-    measureSpecificity(phrase) >= minSpecificity &&
+    measureSpecificity(phrase) >= (isMarked ? MIN_MARKED_SPECIFICITY : MIN_SPECIFICITY) &&
     !hasOutsideReference(phrase) &&
     !hasUnresolvedPronoun(phrase) &&
     !hasMatch(INCOMPLETE_END, phrase) &&
-    (!hasMatch(CLAUSE_START, phrase) || hasMatch(CONTACT_CLAUSE, phrase));
+    (isMarked || !hasMatch(CLAUSE_START, phrase) || hasMatch(CONTACT_CLAUSE, phrase));
   return isUsable ? phrase : null;
+}
+
+export function isSummary(phrase: Token[]): boolean {
+  return (
+    SUMMARIZING_NOUNS.has(phrase[findHeadIndex(phrase)]?.word ?? '') && phrase[0]?.word !== 'the'
+  );
 }
 
 /** Whether the phrase judges or relates its subject instead of saying what it is. */
@@ -83,7 +109,8 @@ export function isComment(definition: Token[]): boolean {
     RELATIONAL_NOUNS.has(removeInflection(definition[headIndex]?.word ?? '')) ||
     modifiers.some(
       (token) =>
-        (isSubjectiveAdjective(token) && !canStartTerm(token)) ||
+        (isSubjectiveAdjective(token) &&
+          (!canStartTerm(token) || headIndex === definition.length - 1)) ||
         /^(?:not|no|very|another|also|more|less|many|one|third|second|significant|critical|major)$/.test(
           token.word,
         ),

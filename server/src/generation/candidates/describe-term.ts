@@ -71,7 +71,7 @@ export function describeTerm(
     return { kind: 'open-question', prompt: `Give examples of ${term.text}.`, answer: description };
   }
   const predicate = readPredicate(description, material);
-  if (predicate) return { kind: 'statement', term, predicate };
+  if (predicate) return { kind: 'statement', term, predicate, reverse: null };
   const definition = readDefinition(description, material);
   return definition
     ? { kind: 'definition', term, definition, qualifier: '', isPast: false, isUnambiguous: true }

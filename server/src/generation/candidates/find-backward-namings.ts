@@ -9,7 +9,7 @@ import type { Clause } from '../grammar/types';
 import { joinPassages } from '../structure/split-sentences';
 import { containsPhrase } from '../text/contains-phrase';
 import { formatSentence } from '../text/words';
-import { NAMED_TERM } from './definition-patterns';
+import { NAMED_TERM } from '../patterns/fragments';
 import { isTermLike, readCapturedTerm } from './terms';
 import type { Candidate, Fact, Material } from './types';
 

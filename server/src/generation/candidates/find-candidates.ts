@@ -26,7 +26,7 @@ export function analyzeDocument(
 export function findCandidates(material: Material): Candidate[] {
   return [
     ...material.clauses.flatMap((clause) => [
-      ...findDefinitions(clause),
+      ...findDefinitions(clause, material),
       ...findBackwardNamings(clause, material),
       ...findContrast(clause, material),
       ...findGlosses(clause, material),

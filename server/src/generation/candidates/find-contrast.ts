@@ -38,11 +38,13 @@ export function findContrast(
     answer,
   } as const;
   const concepts = [renderTokens(first.term), renderTokens(second.term)] as const;
-  const areBothImportant = concepts.every(
-    (concept) =>
-      (material.keyTerms.get(material.resolveConceptKey(concept))?.importance ?? 0) >=
-      MIN_IMPORTANCE,
-  );
-  const confidence = areBothImportant || measureOverlap(...concepts) > 0 ? 0.8 : 0.2;
+  const areBothImportant =
+    ![firstName, secondName].some((name) => /^the \S+$/.test(name ?? '')) &&
+    concepts.every(
+      (concept) =>
+        (material.keyTerms.get(material.resolveConceptKey(concept))?.importance ?? 0) >=
+        MIN_IMPORTANCE,
+    );
+  const confidence = areBothImportant || measureOverlap(...concepts) > 0 ? 0.7 : 0.2;
   return concepts.map((concept) => ({ concept, fact, confidence, passage, rule: 'contrast' }));
 }

@@ -1,132 +1,58 @@
+import { askAboutPredicate } from '../grammar/ask-about-predicate';
 import {
   countVagueReferences,
-  isIllustration,
   isSelfContained,
   measureSpecificity,
 } from '../grammar/context-dependence';
-import { type Captures, compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
-import { isFiniteVerb, renderTokens } from '../grammar/tokens';
-import type { Clause, Token } from '../grammar/types';
-import { measureOverlap } from '../text/stems';
+import { compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
+import { renderTokens } from '../grammar/tokens';
+import type { Clause } from '../grammar/types';
+import { DEFINITION_PATTERNS } from '../patterns/definition-patterns';
+import { DESCRIPTION_PATTERNS } from '../patterns/description-patterns';
+import { NAMING_PATTERNS } from '../patterns/naming-patterns';
 import { getWordRarity } from '../text/word-rarity';
 import { createCloze } from './cloze';
-import {
-  DEFINITION_PATTERNS,
-  DESCRIPTION_PATTERNS,
-  NAMING_PATTERNS,
-  type SentencePattern,
-} from './definition-patterns';
-import { agreesInNumber, extractDefinition, isComment, removeComment } from './definition-phrase';
+import { removeComment } from './definition-phrase';
+import { readDefinition } from './read-definition';
+import type { Reading, ReadMatch, TermMatch } from './term-match';
 import { isBold, isMinorName, isTermLike, readCapturedTerm } from './terms';
-import type { Candidate, Fact, Term } from './types';
+import type { Candidate, Material } from './types';
 
-interface Match {
-  entry: SentencePattern;
-  captures: Captures;
-  term: Term;
-  clause: Clause;
-}
+const MIN_SPECIFICITY = 2.5;
+/** "When one firm buys another, it is called ...": a condition needs few words. */
+const MIN_CONDITION_SPECIFICITY = 1;
 
-/** Returns the fact, and the words of it that say something about the term. */
-type ReadFact = (match: Match) => { fact: Fact; content: Token[] } | null;
-
-/** From this confidence, the wording itself announces a definition. */
-const EXPLICIT_CONFIDENCE = 0.9;
-const UNAMBIGUOUS_SPECIFICITY = 3;
-const MIN_DESCRIPTION_SPECIFICITY = 2.5;
-
-const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
-  '^ (this | these) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
-);
 const NAMING_VERB = /^(?:call|called|known|referred|termed)$/;
 const OBJECT_PRONOUN = compilePattern('(it | them) ($ | #PREPOSITION | #PUNCTUATION)');
-const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
 
-/** Joins the parts of a definition, and turns "this flow of ..." into "the flow of ...". */
-function joinDefinition({ definition = [], continuation = [] }: Captures): Token[] {
-  const tokens = [
-    ...definition,
-    ...continuation.map((token, index) =>
-      token.word === 'which' && index === 0 ? { ...token, text: 'that' } : token,
-    ),
-  ];
-  const [first, ...rest] = tokens;
-  return first && hasMatch(RICH_DEMONSTRATIVE_PHRASE, tokens)
-    ? [{ ...first, text: 'the', word: 'the', tag: 'ARTICLE' }, ...rest]
-    : tokens;
-}
-
-/** "The party was a coalition of ...": the subject points back to an earlier sentence. */
-function isBackReference({ term = [], article, qualifier }: Captures): boolean {
-  const isCommonWord =
-    term.length === 1 && term[0]?.tag !== 'NAME' && getWordRarity(term[0]?.word ?? '') === 0;
-  return article?.[0]?.word === 'the' && isCommonWord && !qualifier;
-}
-
-const readDefinition: ReadFact = ({ entry, captures, term, clause }) => {
-  const content = extractDefinition(
-    joinDefinition(captures),
-    isBold(term, clause) ? 0.5 : undefined,
-  );
-  // "a reward that encourages an action, or a penalty that ..." lists alternatives.
-  if (!content || (!captures.verb && measureOverlap(term.text, renderTokens(content)) === 1))
-    return null;
-  const isExplicit = entry.confidence >= EXPLICIT_CONFIDENCE || isBold(term, clause);
-
-  const isDoubtful =
-    isComment(content) ||
-    isBackReference(captures) ||
-    isIllustration(clause.tokens) ||
-    (!captures.verb && !agreesInNumber(content, term));
-  if (!isExplicit && isDoubtful) return null;
-
-  const definition = renderTokens(content);
-  if (isExplicit && hasMatch(TERM_ONLY, content)) {
-    const synonym = { ...term, aliases: [...term.aliases, definition] };
-    return {
-      fact: {
-        kind: 'term-question',
-        term: synonym,
-        prompt: `What is another name for ${definition}?`,
-      },
-      content,
-    };
-  }
-  const verb = captures.verb?.[0] ?? clause.tokens.find(isFiniteVerb);
-  const isPast =
-    /^(?:was|were)$/.test(verb?.word ?? '') || (verb?.tag === 'PAST' && term.category !== 'common');
-  const isUnambiguous = isExplicit || measureSpecificity(content) >= UNAMBIGUOUS_SPECIFICITY;
-  const qualifier = renderTokens(captures.qualifier ?? []);
-  return {
-    fact: { kind: 'definition', term, definition, qualifier, isPast, isUnambiguous },
-    content,
-  };
-};
-
-const readDescription: ReadFact = ({ captures, term }) => {
-  const content = removeComment(captures.description ?? captures.predicate ?? []);
+const readDescription: ReadMatch = ({ captures, term }) => {
+  const { article = [], term: subject = [], description, predicate = [] } = captures;
+  const content = removeComment(description ?? predicate);
   // The term is the antecedent of a possessive, but not of an object: "refused to support it".
-  const subject =
-    hasMatch(OBJECT_PRONOUN, content) || !captures.predicate ? [] : (captures.term ?? []);
+  const antecedent = description || hasMatch(OBJECT_PRONOUN, content) ? [] : subject;
   if (
-    !isSelfContained([...subject, ...content]) ||
-    measureSpecificity(content) < MIN_DESCRIPTION_SPECIFICITY
+    !isSelfContained([...antecedent, ...content]) ||
+    measureSpecificity(content) < MIN_SPECIFICITY
   )
     return null;
+
   const text = renderTokens(content);
-  const fact: Fact = captures.predicate
-    ? { kind: 'statement', term, predicate: text }
-    : { kind: 'description', term, description: text, topic: '' };
-  return { fact, content };
+  if (description)
+    return { fact: { kind: 'description', term, description: text, topic: '' }, content };
+  const reverse = askAboutPredicate([...article, ...subject], content);
+  return { fact: { kind: 'statement', term, predicate: text, reverse }, content };
 };
 
-const readNaming: ReadFact = ({ entry, captures, term, clause }) => {
-  const cloze = createCloze(clause.tokens, captures.term ?? []);
-  const isUnambiguous = entry.confidence >= EXPLICIT_CONFIDENCE;
+const readNaming: ReadMatch = ({ pattern, captures, term, clause }) => {
+  const answer = captures.term ?? [];
+  const cloze = createCloze(clause.tokens, answer);
   const content = clause.tokens.filter(
-    (token) => !captures.term?.includes(token) && !NAMING_VERB.test(token.word),
+    (token) => !answer.includes(token) && !NAMING_VERB.test(token.word),
   );
-  if (!cloze || measureSpecificity(content) < MIN_DESCRIPTION_SPECIFICITY) return null;
+  const minSpecificity =
+    content[0]?.tag === 'SUBORDINATOR' ? MIN_CONDITION_SPECIFICITY : MIN_SPECIFICITY;
+  if (!cloze || measureSpecificity(content) < minSpecificity) return null;
+  const isUnambiguous = pattern.construction === 'named';
   return { fact: { kind: 'cloze', term, ...cloze, isUnambiguous }, content };
 };
 
@@ -136,38 +62,55 @@ const PATTERN_TABLE = (
     [DESCRIPTION_PATTERNS, readDescription],
     [NAMING_PATTERNS, readNaming],
   ] as const
-).flatMap(([entries, readFact]) =>
-  entries.map((entry) => ({ entry, readFact, pattern: compilePattern(entry.source) })),
+).flatMap(([patterns, readMatch]) =>
+  patterns.map((pattern) => ({ pattern, readMatch, expression: compilePattern(pattern.source) })),
 );
 
-/** A fuller description is better; a passing remark about a person or place is seldom a lesson. */
-function adjustConfidence(content: Token[], term: Term): number {
-  const isIncidentalName = isMinorName(term);
+/** An author explains in passing only a term that is new to the reader. */
+function isFamiliar({ captures, term, clause }: TermMatch, material: Material): boolean {
+  const { offsets = [] } = material.keyTerms.get(material.resolveConceptKey(term.text)) ?? {};
+  const isEveryday = captures.term?.every(
+    ({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0,
+  );
+  const earlierMentionCount = offsets.filter((offset) => offset < clause.passage.offset).length;
+  return !isBold(term, clause) && (isEveryday ? offsets.length < 3 : earlierMentionCount > 2);
+}
+
+function rateMatch(match: TermMatch, { fact, content }: Reading, material: Material): number {
+  const { pattern, term, clause } = match;
+  const isExplicit = pattern.construction === 'announced' || pattern.construction === 'named';
+  const isNarrative =
+    clause.tokens.some(({ word }) => word === 'was' || word === 'were') ||
+    (fact.kind !== 'cloze' &&
+      !clause.tokens.some(({ tag }) => tag === 'PRESENT' || tag === 'BE' || tag === 'VERB'));
+  const penalties: [boolean, number][] = [
+    [isMinorName(term), isExplicit ? 0.3 : 0.4],
+    [!isExplicit && isNarrative && term.category === 'common', 0.15],
+    [pattern.construction === 'apposed' && isFamiliar(match, material), 0.25],
+    [term.category === 'abbreviation' && !isExplicit, 0.1],
+  ];
   return (
-    (Math.min(measureSpecificity(content), 5) - 3) * 0.05 -
+    pattern.confidence +
+    (Math.min(measureSpecificity(content), 5) - 2.5) * 0.05 -
     0.06 * countVagueReferences(content) -
-    (isIncidentalName ? 0.25 : 0)
+    penalties.reduce((sum, [applies, penalty]) => sum + (applies ? penalty : 0), 0)
   );
 }
 
 /** Finds the terms that a clause defines, describes or names. */
-export function findDefinitions(clause: Clause): Candidate[] {
-  return PATTERN_TABLE.flatMap(({ entry, readFact, pattern }) =>
-    matchAll(pattern, clause.tokens).flatMap((captures) => {
+export function findDefinitions(clause: Clause, material: Material): Candidate[] {
+  return PATTERN_TABLE.flatMap(({ pattern, readMatch, expression }) =>
+    matchAll(expression, clause.tokens).flatMap((captures) => {
       if (!isTermLike(captures.term ?? [])) return [];
-      const term = readCapturedTerm(captures);
-      const result = readFact({ entry, captures, term, clause });
-      if (!result) return [];
-      const isAnecdote =
-        result.fact.kind === 'definition' && result.fact.isPast && term.category === 'common';
-      const confidence =
-        entry.confidence + adjustConfidence(result.content, term) - (isAnecdote ? 0.1 : 0);
+      const match = { pattern, captures, term: readCapturedTerm(captures), clause };
+      const reading = readMatch(match);
+      if (!reading) return [];
       return {
-        concept: term.text,
-        fact: result.fact,
-        confidence,
+        concept: match.term.text,
+        fact: reading.fact,
+        confidence: rateMatch(match, reading, material),
         passage: clause.passage,
-        rule: entry.name,
+        rule: pattern.name,
       };
     }),
   );

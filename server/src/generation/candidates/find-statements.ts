@@ -1,16 +1,20 @@
+import { askAboutPredicate } from '../grammar/ask-about-predicate';
 import { countVagueReferences, measureSpecificity } from '../grammar/context-dependence';
 import { isSubjectiveAdjective } from '../grammar/general-vocabulary';
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
-import { hasTag, renderTokens } from '../grammar/tokens';
+import { hasTag, isFiniteVerb, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import { createCloze, shortenClause } from './cloze';
 import { findMentions, type Mention } from './key-terms';
 import { isBold, isMinorName } from './terms';
 import type { Candidate } from './types';
 
-const STATEMENT_CONFIDENCE = 0.52;
+const STATEMENT_CONFIDENCE = 0.48;
 const CLOZE_CONFIDENCE = 0.2;
+const NAME_CONFIDENCE = 0.55;
 const BOLD_CONFIDENCE = 0.7;
+
+const PRACTITIONERS = /(?:ists|ians|researchers|scholars)$/;
 
 /** A later verb shows that the first was a noun: "sodium channels in the axon open". */
 const PREDICATE_START = compilePattern(
@@ -21,12 +25,6 @@ const PREDICATE_START = compilePattern(
 const WEAK_CLAIM = compilePattern(`
   not | no | never | cannot | may | might | would | could | should | also | too | some | sometimes
   | had #PAST | several | another | then | still | now | we | you | our | your | us | (#BE | be) #ADVERB? #ADJECTIVE $`);
-
-/** Verbs with which an author says what something is for, or what it is made of. */
-const CHARACTERIZING_VERB = compilePattern(`
-  ^ #ADVERB? (acts as | act as | serves as | serve as | consists of | consist of | involves | involve
-  | allows | allow | enables | enable | gives | give | measures | measure | describes | shows
-  | #BE (responsible for | (composed | made up?) of | used (to | for) | characterized by | based on))`);
 
 /** Rates how surely the words around a term single it out, from about -0.5 to 0.1. */
 function rateContext(tokens: Token[]): number {
@@ -49,9 +47,21 @@ function isListed({ tokens, start }: Mention, clauseTokens: Token[]): boolean {
   );
 }
 
+function getClozeConfidence({ term, tokens, start }: Mention, clause: Clause): number {
+  if (isBold(term, clause)) return BOLD_CONFIDENCE;
+  // "Parliament passed the Stamp Act": the name of a law, a body or an event, as the object.
+  const isIntroduced =
+    term.article === 'the' &&
+    clause.tokens[start - 2]?.tag === 'PAST' &&
+    !hasTag(clause.tokens[start + tokens.length], 'ARTICLE');
+  return term.category === 'name' && !isMinorName(term) && isIntroduced
+    ? NAME_CONFIDENCE
+    : CLOZE_CONFIDENCE;
+}
+
 function createMentionCandidate(mention: Mention, clause: Clause): Candidate | null {
   const { term, tokens, start } = mention;
-  const isEmphasized = isBold(term, clause);
+
   const cloze = createCloze(clause.tokens, tokens);
   const shortClause = shortenClause(clause.tokens, tokens.at(-1));
   if (!cloze || !shortClause) return null;
@@ -59,19 +69,21 @@ function createMentionCandidate(mention: Mention, clause: Clause): Candidate | n
   const predicate = shortClause.slice(start + tokens.length);
   const isSubject = start === (term.article ? 1 : 0) && hasMatch(PREDICATE_START, predicate);
 
-  // The subject of a narrative sentence is often a people or a surname that does many things.
-  const isActor = isMinorName(term) || (term.category === 'name' && tokens.length === 1);
+  // A people, a surname, a profession or a thing in a story does many things, none of them defining.
+  const isActor =
+    isMinorName(term) ||
+    (term.category === 'name' && tokens.length === 1) ||
+    PRACTITIONERS.test(term.text) ||
+    (term.category === 'common' && shortClause.find(isFiniteVerb)?.tag === 'PAST');
   const contextRating =
     rateContext(shortClause.filter((token) => !tokens.includes(token))) - (isActor ? 0.2 : 0);
   const common = { concept: term.text, passage: clause.passage };
   if (isSubject) {
+    const reverse = askAboutPredicate(shortClause.slice(0, start + tokens.length), predicate);
     return {
       ...common,
-      fact: { kind: 'statement', term, predicate: renderTokens(predicate) },
-      confidence:
-        STATEMENT_CONFIDENCE +
-        contextRating +
-        (hasMatch(CHARACTERIZING_VERB, predicate) ? 0.15 : 0),
+      fact: { kind: 'statement', term, predicate: renderTokens(predicate), reverse },
+      confidence: STATEMENT_CONFIDENCE + contextRating + (reverse ? 0.15 : 0),
       rule: 'statement',
     };
   }
@@ -79,7 +91,7 @@ function createMentionCandidate(mention: Mention, clause: Clause): Candidate | n
     ...common,
     fact: { kind: 'cloze', term, ...cloze, isUnambiguous: false },
     confidence:
-      (isEmphasized ? BOLD_CONFIDENCE : CLOZE_CONFIDENCE) +
+      getClozeConfidence(mention, clause) +
       contextRating -
       (isListed(mention, shortClause) ? 0.25 : 0),
     rule: 'mention',

@@ -88,12 +88,12 @@ export function findWrittenQuestion(
       (sum, { kind, text }) => sum + (kind === 'paragraph' ? text.length : 0),
       0,
     ) >
-    3 * MAX_ANSWER_LENGTH;
+    1.5 * MAX_ANSWER_LENGTH;
   return [
     {
       concept: subject ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),
       fact: { kind: 'open-question', prompt, answer: answer.trim().replace(ANSWER_LABEL, '') },
-      confidence: isEssay ? 0.3 : 1.3,
+      confidence: isEssay ? 0.1 : 1.3,
       passage: joinPassages(material.text, block, lastBlock),
       rule: 'written question',
     },

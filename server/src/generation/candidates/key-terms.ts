@@ -1,5 +1,6 @@
 import { isAbstractNoun, isSubjectiveAdjective } from '../grammar/general-vocabulary';
 import { compilePattern, matchAll } from '../grammar/token-pattern';
+import { renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import type { SourceDocument } from '../structure/types';
 import type { ResolveConceptKey } from '../text/abbreviations';
@@ -9,11 +10,14 @@ import type { KeyTerm, Term } from './types';
 
 const TERM_PATTERN = compilePattern('(?<term> TERM)');
 
+const NAMED_TERM = compilePattern('(CALLED | the term | call) #ARTICLE? (?<term> TERM)');
+
 /** The number of mentions at which frequency stops adding to importance. */
 const SATURATING_MENTION_COUNT = 6;
 const SPECIFICITY_BY_RARITY = [0.3, 0.65, 0.8, 0.9];
 const HEADING_BONUS = 0.3;
 const BOLD_BONUS = 0.5;
+const NAMING_BONUS = 0.2;
 const ALIAS_BONUS = 0.3;
 
 export interface Mention {
@@ -57,7 +61,8 @@ function measureTermSpecificity({ term, tokens }: Mention): number {
   const rarity = Math.max(...tokens.map(({ word }) => getWordRarity(word)));
   if (tokens.length === 1) return SPECIFICITY_BY_RARITY[rarity] ?? 0;
   const head = tokens.at(-1);
-  if (term.category !== 'common') return 1.15;
+  if (term.category !== 'common')
+    return term.category === 'name' && term.article === 'the' ? 1.4 : 1.1;
   return rarity === 0 || (head && isAbstractNoun(head)) ? 0.8 : 1;
 }
 
@@ -98,19 +103,25 @@ export function collectKeyTerms(
       .flatMap(({ text }) => text.split(/[,:?]| (?:and|vs\.?) /i))
       .map((part) => resolveConceptKey(part.trim())),
   );
+  const namedKeys = new Set(
+    clauses
+      .flatMap(({ tokens }) => matchAll(NAMED_TERM, tokens))
+      .map(({ term = [] }) => resolveConceptKey(renderTokens(term))),
+  );
   const boldKeys = new Set(
     document.sentences.flatMap(({ boldTerms }) => boldTerms.map(resolveConceptKey)),
   );
   return new Map(
     [...mentionsByKey].map(([key, { mention, offsets, siblingKeys }]) => {
       const frequency = Math.min(
-        Math.log(offsets.length + 0.5) / Math.log(SATURATING_MENTION_COUNT),
+        Math.log(offsets.length + 1) / Math.log(SATURATING_MENTION_COUNT + 1),
         1,
       );
       const importance =
         frequency * measureTermSpecificity(mention) * 0.8 +
         (headingKeys.has(key) ? HEADING_BONUS : 0) +
         (boldKeys.has(key) ? BOLD_BONUS : 0) +
+        (namedKeys.has(key) ? NAMING_BONUS : 0) +
         (mention.term.aliases.length > 0 ? ALIAS_BONUS : 0);
       return [
         key,

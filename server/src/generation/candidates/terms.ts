@@ -7,6 +7,9 @@ import type { Term } from './types';
 
 const ALIAS_INTRODUCTION = /^(?:or|(?:also|sometimes) (?:called|known as)) (?:the |an? )?/;
 
+const TITLE =
+  /^(?:president|general|senator|governor|king|queen|emperor|pope|lord|sir|dr\.|premier)$/;
+
 function findAliases(tokens: Token[]): string[] {
   return (tokens.at(-1)?.aside?.split(', ') ?? [])
     .filter((aside) => ALIAS_INTRODUCTION.test(aside) || /^\p{Lu}\S*\p{Lu}s?$/u.test(aside))
@@ -26,7 +29,12 @@ function getCategory(tokens: Token[], article: string | null): Term['category'] 
   if (head?.tag !== 'NAME' || head.text.length < 3 || /^.+\p{Lu}$/u.test(head.text))
     return 'common';
   if (tokens.every(({ entity }) => entity === 'place')) return 'place';
-  const isPerson = head.entity === 'person' && tokens.every(({ tag }) => tag === 'NAME');
+  const isPerson =
+    tokens.some(({ word }) => TITLE.test(word)) ||
+    (tokens[0]?.entity === 'person' &&
+      head.tag === 'NAME' &&
+      tokens.every(({ tag }) => tag !== 'GENITIVE')) ||
+    (head.entity === 'person' && tokens.every(({ tag }) => tag === 'NAME'));
   return isPerson && !article ? 'person' : 'name';
 }
 

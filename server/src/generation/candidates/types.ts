@@ -39,6 +39,8 @@ interface Statement {
   kind: 'statement';
   term: Term;
   predicate: string;
+  /** The same fact, asked from the term: "What do levers multiply?" */
+  reverse: { prompt: string; answer: string } | null;
 }
 
 /** A sentence that is split around the term. */

@@ -7,7 +7,7 @@ import type { Token } from './types';
 /** Wording that points to the source, its author, its reader or an earlier sentence. */
 const OUTSIDE_REFERENCE = compilePattern(`
   this | these | such (?! as | that) | those (?! who | that | of | in | with | #PAST)
-  | (^ | #PREPOSITION | #LINK | #BE) that (#NOUN | #BE | $) | that ($ | ,) | (do | call) that
+  | (^ | #BE) that (#NOUN | #BE) | that ($ | ,) | (do | call) that
   | (?= #PRONOUN) i | me | my | here | let's | we'll | you'll | we're | we've | i'm | i'll | i've | gonna
   | (we | you) (will | have | #PAST | #BE | #ADVERB)
   | (figure | table | chapter | section | example | slide | page | equation) #NUMBER
@@ -19,6 +19,9 @@ const OUTSIDE_REFERENCE = compilePattern(`
 const NON_ASSERTION = compilePattern(`
   ^ (suppose | imagine | consider | assume | let | say | for (example | instance) | as (an | another) example | e.g. | #VERB | #RELATIVE | #AUXILIARY | #BE)
   | , for (example | instance) (, | $) | ^ if ANY+ (would | could | were)`);
+
+/** "at that speed" is clear only after an earlier mention of the speed. */
+const THAT_NOUN = compilePattern('(#PREPOSITION | #LINK) that (?<noun> #NOUN | #ADJECTIVE)');
 
 const PRONOUN = compilePattern(`
   (?<pronoun> it | its | they | their | them | he | his | him | she | her | it's | they're | that's)`);
@@ -45,7 +48,13 @@ export function hasUnresolvedPronoun(tokens: Token[]): boolean {
 }
 
 export function hasOutsideReference(tokens: Token[]): boolean {
-  return hasMatch(OUTSIDE_REFERENCE, tokens) || tokens.some(({ word }) => word === '?');
+  const isNewNoun = (noun: Token): boolean =>
+    tokens.find(({ word }) => word === noun.word) === noun;
+  return (
+    hasMatch(OUTSIDE_REFERENCE, tokens) ||
+    matchAll(THAT_NOUN, tokens).some(({ noun = [] }) => noun.some(isNewNoun)) ||
+    tokens.some(({ word }) => word === '?')
+  );
 }
 
 export function isIllustration(tokens: Token[]): boolean {
@@ -64,12 +73,11 @@ export function countVagueReferences(tokens: Token[]): number {
   );
   return matchAll(BARE_DEFINITE, tokens)
     .flatMap(({ noun = [] }) => noun)
-    .filter(
-      (noun) =>
-        isAbstractNoun(noun) ||
-        isNarrative ||
-        (noun === tokens[1] && getWordRarity(noun.word) === 0),
-    ).length;
+    .reduce((count, noun) => {
+      const isSubject = noun === tokens[1] && (isNarrative || getWordRarity(noun.word) === 0);
+      if (isAbstractNoun(noun) || isSubject) return count + 1;
+      return isNarrative ? count + 0.5 : count;
+    }, 0);
 }
 
 /** Estimates how much `tokens` say: technical words and names count more than common words. */

@@ -16,7 +16,7 @@ const ABSTRACT_NOUNS = new Set(
       number object option order outcome page part pattern people percent period person phenomenon picture
       piece place point possibility problem process purpose question reason relationship rest result
       role section sense series set side situation slide solution sort stage step story study stuff
-      subject summary system table task term theme thing time topic trick type use value variety
+      subject summary system table task term theme thing time tool topic trick type use value variety
       version view way week word work world year`),
   ].map(removeInflection),
 );
@@ -24,7 +24,7 @@ const ABSTRACT_NOUNS = new Set(
 /** Adjectives that judge, or that refer to the surrounding text, and belong to no term. */
 const SUBJECTIVE_ADJECTIVES = createWordSet(`
   above actual additional amazing bad best better certain clever cool crucial different difficult
-  earlier easy entire excellent familiar famous following former further given good greater huge
+  earlier early easy entire excellent familiar famous following former further given good greater huge
   important interesting key last latter little main next nice notable numerous obvious only overall
   own particular possible previous recent remarkable resulting same serious similar so-called
   substantial super typical unique useful usual`);

@@ -18,6 +18,9 @@ interface Context {
 /** Returns the corrected tag, or null when the rule does not apply. */
 type RepairRule = (context: Context) => Tag | null;
 
+const NAMING_VERB = /^(?:called|termed|named|known|considered)$/;
+const MIN_RECURRENCE_COUNT = 4;
+
 function getNounTag({ word }: Token): Tag {
   return /[^sui]s$/.test(word) ? 'PLURAL' : 'NOUN';
 }
@@ -69,7 +72,9 @@ const repairInitialName: RepairRule = ({ token, next, index, usage }) => {
       ? capitalizedCount > 0 || token.entity !== null || getWordRarity(token.word) === 3
       : capitalizedCount > lowerCaseCount &&
         (capitalizedCount > 1 || getWordRarity(token.word) > 1)) ||
-    (lowerCaseCount === 0 && token.entity !== null && getWordRarity(token.word) === 3);
+    (lowerCaseCount === 0 &&
+      getWordRarity(token.word) === 3 &&
+      (token.entity !== null || hasTag(next, 'PAST')));
   return isName ? 'NAME' : null;
 };
 
@@ -184,8 +189,20 @@ const repairModifier: RepairRule = ({ token, previous, next, index, tokens }) =>
     hasTag(previous, 'ARTICLE', 'POSSESSIVE', 'GENITIVE', 'ADJECTIVE') ||
     (token.tag === 'PAST' &&
       (!previous || (hasTag(previous, 'PREPOSITION', 'PUNCTUATION') && previous.word !== ',')));
-  const isNamingVerb = /^(?:called|termed|named|considered)$/.test(token.word);
-  return isInsidePhrase && !isNamingVerb ? 'ADJECTIVE' : null;
+  return isInsidePhrase && !NAMING_VERB.test(token.word) ? 'ADJECTIVE' : null;
+};
+
+/** "the work done": a participle that ends a recurring term. */
+const repairTrailingParticiple: RepairRule = ({ token, previous, index, tokens, usage }) => {
+  const hasOtherVerb = tokens.some(
+    (other, otherIndex) =>
+      otherIndex !== index && hasTag(other, 'BE', 'AUXILIARY', 'PRESENT', 'VERB'),
+  );
+  const isRecurring =
+    hasTag(previous, 'NOUN') && countPhrase(usage, previous, token) >= MIN_RECURRENCE_COUNT;
+  return token.tag === 'PAST' && isRecurring && hasOtherVerb && !NAMING_VERB.test(token.word)
+    ? 'NOUN'
+    : null;
 };
 
 /** "special relativity": an adjective that is part of a term rather than a judgement. */
@@ -208,6 +225,7 @@ const REPAIR_RULES = [
   repairHead,
   repairVerb,
   repairModifier,
+  repairTrailingParticiple,
   repairTermAdjective,
   repairLink,
 ];

@@ -5,7 +5,7 @@ const MACROS: Record<string, string> = {
   DETERMINER: '(#ARTICLE | #POSSESSIVE | #QUANTIFIER)',
   MODIFIER: '(#ADJECTIVE | #NOUN | #NAME | #GENITIVE)',
   HEAD: '(#NOUN | #PLURAL | #NAME)',
-  COMPOUND: '(MODIFIER{0,4} HEAD)',
+  COMPOUND: '((MODIFIER | #PLURAL (?= #NOUN)){0,4} HEAD)',
   TERM: '(COMPOUND (#LINK (COMPOUND | #NUMBER))? (?! HEAD | #LINK))',
   LONG_TERM:
     '(COMPOUND ((of | #LINK) (COMPOUND | #NUMBER) | (?<= #NAME) of the #NAME+)? (?! HEAD | #LINK))',

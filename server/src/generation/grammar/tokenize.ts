@@ -10,7 +10,7 @@ interface AnalyzedTerm {
 
 /** A pointer to a figure or to another part of the source: ", as shown in Figure 2.1". */
 const CROSS_REFERENCE =
-  /,? (?:as |which (?:is|are) |and (?:is|are) )?(?:shown|illustrated|seen|depicted|listed|summarized) in (?:Figure|Table) \d+(?:\.\d+)?[a-z]?,?/g;
+  /,? (?:as |which (?:is|are) |and (?:is|are) )?(?:(?:shown|illustrated|seen|depicted|listed|summarized) in|such as|like|as in) (?:Figure|Table) \d+(?:\.\d+)?[a-z]?,?/g;
 
 const HYPHENATED_MODIFIER = /-(?:\p{L}+(?:ed|ing)|up|down|in|out|off|on|like|term|bound)$/u;
 const NAMING_ASIDE = / \(((?:called|known as) [\p{L} -]{1,40})\)/gu;

@@ -53,6 +53,9 @@ export function measureWordUsage(sentences: Token[][]): WordUsage {
       if (isHead && (isNoun(previous) || hasTag(previous, 'ADJECTIVE'))) {
         incrementCount(usage.phraseCounts, getPhraseKey(previous, token));
       }
+      if (isNoun(previous) && token.tag === 'PAST' && !isCertainVerb(previous, next)) {
+        incrementCount(usage.phraseCounts, getPhraseKey(previous, token));
+      }
       if (token.tag === 'PREPOSITION') {
         incrementCount(usage.phraseCounts, getPhraseKey(previous, token, next));
       }

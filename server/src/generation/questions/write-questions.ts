@@ -94,7 +94,14 @@ export function writeQuestions(fact: Fact, isEnglish: boolean): Question[] {
       return writeDescriptionQuestions(fact, isEnglish);
     case 'statement': {
       const subject = fact.term.category === 'person' ? 'Who' : 'Which of the following';
-      return askForTerm(fact.term, `${subject} ${fact.predicate}?`, ['mcq']);
+      const choices = askForTerm(fact.term, `${subject} ${fact.predicate}?`, ['mcq']);
+      const { reverse } = fact;
+      return reverse
+        ? [
+            ...choices,
+            { type: 'flash', prompt: reverse.prompt, answer: formatSentence(reverse.answer) },
+          ]
+        : choices;
     }
     case 'cloze':
       return writeClozeQuestions(fact, isEnglish);

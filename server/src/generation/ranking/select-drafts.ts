@@ -15,6 +15,9 @@ export interface Draft {
 type WriteVariants = (candidate: RankedCandidate) => CardContent[];
 
 const GOOD_SCORE = 1;
+/** A fair candidate is used while the deck has less than one card per `CHARACTERS_PER_CARD`. */
+const FAIR_SCORE = 0.92;
+const CHARACTERS_PER_CARD = 1_200;
 /** A sentence yields a further card only for a term that it clearly defines. */
 const MIN_SHARING_CONFIDENCE = 0.6;
 /** Bounds the work on a long source. */
@@ -38,6 +41,13 @@ function isRedundant(
   });
 }
 
+function getMaxDraftCount(score: number, textLength: number): number {
+  if (score >= GOOD_SCORE) return MAX_DRAFT_COUNT;
+  const expectedCount =
+    score >= FAIR_SCORE ? Math.min(textLength / CHARACTERS_PER_CARD, MAX_GENERATED_CARD_COUNT) : 0;
+  return Math.max(expectedCount, MIN_GENERATED_CARD_COUNT);
+}
+
 /** Chooses the best drafts such that every part of the source is represented. */
 function spreadDrafts(drafts: Draft[], textLength: number): Draft[] {
   const cardCounts = new Array<number>(SECTION_COUNT).fill(0);
@@ -54,7 +64,7 @@ function spreadDrafts(drafts: Draft[], textLength: number): Draft[] {
 }
 
 /**
- * Selects one draft for each concept, in source order. Candidates below `GOOD_SCORE` only fill a
+ * Selects one draft for each concept, in source order. Candidates below `FAIR_SCORE` only fill a
  * deck up to its minimum size.
  */
 export function selectDrafts(
@@ -64,8 +74,7 @@ export function selectDrafts(
 ): Draft[] {
   const drafts: Draft[] = [];
   for (const candidate of candidates) {
-    const maxCount = candidate.score >= GOOD_SCORE ? MAX_DRAFT_COUNT : MIN_GENERATED_CARD_COUNT;
-    if (drafts.length >= maxCount) break;
+    if (drafts.length >= getMaxDraftCount(candidate.score, textLength)) break;
     if (isRedundant(candidate, drafts, canShareSentence)) continue;
     const variants = writeVariants(candidate);
     if (variants.length > 0) drafts.push({ candidate, variants });

@@ -3,10 +3,10 @@ import type { Captures } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { formatSentence } from '../text/words';
-import { createCloze } from './cloze';
-import type { SentencePattern } from './definition-patterns';
-import { createLiteralTerm } from './terms';
-import type { Fact } from './types';
+import { createCloze } from '../candidates/cloze';
+import type { SentencePattern } from './types';
+import { createLiteralTerm } from '../candidates/terms';
+import type { Fact } from '../candidates/types';
 
 export interface QuestionPattern extends SentencePattern {
   /** The pattern captures `topic`: the words that must stand alone and that name the concept. */
@@ -14,7 +14,12 @@ export interface QuestionPattern extends SentencePattern {
 }
 
 const COUNT = '(?<count> two | three | four | five | six | seven | #NUMBER)';
-const LIST = '(?<list> WORD+ (, WORD+)* ,? (and | or) WORD+) $';
+const LIST = '(?<list> (?! #PAST | #ADVERB) WORD{1,7} (, WORD{1,7})* ,? (and | or) WORD{1,7}) $';
+/** Verbs for the events whose dates are worth knowing. */
+const EVENT = `(?= WORD* (founded | established | created | formed | passed | enacted | signed | ratified
+  | adopted | issued | announced | declared | proclaimed | launched | invaded | began | ended | elected
+  | discovered | invented | published | isolated | proposed | abolished | introduced | carried out
+  | defeated | surrendered | fell | won | broke out | took place | built | opened))`;
 const YEAR = /^(?:1\d|20)\d\d$/;
 
 /** The year may date such a word's phrase instead of the event: "ruled until her death in 1603". */
@@ -35,13 +40,11 @@ function askAbout(questionWord: string, clause: Token[] | undefined, answer: str
   };
 }
 
-function askForYear({ topic = [], year }: Captures, clause: Token[]): Fact | null {
+function askForYear({ topic = [], year }: Captures): Fact | null {
   const term = createLiteralTerm(render(year), 'year');
   if (!YEAR.test(term.text) || topic.some(({ word }) => TIME_WORD.test(word))) return null;
   const question = invertClause(topic);
-  if (question) return { kind: 'term-question', term, prompt: `In what year ${question}?` };
-  const cloze = createCloze(clause, year ?? []);
-  return cloze && { kind: 'cloze', term, ...cloze, isUnambiguous: true };
+  return question ? { kind: 'term-question', term, prompt: `In what year ${question}?` } : null;
 }
 
 export const QUESTION_PATTERNS: QuestionPattern[] = [
@@ -140,16 +143,16 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'year at the end',
     example: 'Alexander Fleming discovered penicillin in 1928.',
-    source: '^ (?<topic> (?= WORD* #NAME) WORD{3,}) in (?<year> #NUMBER) (?= $ | , | by)',
-    confidence: 0.65,
+    source: `^ (?<topic> (?= WORD* #NAME) ${EVENT} WORD{3,}) in #NAME? (?<year> #NUMBER) (?= $ | , | by)`,
+    confidence: 0.75,
     createFact: askForYear,
   },
   {
     name: 'year at the start',
     example: 'In 1869, Dmitri Mendeleev published the periodic table.',
-    source:
-      '^ in (?<year> #NUMBER) ,? (?<topic> (?= WORD* #NAME) WORD{4,}) (?= $ | , (which | #GERUND | #ARTICLE))',
-    confidence: 0.6,
+    source: `^ in #NAME? (?<year> #NUMBER) ,? (?<topic> (?= WORD* #NAME) ${EVENT} WORD{4,})
+      (?= $ | , (which | #GERUND | #ARTICLE))`,
+    confidence: 0.75,
     createFact: askForYear,
   },
   {

@@ -1,0 +1,84 @@
+import { isIllustration, measureSpecificity } from '../grammar/context-dependence';
+import { type Captures, compilePattern, hasMatch } from '../grammar/token-pattern';
+import { isFiniteVerb, renderTokens } from '../grammar/tokens';
+import type { Token } from '../grammar/types';
+import { measureOverlap } from '../text/stems';
+import { getWordRarity } from '../text/word-rarity';
+import { agreesInNumber, extractDefinition, isComment, isSummary } from './definition-phrase';
+import type { ReadMatch, TermMatch } from './term-match';
+import { isBold } from './terms';
+
+/** From this specificity, a definition fits only one term. */
+const UNAMBIGUOUS_SPECIFICITY = { explicit: 1.5, implicit: 3 };
+
+const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
+  '^ (this | these) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
+);
+const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
+
+/** Joins the parts of a definition, and turns "this flow of ..." into "the flow of ...". */
+function joinDefinition({ definition = [], continuation = [] }: Captures): Token[] {
+  const tokens = [
+    ...definition,
+    ...continuation.map((token, index) =>
+      token.word === 'which' && index === 0 ? { ...token, text: 'that' } : token,
+    ),
+  ];
+  const [first, ...rest] = tokens;
+  return first && hasMatch(RICH_DEMONSTRATIVE_PHRASE, tokens)
+    ? [{ ...first, text: 'the', word: 'the', tag: 'ARTICLE' }, ...rest]
+    : tokens;
+}
+
+/** "The party was a coalition of ...": the subject points back to an earlier sentence. */
+function isBackReference({ term = [], article, qualifier }: Captures): boolean {
+  const isCommonWord =
+    term.length === 1 && term.every(({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0);
+  return article?.[0]?.word === 'the' && isCommonWord && !qualifier;
+}
+
+/** Whether a phrase that "is" or a comma ties to the term fails to define it. */
+function isDoubtful({ pattern, captures, term, clause }: TermMatch, phrase: Token[]): boolean {
+  const isApposed = pattern.construction === 'apposed';
+  // "a prize for a race, or a fine for a race" lists alternatives.
+  const repeatsTerm = isApposed && measureOverlap(term.text, renderTokens(phrase)) === 1;
+  // "Beavers were extinct in Europe", "The atom is linear": an adjective, tagged as a noun.
+  const lacksArticle = phrase[0]?.tag !== 'ARTICLE' && !isApposed;
+  const isAdjectival =
+    lacksArticle && !term.isPlural && Boolean(term.article) && phrase[0]?.tag !== 'PRONOUN';
+  return (
+    isComment(phrase) ||
+    isBackReference(captures) ||
+    isIllustration(clause.tokens) ||
+    repeatsTerm ||
+    isAdjectival ||
+    (isApposed && isSummary(phrase)) ||
+    ((isApposed || lacksArticle) && !agreesInNumber(phrase, term)) ||
+    (hasMatch(TERM_ONLY, phrase) && phrase[0]?.word === 'the')
+  );
+}
+
+export const readDefinition: ReadMatch = (match) => {
+  const { pattern, captures, term, clause } = match;
+  const isMarked = pattern.construction === 'announced' || isBold(term, clause);
+  const isExplicit = isMarked || pattern.construction === 'named';
+  const content = extractDefinition(joinDefinition(captures), { isMarked });
+  if (!content || (!isExplicit && isDoubtful(match, content))) return null;
+
+  const definition = renderTokens(content);
+  if (pattern.construction === 'named' && hasMatch(TERM_ONLY, content)) {
+    const synonym = { ...term, aliases: [...term.aliases, definition] };
+    const prompt = `What is another name for ${definition}?`;
+    return { fact: { kind: 'term-question', term: synonym, prompt }, content };
+  }
+  const verb = captures.verb?.[0] ?? clause.tokens.find(isFiniteVerb);
+  const isPast =
+    /^(?:was|were)$/.test(verb?.word ?? '') || (verb?.tag === 'PAST' && term.category !== 'common');
+  const isUnambiguous =
+    measureSpecificity(content) >= UNAMBIGUOUS_SPECIFICITY[isExplicit ? 'explicit' : 'implicit'];
+  const qualifier = renderTokens(captures.qualifier ?? []);
+  return {
+    fact: { kind: 'definition', term, definition, qualifier, isPast, isUnambiguous },
+    content,
+  };
+};

@@ -1,0 +1,119 @@
+import { COMMENTED_TERM, MODIFIED_PHRASE, NAMED_TERM, SUBJECT, TERM } from './fragments';
+import type { TermPattern } from './types';
+
+/** A phrase that ends at the next comma, unless the comma is inside a short list. */
+const PHRASE_REST = 'WORD+ (, WORD{1,2} ,? (and | or) WORD+)? (?! WORD | , (and | or) PHRASE)';
+
+/** Each captures a `term` and its `definition`, which is a noun phrase. */
+export const DEFINITION_PATTERNS: TermPattern[] = [
+  {
+    name: 'defined as',
+    example: 'Pressure is defined as the force that acts on a unit of area.',
+    source: `${SUBJECT} #ADVERB? (#BE | #AUXILIARY #ADVERB? be) #ADVERB? (defined | understood) as
+      (?<definition> ANY+)`,
+    construction: 'announced',
+    confidence: 1.15,
+  },
+  {
+    name: 'refers to',
+    example: 'The term albedo refers to the share of sunlight that a surface reflects.',
+    source: `${SUBJECT} #ADVERB? ((refers | refer) to | means (?! that | PHRASE FINITE) | denotes
+      | is (#ARTICLE #ADJECTIVE? | another) (term | name | word)
+        (for | given to | that refers to | used to describe))
+      (?<definition> ANY+)`,
+    construction: 'announced',
+    confidence: 1.15,
+  },
+  {
+    name: 'use the term',
+    example: 'Geologists use the term magma to describe molten rock below the surface.',
+    source: `(use | uses) the (term | word) (?<term> LONG_TERM)
+      (for | to (describe | mean | refer to)) (?<definition> ANY+)`,
+    construction: 'announced',
+    confidence: 1.15,
+  },
+  {
+    name: 'is called',
+    example: 'The point on which a lever turns is called the fulcrum.',
+    source: `^ (?! #SUBORDINATOR | #PREPOSITION | where) (?<definition> (WORD | ,){3,}?)
+      (?<! #RELATIVE | and | ,) ((?<verb> #BE) | became | came to be | can be) #ADVERB* CALLED
+      ${NAMED_TERM} (?! HEAD | FINITE)`,
+    construction: 'named',
+    confidence: 1.1,
+  },
+  {
+    name: 'we call',
+    example: 'Sailors call the rope that raises a sail a halyard.',
+    source: `^ (we | #PLURAL) #ADVERB? (call | refer to)
+      (?<definition> (#ARTICLE | #DEMONSTRATIVE) (WORD | ,){3,})
+      (as | (?<= HEAD | #PAST | ,) (?= #ARTICLE | #ADJECTIVE)) ${NAMED_TERM}
+      ($ | , (because | #RELATIVE))`,
+    construction: 'named',
+    confidence: 1.05,
+  },
+  {
+    name: 'noun called, with a relative clause',
+    example: 'These roots host soil bacteria called rhizobia that fix nitrogen from the air.',
+    source: `(?<definition> PHRASE (of PHRASE)?) ,? CALLED ${NAMED_TERM} ,?
+      (?<continuation> (that | which) FINITE ANY+ | #GERUND PHRASE)`,
+    construction: 'named',
+    confidence: 0.95,
+  },
+  {
+    name: 'noun called',
+    example: 'This gas forms a thin layer of charged particles called the ionosphere.',
+    source: `(?<! #PREPOSITION | #LINK | MODIFIER | #ARTICLE)
+      (?<definition> PHRASE ((of | between) PHRASE){0,2}) (, | —)? #ADVERB* CALLED ${NAMED_TERM}
+      (?= $ | #PUNCTUATION | #SUBORDINATOR) (?! , (that | which | #GERUND | HEAD))`,
+    construction: 'apposed',
+    confidence: 0.7,
+  },
+  {
+    name: 'copula',
+    example: 'A glacier is a mass of ice that moves under its own weight.',
+    source: `${SUBJECT} (?<verb> #BE) (simply | essentially | just)?
+      (?<definition> (#ARTICLE ANY{2} | ${MODIFIED_PHRASE} | anything | something | someone) ANY+)`,
+    construction: 'equated',
+    confidence: 0.85,
+  },
+  {
+    name: 'short copula',
+    example: 'Stomata are microscopic leaf pores.',
+    source: `${SUBJECT} (?<verb> #BE) (?<definition> PHRASE) ($ | ,)`,
+    construction: 'equated',
+    confidence: 0.75,
+  },
+  {
+    name: 'inverted copula',
+    example: 'The distance between two crests of a wave is the wavelength.',
+    source: `^ (?<definition> ${MODIFIED_PHRASE} (WORD | ,){2,}) (?<! #RELATIVE | ,)
+      (?<verb> is (?= #ARTICLE) | are (?= ANY* #PLURAL)) ${TERM} (of the #NOUN)? $`,
+    construction: 'equated',
+    confidence: 0.65,
+  },
+  {
+    name: 'which is',
+    example: 'Bakers rely on gluten, which is a network of proteins that traps gas.',
+    source: `${COMMENTED_TERM} , which (?<verb> #BE) (?<definition> ${MODIFIED_PHRASE} WORD+)`,
+    construction: 'apposed',
+    confidence: 0.85,
+  },
+  {
+    name: 'apposition',
+    example: 'Light then reaches the retina, the layer of cells that lines the back of the eye.',
+    source: `(^ | (?<= FINITE ANY*)) ${COMMENTED_TERM} ,
+      (?= #ARTICLE | MODIFIER* #PLURAL (that | who | with | used))
+      (?<definition> ${MODIFIED_PHRASE} ${PHRASE_REST})`,
+    construction: 'apposed',
+    confidence: 0.8,
+  },
+  {
+    name: 'apposition after a dash, a colon or "or"',
+    example: 'Deserts suffer salinization—the build-up of salt in irrigated soil.',
+    source: `${COMMENTED_TERM} (— | : (?= #ARTICLE) | , (?= or | that is)) (or | that is ,)?
+      (?<definition> (#ARTICLE WORD | (?<= or) #GERUND WORD | (?! #GERUND) ${MODIFIED_PHRASE})
+        ${PHRASE_REST})`,
+    construction: 'apposed',
+    confidence: 0.85,
+  },
+];

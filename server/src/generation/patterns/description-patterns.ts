@@ -1,0 +1,44 @@
+import { COMMENTED_TERM, NAMED_TERM, SUBJECT } from './fragments';
+import type { TermPattern } from './types';
+
+/** Each captures a `term`, and either a clause as its `description` or its `predicate`. */
+export const DESCRIPTION_PATTERNS: TermPattern[] = [
+  {
+    name: 'means that',
+    example: 'Elastic demand means that buyers purchase far less when the price rises slightly.',
+    source: `${SUBJECT} means (that | (?= PHRASE FINITE)) (?<description> ANY{5,})`,
+    construction: 'announced',
+    confidence: 0.95,
+  },
+  {
+    name: 'idea of',
+    example:
+      'Darwin proposed the idea of natural selection: fitter organisms leave more offspring.',
+    source: `(idea | principle | concept | doctrine | notion) of (?<term> TERM) :
+      (?<description> PHRASE OF_PHRASE? FINITE ANY{3,})`,
+    construction: 'announced',
+    confidence: 0.95,
+  },
+  {
+    name: 'called, with a predicate',
+    example: 'One such instrument, called a barometer, measures the pressure of the atmosphere.',
+    source: `^ WORD+ , #ADVERB* CALLED ${NAMED_TERM} , (?<predicate> #ADVERB? FINITE ANY{3,})`,
+    construction: 'named',
+    confidence: 0.75,
+  },
+  {
+    name: 'in which',
+    example: 'Ponds can suffer eutrophication, in which excess nutrients feed a bloom of algae.',
+    source: `${COMMENTED_TERM} , (in which | during which | whereby) (?<description> ANY{6,})`,
+    construction: 'apposed',
+    confidence: 0.62,
+  },
+  {
+    name: 'which does',
+    example: 'The signal reaches the pineal gland, which releases melatonin during darkness.',
+    source: `${COMMENTED_TERM} , which (?! means | gives)
+      (?<predicate> #ADVERB? (#PRESENT | #VERB | #PAST) ANY{3,})`,
+    construction: 'apposed',
+    confidence: 0.5,
+  },
+];

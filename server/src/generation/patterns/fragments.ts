@@ -1,0 +1,25 @@
+export const TERM = '(?<article> #ARTICLE)? (?<term> TERM)';
+
+/** After a naming verb, "of" belongs to the term, and "or" gives a second name. */
+export const NAMED_TERM = `(?<article> #ARTICLE)? (?<term> LONG_TERM)
+  (,? or #ARTICLE? (?<alias> TERM) (?! #PREPOSITION))?`;
+
+/** A term at the start of a clause, with its second name and a qualifier: "of an object". */
+export const SUBJECT = `^ (in PHRASE ,)? (the (term | word))? ${TERM}
+  ((, or | or | , #ADVERB* CALLED) #ARTICLE? (?<alias> TERM) ,?)?
+  (?<qualifier> of #ARTICLE? COMPOUND)?`;
+
+/** A noun phrase and the first word of a modifier that follows it. */
+export const MODIFIED_PHRASE =
+  'PHRASE (#RELATIVE | #PREPOSITION | #LINK | #PAST | #GERUND | #ADJECTIVE)';
+
+/**
+ * A term that a comment can follow. It is not in an opening phrase ("In Rome, the senate"), not a
+ * list item, and not the end of a longer phrase: in "the erosion of the coast, a slow loss of
+ * land", the comment is about the erosion.
+ */
+export const COMMENTED_TERM = `
+  (?<! ^ (#PREPOSITION | #SUBORDINATOR | #GERUND | #PAST | #ADVERB) WORD*)
+  (?<! (, | and | or | such as | like) #ARTICLE?)
+  (?<! MODIFIER | #PLURAL | #LINK | HEAD (of | in) #ARTICLE | HEAD (of | in) (?= #ARTICLE))
+  ${TERM} (of the COMPOUND)?`;

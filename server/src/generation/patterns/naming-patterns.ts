@@ -1,0 +1,39 @@
+import { NAMED_TERM, TERM } from './fragments';
+import type { TermPattern } from './types';
+
+/** Each captures a `term` that the rest of the clause identifies, and yields a cloze. */
+export const NAMING_PATTERNS: TermPattern[] = [
+  {
+    name: 'called',
+    example: 'Bees store nectar in a pouch called the crop before they return to the hive.',
+    // As the only verb of its clause, "called" names nothing: "The referee called a foul".
+    source: `(?<! who | that | #PRONOUN | #AUXILIARY) (?<= FINITE ANY* | , | —) CALLED
+      ${NAMED_TERM} (?! , (HEAD | #ADJECTIVE) , | and #ADJECTIVE $)`,
+    construction: 'named',
+    confidence: 0.85,
+  },
+  {
+    name: 'what we call',
+    example: 'When warm air slides over cold air, the result is what forecasters call a front.',
+    source: `(what | which | HEAD) (we | #PLURAL) #ADVERB? (call | refer to as) ${NAMED_TERM}
+      (?! and)`,
+    construction: 'named',
+    confidence: 0.85,
+  },
+  {
+    name: 'we say',
+    example: 'When a solution can dissolve no more sugar, we say that it has reached saturation.',
+    source: `^ (when | if) ANY+ , ((we | #PLURAL) say | WORD+ #BE said to) WORD+? ${TERM}
+      (?= $ | in (that | the) HEAD $)`,
+    construction: 'named',
+    confidence: 0.8,
+  },
+  {
+    name: 'in a process',
+    example: 'In photosynthesis, plants use sunlight to turn water and carbon dioxide into sugar.',
+    source: `^ (in | during | under) ${TERM} ,
+      (?= PHRASE OF_PHRASE? (#PRESENT | #VERB | is | are) | (?<= ^ under ANY+))`,
+    construction: 'equated',
+    confidence: 0.45,
+  },
+];

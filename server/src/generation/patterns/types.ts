@@ -1,0 +1,18 @@
+export interface SentencePattern {
+  name: string;
+  example: string;
+  /** In the syntax of `compilePattern`. */
+  source: string;
+  /** The confidence of a typical match. */
+  confidence: number;
+}
+
+/** A pattern that ties a `term` to words that explain it. */
+export interface TermPattern extends SentencePattern {
+  /**
+   * How the sentence makes the tie, from most to least certain. `announced`: it says that a
+   * definition follows. `named`: it says what something is called. `equated`: it uses "is".
+   * `apposed`: it sets the explanation beside the term.
+   */
+  construction: 'announced' | 'named' | 'equated' | 'apposed';
+}
