@@ -58,7 +58,8 @@ const INITIAL_SCHEMA = `
   CREATE INDEX review_states_recent ON review_states (last_reviewed_at)
     WHERE last_reviewed_at IS NOT NULL;
   CREATE INDEX review_states_concept ON review_states (deck_id, concept);
-  CREATE INDEX review_states_weak ON review_states (deck_id, concept)
+  CREATE INDEX review_states_weak
+    ON review_states (deck_id, concept, is_suspended, lapses, reps, state, last_result)
     WHERE state <> 'mastered' AND (lapses >= 2 OR last_result = 'again');
 
   -- Review logs that the server has not acknowledged. There is no foreign key to cards: the log of

@@ -18,7 +18,6 @@ export interface SyncPage {
   reviewStates: SyncedReviewState[];
   suspensions: { cardId: string; isSuspended: boolean }[];
   dailySummaries: DailySummary[];
-  /** Always the complete list. */
   achievements: UnlockedAchievement[];
   cursor: string;
   hasMore: boolean;

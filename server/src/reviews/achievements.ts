@@ -2,26 +2,29 @@ import {
   ACHIEVEMENT_RULES,
   calculateLevel,
   findNewAchievements,
-  type AchievementCode,
   type AchievementStatistics,
 } from '@riffle/domain';
-import { and, countDistinct, eq, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
 
+import type { UserIdExpression } from '../access/relationships';
 import type { Queryable, Transaction } from '../database/client';
-import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
 import { decks } from '../decks/tables';
 import { sources } from '../sources/tables';
-import { getUser } from '../users/queries';
+import { users } from '../users/tables';
 import { activities, userAchievements } from './tables';
 
-/** Unlocks each of `codes` that the user lacks, and announces it as an activity. */
-export async function unlockAchievements(
+/**
+ * Unlocks what `statistics` earn, as in `{ friendCount: 1 }`, and announces it as an activity.
+ * A repeated call changes nothing.
+ */
+export async function evaluateAchievements(
   transaction: Transaction,
   userId: string,
-  codes: AchievementCode[],
+  statistics: Partial<AchievementStatistics>,
   at: Date,
 ): Promise<void> {
+  const codes = findNewAchievements(statistics, []);
   if (codes.length === 0) return;
   const unlocked = await transaction
     .insert(userAchievements)
@@ -34,29 +37,14 @@ export async function unlockAchievements(
     .values(unlocked.map((row) => ({ ...row, userId, kind: 'achievement' as const, at })));
 }
 
-/** Unlocks what `statistics` earn, as in `{ friendCount: 1 }`. A repeated call changes nothing. */
-export function evaluateAchievements(
-  transaction: Transaction,
-  userId: string,
-  statistics: Partial<AchievementStatistics>,
-  at: Date,
-): Promise<void> {
-  return unlockAchievements(transaction, userId, findNewAchievements(statistics, []), at);
+/** The count stops at the highest target, so its cost does not grow with the library. */
+export function buildMasteredCardCount(userId: UserIdExpression): SQL<number> {
+  return sql`(SELECT count(*)::integer FROM (
+    SELECT FROM review_states WHERE user_id = ${userId} AND state = 'mastered'
+    LIMIT ${sql.raw(String(ACHIEVEMENT_RULES.mastered_500.target))}) AS mastered)`;
 }
 
-const queryMasteredCardCount = defineNamedQuery<{ userId: string }, { cardCount: number }>(
-  'count_mastered_cards',
-  sql`SELECT count(*)::integer AS "cardCount" FROM (
-    SELECT FROM review_states WHERE user_id = ${sql.placeholder('userId')} AND state = 'mastered'
-    LIMIT ${sql.raw(String(ACHIEVEMENT_RULES.mastered_500.target))}) AS mastered`,
-);
-
-/** Stops at the highest target, so its cost does not grow with the library. */
-export async function countMasteredCards(database: Queryable, userId: string): Promise<number> {
-  return getOnlyRow(await queryMasteredCardCount(database, { userId })).cardCount;
-}
-
-export async function countSourceKinds(database: Queryable, userId: string): Promise<number> {
+async function countSourceKinds(database: Queryable, userId: string): Promise<number> {
   const rows = await database
     .select({ kindCount: countDistinct(sources.kind) })
     .from(sources)
@@ -70,12 +58,17 @@ export async function readAchievementStatistics(
   database: Queryable,
   userId: string,
 ): Promise<Partial<AchievementStatistics>> {
-  const { xp, reviewCount, longestStreakDays } = await getUser(database, userId);
-  return {
-    level: calculateLevel(xp),
-    reviewCount,
-    longestStreakDays,
-    masteredCardCount: await countMasteredCards(database, userId),
-    sourceKindCount: await countSourceKinds(database, userId),
-  };
+  const { xp, ...statistics } = getOnlyRow(
+    await database
+      .select({
+        xp: users.xp,
+        reviewCount: users.reviewCount,
+        longestStreakDays: users.longestStreakDays,
+        masteredCardCount: buildMasteredCardCount(userId),
+      })
+      .from(users)
+      .where(eq(users.id, userId)),
+  );
+  const sourceKindCount = await countSourceKinds(database, userId);
+  return { ...statistics, level: calculateLevel(xp), sourceKindCount };
 }

@@ -6,6 +6,8 @@ const versionSchema = z.int32().nonnegative();
 
 const cursorSchema = z.object({
   userVersion: versionSchema,
+  /** Achievements are never removed, so their number serves as their version. */
+  achievementCount: versionSchema,
   deckVersions: z.record(z.string(), versionSchema),
 });
 
@@ -17,7 +19,7 @@ export function encodeCursor(cursor: SyncCursor): string {
 }
 
 export function decodeCursor(text: string | null | undefined): SyncCursor {
-  if (!text) return { userVersion: 0, deckVersions: {} };
+  if (!text) return { userVersion: 0, achievementCount: 0, deckVersions: {} };
   try {
     return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
   } catch {

@@ -65,6 +65,7 @@ describe('POST /reviews/sync: pull', () => {
       cards: [],
       reviewStates: [],
       dailySummaries: [],
+      achievements: [],
       hasMore: false,
     });
   });

@@ -49,7 +49,7 @@ export async function pullChanges(
   cursor: SyncCursor,
   uploadedLogs: readonly ReviewLog[],
 ): Promise<SyncPage> {
-  const changes = await readUserChanges(database, { userId, afterVersion: cursor.userVersion });
+  const changes = await readUserChanges(database, { ...cursor, userId });
   const userVersion = getCompleteVersion(changes);
   const hasMoreUserRows = userVersion < changes.syncVersion;
 
@@ -68,11 +68,12 @@ export async function pullChanges(
     userRows = mergeUserRows(changes, getOnlyRow(requiredRows));
   }
 
+  const achievementCount = Math.max(cursor.achievementCount, changes.achievements.length);
   return {
     ...changes,
     ...userRows,
     ...cardChanges,
-    cursor: encodeCursor({ userVersion, deckVersions }),
+    cursor: encodeCursor({ userVersion, achievementCount, deckVersions }),
     hasMore: hasMoreUserRows || hasMoreCards,
   };
 }

@@ -1,41 +1,45 @@
-import {
-  calculateLevel,
-  findNewAchievements,
-  RECOVERED_CARD_LAPSE_COUNT,
-  type AchievementCode,
-  type AchievementStatistics,
-} from '@riffle/domain';
+import { calculateLevel, findNewAchievements, RECOVERED_CARD_LAPSE_COUNT } from '@riffle/domain';
 
-import type { Transaction } from '../database/client';
-import { countMasteredCards, unlockAchievements } from './achievements';
+import type { Queryable } from '../database/client';
 import { normalizeLogs, type ReviewLog } from './review-log';
-import { recordLevelUps, updateStreak } from './rewards';
-import { writeLogs } from './write-logs';
+import { updateMilestones } from './rewards';
+import { writeLogs, type WriteResult } from './write-logs';
 
-async function readMasteryStatistics(
-  transaction: Transaction,
-  userId: string,
-  logs: readonly ReviewLog[],
-  unlockedCodes: AchievementCode[],
-): Promise<Partial<AchievementStatistics>> {
-  const masteredStates = logs
-    .map((log) => log.reviewState)
-    .filter(({ state }) => state === 'mastered');
-  const isCountNeeded = masteredStates.length > 0 && !unlockedCodes.includes('mastered_500');
-  return {
-    masteredCardCount: isCountNeeded ? await countMasteredCards(transaction, userId) : 0,
-    recoveredCardCount: masteredStates.filter(({ lapses }) => lapses >= RECOVERED_CARD_LAPSE_COUNT)
-      .length,
+function isMasteredLog({ reviewState }: ReviewLog): boolean {
+  return reviewState.state === 'mastered';
+}
+
+function countRecoveredCards(logs: ReviewLog[]): number {
+  return logs.filter(
+    (log) => isMasteredLog(log) && log.reviewState.lapses >= RECOVERED_CARD_LAPSE_COUNT,
+  ).length;
+}
+
+/** False for most batches, which then cost one statement. */
+function mayReachMilestone(written: WriteResult, logs: ReviewLog[]): boolean {
+  const level = calculateLevel(written.xp);
+  const upperBounds = {
+    reviewCount: written.reviewCount,
+    masteredCardCount: written.previousMasteredCount + logs.filter(isMasteredLog).length,
+    recoveredCardCount: countRecoveredCards(logs),
   };
+  return (
+    written.hasNewQualifyingDate ||
+    level > calculateLevel(written.xp - written.addedXp) ||
+    findNewAchievements(upperBounds, written.unlockedCodes).length > 0
+  );
 }
 
 /**
- * Stores reviews with all that they earn. A log whose id is already stored changes nothing. A log
- * for a deleted or hidden card earns its XP but has no state. Level-ups and achievements are dated
- * at the latest log.
+ * Stores reviews with all that they earn. A log whose id is already stored earns nothing more. A
+ * log for a deleted or hidden card earns its XP but has no state. Milestones are dated at the
+ * latest log.
+ *
+ * It needs no surrounding transaction: if it fails between its two steps, the phone repeats the
+ * batch, and a repeated batch always runs the second step.
  */
 export async function recordReviews(
-  transaction: Transaction,
+  database: Queryable,
   userId: string,
   uncheckedLogs: readonly ReviewLog[],
   now: Date,
@@ -43,18 +47,14 @@ export async function recordReviews(
   const logs = normalizeLogs(uncheckedLogs, now.getTime());
   const latestLog = logs.at(-1);
   if (!latestLog) return;
-  const written = await writeLogs(transaction, userId, logs);
-  if (!written) return;
 
-  const { xp, addedXp, reviewCount, hasNewQualifyingDate, unlockedCodes } = written;
-  const at = new Date(latestLog.at);
-  await recordLevelUps(transaction, userId, { previousXp: xp - addedXp, xp }, at);
-  const streak = hasNewQualifyingDate ? await updateStreak(transaction, userId) : undefined;
-  const statistics = {
-    level: calculateLevel(xp),
-    reviewCount,
-    longestStreakDays: streak?.longestStreakDays,
-    ...(await readMasteryStatistics(transaction, userId, logs, unlockedCodes)),
-  };
-  await unlockAchievements(transaction, userId, findNewAchievements(statistics, unlockedCodes), at);
+  const written = await writeLogs(database, userId, logs);
+  const isRepeatedBatch = written?.addedLogCount !== logs.length;
+  if (!isRepeatedBatch && !mayReachMilestone(written, logs)) return;
+
+  await database.transaction((transaction) =>
+    updateMilestones(transaction, userId, new Date(latestLog.at), {
+      recoveredCardCount: countRecoveredCards(logs),
+    }),
+  );
 }

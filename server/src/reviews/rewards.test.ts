@@ -18,6 +18,7 @@ import { startTestServer } from '../../test/test-server';
 import type { DeckRow } from '../decks/tables';
 import { recordSourceReady } from './rewards';
 import { activities } from './tables';
+import { writeLogs } from './write-logs';
 
 const server = await startTestServer();
 const { database } = server.context;
@@ -177,6 +178,22 @@ describe('days and streaks', () => {
 });
 
 describe('achievements', () => {
+  it('stores the milestones on the retry of an upload that failed after its logs', async () => {
+    const user = await createTestUser(server);
+    const logs = buildStreakLogs([8, 9, 10]);
+    await writeLogs(
+      database,
+      user.id,
+      logs.map((log) => ({ ...log, at: Date.parse(log.at) })),
+    );
+
+    await syncReviews(user, logs);
+
+    expect(await getAccount(user)).toMatchObject({ xp: 300, streakDays: 3 });
+    expect(await listActivities(user, 'levelUp')).toMatchObject([{ level: 1 }]);
+    expect(await listAchievementCodes(user)).toEqual(['streak_3']);
+  });
+
   it('unlocks the first deck once', async () => {
     const { user } = await createTestLearner(server);
 

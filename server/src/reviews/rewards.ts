@@ -3,15 +3,15 @@ import {
   calculateStreakRecord,
   DECK_GENERATION_XP,
   STREAK_REVIEW_COUNT,
-  type StreakRecord,
+  type AchievementStatistics,
 } from '@riffle/domain';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte, max, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { getDateInTimezone } from '../users/present-user';
 import { users } from '../users/tables';
-import { countSourceKinds, evaluateAchievements } from './achievements';
+import { evaluateAchievements, readAchievementStatistics } from './achievements';
 import { activities, dailySummaries, deckXpAwards } from './tables';
 
 interface OwnedDeck {
@@ -19,32 +19,59 @@ interface OwnedDeck {
   ownerId: string;
 }
 
-/** Writes one activity for each level above that of `previousXp`, up to that of `xp`. */
-export async function recordLevelUps(
+/** Writes an activity for each level up to that of `xp` that has none yet. */
+async function recordLevelUps(
   transaction: Transaction,
   userId: string,
-  { previousXp, xp }: { previousXp: number; xp: number },
+  xp: number,
   at: Date,
 ): Promise<void> {
-  for (let level = calculateLevel(previousXp) + 1; level <= calculateLevel(xp); level += 1) {
-    await transaction.insert(activities).values({ userId, kind: 'levelUp', level, at });
-  }
+  const { recordedLevel } = getOnlyRow(
+    await transaction
+      .select({ recordedLevel: max(activities.level) })
+      .from(activities)
+      .where(eq(activities.userId, userId)),
+  );
+  await transaction.execute(sql`
+    INSERT INTO activities (user_id, kind, level, at)
+    SELECT ${userId}, 'levelUp', level, ${at}
+    FROM generate_series(${(recordedLevel ?? 0) + 1}::integer, ${calculateLevel(xp)}) AS level`);
 }
 
 /** Derives the streak from the daily totals, so that a late upload repairs it. */
-export async function updateStreak(
-  transaction: Transaction,
-  userId: string,
-): Promise<StreakRecord> {
+async function updateStreak(transaction: Transaction, userId: string): Promise<void> {
   const qualifyingDays = await transaction
     .select({ date: dailySummaries.date, reviewCount: dailySummaries.reviewCount })
     .from(dailySummaries)
     .where(
       and(eq(dailySummaries.userId, userId), gte(dailySummaries.reviewCount, STREAK_REVIEW_COUNT)),
     );
-  const streak = calculateStreakRecord(qualifyingDays);
-  await transaction.update(users).set(streak).where(eq(users.id, userId));
-  return streak;
+  await transaction
+    .update(users)
+    .set(calculateStreakRecord(qualifyingDays))
+    .where(eq(users.id, userId));
+}
+
+/**
+ * Brings streak, level-ups and achievements in line with the stored totals, dated `at`. A repeated
+ * call changes nothing. `extraStatistics` are those that the totals do not show.
+ */
+export async function updateMilestones(
+  transaction: Transaction,
+  userId: string,
+  at: Date,
+  extraStatistics: Partial<AchievementStatistics> = {},
+): Promise<void> {
+  const [user] = await transaction
+    .select({ xp: users.xp })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for('no key update');
+  if (!user) return;
+  await updateStreak(transaction, userId);
+  await recordLevelUps(transaction, userId, user.xp, at);
+  const statistics = await readAchievementStatistics(transaction, userId);
+  await evaluateAchievements(transaction, userId, { ...statistics, ...extraStatistics }, at);
 }
 
 export async function recordDeckCreated(
@@ -63,7 +90,7 @@ async function addXp(
   addedXp: number,
   at: Date,
 ): Promise<void> {
-  const { xp, syncVersion, timezone } = getOnlyRow(
+  const { syncVersion, timezone } = getOnlyRow(
     await transaction
       .update(users)
       .set({ xp: sql`${users.xp} + ${addedXp}`, syncVersion: sql`${users.syncVersion} + 1` })
@@ -77,8 +104,6 @@ async function addXp(
       target: [dailySummaries.userId, dailySummaries.date],
       set: { xp: sql`${dailySummaries.xp} + ${addedXp}`, version: syncVersion },
     });
-  await recordLevelUps(transaction, userId, { previousXp: xp - addedXp, xp }, at);
-  await evaluateAchievements(transaction, userId, { level: calculateLevel(xp) }, at);
 }
 
 /**
@@ -97,8 +122,6 @@ export async function recordSourceReady(
     .returning();
   const awardedXp = awards.length > 0 ? DECK_GENERATION_XP : 0;
   if (awardedXp > 0) await addXp(transaction, userId, awardedXp, at);
-
-  const sourceKindCount = await countSourceKinds(transaction, userId);
-  await evaluateAchievements(transaction, userId, { sourceKindCount }, at);
+  await updateMilestones(transaction, userId, at);
   return awardedXp;
 }

@@ -20,9 +20,7 @@ export const reviewRoutes: Routing = {
       const cursor = decodeCursor(input.cursor);
       const receivedLogs = input.logs.map((log) => ({ ...log, at: Date.parse(log.at) }));
       const logs = normalizeLogs(receivedLogs, now.getTime());
-      if (logs.length > 0) {
-        await database.transaction((transaction) => recordReviews(transaction, userId, logs, now));
-      }
+      await recordReviews(database, userId, logs, now);
       return pullChanges(database, userId, cursor, logs);
     },
   }),

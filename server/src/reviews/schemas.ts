@@ -104,7 +104,7 @@ export const syncPageSchema = z
     dailySummaries: z.array(dailySummarySchema),
     achievements: z
       .array(z.object({ code: z.enum(ACHIEVEMENT_CODES), unlockedAt: storedTimeSchema }))
-      .describe('Every achievement that the user has unlocked'),
+      .describe('Every unlocked achievement when one is new since `cursor`; otherwise empty'),
     cursor: z.string(),
     hasMore: z.boolean().describe('True when another request with `cursor` returns more changes'),
   })

@@ -5,6 +5,7 @@ import { buildDeckStudiedCondition } from '../access/decks';
 import type { Queryable } from '../database/client';
 import { defineNamedQuery } from '../database/named-query';
 import { ApiError } from '../http/api-error';
+import type { SyncCursor } from './cursor';
 import type { SyncPage } from './schemas';
 
 export const PAGE_SIZE = 500;
@@ -12,6 +13,8 @@ export const PAGE_SIZE = 500;
 type Versioned<Name extends keyof SyncPage> = (Extract<SyncPage[Name], unknown[]>[number] & {
   version: number;
 })[];
+
+type Values = SyncCursor & { userId: string };
 
 export interface UserRows {
   reviewStates: Versioned<'reviewStates'>;
@@ -25,7 +28,11 @@ export interface UserChanges extends UserRows {
   achievements: SyncPage['achievements'];
 }
 
-const userId = sql`${sql.placeholder('userId')}::uuid`;
+// A subquery hides a parameter's value from the planner. PostgreSQL then keeps one generic plan
+// instead of planning each call, which takes longer than running it.
+const userId = sql`(SELECT ${sql.placeholder('userId')}::uuid)`;
+const afterVersion = sql`(SELECT ${sql.placeholder('userVersion')}::integer)`;
+const achievementCount = sql`(SELECT ${sql.placeholder('achievementCount')}::integer)`;
 
 function formatTimestamp(column: string): SQL {
   return sql.raw(`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`);
@@ -52,10 +59,10 @@ function selectUserRows(cardFilter: SQL, dateFilter: SQL): SQL {
 }
 
 // WITH TIES ends a page between two versions, never inside one.
-const nextPageFilter = sql`version > ${sql.placeholder('afterVersion')}
+const nextPageFilter = sql`version > ${afterVersion}
   ORDER BY version FETCH FIRST ${sql.raw(String(PAGE_SIZE))} ROWS WITH TIES`;
 
-const queryUserChanges = defineNamedQuery<{ userId: string; afterVersion: number }, UserChanges>(
+const queryUserChanges = defineNamedQuery<Values, UserChanges>(
   'read_user_changes',
   sql`SELECT sync_version AS "syncVersion",
     ${aggregateRows(sql`
@@ -65,7 +72,8 @@ const queryUserChanges = defineNamedQuery<{ userId: string; afterVersion: number
       FROM decks WHERE ${buildDeckStudiedCondition(userId)}`)} AS decks,
     ${aggregateRows(sql`
       SELECT code, ${formatTimestamp('unlocked_at')} AS "unlockedAt"
-      FROM user_achievements WHERE user_id = ${userId}`)} AS achievements,
+      FROM user_achievements WHERE user_id = ${userId}
+        AND (SELECT count(*) FROM user_achievements WHERE user_id = ${userId}) > ${achievementCount}`)} AS achievements,
     ${selectUserRows(nextPageFilter, nextPageFilter)}
   FROM users WHERE id = ${userId}`,
 );
@@ -83,10 +91,7 @@ export const queryUserRows = defineNamedQuery<
 );
 
 /** One statement, and so one snapshot: `syncVersion` covers exactly the rows that were visible. */
-export async function readUserChanges(
-  database: Queryable,
-  values: { userId: string; afterVersion: number },
-): Promise<UserChanges> {
+export async function readUserChanges(database: Queryable, values: Values): Promise<UserChanges> {
   const [changes] = await queryUserChanges(database, values);
   if (!changes) throw new ApiError('unauthenticated', `User ${values.userId} does not exist`);
   return changes;

@@ -7,16 +7,20 @@ import {
 import { sql } from 'drizzle-orm';
 
 import { buildDeckVisibleCondition } from '../access/decks';
-import type { Transaction } from '../database/client';
+import type { Queryable } from '../database/client';
 import { defineNamedQuery } from '../database/named-query';
+import { buildMasteredCardCount } from './achievements';
 import type { ReviewLog } from './review-log';
 
-interface WriteResult {
-  xp: number;
+export interface WriteResult {
+  addedLogCount: number;
   addedXp: number;
+  xp: number;
   reviewCount: number;
   /** True when a date reached the number of reviews that counts for the streak. */
   hasNewQualifyingDate: boolean;
+  /** The count from before the batch; 0 when no log of the batch is of a mastered card. */
+  previousMasteredCount: number;
   unlockedCodes: AchievementCode[];
 }
 
@@ -48,12 +52,12 @@ const queryWriteLogs = defineNamedQuery<{ userId: string; logs: string }, WriteR
     ) AS deck_id
     FROM batch JOIN inserted USING (id)
   ), added AS (
-    SELECT count(*) AS review_count, sum(xp)::integer AS xp FROM new_logs
+    SELECT count(*)::integer AS review_count, sum(xp)::integer AS xp FROM new_logs
   ), account AS (
     UPDATE users SET sync_version = sync_version + 1, xp = users.xp + added.xp,
       review_count = users.review_count + added.review_count
     FROM added WHERE id = ${userId} AND added.review_count > 0
-    RETURNING sync_version AS version, users.xp, added.xp AS added_xp, users.review_count
+    RETURNING sync_version AS version, users.xp, users.review_count
   ), states AS (
     INSERT INTO review_states AS stored (user_id, card_id, deck_id, state, ease, interval_days,
       due_at, reps, lapses, last_result, last_reviewed_at, last_log_id, version)
@@ -87,14 +91,17 @@ const queryWriteLogs = defineNamedQuery<{ userId: string; logs: string }, WriteR
     RETURNING review_count,
       review_count - (SELECT count(*) FROM new_logs WHERE date = stored.date) AS previous_count
   )
-  SELECT xp, added_xp AS "addedXp", review_count AS "reviewCount",
+  SELECT added.review_count AS "addedLogCount", added.xp AS "addedXp", account.xp,
+    account.review_count AS "reviewCount",
+    CASE WHEN EXISTS (SELECT FROM batch WHERE state = 'mastered')
+      THEN ${buildMasteredCardCount(userId)} ELSE 0 END AS "previousMasteredCount",
     EXISTS (
       SELECT FROM days
       WHERE previous_count < ${STREAK_REVIEW_COUNT} AND review_count >= ${STREAK_REVIEW_COUNT}
     ) AS "hasNewQualifyingDate",
     (SELECT coalesce(json_agg(code), '[]') FROM user_achievements WHERE user_id = ${userId})
       AS "unlockedCodes"
-  FROM account`,
+  FROM account, added`,
 );
 
 function toBatchRow(log: ReviewLog): Record<string, string | number> {
@@ -126,11 +133,11 @@ function toBatchRow(log: ReviewLog): Record<string, string | number> {
  * and user's totals, in one statement. Returns undefined when every log was already stored.
  */
 export async function writeLogs(
-  transaction: Transaction,
+  database: Queryable,
   ownerId: string,
   logs: readonly ReviewLog[],
 ): Promise<WriteResult | undefined> {
   const values = { userId: ownerId, logs: JSON.stringify(logs.map(toBatchRow)) };
-  const [result] = await queryWriteLogs(transaction, values);
+  const [result] = await queryWriteLogs(database, values);
   return result;
 }
