@@ -34,7 +34,7 @@ function PodiumStep({ entry, rank }: StepProps): ReactElement {
           <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
             {entry.name}
           </Text>
-          <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
+          <Text variant="caption" color={colors.textSecondary} align="center">
             {entry.score}
           </Text>
         </>

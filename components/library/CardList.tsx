@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QueryContent, RowGroupItem, SkeletonRows } from '@/components/ui';
@@ -36,6 +36,7 @@ export function CardList({
   const cards = (filter && query.data) ?? [];
 
   function openCard(card: CardListEntry): void {
+    Keyboard.dismiss();
     setSelectedCard(card);
     setIsSheetVisible(true);
   }

@@ -3,9 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { FittedTitle, IconTile, Panel, PressableScale, Tag, Text } from '@/components/ui';
+import { FittedTitle, Icon, IconTile, Panel, PressableScale, Tag, Text } from '@/components/ui';
 import { colors, deckColors, sizes, spacing } from '@/constants/theme';
 import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
+import { useAccount } from '@/hooks/useAccount';
 
 import { MasteryRing } from './MasteryRing';
 
@@ -30,6 +31,7 @@ function DeckStatus({ deck }: { deck: LocalDeck }): ReactElement | null {
 
 export function DeckTile({ deck }: { deck: LocalDeck }): ReactElement {
   const { t } = useTranslation();
+  const { userId } = useAccount();
   const isCompact = useWindowDimensions().width < sizes.compactWindowWidth;
   const color = deckColors[deck.color];
   return (
@@ -46,9 +48,14 @@ export function DeckTile({ deck }: { deck: LocalDeck }): ReactElement {
           {deck.title}
         </FittedTitle>
         <View style={styles.counts}>
-          <Text variant="caption" color={colors.textSecondary}>
-            {t('library.cardCount', { count: deck.cardCount })}
-          </Text>
+          <View style={styles.cardCount}>
+            {deck.ownerId !== userId && (
+              <Icon name="group" size={16} color={colors.textSecondary} />
+            )}
+            <Text variant="caption" color={colors.textSecondary}>
+              {t('library.cardCount', { count: deck.cardCount })}
+            </Text>
+          </View>
           <DeckStatus deck={deck} />
         </View>
       </Panel>
@@ -66,6 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingBottom: spacing.md,
   },
+  cardCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   counts: {
     minHeight: 24,
     flexDirection: 'row',

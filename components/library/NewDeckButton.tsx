@@ -17,8 +17,13 @@ export function NewDeckButton(): ReactElement {
   const [deckId, setDeckId] = useState(randomUUID);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openCreatedDeck(): void {
+  function closeSheet(): void {
     setIsSheetVisible(false);
+    createDeck.reset();
+  }
+
+  function openCreatedDeck(): void {
+    closeSheet();
     setDeckId(randomUUID());
     router.push(`/decks/${deckId}`);
   }
@@ -32,8 +37,9 @@ export function NewDeckButton(): ReactElement {
         onPress={() => setIsSheetVisible(true)}
       />
       <DeckDetailsSheet
+        key={deckId}
         isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+        onClose={closeSheet}
         title={t('library.details.newTitle')}
         submitLabel={t('library.details.create')}
         initialDetails={INITIAL_DETAILS}

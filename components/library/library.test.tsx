@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createApiFake, type ApiFake } from '@/test/api-fake';
 import { buildSyncedCard, buildSyncedDeck, buildSyncedReviewState } from '@/test/local-data';
@@ -45,7 +45,7 @@ describe('Library', () => {
   it('finds a card by its answer while offline', async () => {
     const { fake } = await openScreen('/library');
     await screen.findByText('Cell Biology');
-    fake.setOnline(false);
+    act(() => fake.setOnline(false));
 
     await typeInto('Search decks and cards', 'golgi app');
 
@@ -159,7 +159,7 @@ describe('Card Editor', () => {
   it('keeps the draft when saving offline', async () => {
     const { fake } = await openEditor();
     await typeInto('Question', 'Where are proteins sorted?');
-    fake.setOnline(false);
+    act(() => fake.setOnline(false));
 
     await pressButton('Save');
 
@@ -171,7 +171,7 @@ describe('Card Editor', () => {
     await openEditor();
     await typeInto('Question', 'Where are proteins sorted?');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+    await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

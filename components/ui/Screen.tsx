@@ -1,9 +1,10 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, sizes, spacing, withOpacity } from '@/constants/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -24,6 +25,9 @@ interface Props extends ScreenHeaderProps {
   children?: ReactNode;
 }
 
+/** Softens the edge where the content scrolls under the footer. */
+const FADE_COLORS = [withOpacity(colors.background, 0), colors.background] as const;
+
 export function Screen({
   banner,
   footer,
@@ -39,7 +43,7 @@ export function Screen({
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = Math.max(insets.bottom, spacing.lg);
-  const contentPadding = { paddingBottom: footer ? spacing.sm : bottomPadding };
+  const contentPadding = { paddingBottom: footer ? spacing.md : bottomPadding };
   const hasHeader = Object.values(headerProps).some(Boolean);
 
   return (
@@ -68,6 +72,7 @@ export function Screen({
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={[styles.footer, { paddingBottom: bottomPadding }]}
             >
+              {isScrollable && <LinearGradient colors={FADE_COLORS} style={styles.fade} />}
               {footer}
             </View>
           </KeyboardStickyView>
@@ -88,5 +93,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     backgroundColor: colors.background,
+  },
+  fade: {
+    position: 'absolute',
+    top: -spacing.md,
+    left: 0,
+    right: 0,
+    height: spacing.md,
+    pointerEvents: 'none',
   },
 });

@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -42,7 +43,7 @@ export function Toast({ content, onDismiss }: Props): ReactElement {
   }, [content, visibleFraction]);
 
   return (
-    <View style={[styles.container, { bottom }]}>
+    <KeyboardStickyView style={[styles.container, { bottom }]}>
       <Animated.View role="alert" style={[styles.toast, !action && styles.inert, animatedStyle]}>
         {tone && <Icon {...TONE_ICONS[tone]} />}
         <Text style={styles.message}>{message}</Text>
@@ -56,7 +57,7 @@ export function Toast({ content, onDismiss }: Props): ReactElement {
           />
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 

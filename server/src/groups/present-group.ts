@@ -1,6 +1,7 @@
-import { and, desc, eq, inArray, or, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { buildMemberFiguresVisibleCondition, invitationVisibleCondition } from '../access/groups';
+import { cards } from '../cards/tables';
 import { conversations } from '../chat/tables';
 import type { Queryable } from '../database/client';
 import { getOnlyRow } from '../database/rows';
@@ -53,6 +54,35 @@ async function readLeaderboard(
   );
 }
 
+type Learner = Group['decks'][number]['learners'][number] & { deckId: string };
+
+/** Review states are reached through the decks' cards, so members' other decks are never read. */
+async function readLearners(
+  database: Queryable,
+  groupId: string,
+  userIds: string[],
+): Promise<Learner[]> {
+  if (userIds.length === 0) return [];
+  const { rows } = await database.execute<Pick<Learner, keyof Learner>>(sql`
+    WITH shared AS (SELECT deck_id FROM ${groupDecks} WHERE group_id = ${groupId}),
+    learner AS (
+      SELECT deck_id, user_id FROM shared JOIN ${deckSubscriptions} USING (deck_id)
+      UNION
+      SELECT deck_id, owner_id FROM shared JOIN ${decks} ON id = deck_id),
+    progress AS (
+      SELECT shared.deck_id, user_id, count(*) AS seen_count,
+        count(*) FILTER (WHERE state = 'mastered') AS mastered_count
+      FROM shared JOIN ${cards} AS card USING (deck_id) JOIN ${reviewStates} ON card_id = card.id
+      WHERE user_id IN ${userIds}
+      GROUP BY shared.deck_id, user_id)
+    SELECT deck_id AS "deckId", user_id AS "userId", coalesce(seen_count, 0)::int AS "seenCount",
+      coalesce(mastered_count, 0)::int AS "masteredCount"
+    FROM learner LEFT JOIN progress USING (deck_id, user_id)
+    WHERE user_id IN ${userIds}
+    ORDER BY "masteredCount" DESC, "seenCount" DESC, user_id`);
+  return rows;
+}
+
 async function readSharedDecks(
   database: Queryable,
   groupId: string,
@@ -65,30 +95,7 @@ async function readSharedDecks(
     .where(eq(groupDecks.groupId, groupId))
     .orderBy(groupDecks.attachedAt, decks.id);
 
-  const seenCount = sql<number>`count(${reviewStates.cardId})::int`;
-  const masteredCount = sql<number>`count(*) FILTER (WHERE ${reviewStates.state} = 'mastered')::int`;
-  const learners = await database
-    .select({ deckId: decks.id, userId: users.id, seenCount, masteredCount })
-    .from(groupDecks)
-    .innerJoin(decks, eq(decks.id, groupDecks.deckId))
-    .innerJoin(users, inArray(users.id, visibleUserIds))
-    .leftJoin(
-      deckSubscriptions,
-      and(eq(deckSubscriptions.deckId, decks.id), eq(deckSubscriptions.userId, users.id)),
-    )
-    .leftJoin(
-      reviewStates,
-      and(eq(reviewStates.deckId, decks.id), eq(reviewStates.userId, users.id)),
-    )
-    .where(
-      and(
-        eq(groupDecks.groupId, groupId),
-        or(eq(decks.ownerId, users.id), isNotNull(deckSubscriptions.userId)),
-      ),
-    )
-    .groupBy(decks.id, users.id)
-    .orderBy(desc(masteredCount), desc(seenCount), users.id);
-
+  const learners = await readLearners(database, groupId, visibleUserIds);
   return sharedDecks.map(({ deck }) => ({
     ...deck,
     learners: learners.filter((learner) => learner.deckId === deck.id),

@@ -15,6 +15,7 @@ import type { ServerContext } from '../context';
 import type { Transaction } from '../database/client';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { consumeRateLimit } from '../rate-limits/rate-limiter';
 import { addMember, deleteInvitation, inviteUser, removeMember } from './membership';
 import { presentGroup } from './present-group';
 import {
@@ -111,6 +112,7 @@ export const groupRoutes: Routing = {
     input: idInputSchema.extend({ handle: handleSchema }),
     output: groupSchema,
     handler: async ({ input, ctx }) => {
+      await consumeRateLimit(ctx, 'groupInvitation', ctx.userId);
       await changeGroup(ctx, input.id, async (transaction, group) => {
         requireGroupOwner(ctx.userId, group);
         await inviteUser(transaction, group, input.handle, ctx.getNow());

@@ -22,6 +22,7 @@ export const RATE_LIMITS = {
   message: { points: 120, duration: MINUTE },
   liveSessionStart: { points: 10, duration: MINUTE },
   liveCommand: { points: 120, duration: MINUTE },
+  groupInvitation: { points: 200, duration: HOUR },
   report: { points: 20, duration: HOUR },
 } as const;
 
