@@ -45,7 +45,7 @@ export function Composer({ conversationId, onSend }: Props): ReactElement {
         maxLength={MAX_MESSAGE_LENGTH}
         value={draft}
         onChangeText={setDraft}
-        style={[styles.input, draft === '' && styles.emptyInput]}
+        style={styles.input}
       />
       <IconButton
         icon="arrowUp"
@@ -87,6 +87,4 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  // iOS keeps the grown height after the text is cleared from code.
-  emptyInput: { height: sizes.touchTarget },
 });

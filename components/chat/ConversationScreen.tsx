@@ -36,7 +36,7 @@ interface BodyProps {
 
 function ConversationBody({ conversation, messagesQuery }: BodyProps): ReactElement {
   const { t } = useTranslation();
-  const outbox = useOutbox(conversation.id);
+  const outbox = useOutbox(conversation.id, messagesQuery.data ?? []);
   useMarkRead(conversation, messagesQuery.data?.[0]?.sequence ?? 0);
   return (
     <>

@@ -24,21 +24,18 @@ export function buildChatItems(
   outboxEntries: OutboxEntry[],
   ownUserId: string,
 ): ChatItem[] {
-  const storedIds = new Set(messages.map((message) => message.id));
-  const unsentItems = outboxEntries
-    .filter((entry) => !storedIds.has(entry.message.id))
-    .map((entry): ChatItem => ({
-      text: null,
-      deckId: null,
-      ...entry.message,
-      liveSessionId: null,
-      sender: null,
-      time: entry.createdAt,
-      isOwn: true,
-      isFirstOfSender: false,
-      status: entry.isFailed ? 'failed' : 'sending',
-      outboxEntry: entry,
-    }));
+  const unsentItems = outboxEntries.map((entry): ChatItem => ({
+    text: null,
+    deckId: null,
+    ...entry.message,
+    liveSessionId: null,
+    sender: null,
+    time: entry.createdAt,
+    isOwn: true,
+    isFirstOfSender: false,
+    status: entry.isFailed ? 'failed' : 'sending',
+    outboxEntry: entry,
+  }));
   const storedItems = messages.map((message, index): ChatItem => {
     const isOwn = message.senderId === ownUserId;
     const isNewest = index === 0 && unsentItems.length === 0;

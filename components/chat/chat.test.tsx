@@ -5,6 +5,7 @@ import type { Schemas } from '@/services/api/types';
 import { type ApiFake, createApiFake, FakeApiError } from '@/test/api-fake';
 import { buildConversation, buildMessage } from '@/test/api-fake/chat';
 import { advanceTime, renderApp } from '@/test/render-app';
+import { pressButton, typeInto } from '@/test/user-actions';
 
 const CHAT_URL = '/chats/conversation-1';
 
@@ -20,13 +21,8 @@ function createChatFake(
   return fake;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(10);
-}
-
 async function sendText(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  await typeInto('Message', text);
   await pressButton('Send');
 }
 
@@ -138,7 +134,7 @@ describe('conversation', () => {
 
     await renderApp({ fake, initialUrl: CHAT_URL });
 
-    expect(await screen.findByText(/friends/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^This deck is for its owner.s friends/)).toBeOnTheScreen();
     expect(screen.queryByText('Open deck')).not.toBeOnTheScreen();
   });
 

@@ -6,7 +6,7 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { ConnectionPill } from '@/components/chat/ConnectionPill';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { IconTile, Panel, Screen, SectionHeader, Text } from '@/components/ui';
+import { FittedTitle, IconTile, Panel, Screen, SectionHeader, Text } from '@/components/ui';
 import { colors, deckColors, radii, spacing } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import type { Schemas } from '@/services/api/types';
@@ -31,9 +31,9 @@ export function LiveLobby({ session }: { session: Schemas['LiveSession'] }): Rea
       <Panel tint={color} radius={radii.card} style={styles.deck}>
         <IconTile icon={session.deckIcon} color={color} size={72} />
         <View style={styles.titles}>
-          <Text variant="title" role="heading" align="center">
+          <FittedTitle variant="title" role="heading" align="center">
             {session.deckTitle}
-          </Text>
+          </FittedTitle>
           <Text color={color} align="center">
             {t('live.lobby.summary', { groupName: session.groupName, cardCount })}
           </Text>

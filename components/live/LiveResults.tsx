@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ChatAvatar } from '@/components/chat/ChatAvatar';
+import { Podium, type PodiumEntry } from '@/components/groups/Podium';
 import {
   Button,
-  Icon,
-  IconTile,
   Panel,
   Row,
   RowGroup,
@@ -35,6 +34,15 @@ function WinnerPanel({ session }: Props): ReactElement {
   const winner = session.scores.find((score) => score.correctCount > 0);
   const ownScore = session.scores.find((score) => score.userId === userId);
 
+  function listPodiumEntries(): PodiumEntry[] {
+    return session.scores.flatMap(({ userId: scorerId, rank, correctCount }) => {
+      const person = findPerson(session, scorerId);
+      if (!person || correctCount === 0) return [];
+      const name = getParticipantName(t, session, scorerId, userId);
+      return [{ person, name, rank, score: t('live.results.correctCount', { correctCount }) }];
+    });
+  }
+
   function getTitle(): string {
     if (!winner) return t('live.results.noWinner');
     if (ownScore?.rank === 1) return t('live.results.won');
@@ -45,16 +53,6 @@ function WinnerPanel({ session }: Props): ReactElement {
 
   return (
     <Panel tint={winner && colors.warning} radius={radii.card} style={styles.winnerPanel}>
-      <View style={styles.winner}>
-        {winner ? (
-          <>
-            <Icon name="crown" size={32} color={colors.warning} />
-            <ChatAvatar person={findPerson(session, winner.userId)} size={80} />
-          </>
-        ) : (
-          <IconTile icon="live" color={colors.textSecondary} size={80} isRound />
-        )}
-      </View>
       <View>
         <Text variant="title" role="heading" align="center">
           {getTitle()}
@@ -63,6 +61,7 @@ function WinnerPanel({ session }: Props): ReactElement {
           {session.deckTitle}
         </Text>
       </View>
+      {winner && <Podium entries={listPodiumEntries()} />}
       {ownScore && (
         <StatRow
           stats={[
@@ -137,6 +136,5 @@ export function LiveResults({ session }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   winnerPanel: { gap: spacing.lg, paddingVertical: spacing.xl },
-  winner: { alignItems: 'center' },
   rank: { minWidth: spacing.lg },
 });

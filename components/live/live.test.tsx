@@ -6,6 +6,7 @@ import { buildCurrentUser } from '@/test/api-fake/auth';
 import { CHAT_PARTNER } from '@/test/api-fake/chat';
 import { buildLiveSession } from '@/test/api-fake/live';
 import { advanceTime, renderApp } from '@/test/render-app';
+import { pressButton, typeInto } from '@/test/user-actions';
 
 const LIVE_URL = '/live/live-1';
 const SERVER_TIME = new Date('2027-03-01T10:00:00.000Z');
@@ -38,11 +39,6 @@ async function openQuestion(question = QUESTION, now?: Date): Promise<ApiFake> {
   await renderApp({ fake, initialUrl: LIVE_URL, now });
   await screen.findByText(question.prompt);
   return fake;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(10);
 }
 
 function listCommands(fake: ApiFake, command: string): unknown[] {
@@ -154,7 +150,7 @@ describe('question', () => {
   it('keeps a typed answer that could not be sent', async () => {
     const fake = await openQuestion({ ...QUESTION, options: [] });
     fake.fail('post', '/live-sessions/{id}/answers', new FakeApiError(500, 'internal_error'));
-    fireEvent.changeText(screen.getByLabelText('Type your answer'), 'nucleolus');
+    await typeInto('Type your answer', 'nucleolus');
 
     fireEvent(screen.getByLabelText('Type your answer'), 'submitEditing');
 

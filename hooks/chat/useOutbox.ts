@@ -1,5 +1,6 @@
 import { useMutation, useMutationState } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
 
 import { useLocalQuery } from '@/hooks/sync/useLocalQuery';
 import { useAccount } from '@/hooks/useAccount';
@@ -31,7 +32,7 @@ export interface Outbox {
 }
 
 /** Sends a conversation's messages in order. Each stays on the phone until the server has it. */
-export function useOutbox(conversationId: string): Outbox {
+export function useOutbox(conversationId: string, storedMessages: { id: string }[]): Outbox {
   const account = useAccount();
   const { api, database } = account;
   const { clock } = useServices();
@@ -62,12 +63,21 @@ export function useOutbox(conversationId: string): Outbox {
     },
   });
 
+  // A message whose response was lost turns up among the stored ones.
+  const storedIds = new Set(storedMessages.map(({ id }) => id));
+  const deliveredId = unsentMessages.find(({ message }) => storedIds.has(message.id))?.message.id;
+  useEffect(() => {
+    if (deliveredId) void deleteUnsentMessage(database, deliveredId);
+  }, [database, deliveredId]);
+
   return {
-    entries: unsentMessages.map((unsent) => {
-      const attempt = attempts.findLast(({ messageId }) => messageId === unsent.message.id);
-      const error = attempt?.error ?? null;
-      return { ...unsent, error, isFailed: !attempt || error !== null };
-    }),
+    entries: unsentMessages
+      .filter(({ message }) => !storedIds.has(message.id))
+      .map((unsent) => {
+        const attempt = attempts.findLast(({ messageId }) => messageId === unsent.message.id);
+        const error = attempt?.error ?? null;
+        return { ...unsent, error, isFailed: !attempt || error !== null };
+      }),
     sendMessage: (content) => mutate({ ...content, id: randomUUID(), conversationId }),
     retryMessage: mutate,
     discardMessage: (messageId) => void deleteUnsentMessage(database, messageId),

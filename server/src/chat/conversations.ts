@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, isNotNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import { canSendCondition, conversationMembers } from '../access/chat';
 import type { Queryable } from '../database/client';
@@ -47,6 +47,14 @@ export async function openDirectConversation(
     })
     .returning();
   return getOnlyRow(rows).id;
+}
+
+/** Deletes the direct conversations of which both accounts are deleted. */
+export async function deleteOrphanedConversations(database: Queryable): Promise<void> {
+  const { groupId, firstUserId, secondUserId } = conversations;
+  await database
+    .delete(conversations)
+    .where(and(isNull(groupId), isNull(firstUserId), isNull(secondUserId)));
 }
 
 async function selectConversations(

@@ -1,5 +1,6 @@
 import { subDays, subHours } from 'date-fns';
 
+import { deleteOrphanedConversations } from '../chat/conversations';
 import type { JobHandler } from '../jobs/job';
 import { deleteEndedLiveSessions } from '../live/queries';
 import { pruneEvents } from './event-log';
@@ -13,5 +14,6 @@ export const realtimePruneHandler: JobHandler = {
   async handleJob({ database, getNow }) {
     await pruneEvents(database, subHours(getNow(), EVENT_RETENTION_HOURS));
     await deleteEndedLiveSessions(database, subDays(getNow(), LIVE_SESSION_RETENTION_DAYS));
+    await deleteOrphanedConversations(database);
   },
 };
