@@ -4,6 +4,7 @@ const DRAG_HEIGHT_FRACTION = 0.7;
 /** A wheel event this soon after the previous one belongs to the same gesture. */
 const WHEEL_GESTURE_GAP_MS = 150;
 const MOUSE_POINTER_ID = 1;
+const MAX_CLICK_MOVEMENT = 18;
 
 type PagingDirection = 1 | -1;
 
@@ -47,9 +48,25 @@ function canScrollText(event: WheelEvent, direction: PagingDirection): boolean {
   });
 }
 
+/** A page follows a mouse drag, so the browser would end the drag with a click on its option. */
+function suppressClickAfterDrag(): void {
+  let pressY = 0;
+  addEventListener('pointerdown', (event) => (pressY = event.clientY), { capture: true });
+  addEventListener(
+    'click',
+    (event) => {
+      const isOnPager = event.target instanceof Element && event.target.closest(PAGER_SELECTOR);
+      const isDrag = event.detail > 0 && Math.abs(event.clientY - pressY) > MAX_CLICK_MOVEMENT;
+      if (isOnPager && isDrag) event.stopPropagation();
+    },
+    { capture: true },
+  );
+}
+
 /** Lets the mouse wheel and the arrow keys page the feed. */
 export function addFeedPagingInput(): void {
   let lastWheelTime = -Infinity;
+  suppressClickAfterDrag();
 
   addEventListener('wheel', (event) => {
     const isNewGesture = event.timeStamp - lastWheelTime > WHEEL_GESTURE_GAP_MS;

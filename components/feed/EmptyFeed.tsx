@@ -15,10 +15,12 @@ import {
   useGoBack,
 } from '@/components/ui';
 import { colors, sourceKindColors, spacing } from '@/constants/theme';
+import { openTab } from '@/hooks/feed/open-tab';
 import { useFeedContext } from '@/hooks/feed/useFeedContext';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { getErrorMessage } from '@/i18n/error-message';
+import { isApiError } from '@/lib/api-error';
 
 import { FeedSkeleton } from './FeedSkeleton';
 
@@ -66,6 +68,8 @@ export function EmptyFeed({ reason }: { reason: 'noCards' | 'allPaused' }): Reac
     if (!error) return <FeedSkeleton />;
     return (
       <ErrorState
+        icon={isApiError(error, 'offline') ? 'offline' : 'error'}
+        title={t('feed.empty.firstSyncFailed')}
         message={getErrorMessage(error)}
         isRetrying={isSyncing}
         onRetry={() => void syncNow()}
@@ -79,7 +83,7 @@ export function EmptyFeed({ reason }: { reason: 'noCards' | 'allPaused' }): Reac
         title={t('feed.empty.pausedTitle')}
         message={t('feed.empty.pausedMessage')}
         actionLabel={t('feed.empty.pausedAction')}
-        onAction={() => router.dismissTo('/library')}
+        onAction={() => openTab('/library')}
       />
     );
   }

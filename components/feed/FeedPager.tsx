@@ -98,7 +98,7 @@ const PagerCarousel = memo(function PagerCarousel({ pageHeight, carouselRef }: P
       onConfigurePanGesture={configurePanGesture}
       onScrollStart={Keyboard.dismiss}
       onSnapToItem={showPage}
-      style={StyleSheet.absoluteFill}
+      style={[styles.carousel, { height: pageHeight }]}
     />
   );
 });
@@ -129,4 +129,6 @@ export function FeedPager(): ReactElement {
 
 const styles = StyleSheet.create({
   pager: { flex: 1 },
+  // Out of the layout flow, so that its fixed height never keeps the pager from shrinking.
+  carousel: { position: 'absolute', width: '100%' },
 });

@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 
 import { Feed, feedScreenContentStyle } from './Feed';
 
 export function FeedScreen(): ReactElement {
   return (
-    <Screen isTab isScrollable={false} contentStyle={feedScreenContentStyle}>
+    <Screen
+      isTab
+      isScrollable={false}
+      contentStyle={[feedScreenContentStyle, { paddingTop: spacing.md }]}
+    >
       <Feed scope={{ deckId: null, mode: 'scheduled' }} />
     </Screen>
   );

@@ -12,7 +12,7 @@ export function FeedSkeleton(): ReactElement {
   return (
     <Panel
       accessible
-      aria-busy
+      role="progressbar"
       accessibilityLabel={t('common.loading')}
       radius={radii.card}
       style={styles.card}

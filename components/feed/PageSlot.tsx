@@ -29,8 +29,7 @@ function PageContent({ page, isCurrent }: { page: FeedPage; isCurrent: boolean }
   }
 }
 
-/** Renders the page at one pager index, and re-renders only when that page changes. */
-export const PageSlot = memo(function PageSlot({ index }: { index: number }): ReactElement | null {
+function PageAtIndex({ index }: { index: number }): ReactElement | null {
   const page = useFeedState((state) => selectPage(state, index));
   const isCurrent = useFeedState((state) => state.currentIndex === index);
   if (!page) return null;
@@ -43,7 +42,13 @@ export const PageSlot = memo(function PageSlot({ index }: { index: number }): Re
       <PageContent key={page.key} page={page} isCurrent={isCurrent} />
     </View>
   );
-});
+}
+
+/**
+ * Renders the page at one pager index, and re-renders only when that page changes. The comparison
+ * ignores the new `onLayout` prop that the carousel injects on each of its renders.
+ */
+export const PageSlot = memo(PageAtIndex, (previous, next) => previous.index === next.index);
 
 const styles = StyleSheet.create({
   slot: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useSessionStore } from '@/hooks/auth/useSessionStore';
@@ -7,6 +6,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { readReminderNotifications } from '@/services/feed/reminder-notifications';
 
+import { openTab } from './open-tab';
 import { useIsAppInForeground } from './useIsAppInForeground';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -57,7 +57,7 @@ export function useReminderSchedule(): void {
     reminderMinutesOfDay,
   ]);
 
-  useEffect(() => notifications.subscribeToTaps(() => router.dismissTo('/')), [notifications]);
+  useEffect(() => notifications.subscribeToTaps(() => openTab('/')), [notifications]);
 
   useEffect(
     () => () => {

@@ -41,6 +41,7 @@ export const feedMessages = {
     pausedAction: 'Open library',
     deckTitle: 'No cards to study',
     deckMessage: 'This deck is empty, or it is no longer in your library.',
+    firstSyncFailed: "Couldn't fetch your cards",
     failedMessage: "Your cards couldn't be read from this phone.",
   },
   weakSpotsTitle: 'Weak spots',
@@ -99,7 +100,7 @@ export const feedMessages = {
     undone: 'Answer undone. That card moved to the end.',
     alreadySent: 'That answer has already been sent.',
     saveFailed: "That couldn't be saved on this phone. Try again.",
-    lapsesTitle: 'Missed {{count}} times',
+    lapsesTitle: 'This one keeps slipping',
     lapsesMessage: 'A clearer wording often helps. Or take it out of your feed for now.',
   },
   excerpt: {
@@ -119,7 +120,7 @@ export const feedMessages = {
     open: 'Card options',
     edit: 'Edit card',
     suspend: 'Suspend card',
-    suspendDescription: 'Keeps it out of your feed until you bring it back',
+    suspendDescription: 'Hides it until you bring it back',
     delete: 'Delete card',
   },
   streakPage: {

@@ -118,6 +118,14 @@ const INITIAL_SCHEMA = `
     created_at INTEGER NOT NULL
   );
 
+  -- Derived from daily_contributions, so that an answer does not read the whole history.
+  CREATE TABLE streak_record (
+    streak_days INTEGER NOT NULL,
+    longest_streak_days INTEGER NOT NULL,
+    last_study_date TEXT
+  );
+  INSERT INTO streak_record VALUES (0, 0, NULL);
+
   CREATE TABLE sync_state (cursor TEXT, last_synced_at INTEGER);
   INSERT INTO sync_state DEFAULT VALUES;
 `;

@@ -3,6 +3,7 @@ import { summarizeReview, type ReviewResult, type ReviewState } from '@riffle/do
 import type { LocalDatabase } from './local-database';
 import { refreshReviewStates, type StoredReviewState } from './review-states';
 import type { SqliteConnection } from './sqlite-connection';
+import { refreshStreakRecord } from './totals';
 
 export interface ReviewLog {
   id: string;
@@ -84,6 +85,7 @@ export function rejectLogs(database: LocalDatabase, logs: readonly ReviewLog[]):
       await connection.runAsync('DELETE FROM achievements WHERE log_id = ?', [id]);
       await refreshReviewStates(connection, [cardId]);
     }
+    await refreshStreakRecord(connection);
     markChanged('outbox', 'totals', 'remoteSchedules');
   });
 }
@@ -92,5 +94,6 @@ export function rejectLogs(database: LocalDatabase, logs: readonly ReviewLog[]):
 export function restoreRejectedLogs(database: LocalDatabase): Promise<void> {
   return database.write(async (connection) => {
     await connection.runAsync("UPDATE outbox SET status = 'sent' WHERE status = 'rejected'", []);
+    await refreshStreakRecord(connection);
   });
 }

@@ -17,7 +17,7 @@ import type { ChangeTopic, LocalDatabase } from './local-database';
 import { insertLog, readUndoableLog, type ReviewLog } from './outbox';
 import { refreshReviewStates } from './review-states';
 import type { SqliteConnection } from './sqlite-connection';
-import { readDailySummary, readLifetimeTotals, readStreakRecord } from './totals';
+import { readDailySummary, readLifetimeTotals, refreshStreakRecord } from './totals';
 
 export interface ReviewOutcome {
   reviewState: ReviewState;
@@ -84,7 +84,7 @@ async function writeReview(connection: SqliteConnection, input: ReviewLog): Prom
   const { date, xp } = summarizeReview(log);
   const { totalXp, totalReviewCount } = await readLifetimeTotals(connection);
   const { reviewCount } = await readDailySummary(connection, date);
-  const streak = reviewCount === STREAK_REVIEW_COUNT ? await readStreakRecord(connection) : null;
+  const streak = reviewCount === STREAK_REVIEW_COUNT ? await refreshStreakRecord(connection) : null;
   const level = calculateLevel(totalXp);
   const statistics = {
     level,
@@ -109,6 +109,7 @@ async function deleteReview(connection: SqliteConnection, logId: string): Promis
   if (log?.id !== logId) return false;
   await connection.runAsync('DELETE FROM outbox WHERE id = ?', [logId]);
   await refreshReviewStates(connection, [log.cardId]);
+  await refreshStreakRecord(connection);
   return true;
 }
 

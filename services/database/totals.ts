@@ -55,13 +55,30 @@ export async function readLifetimeTotals(connection: SqliteConnection): Promise<
   return totals ?? { totalXp: 0, totalReviewCount: 0 };
 }
 
-export async function readStreakRecord(connection: SqliteConnection): Promise<StreakRecord> {
+/** Call it in every transaction that can make a date start or stop qualifying. */
+export async function refreshStreakRecord(connection: SqliteConnection): Promise<StreakRecord> {
   const qualifyingDays = await connection.getAllAsync<Pick<DailySummary, 'date' | 'reviewCount'>>(
     `SELECT date, sum(review_count) AS reviewCount FROM daily_contributions
      GROUP BY date HAVING reviewCount >= ?`,
     [STREAK_REVIEW_COUNT],
   );
-  return calculateStreakRecord(qualifyingDays);
+  const record = calculateStreakRecord(qualifyingDays);
+  await connection.runAsync(
+    'UPDATE streak_record SET streak_days = ?, longest_streak_days = ?, last_study_date = ?',
+    [record.streakDays, record.longestStreakDays, record.lastStudyDate],
+  );
+  return record;
+}
+
+export async function readStreakRecord(connection: SqliteConnection): Promise<StreakRecord> {
+  const [record] = await connection.getAllAsync<StreakRecord>(
+    `SELECT streak_days AS streakDays, longest_streak_days AS longestStreakDays,
+       last_study_date AS lastStudyDate
+     FROM streak_record`,
+    [],
+  );
+  if (!record) throw new Error('Table streak_record has no row');
+  return record;
 }
 
 export async function readStudyTotals(

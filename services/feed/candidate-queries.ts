@@ -49,19 +49,24 @@ export async function readDueCards(
   return { cards, totalCount: await readNumber(connection, countSql, [now, deckIds]) };
 }
 
-/** Returns the first new cards of each deck: enough for one deck to fill the daily limit. */
-export function readNewCards(
+/** Returns as many of each deck's first new cards as the rotation can take in one day. */
+export async function readNewCards(
   connection: SqliteConnection,
   { deckIds }: CandidateFilter,
 ): Promise<FeedCard[]> {
+  const newRowsOfDeck = `review_states WHERE ${IS_NEW} AND deck_id = deck.value`;
+  const deckCount = await readNumber(
+    connection,
+    `SELECT COUNT(*) AS value FROM json_each(?) AS deck WHERE EXISTS (SELECT 1 FROM ${newRowsOfDeck})`,
+    [deckIds],
+  );
+  // Every other deck gives at least one card, and one of this deck may be on screen already.
+  const limitPerDeck = Math.max(1, DAILY_NEW_CARD_LIMIT - (deckCount - 1)) + 1;
   return connection.getAllAsync<FeedCard>(
     `SELECT ${CARD_COLUMNS}, 'new' AS reason FROM json_each(?) AS deck
-     JOIN review_states ON card_id IN (
-       SELECT card_id FROM review_states WHERE ${IS_NEW} AND deck_id = deck.value
-       ORDER BY position LIMIT ?
-     )
+     JOIN review_states ON card_id IN (SELECT card_id FROM ${newRowsOfDeck} ORDER BY position LIMIT ?)
      ORDER BY deck.key, position`,
-    [deckIds, DAILY_NEW_CARD_LIMIT],
+    [deckIds, limitPerDeck],
   );
 }
 

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Button, Icon, Strong, Tag, Text, TextButton } from '@/components/ui';
 import { colors, sizes, spacing } from '@/constants/theme';
@@ -48,7 +49,7 @@ export function AnswerFeedback({ page, answer, isCurrent }: Props): ReactElement
   const canOverride = isUndoable && !isCorrect && answer.response.kind === 'text';
 
   return (
-    <View style={styles.feedback}>
+    <Animated.View entering={FadeIn} style={styles.feedback}>
       <View style={styles.row}>
         <Text
           variant="heading"
@@ -83,9 +84,7 @@ export function AnswerFeedback({ page, answer, isCurrent }: Props): ReactElement
           style={styles.override}
         />
       )}
-      {shouldOfferSuspension(answer.reviewState) && (
-        <LapseOffer page={page} lapseCount={answer.reviewState.lapses} />
-      )}
+      {shouldOfferSuspension(answer.reviewState) && <LapseOffer page={page} />}
       <ExcerptLink card={card} />
       <View style={[styles.row, styles.lastRow]}>
         <Icon name={isCorrect ? 'calendar' : 'refresh'} size={18} color={colors.textSecondary} />
@@ -101,7 +100,7 @@ export function AnswerFeedback({ page, answer, isCurrent }: Props): ReactElement
           />
         )}
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

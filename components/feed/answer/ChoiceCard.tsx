@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import { spacing } from '@/constants/theme';
 import type { CardPage } from '@/services/feed/feed-page';
@@ -28,12 +29,14 @@ export function ChoiceCard({
   onRespond,
 }: StudyCardProps): ReactElement {
   const { card, optionOrder, answer } = page;
+  // After a wrong answer the prompt moves up to make room for two options and the feedback.
+  const isMissed = answer?.result === 'again';
   return (
     <CardFrame color={color} header={header}>
       <CardScrollView>
         <PageFocusTarget
           isCurrent={isCurrent}
-          style={answer ? styles.answeredPrompt : styles.prompt}
+          style={isMissed ? styles.missedPrompt : styles.prompt}
         >
           <CardPrompt
             text={card.prompt}
@@ -42,18 +45,19 @@ export function ChoiceCard({
             clozeAnswer={answer ? card.answer : undefined}
           />
         </PageFocusTarget>
-        <View style={[styles.options, answer && styles.answeredOptions]}>
+        <View style={[styles.options, isMissed && styles.missedOptions]}>
           {optionOrder.map((optionIndex, displayIndex) => {
             const status = getOptionStatus(page, optionIndex);
             return (
               status && (
-                <OptionButton
-                  key={optionIndex}
-                  index={displayIndex}
-                  text={card.options[optionIndex] ?? ''}
-                  status={status}
-                  onPress={answer ? undefined : () => onRespond({ kind: 'option', optionIndex })}
-                />
+                <Animated.View key={optionIndex} layout={LinearTransition}>
+                  <OptionButton
+                    index={displayIndex}
+                    text={card.options[optionIndex] ?? ''}
+                    status={status}
+                    onPress={answer ? undefined : () => onRespond({ kind: 'option', optionIndex })}
+                  />
+                </Animated.View>
               )
             );
           })}
@@ -66,7 +70,7 @@ export function ChoiceCard({
 
 const styles = StyleSheet.create({
   prompt: { flexGrow: 1, justifyContent: 'center' },
-  answeredPrompt: { paddingBottom: spacing.xs },
+  missedPrompt: { paddingBottom: spacing.xs },
   options: { gap: 10 },
-  answeredOptions: { flexGrow: 1 },
+  missedOptions: { flexGrow: 1 },
 });

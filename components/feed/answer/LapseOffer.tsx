@@ -10,20 +10,14 @@ import { useAccount } from '@/hooks/useAccount';
 import type { CardPage } from '@/services/feed/feed-page';
 
 /** Offers to edit or suspend a card that keeps being missed. */
-export function LapseOffer({
-  page,
-  lapseCount,
-}: {
-  page: CardPage;
-  lapseCount: number;
-}): ReactElement {
+export function LapseOffer({ page }: { page: CardPage }): ReactElement {
   const { t } = useTranslation();
   const { setSuspended } = useCardActions();
   const isOwner = page.deck.ownerId === useAccount().userId;
   return (
     <Panel radius={radii.control} style={styles.offer}>
       <Text variant="bodyStrong" color={colors.warning}>
-        {t('feed.feedback.lapsesTitle', { count: lapseCount })}
+        {t('feed.feedback.lapsesTitle')}
       </Text>
       <Text variant="caption" color={colors.textSecondary}>
         {t('feed.feedback.lapsesMessage')}

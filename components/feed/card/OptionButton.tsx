@@ -21,6 +21,8 @@ const OPTION_LETTERS = 'ABCDE';
 
 export function OptionButton({ index, text, status, onPress, trailing }: Props): ReactElement {
   const { t } = useTranslation();
+  const isSelected = status === 'selected';
+  const textColor = status === 'dimmed' ? colors.textSecondary : colors.textPrimary;
   const labels: Partial<Record<OptionStatus, string>> = {
     correct: t('feed.card.optionCorrect', { text }),
     wrong: t('feed.card.optionWrong', { text }),
@@ -30,25 +32,30 @@ export function OptionButton({ index, text, status, onPress, trailing }: Props):
     <PressableScale
       testID="card-option"
       accessibilityLabel={labels[status] ?? text}
-      accessibilityState={{ selected: status === 'selected' }}
+      accessibilityState={{ selected: isSelected }}
       disabled={!onPress}
       onPress={onPress}
       style={[styles.option, styles[status]]}
     >
       {index !== undefined && (
-        <Text variant="captionStrong" color={colors.textSecondary} style={styles.letter}>
+        <Text
+          variant="captionStrong"
+          color={isSelected ? colors.onPrimary : colors.textSecondary}
+          style={styles.letter}
+        >
           {OPTION_LETTERS[index]}
         </Text>
       )}
       <Text
-        variant="option"
-        color={status === 'dimmed' ? colors.textSecondary : colors.textPrimary}
+        variant={isSelected ? 'optionStrong' : 'option'}
+        color={isSelected ? colors.onPrimary : textColor}
         isUserContent
         style={styles.text}
       >
         {text}
       </Text>
       {trailing}
+      {isSelected && <Icon name="lock" size={20} color={colors.onPrimary} />}
       {status === 'correct' && <Icon name="checkCircle" size={22} color={colors.success} />}
       {status === 'wrong' && <Icon name="closeCircle" size={22} color={colors.danger} />}
     </PressableScale>
@@ -68,7 +75,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   idle: { backgroundColor: colors.overlay },
-  selected: { backgroundColor: colors.track, borderColor: colors.primary },
+  selected: { backgroundColor: colors.primary },
   correct: { backgroundColor: withOpacity(colors.success, 0.12), borderColor: colors.success },
   wrong: { backgroundColor: withOpacity(colors.danger, 0.12), borderColor: colors.danger },
   dimmed: { backgroundColor: withOpacity(colors.primary, 0.03) },

@@ -5,6 +5,7 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NearestFriendRow } from '@/components/people/NearestFriendRow';
 import { Button, useErrorToast, useGoBack } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useFeedContext } from '@/hooks/feed/useFeedContext';
@@ -77,7 +78,7 @@ export function CaughtUpPage({ isCurrent }: { isCurrent: boolean }): ReactElemen
       isCurrent={isCurrent}
     >
       <TodayStats />
-      <ReminderOffer fallback={null} />
+      <ReminderOffer fallback={<NearestFriendRow />} />
       {outlook?.canStudyAhead && (
         <Button
           label={t('feed.summary.studyAhead')}

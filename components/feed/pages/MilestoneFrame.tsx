@@ -9,6 +9,7 @@ import { playHaptic } from '@/hooks/feed/haptics';
 import { CardFrame } from '../card/CardFrame';
 import { CardScrollView } from '../card/CardScrollView';
 import { PageFocusTarget } from '../PageFocusTarget';
+import { ConfettiBurst } from './ConfettiBurst';
 
 interface Props {
   color: string;
@@ -45,7 +46,10 @@ export function MilestoneFrame({
     <CardFrame glowColor={color}>
       <CardScrollView>
         <View style={styles.center}>
-          <Animated.View style={emblemStyle}>{emblem}</Animated.View>
+          <View>
+            {isCurrent && <ConfettiBurst />}
+            <Animated.View style={emblemStyle}>{emblem}</Animated.View>
+          </View>
           <PageFocusTarget isCurrent={isCurrent} style={styles.headline}>
             {headline}
           </PageFocusTarget>
