@@ -8,7 +8,7 @@ import { readCards, readDeckCards } from '@/services/database/cards';
 import { openLocalDatabase } from '@/services/database/local-database';
 import { readUndoableLog, type ReviewLog } from '@/services/database/outbox';
 import { recordReview, undoReview } from '@/services/database/reviews';
-import { readDailySummaries } from '@/services/database/totals';
+import { readDailySummaries, readStreakRecord } from '@/services/database/totals';
 import { deviceClock } from '@/services/device/clock';
 import { runSync } from '@/services/sync/run-sync';
 import { openTestConnection } from '@/test/sqlite-connection';
@@ -80,6 +80,7 @@ export async function createSimulatedPhone(token: string) {
       database.read(async (connection) => ({
         cards: await readDeckCards(connection, deckId),
         dailySummaries: await readDailySummaries(connection),
+        streak: await readStreakRecord(connection),
         achievements: await readAchievements(connection),
       })),
   };

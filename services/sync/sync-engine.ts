@@ -44,7 +44,7 @@ export function startSyncEngine(
   let holdTimer: ReturnType<typeof setTimeout> | undefined;
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function synchronize(): Promise<void> {
+  async function prepareAndRunSync(): Promise<void> {
     if (isReleaseRequested) {
       isReleaseRequested = false;
       releasedLogId = (await database.read(readUndoableLog))?.id ?? null;
@@ -77,7 +77,7 @@ export function startSyncEngine(
     syncTimer = undefined;
     activity.setState({ isSyncing: true });
     try {
-      await synchronize();
+      await prepareAndRunSync();
       failureCount = 0;
       activity.setState({ isSyncing: false, error: null });
     } catch (error) {
