@@ -9,6 +9,7 @@ type Canvas = Parameters<PDFPageProxy['render']>[0]['canvas'] & {
 /** The part of pdf.js's canvas factory for Node that is used here; pdf.js types it as `Object`. */
 interface CanvasFactory {
   create(width: number, height: number): { canvas: Canvas };
+  destroy(surface: { canvas: Canvas }): void;
 }
 
 /** About 220 dpi for an A4 page. */
@@ -26,11 +27,13 @@ export function renderPdfPage(input: {
     const page = await document.getPage(input.pageNumber);
     const { width, height } = page.getViewport({ scale: 1 });
     const viewport = page.getViewport({ scale: LONG_EDGE_PIXELS / Math.max(width, height) });
-    const { canvas } = (document.canvasFactory as CanvasFactory).create(
-      Math.ceil(viewport.width),
-      Math.ceil(viewport.height),
-    );
-    await page.render({ canvas, viewport }).promise;
-    return canvas.encode('png');
+    const canvasFactory = document.canvasFactory as CanvasFactory;
+    const surface = canvasFactory.create(Math.ceil(viewport.width), Math.ceil(viewport.height));
+    try {
+      await page.render({ canvas: surface.canvas, viewport }).promise;
+      return await surface.canvas.encode('png');
+    } finally {
+      canvasFactory.destroy(surface);
+    }
   });
 }

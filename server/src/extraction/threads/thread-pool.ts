@@ -22,29 +22,31 @@ interface ThreadPoolOptions {
   maxThreads: number;
   /** Lowers the threads' CPU priority on Linux, so that the API's event loop runs first. */
   niceIncrement: number;
-  timeoutMs: number;
-  /** Stops a task during which the process grows by more than this. */
-  maxMemoryGrowthBytes?: number;
 }
 
+/** Ends a task before its job expires. */
+const TASK_TIMEOUT_MS = 55_000;
 const IDLE_TIMEOUT_MS = 10_000;
 const MEMORY_CHECK_INTERVAL_MS = 50;
+const MAX_PROCESS_BYTES = 850 * 1024 * 1024;
+const MAX_TASK_GROWTH_BYTES = 500 * 1024 * 1024;
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 16 };
 
-/** A thread's heap limit does not cover buffers, such as a stream that a small PDF inflates. */
-function abortOnMemoryGrowth(controller: AbortController, maxBytes: number): NodeJS.Timeout {
-  const initialBytes = process.memoryUsage.rss();
+/**
+ * A thread's heap limit does not cover buffers, such as a stream that a small PDF inflates. So a
+ * task is stopped when the process is near its budget and most of that came during the task.
+ */
+function abortOnMemoryGrowth(controller: AbortController): NodeJS.Timeout {
+  const limitBytes = Math.max(MAX_PROCESS_BYTES, process.memoryUsage.rss() + MAX_TASK_GROWTH_BYTES);
   return setInterval(() => {
-    if (process.memoryUsage.rss() - initialBytes <= maxBytes) return;
-    const message = `Reading the file took more than ${maxBytes} bytes of memory`;
+    if (process.memoryUsage.rss() <= limitBytes) return;
+    const message = `Reading the file took more than ${MAX_TASK_GROWTH_BYTES} bytes of memory`;
     controller.abort(new ExtractionError('file_unreadable', message));
   }, MEMORY_CHECK_INTERVAL_MS);
 }
 
 export function createThreadPool<Tasks extends TaskTable>({
   moduleName,
-  timeoutMs,
-  maxMemoryGrowthBytes = Infinity,
   ...threadOptions
 }: ThreadPoolOptions): ThreadPool<Tasks> {
   let pool: Piscina<TaskRequest, TaskResponse> | undefined;
@@ -63,10 +65,10 @@ export function createThreadPool<Tasks extends TaskTable>({
 
   async function sendRequest(request: TaskRequest): Promise<TaskResponse> {
     const controller = new AbortController();
-    const memoryTimer = abortOnMemoryGrowth(controller, maxMemoryGrowthBytes);
+    const memoryTimer = abortOnMemoryGrowth(controller);
     const timeoutTimer = setTimeout(
-      () => controller.abort(new Error(`Task ${request.name} exceeded ${timeoutMs} ms`)),
-      timeoutMs,
+      () => controller.abort(new Error(`Task ${request.name} exceeded ${TASK_TIMEOUT_MS} ms`)),
+      TASK_TIMEOUT_MS,
     );
     try {
       return await getPool().run(request, { signal: controller.signal });

@@ -14,25 +14,24 @@ export interface ThreadPools {
 }
 
 export function createThreadPools(): ThreadPools {
-  const commonOptions = { maxThreads: WORKER_CONCURRENCY, timeoutMs: 55_000 };
+  const maxThreads = WORKER_CONCURRENCY;
   return {
     documents: createThreadPool({
-      ...commonOptions,
       moduleName: 'document-thread',
       minThreads: 0,
+      maxThreads,
       niceIncrement: 3,
-      maxMemoryGrowthBytes: 600 * 1024 * 1024,
     }),
     recognition: createThreadPool({
-      ...commonOptions,
       moduleName: 'recognition-thread',
       minThreads: 0,
+      maxThreads,
       niceIncrement: 6,
     }),
     generation: createThreadPool({
-      ...commonOptions,
       moduleName: 'generation-thread',
       minThreads: 1,
+      maxThreads,
       niceIncrement: 1,
     }),
   };

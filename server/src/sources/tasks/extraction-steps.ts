@@ -46,7 +46,7 @@ async function recognizePage(
   const image =
     source.kind === 'pdf'
       ? await withLocalCopy(storage, mediaKey, (filePath) =>
-          threadPools.documents.runTask('renderPdfPage', { filePath, pageNumber }),
+          threadPools.recognition.runTask('renderPdfPage', { filePath, pageNumber }),
         )
       : await storage.getBytes(mediaKey);
   const { lines, rejectedWordCount } = await contentProcessor.recognizeText(image);
