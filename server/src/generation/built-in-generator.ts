@@ -9,6 +9,9 @@ import { parseDocument } from './structure/parse-document';
 import { createConceptKeyResolver } from './text/abbreviations';
 import type { GenerateCards, GeneratedCard, GenerationRequest } from './types';
 
+/** In speech, a sentence with a lower score is narration, and no card is better than its card. */
+const MIN_SPEECH_SCORE = 0.55;
+
 function generateCards({ kind, text, attempt }: GenerationRequest): GeneratedCard[] {
   // The retry accepts several cards from one sentence, and clozes that lack distractors.
   const isRetry = attempt > 1;
@@ -18,7 +21,11 @@ function generateCards({ kind, text, attempt }: GenerationRequest): GeneratedCar
   const drafts = selectDrafts(
     candidates,
     (candidate) => writeVariants(candidate, termPool, material, isRetry),
-    { textLength: text.length, canShareSentence: isRetry },
+    {
+      textLength: text.length,
+      minScore: material.isSpeech ? MIN_SPEECH_SCORE : -Infinity,
+      canShareSentence: isRetry && !material.isSpeech,
+    },
   );
   return [...mixCardTypes(drafts)].map(([{ candidate }, card]) => ({
     ...card,

@@ -1,5 +1,5 @@
 import { isSelfContained, measureSpecificity } from '../grammar/context-dependence';
-import { compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
+import { compilePattern, hasMatch, matchAll, matchFirst } from '../grammar/token-pattern';
 import { isFiniteVerb, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 
@@ -11,31 +11,43 @@ const OPTIONAL_TAIL = compilePattern(`
   (?<! (, | —) (called | known as) WORD{1,4}) (?<tail> : | — | , (and (?= #PAST) | in which | which | for (example | instance) | such as | including | because | so | as | although | though | but | where | while
     | #ADVERB? #GERUND (?! , | and | or)))`);
 
-/** What is left of "The heart, which pumps blood, has four chambers" when it is cut too early. */
-const INTERRUPTED_SUBJECT = compilePattern('^ PHRASE OF_PHRASE* (, | —) WORD+ $');
+/** An opening that gives the setting. One with "if" or "when" restricts the claim, and stays. */
+const OPTIONAL_OPENING = compilePattern(
+  '^ (?<opening> (between | in (the | this | these | its) | as | since | because | although | after | at | during | #PAST | #GERUND) WORD+ ,) (?! #CONJUNCTION)',
+);
 
-function hasMainVerb(tokens: Token[]): boolean {
+/** A clause that was cut after its subject, inside "not only ... but", or soon after a colon. */
+const INTERRUPTED_CLAUSE = compilePattern(`
+  ^ PHRASE OF_PHRASE* (, | —) WORD+ $ | not (because | only | so much) ((?! but | as) ANY)* $ | : ((?! FINITE | #CONJUNCTION) ANY)* $`);
+
+function isCompleteClause(tokens: Token[]): boolean {
   const mainStart =
     tokens[0]?.tag === 'SUBORDINATOR' ? tokens.findIndex(({ word }) => word === ',') : 0;
-  return mainStart >= 0 && tokens.slice(mainStart).some(isFiniteVerb);
+  return (
+    mainStart >= 0 &&
+    tokens.at(-1)?.word !== ':' &&
+    tokens.slice(mainStart).some(isFiniteVerb) &&
+    renderTokens(tokens).length <= MAX_CLAUSE_LENGTH &&
+    !hasMatch(INTERRUPTED_CLAUSE, tokens) &&
+    isSelfContained(tokens)
+  );
 }
 
-/** Returns the longest self-contained start of the clause that fits a prompt and keeps `lastToken`. */
-export function shortenClause(tokens: Token[], lastToken?: Token): Token[] | null {
-  const minLength = tokens.findIndex((token) => token === lastToken) + 1;
+/** Returns the longest self-contained part of the clause that fits a prompt and has `keptTokens`. */
+export function shortenClause(tokens: Token[], keptTokens: Token[]): Token[] | null {
   const tailStarts = matchAll(OPTIONAL_TAIL, tokens).map(({ tail = [] }) =>
     tokens.findIndex((token) => token === tail[0]),
   );
-  const clause = [tokens.length, ...tailStarts.reverse()]
-    .filter((length) => length >= minLength)
-    .map((length) => tokens.slice(0, length))
-    .find((start) => renderTokens(start).length <= MAX_CLAUSE_LENGTH && isSelfContained(start));
-  return clause &&
-    hasMainVerb(clause) &&
-    !hasMatch(INTERRUPTED_SUBJECT, clause) &&
-    clause.at(-1)?.word !== ':'
-    ? clause
-    : null;
+  const openingLength = matchFirst(OPTIONAL_OPENING, tokens)?.opening?.length;
+  return (
+    [0, ...(openingLength ? [openingLength] : [])]
+      .flatMap((start) =>
+        [tokens.length, ...tailStarts.toReversed()].map((end) => tokens.slice(start, end)),
+      )
+      .find(
+        (part) => keptTokens.every((token) => part.includes(token)) && isCompleteClause(part),
+      ) ?? null
+  );
 }
 
 /** Splits the clause around `answer`, or returns null if the rest would not identify the answer. */
@@ -43,7 +55,7 @@ export function createCloze(
   tokens: Token[],
   answer: Token[],
 ): { before: string; after: string } | null {
-  const clause = shortenClause(tokens, answer.at(-1));
+  const clause = shortenClause(tokens, answer);
   const [first] = answer;
   if (!clause || !first) return null;
   const rest = clause.filter((token) => !answer.includes(token));

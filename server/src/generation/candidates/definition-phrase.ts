@@ -13,12 +13,14 @@ import { createWordSet } from '../text/words';
 import type { Term } from './types';
 
 const MIN_SPECIFICITY = 1.5;
-const MIN_MARKED_SPECIFICITY = 0.5;
+const MIN_MARKED_SPECIFICITY = 0.75;
 
 /** Where a defining phrase ends and a comment on it begins. */
 const COMMENT_START = compilePattern(`
   ^ (?<phrase> ANY{2,}?)
-  ( — | : | ; | , because | ,? (although | whereas) | ,? and (, #GERUND | #ADVERB? #BE)
+  ( — | : | ; | including (?= WORD{1,2} , WORD{1,2} ,) | and (remember | note) | , because | ,? (although | whereas) | ,? and (, #GERUND | #ADVERB? #BE | (it | they | he | she) FINITE | WORD{1,3} (refers | means) | here)
+  | (?<! (#RELATIVE | #SUBORDINATOR) ANY*) and #ARTICLE? MODIFIER* #NOUN #PRESENT
+  | (?<! , WORD{1,3}) , and ((?! #RELATIVE | #SUBORDINATOR) ANY){1,10} (#BE | #AUXILIARY | #PRESENT | (?<= #NAME | #NUMBER | #PRONOUN) #PAST)
   | , (such as | like | including | which | but | so | as | while | where | with | for (example | instance)
       | e.g. | i.e. | similar to | each | that is | #ADVERB (#PREPOSITION | #PAST | #GERUND) | #GERUND (?! , | and | or)
       | and (#AUXILIARY | #PRONOUN | #DEMONSTRATIVE | so) | #BE | #AUXILIARY) )`);
@@ -30,7 +32,7 @@ const DASH_INSERTION = compilePattern(
 /** The phrase was cut after a function word, or inside a relative clause that has no verb yet. */
 const INCOMPLETE_END = compilePattern(`
   (#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of) $
-  | (?<= FINITE | in) (that | which) (#PAST | (?! FINITE) WORD)* (?<= HEAD) (?<! HEAD #PAST WORD*) $`);
+  | (?<= FINITE | in) (that | which) (#PAST | (?! FINITE) WORD){2,} (?<= HEAD) (?<! HEAD #PAST WORD*) $`);
 
 /** A noun phrase that runs into a main verb is a clause. */
 const CLAUSE_START = compilePattern(`
@@ -52,6 +54,13 @@ const RELATIONAL_NOUNS = new Set(
   ].map(removeInflection),
 );
 
+const JUDGING_WORDS = createWordSet(`
+  also another characteristic critical less major many more no not one second significant third very vital`);
+
+/** "the last part of ...", "the only gas that ..." */
+const UNIQUE_MEMBER = compilePattern(`
+  ^ the (#ADJECTIVE? (part | step) (of | #LINK | in) | (only | first | second | third | last | main) COMPOUND (#RELATIVE | of | #LINK))`);
+
 /** After a comma, these sum up the whole clause: "He resigned, a move that ...". */
 const SUMMARIZING_NOUNS = createWordSet(`
   act action argument change claim continuation decision development effort event fact feat gesture
@@ -67,8 +76,11 @@ export function removeComment(tokens: Token[]): Token[] {
   return matchFirst(COMMENT_START, joinedTokens)?.phrase ?? joinedTokens;
 }
 
-function findHeadIndex(phrase: Token[]): number {
-  return phrase.findIndex((token, index) => isNoun(token) && !isNoun(phrase[index + 1]));
+export function findHeadIndex(phrase: Token[]): number {
+  return phrase.findIndex(
+    (token, index) =>
+      isNoun(token) && !isNoun(phrase[index + 1]) && phrase[index + 1]?.tag !== 'GENITIVE',
+  );
 }
 
 export function agreesInNumber(definition: Token[], term: Term): boolean {
@@ -104,16 +116,14 @@ export function isSummary(phrase: Token[]): boolean {
 /** Whether the phrase judges or relates its subject instead of saying what it is. */
 export function isComment(definition: Token[]): boolean {
   const headIndex = findHeadIndex(definition);
-  const modifiers = definition.slice(0, Math.max(headIndex, 0));
+  const head = removeInflection(definition[headIndex]?.word ?? '');
+  const isJudgement = (token: Token): boolean =>
+    JUDGING_WORDS.has(token.word) ||
+    (isSubjectiveAdjective(token) && (!canStartTerm(token) || headIndex === definition.length - 1));
   return (
-    RELATIONAL_NOUNS.has(removeInflection(definition[headIndex]?.word ?? '')) ||
-    modifiers.some(
-      (token) =>
-        (isSubjectiveAdjective(token) &&
-          (!canStartTerm(token) || headIndex === definition.length - 1)) ||
-        /^(?:not|no|very|another|also|more|less|many|one|third|second|significant|critical|major)$/.test(
-          token.word,
-        ),
-    )
+    (RELATIONAL_NOUNS.has(head) ||
+      definition[1]?.word === 'reason' ||
+      definition.slice(0, Math.max(headIndex, 0)).some(isJudgement)) &&
+    !hasMatch(UNIQUE_MEMBER, definition)
   );
 }

@@ -2,8 +2,10 @@ import { hasOutsideReference } from '../grammar/context-dependence';
 import { canBeVerb } from '../grammar/inflection';
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
+import type { Token } from '../grammar/types';
 import { isAbbreviationOf } from '../text/abbreviations';
 import { removeFinalPunctuation } from '../text/words';
+import { createDefinition } from './create-definition';
 import { extractDefinition, removeComment } from './definition-phrase';
 import type { Fact, Material, Term } from './types';
 
@@ -25,7 +27,7 @@ const PREDICATE_START = compilePattern(
 );
 
 /** Reads "produces two cells" as what the term does. */
-function readPredicate(description: string, material: Material): string | null {
+function readPredicate(description: string, material: Material): Token[] | null {
   const firstWord = description.split(' ')[0]?.toLowerCase() ?? '';
   // With a subject before it, the tagger recognizes "stores" as a verb.
   const predicate = removeComment(
@@ -34,14 +36,23 @@ function readPredicate(description: string, material: Material): string | null {
   const isPredicate =
     hasMatch(PREDICATE_START, predicate) &&
     (predicate[0]?.tag !== 'PRESENT' || canBeVerb(firstWord));
-  return isPredicate && !hasOutsideReference(predicate) ? renderTokens(predicate) : null;
+  return isPredicate && !hasOutsideReference(predicate) ? predicate : null;
 }
 
-function readDefinition(description: string, material: Material): string | null {
+function createStatement(term: Term, tokens: Token[]): Fact {
+  const predicate = renderTokens(tokens);
+  const subject = [term.article, term.text].filter(Boolean).join(' ');
+  const reverse =
+    tokens[0]?.tag === 'PRESENT'
+      ? { prompt: `What does ${subject} do?`, answer: `it ${predicate}` }
+      : null;
+  return { kind: 'statement', term, predicate, reverse };
+}
+
+function readDefinition(description: string, material: Material): Token[] | null {
   const tokens = material.tokenize(description);
   const isNounPhrase = hasMatch(NOUN_PHRASE_START, tokens) && !hasMatch(VERB_AFTER_PHRASE, tokens);
-  const definition = isNounPhrase && extractDefinition(tokens);
-  return definition ? renderTokens(definition) : null;
+  return isNounPhrase ? extractDefinition(tokens) : null;
 }
 
 /**
@@ -71,9 +82,9 @@ export function describeTerm(
     return { kind: 'open-question', prompt: `Give examples of ${term.text}.`, answer: description };
   }
   const predicate = readPredicate(description, material);
-  if (predicate) return { kind: 'statement', term, predicate, reverse: null };
+  if (predicate) return createStatement(term, predicate);
   const definition = readDefinition(description, material);
   return definition
-    ? { kind: 'definition', term, definition, qualifier: '', isPast: false, isUnambiguous: true }
+    ? createDefinition(term, definition)
     : { kind: 'description', term, description, topic };
 }

@@ -1,5 +1,6 @@
 import {
   hasOutsideReference,
+  isIllustration,
   isSelfContained,
   measureSpecificity,
 } from '../grammar/context-dependence';
@@ -7,10 +8,11 @@ import { compilePattern, matchFirst } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { joinPassages } from '../structure/split-sentences';
-import { containsPhrase } from '../text/contains-phrase';
+import { measureOverlap } from '../text/stems';
 import { formatSentence } from '../text/words';
 import { NAMED_TERM } from '../patterns/fragments';
-import { isTermLike, readCapturedTerm } from './terms';
+import { findSynonym } from './find-synonym';
+import { readCapturedTerm } from './terms';
 import type { Candidate, Fact, Material } from './types';
 
 const MIN_SPECIFICITY = 2.5;
@@ -18,17 +20,16 @@ const MAX_ANSWER_LENGTH = 280;
 
 const BACKWARD_NAMING = compilePattern(`
   ^ ( (?<subject> (this | these) PHRASE? (of PHRASE)?) (?<verb> #BE) #ADVERB* (CALLED | what (we | #PLURAL) call)
-    | (we | #PLURAL) #ADVERB? (call | refer to) (this | these) (#NOUN (?= as | #ARTICLE))? as? )
-  ${NAMED_TERM}`);
+    | (?<noun> (this | these) PHRASE) , (which (#BE | became | came to be))? #ADVERB* CALLED
+    | (we | #PLURAL) #ADVERB? (call | refer to) (this | these) (PHRASE OF_PHRASE* (?= as | #ARTICLE))? as?)
+  ${NAMED_TERM} (?= $ | #PUNCTUATION | #CONJUNCTION | #SUBORDINATOR)`);
 
 /** Finds a term that names what the previous clause described: "This process is called osmosis." */
-export function findBackwardNamings(
-  { tokens, previous, passage }: Clause,
-  { text }: Material,
-): Candidate[] {
+export function findBackwardNamings(clause: Clause, { text }: Material): Candidate[] {
+  const { tokens, previous, passage } = clause;
   const captures = matchFirst(BACKWARD_NAMING, tokens);
-  if (!captures || !previous || !isTermLike(captures.term ?? [])) return [];
-  const term = readCapturedTerm(captures);
+  const term = captures && readCapturedTerm(captures, clause);
+  if (!term || !previous || isIllustration(previous.tokens)) return [];
   const description = formatSentence(renderTokens(previous.tokens));
   if (
     measureSpecificity(previous.tokens) < MIN_SPECIFICITY ||
@@ -36,8 +37,9 @@ export function findBackwardNamings(
   )
     return [];
 
-  const verb = renderTokens(captures.verb ?? []) || 'is';
-  const subject = renderTokens(captures.subject ?? []) || 'this';
+  const verb =
+    renderTokens(captures.verb ?? []) || (captures.noun?.[0]?.word === 'these' ? 'are' : 'is');
+  const subject = renderTokens(captures.subject ?? captures.noun ?? []) || 'this';
   const facts: Fact[] = [];
   if (isSelfContained(previous.tokens)) {
     facts.push({
@@ -46,18 +48,23 @@ export function findBackwardNamings(
       prompt: `${description} What ${verb} ${subject} called?`,
     });
   }
-  if (!hasOutsideReference(previous.tokens) && !containsPhrase(description, term.text)) {
+  if (
+    !hasOutsideReference(previous.tokens) &&
+    previous.tokens[0]?.tag !== 'PRONOUN' &&
+    measureOverlap(term.text, description) < 1
+  ) {
     facts.push({
       kind: 'open-question',
       prompt: `What is meant by “${term.text}”?`,
       answer: description,
     });
   }
-  return facts.map((fact) => ({
+  const candidates = facts.map((fact) => ({
     concept: term.text,
     fact,
-    confidence: fact.kind === 'term-question' ? 0.95 : 0.85,
+    confidence: fact.kind === 'term-question' ? 0.95 : 0.7,
     passage: joinPassages(text, previous.passage, passage),
     rule: 'this is called',
   }));
+  return [...candidates, ...findSynonym(captures, clause)];
 }

@@ -28,6 +28,8 @@ export function findContrast(
     `${renderTokens(previous.tokens)}, whereas ${renderTokens(tokens)}`,
   );
   if (firstName === secondName || answer.length > MAX_ANSWER_LENGTH) return [];
+  // Figures belong to a worked example.
+  if ([...previous.tokens, ...tokens].some(({ text }) => /^\$?\d/.test(text))) return [];
   if (!isSelfContained([...previous.tokens, ...tokens])) return [];
 
   const isPast =

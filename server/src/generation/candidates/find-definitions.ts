@@ -4,21 +4,25 @@ import {
   isSelfContained,
   measureSpecificity,
 } from '../grammar/context-dependence';
+import { invertClause } from '../grammar/invert-clause';
 import { compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { DEFINITION_PATTERNS } from '../patterns/definition-patterns';
 import { DESCRIPTION_PATTERNS } from '../patterns/description-patterns';
 import { NAMING_PATTERNS } from '../patterns/naming-patterns';
+import { RELATION_PATTERNS } from '../patterns/relation-patterns';
 import { getWordRarity } from '../text/word-rarity';
 import { createCloze } from './cloze';
 import { removeComment } from './definition-phrase';
+import { findSynonym } from './find-synonym';
 import { readDefinition } from './read-definition';
 import type { Reading, ReadMatch, TermMatch } from './term-match';
-import { isBold, isMinorName, isTermLike, readCapturedTerm } from './terms';
+import { isBold, isMinorName, readCapturedTerm } from './terms';
 import type { Candidate, Material } from './types';
 
 const MIN_SPECIFICITY = 2.5;
+const MIN_CLAIM_SPECIFICITY = 2;
 /** "When one firm buys another, it is called ...": a condition needs few words. */
 const MIN_CONDITION_SPECIFICITY = 1;
 
@@ -56,11 +60,20 @@ const readNaming: ReadMatch = ({ pattern, captures, term, clause }) => {
   return { fact: { kind: 'cloze', term, ...cloze, isUnambiguous }, content };
 };
 
+const readRelation: ReadMatch = ({ captures, term }) => {
+  const { claim: content = [], place } = captures;
+  const question = isSelfContained(content) && invertClause(content);
+  if (!question || measureSpecificity(content) < MIN_CLAIM_SPECIFICITY) return null;
+  const prompt = `${place ? 'Where' : 'What'} ${question}?`;
+  return { fact: { kind: 'term-question', term, prompt }, content };
+};
+
 const PATTERN_TABLE = (
   [
     [DEFINITION_PATTERNS, readDefinition],
     [DESCRIPTION_PATTERNS, readDescription],
     [NAMING_PATTERNS, readNaming],
+    [RELATION_PATTERNS, readRelation],
   ] as const
 ).flatMap(([patterns, readMatch]) =>
   patterns.map((pattern) => ({ pattern, readMatch, expression: compilePattern(pattern.source) })),
@@ -83,11 +96,22 @@ function rateMatch(match: TermMatch, { fact, content }: Reading, material: Mater
     clause.tokens.some(({ word }) => word === 'was' || word === 'were') ||
     (fact.kind !== 'cloze' &&
       !clause.tokens.some(({ tag }) => tag === 'PRESENT' || tag === 'BE' || tag === 'VERB'));
+  const isOfficeHolder =
+    term.category === 'person' && term.text.includes(' ') && content[0]?.word === 'the';
   const penalties: [boolean, number][] = [
-    [isMinorName(term), isExplicit ? 0.3 : 0.4],
+    [isMinorName(term), isExplicit || isOfficeHolder ? 0.22 : 0.4],
     [!isExplicit && isNarrative && term.category === 'common', 0.15],
-    [pattern.construction === 'apposed' && isFamiliar(match, material), 0.25],
+    [
+      pattern.construction === 'apposed' &&
+        fact.kind !== 'term-question' &&
+        isFamiliar(match, material),
+      0.25,
+    ],
     [term.category === 'abbreviation' && !isExplicit, 0.1],
+    [
+      fact.kind === 'definition' && fact.precision === 'loose' && !isBold(term, clause),
+      isExplicit ? 0.3 : 0.1,
+    ],
   ];
   return (
     pattern.confidence +
@@ -101,17 +125,22 @@ function rateMatch(match: TermMatch, { fact, content }: Reading, material: Mater
 export function findDefinitions(clause: Clause, material: Material): Candidate[] {
   return PATTERN_TABLE.flatMap(({ pattern, readMatch, expression }) =>
     matchAll(expression, clause.tokens).flatMap((captures) => {
-      if (!isTermLike(captures.term ?? [])) return [];
-      const match = { pattern, captures, term: readCapturedTerm(captures), clause };
+      const term = readCapturedTerm(captures, clause);
+      if (!term) return [];
+      const match = { pattern, captures, term, clause };
       const reading = readMatch(match);
       if (!reading) return [];
-      return {
-        concept: match.term.text,
+      const candidate = {
+        concept: term.text,
         fact: reading.fact,
         confidence: rateMatch(match, reading, material),
         passage: clause.passage,
         rule: pattern.name,
       };
+      return [
+        candidate,
+        ...(reading.fact.kind === 'definition' ? findSynonym(captures, clause) : []),
+      ];
     }),
   );
 }

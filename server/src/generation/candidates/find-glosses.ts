@@ -1,7 +1,8 @@
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
-import { renderTokens } from '../grammar/tokens';
+
 import type { Clause } from '../grammar/types';
 import { getWordRarity } from '../text/word-rarity';
+import { createDefinition } from './create-definition';
 import { agreesInNumber, extractDefinition, isComment } from './definition-phrase';
 import { findMentions } from './key-terms';
 import type { Candidate, Material } from './types';
@@ -19,18 +20,11 @@ export function findGlosses({ tokens, passage }: Clause, material: Material): Ca
     const gloss = material.tokenize(aside);
     const phrase = hasMatch(GLOSS, gloss) && extractDefinition(gloss);
     if (!phrase || isComment(phrase) || !agreesInNumber(phrase, term)) return [];
-    const definition = renderTokens(phrase);
+
     return {
       concept: term.text,
-      fact: {
-        kind: 'definition',
-        term,
-        definition,
-        qualifier: '',
-        isPast: false,
-        isUnambiguous: false,
-      },
-      confidence: 0.8,
+      fact: createDefinition(term, phrase),
+      confidence: 0.7,
       passage,
       rule: 'gloss',
     };

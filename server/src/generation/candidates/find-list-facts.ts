@@ -57,6 +57,8 @@ export function findListFacts(block: Block, material: Material): Candidate[] {
   );
   const maxWordCount = isSequence ? MAX_STEP_WORD_COUNT : MAX_ITEM_WORD_COUNT;
   if (items.some((item) => countWords(item) > maxWordCount || isEditorialLabel(item))) return [];
+  // A list that mixes sentences with phrases is a set of remarks.
+  if (new Set(children.map(({ text }) => /[^c]\.$/.test(text))).size > 1) return [];
   if (title.length > MAX_TITLE_LENGTH || isEditorialLabel(title)) return [];
 
   const prompt = writeListPrompt(title, items.length, isSequence, material);

@@ -61,7 +61,7 @@ function findLabelledFact(
 
   // A single colon or dash follows many things other than a term.
   const isEntry = isInSeries || sentence.boldTerms.includes(label);
-  const confidence = (isDefinition ? 1.2 : 1.05) - (isEntry ? 0 : 0.5);
+  const confidence = (isDefinition ? 1.2 : 1) - (isEntry ? 0 : 0.5);
   return [{ concept: term.text, fact, confidence, passage: sentence, rule: 'labelled line' }];
 }
 
@@ -82,7 +82,13 @@ function findBulletFact(block: Block, material: Material): Candidate[] {
   const isFirst = parent.children[0] === block;
   if (fact.kind !== 'statement' && !(isFirst && fact.kind === 'definition')) return [];
   return [
-    { concept: term.text, fact, confidence: isFirst ? 1.2 : 1, passage: sentence, rule: 'bullet' },
+    {
+      concept: term.text,
+      fact,
+      confidence: isFirst ? 1.25 : 1.1,
+      passage: sentence,
+      rule: 'bullet',
+    },
   ];
 }
 

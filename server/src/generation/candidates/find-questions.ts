@@ -5,37 +5,63 @@ import {
   isSelfContained,
 } from '../grammar/context-dependence';
 import { compilePattern, matchAll } from '../grammar/token-pattern';
-import type { Clause } from '../grammar/types';
-import { findMentions } from './key-terms';
+import type { Clause, Token } from '../grammar/types';
+import { EVENT_PATTERNS } from '../patterns/event-patterns';
 import { QUESTION_PATTERNS } from '../patterns/question-patterns';
+import { findMentions } from './key-terms';
 import { isMinorName } from './terms';
-import type { Candidate } from './types';
+import type { Candidate, Term } from './types';
 
-const QUESTION_TABLE = QUESTION_PATTERNS.map((entry) => ({
-  ...entry,
-  pattern: compilePattern(entry.source),
-}));
+/** Returns the terms that can serve as the concept, each with what it costs in confidence. */
+type ChooseConcepts = (topic: Token[]) => { term: Term; penalty: number }[];
 
-/** Finds causes, lists, dates and quantities. Each term of the topic may serve as the concept. */
+/** The earlier a term stands, the more the question is about it. A remark on a name is an anecdote. */
+const chooseSubjects: ChooseConcepts = (topic) =>
+  findMentions(topic).map(({ term }, index) => ({
+    term,
+    penalty: 0.1 * index + (term.category === 'common' || term.text.includes(' ') ? 0 : 0.3),
+  }));
+
+/** An event is about what was founded or signed, rather than about who did it or where. */
+const chooseEventSubjects: ChooseConcepts = (topic) => {
+  const mentions = findMentions(topic).filter(({ term }) => !isMinorName(term));
+  const isCentral = ({ start }: { start: number }): boolean =>
+    topic.slice(0, start).findLast(({ tag }) => tag !== 'ARTICLE' && tag !== 'ADJECTIVE')?.tag !==
+    'PREPOSITION';
+  return mentions
+    .filter(isCentral)
+    .slice(-1)
+    .map(({ term }) => ({ term, penalty: term.category === 'name' ? 0 : 0.05 }));
+};
+
+const QUESTION_TABLE = (
+  [
+    [QUESTION_PATTERNS, chooseSubjects],
+    [EVENT_PATTERNS, chooseEventSubjects],
+  ] as const
+).flatMap(([patterns, chooseConcepts]) =>
+  patterns.map((pattern) => ({
+    ...pattern,
+    chooseConcepts,
+    expression: compilePattern(pattern.source),
+  })),
+);
+
+/** Finds causes, lists, quantities and events. */
 export function findQuestions({ tokens, passage }: Clause): Candidate[] {
-  if (isIllustration(tokens) || hasOutsideReference(tokens)) return [];
-  return QUESTION_TABLE.flatMap(({ name, pattern, confidence, createFact }) =>
-    matchAll(pattern, tokens).flatMap((captures) => {
+  if (isIllustration(tokens)) return [];
+  return QUESTION_TABLE.flatMap(({ name, expression, confidence, createFact, chooseConcepts }) =>
+    matchAll(expression, tokens).flatMap((captures) => {
       const { topic = [] } = captures;
-      const fact = isSelfContained(topic) && createFact(captures, tokens);
+      const standsAlone =
+        isSelfContained(topic) &&
+        !Object.values(captures).some((part = []) => hasOutsideReference(part));
+      const fact = standsAlone && createFact(captures, tokens);
       if (!fact) return [];
-      const terms = findMentions(topic).map(({ term }) => term);
-      // An event is about what was founded or signed, rather than about who did it or where.
-      const concepts = captures.year ? terms.filter((term) => !isMinorName(term)).slice(-1) : terms;
-      const isAnecdote =
-        !captures.year &&
-        topic.some(({ tag }) => tag === 'NAME') &&
-        concepts.every(({ category }) => category !== 'common');
-      return concepts.map((term, index) => ({
+      return chooseConcepts(topic).map(({ term, penalty }) => ({
         concept: term.text,
         fact,
-        confidence:
-          confidence - 0.2 * countVagueReferences(topic) - 0.1 * index - (isAnecdote ? 0.15 : 0),
+        confidence: confidence - penalty - 0.2 * countVagueReferences(topic),
         passage,
         rule: name,
       }));

@@ -5,15 +5,17 @@ import { compilePattern, hasMatch } from '../grammar/token-pattern';
 import { hasTag, isFiniteVerb, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import { createCloze, shortenClause } from './cloze';
+import { removeComment } from './definition-phrase';
 import { findMentions, type Mention } from './key-terms';
 import { isBold, isMinorName } from './terms';
 import type { Candidate } from './types';
 
 const STATEMENT_CONFIDENCE = 0.48;
 const CLOZE_CONFIDENCE = 0.2;
-const NAME_CONFIDENCE = 0.55;
+const NAME_CONFIDENCE = 0.45;
 const BOLD_CONFIDENCE = 0.7;
 
+const NATIONALITY = /(?:ans|ese|ish)$/;
 const PRACTITIONERS = /(?:ists|ians|researchers|scholars)$/;
 
 /** A later verb shows that the first was a noun: "sodium channels in the axon open". */
@@ -24,7 +26,7 @@ const PREDICATE_START = compilePattern(
 /** A negated, hedged or additive claim holds for many subjects. */
 const WEAK_CLAIM = compilePattern(`
   not | no | never | cannot | may | might | would | could | should | also | too | some | sometimes
-  | had #PAST | several | another | then | still | now | we | you | our | your | us | (#BE | be) #ADVERB? #ADJECTIVE $`);
+  | ^ (can | thus | became) | had (#PAST | had | been) | likewise | far more | several | another | then | still | now | we | you | our | your | us | (#BE | be) #ADVERB? #ADJECTIVE $`);
 
 /** Rates how surely the words around a term single it out, from about -0.5 to 0.1. */
 function rateContext(tokens: Token[]): number {
@@ -32,7 +34,7 @@ function rateContext(tokens: Token[]): number {
     (Math.min(measureSpecificity(tokens), 6) - 4.5) * 0.06 -
     0.15 * countVagueReferences(tokens) -
     0.1 * tokens.filter(isSubjectiveAdjective).length -
-    (hasMatch(WEAK_CLAIM, tokens) ? 0.25 : 0)
+    (hasMatch(WEAK_CLAIM, tokens) ? 0.4 : 0)
   );
 }
 
@@ -53,30 +55,32 @@ function getClozeConfidence({ term, tokens, start }: Mention, clause: Clause): n
   const isIntroduced =
     term.article === 'the' &&
     clause.tokens[start - 2]?.tag === 'PAST' &&
-    !hasTag(clause.tokens[start + tokens.length], 'ARTICLE');
+    /^(?:,|to|in|)$/.test(clause.tokens[start + tokens.length]?.word ?? '');
   return term.category === 'name' && !isMinorName(term) && isIntroduced
     ? NAME_CONFIDENCE
     : CLOZE_CONFIDENCE;
 }
 
 function createMentionCandidate(mention: Mention, clause: Clause): Candidate | null {
-  const { term, tokens, start } = mention;
+  const { term, tokens } = mention;
 
   const cloze = createCloze(clause.tokens, tokens);
-  const shortClause = shortenClause(clause.tokens, tokens.at(-1));
+  const shortClause = shortenClause(clause.tokens, tokens);
   if (!cloze || !shortClause) return null;
 
-  const predicate = shortClause.slice(start + tokens.length);
+  const start = shortClause.findIndex((token) => token === tokens[0]);
+  const predicate = removeComment(shortClause.slice(start + tokens.length));
   const isSubject = start === (term.article ? 1 : 0) && hasMatch(PREDICATE_START, predicate);
 
   // A people, a surname, a profession or a thing in a story does many things, none of them defining.
   const isActor =
     isMinorName(term) ||
-    (term.category === 'name' && tokens.length === 1) ||
+    (term.category === 'name' && (tokens.length === 1 || NATIONALITY.test(term.text))) ||
     PRACTITIONERS.test(term.text) ||
     (term.category === 'common' && shortClause.find(isFiniteVerb)?.tag === 'PAST');
   const contextRating =
-    rateContext(shortClause.filter((token) => !tokens.includes(token))) - (isActor ? 0.2 : 0);
+    rateContext(isSubject ? predicate : shortClause.filter((token) => !tokens.includes(token))) -
+    (isActor ? 0.2 : 0);
   const common = { concept: term.text, passage: clause.passage };
   if (isSubject) {
     const reverse = askAboutPredicate(shortClause.slice(0, start + tokens.length), predicate);
@@ -93,7 +97,7 @@ function createMentionCandidate(mention: Mention, clause: Clause): Candidate | n
     confidence:
       getClozeConfidence(mention, clause) +
       contextRating -
-      (isListed(mention, shortClause) ? 0.25 : 0),
+      (isListed(mention, clause.tokens) ? 0.25 : 0),
     rule: 'mention',
   };
 }

@@ -55,12 +55,12 @@ function getCellConfidence({ blocks }: Material): number {
     (sum, { kind, text }) => sum + (kind === 'paragraph' ? text.length : 0),
     0,
   );
-  return proseLength > MAX_NOTES_PROSE_LENGTH ? 0.5 : 1;
+  return proseLength > MAX_NOTES_PROSE_LENGTH ? 0.4 : 1;
 }
 
 function findCellFacts(header: Block, material: Material): Candidate[] {
   // Lines of "term<Tab>definition" have no header.
-  const hasHeader = header.cells.every((cell) => countWords(cell) <= 4);
+  const hasHeader = header.cells.length > 2 || header.cells.every((cell) => countWords(cell) <= 4);
   const cells = hasHeader
     ? listCells(header, header.children)
     : listCells({ ...header, cells: ['term'] }, [header, ...header.children]);

@@ -1,11 +1,17 @@
-import { isAbstractNoun, isSubjectiveAdjective } from '../grammar/general-vocabulary';
+import { isAbstractNoun } from '../grammar/general-vocabulary';
 import { compilePattern, matchAll } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import type { SourceDocument } from '../structure/types';
 import type { ResolveConceptKey } from '../text/abbreviations';
 import { getWordRarity } from '../text/word-rarity';
-import { createTerm, getPrecedingArticle, isTermLike } from './terms';
+import {
+  createTerm,
+  getPrecedingArticle,
+  isTermLike,
+  removeClassifier,
+  removeDescriptiveWords,
+} from './terms';
 import type { KeyTerm, Term } from './types';
 
 const TERM_PATTERN = compilePattern('(?<term> TERM)');
@@ -27,17 +33,6 @@ export interface Mention {
   start: number;
 }
 
-/** Reduces "the famous chemist Marie Curie" to the name, and "a typical enzyme" to the noun. */
-function removeDescriptiveWords(phrase: Token[]): Token[] {
-  const endsWithName =
-    phrase.at(-1)?.tag === 'NAME' &&
-    /\p{Ll}{2}/u.test(phrase.at(-1)?.text ?? '') &&
-    phrase.every(({ tag }) => tag !== 'LINK');
-  const isDescriptive = (token: Token): boolean =>
-    isSubjectiveAdjective(token) || (endsWithName && token.tag !== 'NAME');
-  return phrase.slice(phrase.findLastIndex(isDescriptive) + 1);
-}
-
 function areListedTogether(first: Mention, second: Mention, clauseTokens: Token[]): boolean {
   const between = clauseTokens.slice(first.start + first.tokens.length, second.start);
   return /^(?:, )?(?:and|or|than|versus)(?: the| an?)?$|^,$/.test(
@@ -48,10 +43,13 @@ function areListedTogether(first: Mention, second: Mention, clauseTokens: Token[
 /** Returns the noun phrases of a clause that can name a concept. */
 export function findMentions(clauseTokens: Token[]): Mention[] {
   return matchAll(TERM_PATTERN, clauseTokens).flatMap(({ term: phrase = [] }) => {
-    const tokens = removeDescriptiveWords(phrase);
+    const tokens = removeClassifier(removeDescriptiveWords(phrase));
     if (!isTermLike(tokens)) return [];
     const start = clauseTokens.findIndex((token) => token === tokens[0]);
-    const article = getPrecedingArticle(clauseTokens, start - (phrase.length - tokens.length));
+    const isClassified = clauseTokens[start - 1]?.word === 'of';
+    const article = isClassified
+      ? ''
+      : getPrecedingArticle(clauseTokens, start - (phrase.length - tokens.length));
     return { term: createTerm(tokens, article), tokens, start };
   });
 }
@@ -106,7 +104,7 @@ export function collectKeyTerms(
   const namedKeys = new Set(
     clauses
       .flatMap(({ tokens }) => matchAll(NAMED_TERM, tokens))
-      .map(({ term = [] }) => resolveConceptKey(renderTokens(term))),
+      .map(({ term = [] }) => resolveConceptKey(renderTokens(removeClassifier(term)))),
   );
   const boldKeys = new Set(
     document.sentences.flatMap(({ boldTerms }) => boldTerms.map(resolveConceptKey)),

@@ -1,19 +1,19 @@
-import { isIllustration, measureSpecificity } from '../grammar/context-dependence';
+import { isIllustration } from '../grammar/context-dependence';
 import { type Captures, compilePattern, hasMatch } from '../grammar/token-pattern';
-import { isFiniteVerb, renderTokens } from '../grammar/tokens';
+import { isContentWord, isFiniteVerb, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { measureOverlap } from '../text/stems';
 import { getWordRarity } from '../text/word-rarity';
+import { createDefinition } from './create-definition';
 import { agreesInNumber, extractDefinition, isComment, isSummary } from './definition-phrase';
+import { createSynonymFact } from './find-synonym';
 import type { ReadMatch, TermMatch } from './term-match';
 import { isBold } from './terms';
-
-/** From this specificity, a definition fits only one term. */
-const UNAMBIGUOUS_SPECIFICITY = { explicit: 1.5, implicit: 3 };
 
 const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
   '^ (this | these) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
 );
+const FULL_NAME = compilePattern('^ the #NAME{2,} $');
 const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
 
 /** Joins the parts of a definition, and turns "this flow of ..." into "the flow of ...". */
@@ -31,10 +31,12 @@ function joinDefinition({ definition = [], continuation = [] }: Captures): Token
 }
 
 /** "The party was a coalition of ...": the subject points back to an earlier sentence. */
-function isBackReference({ term = [], article, qualifier }: Captures): boolean {
-  const isCommonWord =
-    term.length === 1 && term.every(({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0);
-  return article?.[0]?.word === 'the' && isCommonWord && !qualifier;
+function isBackReference({ term = [], article, qualifier, verb }: Captures): boolean {
+  const isEveryday = term.every(({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0);
+  const isNarrative = verb?.[0]?.word.startsWith('w') ?? false;
+  return (
+    isEveryday && (isNarrative || (article?.[0]?.word === 'the' && term.length === 1 && !qualifier))
+  );
 }
 
 /** Whether a phrase that "is" or a comma ties to the term fails to define it. */
@@ -51,6 +53,7 @@ function isDoubtful({ pattern, captures, term, clause }: TermMatch, phrase: Toke
     isBackReference(captures) ||
     isIllustration(clause.tokens) ||
     repeatsTerm ||
+    phrase.every((token) => token.tag === 'NAME' || !isContentWord(token)) ||
     isAdjectival ||
     (isApposed && isSummary(phrase)) ||
     ((isApposed || lacksArticle) && !agreesInNumber(phrase, term)) ||
@@ -63,22 +66,17 @@ export const readDefinition: ReadMatch = (match) => {
   const isMarked = pattern.construction === 'announced' || isBold(term, clause);
   const isExplicit = isMarked || pattern.construction === 'named';
   const content = extractDefinition(joinDefinition(captures), { isMarked });
-  if (!content || (!isExplicit && isDoubtful(match, content))) return null;
+  if (!content) return null;
+  const isOtherName =
+    pattern.name === 'noun called'
+      ? hasMatch(FULL_NAME, content)
+      : pattern.construction === 'named' && hasMatch(TERM_ONLY, content);
+  if (isOtherName) return { fact: createSynonymFact(term, renderTokens(content)), content };
+  if (!isExplicit && isDoubtful(match, content)) return null;
 
-  const definition = renderTokens(content);
-  if (pattern.construction === 'named' && hasMatch(TERM_ONLY, content)) {
-    const synonym = { ...term, aliases: [...term.aliases, definition] };
-    const prompt = `What is another name for ${definition}?`;
-    return { fact: { kind: 'term-question', term: synonym, prompt }, content };
-  }
   const verb = captures.verb?.[0] ?? clause.tokens.find(isFiniteVerb);
   const isPast =
     /^(?:was|were)$/.test(verb?.word ?? '') || (verb?.tag === 'PAST' && term.category !== 'common');
-  const isUnambiguous =
-    measureSpecificity(content) >= UNAMBIGUOUS_SPECIFICITY[isExplicit ? 'explicit' : 'implicit'];
   const qualifier = renderTokens(captures.qualifier ?? []);
-  return {
-    fact: { kind: 'definition', term, definition, qualifier, isPast, isUnambiguous },
-    content,
-  };
+  return { fact: createDefinition(term, content, { qualifier, isPast }), content };
 };

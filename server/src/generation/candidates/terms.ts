@@ -7,6 +7,10 @@ import type { Term } from './types';
 
 const ALIAS_INTRODUCTION = /^(?:or|(?:also|sometimes) (?:called|known as)) (?:the |an? )?/;
 
+const MONTH =
+  /^(?:Jan|Febr)uary$|^(?:March|April|May|June|July|August|October)$|^(?:Sept|Nov|Dec)ember$/;
+const CLASSIFIER =
+  /^(?:process|policy|strategy|practice|idea|concept|notion|doctrine|field|presence)$/;
 const TITLE =
   /^(?:president|general|senator|governor|king|queen|emperor|pope|lord|sir|dr\.|premier)$/;
 
@@ -51,9 +55,31 @@ export function createTerm(tokens: Token[], article: string | null): Term {
   };
 }
 
+/** Reduces "the process of osmosis" to the term. */
+export function removeClassifier(phrase: Token[]): Token[] {
+  const [first, second, ...rest] = phrase;
+  return CLASSIFIER.test(first?.text ?? '') && second?.word === 'of' && rest.length > 0
+    ? rest
+    : phrase;
+}
+
 /** Creates the term of a pattern that captures `term`, and optionally `article` and `alias`. */
-export function readCapturedTerm({ term = [], article, alias }: Captures): Term {
-  const result = createTerm(term, article?.[0]?.word ?? '');
+export function readCapturedTerm(
+  { term = [], article, alias }: Captures,
+  { sentence }: Clause,
+): Term | null {
+  // Of "tiny **villi**" or "the aged Henry Clay", only the end is the term.
+  const boldStart = term.findIndex((_, index) =>
+    sentence.boldTerms.includes(renderTokens(term.slice(index))),
+  );
+  const phrase = term.at(-1)?.tag === 'NAME' ? removeDescriptiveWords(term) : term;
+  const tokens = boldStart > 0 ? term.slice(boldStart) : removeClassifier(phrase);
+  if (!isTermLike(tokens)) return null;
+
+  const result = createTerm(
+    tokens,
+    tokens.length === term.length ? (article?.[0]?.word ?? '') : null,
+  );
   return alias ? { ...result, aliases: [...result.aliases, renderTokens(alias)] } : result;
 }
 
@@ -65,7 +91,8 @@ export function createLiteralTerm(text: string, category: Term['category'] = 'co
 /** Whether the noun phrase can name a concept, as "surface tension" can and "main reason" cannot. */
 export function isTermLike(tokens: Token[]): boolean {
   const [first] = tokens;
-  if (!first || (tokens.length === 1 && first.text.length < 2)) return false;
+  if (!first || (tokens.length === 1 && (first.text.length < 3 || MONTH.test(first.text))))
+    return false;
   if (tokens.some(({ text }) => /^[\d⁰¹²³⁴-⁹]+\D|[/=]/.test(text))) return false;
   return (
     !isSubjectiveAdjective(first) &&
@@ -90,4 +117,15 @@ export function isMinorName({ category, text, isPlural }: Term): boolean {
     category === 'place' ||
     (category === 'name' && !isPlural && !text.includes(' '))
   );
+}
+
+/** Reduces "the famous chemist Marie Curie" to the name, and "a typical enzyme" to the noun. */
+export function removeDescriptiveWords(phrase: Token[]): Token[] {
+  const endsWithName =
+    phrase.at(-1)?.tag === 'NAME' &&
+    /\p{Ll}{2}/u.test(phrase.at(-1)?.text ?? '') &&
+    phrase.every(({ tag }) => tag !== 'LINK');
+  const isDescriptive = (token: Token): boolean =>
+    isSubjectiveAdjective(token) || (endsWithName && token.tag !== 'NAME');
+  return phrase.slice(phrase.findLastIndex(isDescriptive) + 1);
 }

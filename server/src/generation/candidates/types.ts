@@ -21,8 +21,12 @@ interface Definition {
   /** Restricts the term: "of an object". */
   qualifier: string;
   isPast: boolean;
-  /** Whether the definition fits no other term, so that the card needs no options. */
-  isUnambiguous: boolean;
+  /** Whether the definition singles out the term: by itself, only among options, or not at all. */
+  precision: 'unique' | 'distinctive' | 'loose';
+  /** The noun for the class of the term: "bar". */
+  genus: string;
+  /** "Which bar turns on a pivot?" */
+  genusQuestion: string | null;
 }
 
 /** "Inertia: a body keeps its velocity." The description has any form and language. */

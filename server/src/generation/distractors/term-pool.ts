@@ -1,34 +1,84 @@
-import type { Material, Term } from '../candidates/types';
+import type { Fact, Material, Term } from '../candidates/types';
+import { removeInflection } from '../concept-key';
 import type { RankedCandidate } from '../ranking/rank-candidates';
 
-/** A term that can serve as a wrong option. */
+/** A term that can be an option, with what the source says about it. */
 export interface PoolTerm {
   term: Term;
   key: string;
-  offset: number;
-  /** What the source says the term is; empty when it does not say. */
-  definition: string;
   rule: string;
+  offset: number;
+  excerpt: string;
+  /** The words from which a card asks for the term. */
+  clue: string;
+  /** The clue if it is a definition, or an empty string. */
+  definition: string;
+  genus: string;
 }
 
-const MIN_IMPORTANCE = 0.4;
 const MIN_SCORE = 1;
-const MAX_POOL_SIZE = 500;
+const MIN_IMPORTANCE = 0.5;
+const MAX_POOL_SIZE = 300;
 
-/** Collects the terms that the source defines, followed by its other key terms. */
+function getClue(fact: Exclude<Fact, { kind: 'open-question' }>): string {
+  switch (fact.kind) {
+    case 'definition':
+      return fact.definition;
+    case 'description':
+      return fact.description;
+    case 'statement':
+      return fact.predicate;
+    case 'cloze':
+      return `${fact.before} ${fact.after}`;
+    case 'term-question':
+      return fact.prompt;
+  }
+}
+
+/** Returns the term that answers the candidate's card, or null if the answer is not a term. */
+export function createPoolTerm(
+  { fact, rule, passage }: RankedCandidate,
+  material: Material,
+): PoolTerm | null {
+  if (fact.kind === 'open-question') return null;
+  return {
+    term: fact.term,
+    key: material.resolveConceptKey(fact.term.text),
+    rule,
+    offset: passage.offset,
+    excerpt: passage.excerpt,
+    clue: getClue(fact),
+    definition: fact.kind === 'definition' ? fact.definition : '',
+    genus: fact.kind === 'definition' ? removeInflection(fact.genus) : '',
+  };
+}
+
+/** Collects the terms that the source teaches, followed by its other key terms. */
 export function collectTermPool(candidates: RankedCandidate[], material: Material): PoolTerm[] {
   const pool = new Map<string, PoolTerm>();
-  for (const { fact, score, passage, rule } of candidates) {
-    if (fact.kind === 'open-question' || (score < MIN_SCORE && material.isEnglish)) continue;
-    const key = material.resolveConceptKey(fact.term.text);
-    const definition = fact.kind === 'definition' ? fact.definition : '';
-    if (!pool.has(key))
-      pool.set(key, { term: fact.term, key, offset: passage.offset, definition, rule });
+  for (const candidate of candidates) {
+    const poolTerm =
+      (candidate.score >= MIN_SCORE || !material.isEnglish) && createPoolTerm(candidate, material);
+    if (!poolTerm) continue;
+    const { genus = '' } = pool.get(poolTerm.key) ?? {};
+    pool.set(poolTerm.key, {
+      ...(pool.get(poolTerm.key) ?? poolTerm),
+      genus: genus || poolTerm.genus,
+    });
   }
   for (const [key, { term, importance, offsets }] of material.keyTerms) {
-    const isNamed = term.category !== 'common' && term.text.includes(' ');
-    if (pool.has(key) || (importance < MIN_IMPORTANCE && !isNamed)) continue;
-    pool.set(key, { term, key, offset: offsets[0] ?? 0, definition: '', rule: 'key term' });
+    const isFullName = term.category === 'person' && term.text.includes(' ');
+    if (pool.has(key) || (importance < MIN_IMPORTANCE && !isFullName)) continue;
+    pool.set(key, {
+      term,
+      key,
+      rule: 'key term',
+      offset: offsets[0] ?? 0,
+      excerpt: '',
+      clue: '',
+      definition: '',
+      genus: '',
+    });
   }
   return [...pool.values()].slice(0, MAX_POOL_SIZE);
 }

@@ -4,6 +4,7 @@ import type { Sentence, SourceDocument } from '../structure/types';
 import { sampleEvenly } from '../text/sample-evenly';
 import { getWordRarity } from '../text/word-rarity';
 import { repairTags } from './repair-tags';
+import { resolveNoun } from './resolve-noun';
 import { resolvePronoun } from './resolve-pronoun';
 import { type ClauseTokens, splitClauses } from './split-clauses';
 import { tokenizeSentence } from './tokenize';
@@ -84,7 +85,9 @@ function createClause(
   text: string,
 ): Clause {
   const clause = { ...clauseTokens, sentence, passage: sentence, previous };
-  const tokens = previous && resolvePronoun(clause.tokens, previous.tokens);
+  const tokens =
+    previous &&
+    (resolvePronoun(clause.tokens, previous.tokens) ?? resolveNoun(clause.tokens, previous.tokens));
   return tokens
     ? { ...clause, tokens, passage: joinPassages(text, previous.passage, sentence) }
     : clause;

@@ -9,7 +9,7 @@ const OUTSIDE_REFERENCE = compilePattern(`
   this | these | such (?! as | that) | those (?! who | that | of | in | with | #PAST)
   | (^ | #BE) that (#NOUN | #BE) | that ($ | ,) | (do | call) that
   | (?= #PRONOUN) i | me | my | here | let's | we'll | you'll | we're | we've | i'm | i'll | i've | gonna
-  | (we | you) (will | have | #PAST | #BE | #ADVERB)
+  | (we | you) #ADVERB? (will | have? #PAST | #BE going | (can | shall)? (see | discuss | look))
   | (figure | table | chapter | section | example | slide | page | equation) #NUMBER
   | the (former | latter | following | above | figure | diagram | graph | table | picture)
   | (above | below | earlier | previously | again) ($ | #PUNCTUATION)
@@ -41,8 +41,9 @@ export function hasUnresolvedPronoun(tokens: Token[]): boolean {
       return !precedingTokens.some(({ tag, entity }) => tag === 'NAME' && entity !== 'place');
     }
     const isPlural = pronoun?.word.startsWith('the');
-    return !precedingTokens.some((token) =>
-      isPlural ? token.word.endsWith('s') && isNoun(token) : isNoun(token),
+    return !precedingTokens.some(
+      (token) =>
+        isNoun(token) && (isPlural ? /s$|^people$/.test(token.word) : !isAbstractNoun(token)),
     );
   });
 }

@@ -7,7 +7,7 @@ const SUBJECT_AND_VERB = compilePattern(`
   ^ (?<subject> PHRASE OF_PHRASE{0,2} (and PHRASE)?) (?<adverb> #ADVERB)? (?<verb> FINITE) (?<rest> ANY*) $`);
 
 const SECOND_PREDICATE = compilePattern(
-  '(and | but | or) #ADVERB? (#BE | #AUXILIARY | #PRESENT | #PAST)',
+  '(?<! ^ #PAST ANY*) (and | but | or) #ADVERB? (#BE | #AUXILIARY | #PRESENT | #PAST)',
 );
 const PARTICIPLE_START = compilePattern('^ #ADVERB? (#PAST | been)');
 /** "The ships built in Genoa were ...": the first verb was a participle. */

@@ -19,6 +19,7 @@ interface Context {
 type RepairRule = (context: Context) => Tag | null;
 
 const NAMING_VERB = /^(?:called|termed|named|known|considered)$/;
+const BODY = /^(?:Committee|Commission|Council|Association|Conference|Convention|Organization)$/;
 const MIN_RECURRENCE_COUNT = 4;
 
 function getNounTag({ word }: Token): Tag {
@@ -54,7 +55,7 @@ function followsNamingVerb(tokens: Token[], index: number): boolean {
 }
 
 /** The capital of a sentence's first word says nothing; the word's other occurrences do. */
-const repairInitialName: RepairRule = ({ token, next, index, usage }) => {
+const repairInitialName: RepairRule = ({ token, next, index, tokens, usage }) => {
   if (
     index > 0 ||
     FUNCTION_WORD_TAGS.has(token.word) ||
@@ -74,7 +75,7 @@ const repairInitialName: RepairRule = ({ token, next, index, usage }) => {
         (capitalizedCount > 1 || getWordRarity(token.word) > 1)) ||
     (lowerCaseCount === 0 &&
       getWordRarity(token.word) === 3 &&
-      (token.entity !== null || hasTag(next, 'PAST')));
+      (token.entity !== null || tokens.find(isFiniteVerb)?.tag === 'PAST'));
   return isName ? 'NAME' : null;
 };
 
@@ -86,14 +87,17 @@ const repairNoun: RepairRule = ({ token, previous, next, index, tokens, usage })
   const isNounPosition =
     followsDeterminer(tokens, index) ||
     hasTag(previous, 'PREPOSITION') ||
-    previous?.word === 'such' ||
+    (/^(?:such|each|every|any|all|no|another)$/.test(previous?.word ?? '') &&
+      token.tag === 'VERB') ||
     hasTag(next, 'BE', 'AUXILIARY') ||
     (next?.word === 'of' && !isOnlyVerb(token.word)) ||
     (index === 0 && hasTag(next, 'PRESENT', 'PAST'));
   const isCompoundHead =
     isNoun(previous) && countPhrase(usage, previous, token) > 0 && !isSurelyVerb(token, usage);
   const isModifiedNoun =
-    (index === 0 || hasTag(previous, 'ADJECTIVE')) &&
+    (index === 0 ||
+      hasTag(previous, 'ADJECTIVE') ||
+      (previous?.word === ',' && token.tag === 'VERB' && hasTag(next, 'PREPOSITION'))) &&
     (isUsedAsNoun(token, usage) || hasTag(next, 'PUNCTUATION'));
   // "a symbol or name": a base form can only be joined to an earlier base form.
   const isJoinedToNoun =
@@ -169,7 +173,10 @@ const repairVerb: RepairRule = ({ token, previous, next, index, tokens, usage })
       isPlural &&
       (startsObject(next) || hasTag(next, 'DEMONSTRATIVE'))) ||
     (previous?.word === 'to' && !isPlural && (startsObject(next) || isOnlyVerb(token.word))) ||
-    (agreesWithSubject && !isPlural && !isUsedAsNoun(token, usage)) ||
+    (agreesWithSubject &&
+      (!isPlural || hasTag(next, 'PREPOSITION')) &&
+      !isUsedAsNoun(token, usage) &&
+      (!isPlural || !tokens.slice(0, index).some(isFiniteVerb))) ||
     (agreesWithSubject && next !== undefined && !tokens.some(isFiniteVerb));
   if (!isVerbPosition || next?.word === 'of' || !canBeVerb(token.word)) return null;
   return isPlural ? 'PRESENT' : 'VERB';
@@ -192,6 +199,10 @@ const repairModifier: RepairRule = ({ token, previous, next, index, tokens }) =>
   return isInsidePhrase && !NAMING_VERB.test(token.word) ? 'ADJECTIVE' : null;
 };
 
+/** "the pancreas is": a singular that ends like a plural. */
+const repairNumber: RepairRule = ({ token, usage }) =>
+  token.tag === 'PLURAL' && usage.singularWords.has(token.word) ? 'NOUN' : null;
+
 /** "the work done": a participle that ends a recurring term. */
 const repairTrailingParticiple: RepairRule = ({ token, previous, index, tokens, usage }) => {
   const hasOtherVerb = tokens.some(
@@ -213,6 +224,8 @@ const repairTermAdjective: RepairRule = ({ token, next, index, tokens, usage }) 
 
 /** "barriers to entry", "Treaty of Paris": a preposition inside a recurring phrase or a name. */
 const repairLink: RepairRule = ({ token, previous, next, usage }) => {
+  if (/^(?:on|for)$/.test(token.word) && BODY.test(previous?.text ?? '') && hasTag(next, 'NAME'))
+    return 'LINK';
   if (!/^(?:of|to)$/.test(token.word) || !isNoun(previous)) return null;
   const isName = token.word === 'of' && hasTag(previous, 'NAME') && hasTag(next, 'NAME', 'NUMBER');
   const isRecurring = isNoun(next) && countPhrase(usage, previous, token, next) > 1;
@@ -225,6 +238,7 @@ const REPAIR_RULES = [
   repairHead,
   repairVerb,
   repairModifier,
+  repairNumber,
   repairTrailingParticiple,
   repairTermAdjective,
   repairLink,

@@ -11,7 +11,7 @@ const CLAUSE_BOUNDARY = compilePattern(`
 const SPOKEN_BOUNDARY = compilePattern(`
   (?<boundary> ,? (and | but | so | well | then | because | 'cause)+ ,? (?= #PRONOUN | this | PHRASE #ADVERB? (#BE | #AUXILIARY))
   | ; | — | (?<! as | #BE) (well | ok | okay) ,?
-  | (?<= HEAD | #ADJECTIVE) (?<! the HEAD | ^ #SUBORDINATOR ANY*) ,? (?= it's | there's | that's | they're | (it | this | you | we | i) FINITE)) (?= (?<next> ANY))`);
+  | (?<= HEAD | #ADJECTIVE) (?<! the HEAD | ^ #SUBORDINATOR ANY*) ,? (?= it's | there's | that's | they're | (it | this) FINITE | (you | we | i) WORD)) (?= (?<next> ANY))`);
 
 const LEADING_CONTRAST = compilePattern(`
   ^ (?<conjunction> while | whereas) (?<first> PHRASE #ADVERB? FINITE WORD+) (?<comma> ,)
@@ -20,7 +20,7 @@ const LEADING_CONTRAST = compilePattern(`
 const INTRODUCTION = compilePattern(`
   ^ ( (and | but | so | thus | hence | therefore | however | then | yet | also) ,?
     | (#ADVERB speaking? | first | second | third | next | last | together | today | overall) ,
-    | in (fact | general | short | addition | contrast | comparison | other words | turn | summary | essence) ,
+    | in (fact | response | general | short | addition | contrast | comparison | other words | turn | summary | essence) ,
     | (as a (result | consequence) | by contrast | on the other hand | of course | that is) ,
     | (in contrast to | unlike | like) PHRASE ,
     | (to sum up | taken together | (simply | more) #ADVERB? put?) ,

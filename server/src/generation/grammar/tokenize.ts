@@ -10,10 +10,13 @@ interface AnalyzedTerm {
 
 /** A pointer to a figure or to another part of the source: ", as shown in Figure 2.1". */
 const CROSS_REFERENCE =
-  /,? (?:as |which (?:is|are) |and (?:is|are) )?(?:(?:shown|illustrated|seen|depicted|listed|summarized) in|such as|like|as in) (?:Figure|Table) \d+(?:\.\d+)?[a-z]?,?/g;
+  /,? (?:as |also |which (?:is|are) |and (?:is|are) )?(?:(?:shown|illustrated|seen|depicted|listed|summarized) in|such as|like|as in) (?:Figure|Table) \d+(?:\.\d+)?[a-z]?,?/g;
 
 const HYPHENATED_MODIFIER = /-(?:\p{L}+(?:ed|ing)|up|down|in|out|off|on|like|term|bound)$/u;
 const NAMING_ASIDE = / \(((?:called|known as) [\p{L} -]{1,40})\)/gu;
+/** "the pressure, P, is" */
+const SYMBOL_INSERTION =
+  /(?<=[a-z]), (\p{sc=Greek}\p{L}{0,3}|[a-zA-Z]|[A-Z][a-z]),(?= (?:is|are|that|of|which)\b)/gu;
 const ASIDE = /\s[([]((?:[^()[\]]|\([^()]*\))*)[)\]]/g;
 const TOKEN = /(\s*["“‘]*)([,;:—!?]|(?<= )[-–](?= )|[^\s,;:—!?"“”]+(?:[,:]\d+)*)(["”]*)/g;
 
@@ -69,6 +72,7 @@ export function tokenizeSentence(sentence: string): Token[] {
     sentence
       .replace(CROSS_REFERENCE, '')
       .replace(NAMING_ASIDE, ', $1,')
+      .replace(SYMBOL_INSERTION, ' ($1)')
       .replace(/,([,.])/g, '$1')
       .replace(/(?<!\.\p{Lu}|etc)\.(["”’]?)$/u, '$1')
       .replace(/‘([^’]+)’/g, '“$1”'),

@@ -9,6 +9,8 @@ export interface WordUsage {
   verbCounts: Map<string, number>;
   /** Counts of "word word" inside noun phrases, and of "word preposition word". */
   phraseCounts: Map<string, number>;
+  /** Words that are the subject of a singular verb. */
+  singularWords: Set<string>;
   lowerCaseCounts: Map<string, number>;
   /** Not counting the first word of a sentence. */
   capitalizedCounts: Map<string, number>;
@@ -35,6 +37,7 @@ export function measureWordUsage(sentences: Token[][]): WordUsage {
     nounCounts: new Map(),
     verbCounts: new Map(),
     phraseCounts: new Map(),
+    singularWords: new Set(),
     lowerCaseCounts: new Map(),
     capitalizedCounts: new Map(),
   };
@@ -45,6 +48,9 @@ export function measureWordUsage(sentences: Token[][]): WordUsage {
       if (token.text === token.word) incrementCount(usage.lowerCaseCounts, key);
       else if (index > 0) incrementCount(usage.capitalizedCounts, key);
 
+      const isSubject = index === 0 || (index === 1 && hasTag(previous, 'ARTICLE'));
+      if (isSubject && /^(?:is|was|has)$/.test(next?.word ?? ''))
+        usage.singularWords.add(token.word);
       if (isCertainNoun(previous, next)) incrementCount(usage.nounCounts, key);
       else if (isCertainVerb(previous, next)) incrementCount(usage.verbCounts, key);
 

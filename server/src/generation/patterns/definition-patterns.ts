@@ -1,8 +1,12 @@
-import { COMMENTED_TERM, MODIFIED_PHRASE, NAMED_TERM, SUBJECT, TERM } from './fragments';
+import {
+  COMMENTED_TERM,
+  MODIFIED_PHRASE,
+  NAMED_TERM,
+  PHRASE_REST,
+  SUBJECT,
+  TERM,
+} from './fragments';
 import type { TermPattern } from './types';
-
-/** A phrase that ends at the next comma, unless the comma is inside a short list. */
-const PHRASE_REST = 'WORD+ (, WORD{1,2} ,? (and | or) WORD+)? (?! WORD | , (and | or) PHRASE)';
 
 /** Each captures a `term` and its `definition`, which is a noun phrase. */
 export const DEFINITION_PATTERNS: TermPattern[] = [
@@ -37,7 +41,7 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
     example: 'The point on which a lever turns is called the fulcrum.',
     source: `^ (?! #SUBORDINATOR | #PREPOSITION | where) (?<definition> (WORD | ,){3,}?)
       (?<! #RELATIVE | and | ,) ((?<verb> #BE) | became | came to be | can be) #ADVERB* CALLED
-      ${NAMED_TERM} (?! HEAD | FINITE)`,
+      ${NAMED_TERM} (?! HEAD | FINITE | (and | ,) (#ARTICLE | #ADJECTIVE | HEAD))`,
     construction: 'named',
     confidence: 1.1,
   },
@@ -45,8 +49,8 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
     name: 'we call',
     example: 'Sailors call the rope that raises a sail a halyard.',
     source: `^ (we | #PLURAL) #ADVERB? (call | refer to)
-      (?<definition> (#ARTICLE | #DEMONSTRATIVE) (WORD | ,){3,})
-      (as | (?<= HEAD | #PAST | ,) (?= #ARTICLE | #ADJECTIVE)) ${NAMED_TERM}
+      (?<definition> (#ARTICLE | #DEMONSTRATIVE) ANY{3,})
+      (as | (?<= HEAD | #PAST | #PUNCTUATION) (?= #ARTICLE | #ADJECTIVE)) ${NAMED_TERM}
       ($ | , (because | #RELATIVE))`,
     construction: 'named',
     confidence: 1.05,
@@ -62,7 +66,7 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'noun called',
     example: 'This gas forms a thin layer of charged particles called the ionosphere.',
-    source: `(?<! #PREPOSITION | #LINK | MODIFIER | #ARTICLE)
+    source: `((?<! #PREPOSITION | #LINK | MODIFIER | #ARTICLE) | (?= the #NAME{2}))
       (?<definition> PHRASE ((of | between) PHRASE){0,2}) (, | —)? #ADVERB* CALLED ${NAMED_TERM}
       (?= $ | #PUNCTUATION | #SUBORDINATOR) (?! , (that | which | #GERUND | HEAD))`,
     construction: 'apposed',
@@ -71,7 +75,7 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'copula',
     example: 'A glacier is a mass of ice that moves under its own weight.',
-    source: `${SUBJECT} (?<verb> #BE) (simply | essentially | just)?
+    source: `${SUBJECT} (?<verb> #BE) (what's called | what (is | we) (called | call) | simply | essentially | just | typically | generally)?
       (?<definition> (#ARTICLE ANY{2} | ${MODIFIED_PHRASE} | anything | something | someone) ANY+)`,
     construction: 'equated',
     confidence: 0.85,
@@ -94,7 +98,7 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'which is',
     example: 'Bakers rely on gluten, which is a network of proteins that traps gas.',
-    source: `${COMMENTED_TERM} , which (?<verb> #BE) (?<definition> ${MODIFIED_PHRASE} WORD+)`,
+    source: `${COMMENTED_TERM} , which (?<verb> #BE) (?<definition> ${MODIFIED_PHRASE} ${PHRASE_REST})`,
     construction: 'apposed',
     confidence: 0.85,
   },
@@ -110,8 +114,8 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'apposition after a dash, a colon or "or"',
     example: 'Deserts suffer salinization—the build-up of salt in irrigated soil.',
-    source: `${COMMENTED_TERM} (— | : (?= #ARTICLE) | , (?= or | that is)) (or | that is ,)?
-      (?<definition> (#ARTICLE WORD | (?<= or) #GERUND WORD | (?! #GERUND) ${MODIFIED_PHRASE})
+    source: `${COMMENTED_TERM} (— | : (?= #ARTICLE) | (?<! , ANY*) , (?= or (?! an? WORD+ #GERUND)) | , (?= that is)) (or | that is ,)?
+      (?<definition> (#ARTICLE WORD | (?<= , or) #GERUND WORD | (?! #GERUND) ${MODIFIED_PHRASE})
         ${PHRASE_REST})`,
     construction: 'apposed',
     confidence: 0.85,

@@ -1,4 +1,4 @@
-import { COMMENTED_TERM, NAMED_TERM, SUBJECT } from './fragments';
+import { COMMENTED_TERM, NAMED_TERM, PHRASE_REST, SUBJECT } from './fragments';
 import type { TermPattern } from './types';
 
 /** Each captures a `term`, and either a clause as its `description` or its `predicate`. */
@@ -14,15 +14,24 @@ export const DESCRIPTION_PATTERNS: TermPattern[] = [
     name: 'idea of',
     example:
       'Darwin proposed the idea of natural selection: fitter organisms leave more offspring.',
-    source: `(idea | principle | concept | doctrine | notion) of (?<term> TERM) :
+    source: `(idea | principle | concept | doctrine | notion) (of | #PAST in the #NUMBER?) (?<term> TERM) :
       (?<description> PHRASE OF_PHRASE? FINITE ANY{3,})`,
+    construction: 'announced',
+    confidence: 0.95,
+  },
+  {
+    name: 'law',
+    example:
+      'Springs obey Hooke’s law: the extension of a spring is proportional to the load on it.',
+    source: `(?<term> #GENITIVE #ADJECTIVE? (law | principle | theorem | rule)) :
+      (?<description> PHRASE ANY* (#BE | #PRESENT) ANY{2,})`,
     construction: 'announced',
     confidence: 0.95,
   },
   {
     name: 'called, with a predicate',
     example: 'One such instrument, called a barometer, measures the pressure of the atmosphere.',
-    source: `^ WORD+ , #ADVERB* CALLED ${NAMED_TERM} , (?<predicate> #ADVERB? FINITE ANY{3,})`,
+    source: `^ (?! other) WORD+ , #ADVERB* CALLED ${NAMED_TERM} , (?<predicate> #ADVERB? FINITE ANY{3,})`,
     construction: 'named',
     confidence: 0.75,
   },
@@ -37,7 +46,7 @@ export const DESCRIPTION_PATTERNS: TermPattern[] = [
     name: 'which does',
     example: 'The signal reaches the pineal gland, which releases melatonin during darkness.',
     source: `${COMMENTED_TERM} , which (?! means | gives)
-      (?<predicate> #ADVERB? (#PRESENT | #VERB | #PAST) ANY{3,})`,
+      (?<predicate> #ADVERB? (#PRESENT | #VERB | #PAST) ${PHRASE_REST})`,
     construction: 'apposed',
     confidence: 0.5,
   },

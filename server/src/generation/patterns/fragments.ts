@@ -21,5 +21,9 @@ export const MODIFIED_PHRASE =
 export const COMMENTED_TERM = `
   (?<! ^ (#PREPOSITION | #SUBORDINATOR | #GERUND | #PAST | #ADVERB) WORD*)
   (?<! (, | and | or | such as | like) #ARTICLE?)
-  (?<! MODIFIER | #PLURAL | #LINK | HEAD (of | in) #ARTICLE | HEAD (of | in) (?= #ARTICLE))
-  ${TERM} (of the COMPOUND)?`;
+  (?<! MODIFIER | #PLURAL | #LINK | #ARTICLE) (?! (?<= HEAD (of | in)) #ARTICLE HEAD (?! HEAD))
+  ${TERM} (of the HEAD)?`;
+
+/** A phrase that ends at the next comma, unless the comma is inside a short list. */
+export const PHRASE_REST =
+  'WORD+ (— WORD+ — WORD+)? (, WORD{1,2} ,? (and | or) WORD+)? (?! WORD | , (and | or) PHRASE)';

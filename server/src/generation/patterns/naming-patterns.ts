@@ -7,8 +7,9 @@ export const NAMING_PATTERNS: TermPattern[] = [
     name: 'called',
     example: 'Bees store nectar in a pouch called the crop before they return to the hive.',
     // As the only verb of its clause, "called" names nothing: "The referee called a foul".
-    source: `(?<! who | that | #PRONOUN | #AUXILIARY) (?<= FINITE ANY* | , | —) CALLED
-      ${NAMED_TERM} (?! , (HEAD | #ADJECTIVE) , | and #ADJECTIVE $)`,
+    source: `(?<! who | that | #PRONOUN | #AUXILIARY) 
+      ((?<= FINITE ANY* | , | —) | (?= CALLED #ARTICLE? TERM FINITE)) CALLED
+      ${NAMED_TERM} (?! , #ARTICLE? (HEAD | #ADJECTIVE) , | and #ADJECTIVE $)`,
     construction: 'named',
     confidence: 0.85,
   },
@@ -19,6 +20,14 @@ export const NAMING_PATTERNS: TermPattern[] = [
       (?! and)`,
     construction: 'named',
     confidence: 0.85,
+  },
+  {
+    name: 'name after a dash',
+    example:
+      'Reformers from several states united to form a new political party—the Populist Party.',
+    source: `(a | an) MODIFIER+ #NOUN (— | :) (?<article> the) (?<term> MODIFIER+ HEAD) (?= $ | #PUNCTUATION)`,
+    construction: 'named',
+    confidence: 0.75,
   },
   {
     name: 'we say',

@@ -1,29 +1,14 @@
 import { invertClause } from '../grammar/invert-clause';
-import type { Captures } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { formatSentence } from '../text/words';
 import { createCloze } from '../candidates/cloze';
-import type { SentencePattern } from './types';
+import type { QuestionPattern } from './types';
 import { createLiteralTerm } from '../candidates/terms';
 import type { Fact } from '../candidates/types';
 
-export interface QuestionPattern extends SentencePattern {
-  /** The pattern captures `topic`: the words that must stand alone and that name the concept. */
-  createFact: (captures: Captures, clause: Token[]) => Fact | null;
-}
-
 const COUNT = '(?<count> two | three | four | five | six | seven | #NUMBER)';
 const LIST = '(?<list> (?! #PAST | #ADVERB) WORD{1,7} (, WORD{1,7})* ,? (and | or) WORD{1,7}) $';
-/** Verbs for the events whose dates are worth knowing. */
-const EVENT = `(?= WORD* (founded | established | created | formed | passed | enacted | signed | ratified
-  | adopted | issued | announced | declared | proclaimed | launched | invaded | began | ended | elected
-  | discovered | invented | published | isolated | proposed | abolished | introduced | carried out
-  | defeated | surrendered | fell | won | broke out | took place | built | opened))`;
-const YEAR = /^(?:1\d|20)\d\d$/;
-
-/** The year may date such a word's phrase instead of the event: "ruled until her death in 1603". */
-const TIME_WORD = /^(?:until|since|before|after|when|that|which|who|\d{4})$/;
 
 function render(tokens: Token[] | undefined): string {
   return renderTokens(tokens ?? []);
@@ -38,13 +23,6 @@ function askAbout(questionWord: string, clause: Token[] | undefined, answer: str
     prompt: `${questionWord} ${question}?`,
     answer: formatSentence(answer),
   };
-}
-
-function askForYear({ topic = [], year }: Captures): Fact | null {
-  const term = createLiteralTerm(render(year), 'year');
-  if (!YEAR.test(term.text) || topic.some(({ word }) => TIME_WORD.test(word))) return null;
-  const question = invertClause(topic);
-  return question ? { kind: 'term-question', term, prompt: `In what year ${question}?` } : null;
 }
 
 export const QUESTION_PATTERNS: QuestionPattern[] = [
@@ -139,21 +117,6 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
       prompt: `What does ${render(topic)} state?`,
       answer: formatSentence(render(claim)),
     }),
-  },
-  {
-    name: 'year at the end',
-    example: 'Alexander Fleming discovered penicillin in 1928.',
-    source: `^ (?<topic> (?= WORD* #NAME) ${EVENT} WORD{3,}) in #NAME? (?<year> #NUMBER) (?= $ | , | by)`,
-    confidence: 0.75,
-    createFact: askForYear,
-  },
-  {
-    name: 'year at the start',
-    example: 'In 1869, Dmitri Mendeleev published the periodic table.',
-    source: `^ in #NAME? (?<year> #NUMBER) ,? (?<topic> (?= WORD* #NAME) ${EVENT} WORD{4,})
-      (?= $ | , (which | #GERUND | #ARTICLE))`,
-    confidence: 0.75,
-    createFact: askForYear,
   },
   {
     name: 'quantity',

@@ -1,4 +1,8 @@
-export interface SentencePattern {
+import type { Fact } from '../candidates/types';
+import type { Captures } from '../grammar/token-pattern';
+import type { Token } from '../grammar/types';
+
+interface SentencePattern {
   name: string;
   example: string;
   /** In the syntax of `compilePattern`. */
@@ -15,4 +19,9 @@ export interface TermPattern extends SentencePattern {
    * `apposed`: it sets the explanation beside the term.
    */
   construction: 'announced' | 'named' | 'equated' | 'apposed';
+}
+
+export interface QuestionPattern extends SentencePattern {
+  /** The pattern captures `topic`: the words that must stand alone and that name the concept. */
+  createFact: (captures: Captures, clause: Token[]) => Fact | null;
 }

@@ -1,7 +1,7 @@
 import { CLOZE_BLANK, type CardType } from '@riffle/domain';
 
 import type { Fact, Term } from '../candidates/types';
-import { capitalizeText, formatSentence } from '../text/words';
+import { capitalizeText, countWords, formatSentence } from '../text/words';
 
 /** The wording of a card. The answer of an `mcq` or `short` question is the fact's term. */
 export interface Question {
@@ -11,6 +11,15 @@ export interface Question {
 }
 
 type FactOfKind<Kind extends Fact['kind']> = Extract<Fact, { kind: Kind }>;
+
+const MAX_EMBEDDED_WORD_COUNT = 10;
+const MIN_CLUE_WORD_COUNT = 6;
+
+const TYPES_BY_PRECISION: Record<FactOfKind<'definition'>['precision'], CardType[]> = {
+  unique: ['mcq', 'short'],
+  distinctive: ['mcq'],
+  loose: [],
+};
 
 function askForTerm(term: Term, prompt: string, types: CardType[]): Question[] {
   return types.map((type) => ({ type, prompt, answer: term.text }));
@@ -22,36 +31,39 @@ function conjugateBe({ isPlural }: Term, isPast: boolean): string {
 }
 
 function askForMeaning(term: Term, isPast = false, qualifier = ''): string {
-  if (term.article === null) return `What is meant by “${term.text}”?`;
+  if (term.article === null && term.category !== 'person')
+    return `What is meant by “${term.text}”?`;
   const subject = [term.article, term.text, qualifier].filter(Boolean).join(' ');
-  return `What ${conjugateBe(term, isPast)} ${subject}?`;
+  return `${term.category === 'person' ? 'Who' : 'What'} ${conjugateBe(term, isPast)} ${subject}?`;
+}
+
+function askForDefinedTerm(
+  { term, definition, isPast, genusQuestion }: FactOfKind<'definition'>,
+  type: CardType,
+): string {
+  if (term.category === 'person') return `Who ${conjugateBe(term, isPast)} ${definition}?`;
+  if (genusQuestion) return genusQuestion;
+  if (term.category === 'name' || term.category === 'place')
+    return `What ${isPast ? 'was' : 'is'} the name of ${definition}?`;
+  if (type === 'mcq') return `Which term refers to ${definition}?`;
+  return countWords(definition) <= MAX_EMBEDDED_WORD_COUNT
+    ? `What do we call ${definition}?`
+    : `What is the term for ${definition}?`;
 }
 
 function writeDefinitionQuestions(fact: FactOfKind<'definition'>): Question[] {
-  const { term, definition, qualifier, isPast, isUnambiguous } = fact;
-  const be = conjugateBe(term, isPast);
-
-  const answer = formatSentence(definition);
-  if (term.category === 'person') return askForTerm(term, `Who ${be} ${definition}?`, ['mcq']);
-
-  const prompt = askForMeaning(term, isPast, qualifier);
-  const flash: Question = { type: 'flash', prompt, answer };
+  const { term, definition, qualifier, isPast, precision } = fact;
+  const flash: Question = {
+    type: 'flash',
+    prompt: askForMeaning(term, isPast, qualifier),
+    answer: formatSentence(definition),
+  };
   // Without its qualifier, the definition may not make sense: "the space that it occupies".
-  if (qualifier !== '' && /\b(?:it|its|they|their)\b/.test(definition)) return [flash];
-  if (term.category === 'name' || term.category === 'place') {
-    return [
-      flash,
-      ...askForTerm(
-        term,
-        `What ${isPast ? 'was' : 'is'} the name of ${definition}?`,
-        isUnambiguous ? ['mcq', 'short'] : ['mcq'],
-      ),
-    ];
-  }
+  const needsQualifier = qualifier !== '' && /\b(?:it|its|they|their)\b/.test(definition);
+  const types = needsQualifier ? [] : TYPES_BY_PRECISION[precision];
   return [
     flash,
-    ...askForTerm(term, `Which term refers to ${definition}?`, ['mcq']),
-    ...askForTerm(term, `What is the term for ${definition}?`, isUnambiguous ? ['short'] : []),
+    ...types.map((type) => ({ type, prompt: askForDefinedTerm(fact, type), answer: term.text })),
   ];
 }
 
@@ -72,8 +84,29 @@ function writeDescriptionQuestions(
     topic === '' ? askForMeaning({ ...term, article: null }) : `${topic}: explain “${term.text}”.`;
   return [
     { type: 'flash', prompt: meaningPrompt, answer: formatSentence(description) },
-    ...askForTerm(term, prompt, ['mcq']),
+    ...askForTerm(term, prompt, countWords(description) >= MIN_CLUE_WORD_COUNT ? ['mcq'] : []),
   ];
+}
+
+function writeStatementQuestions({
+  term,
+  predicate,
+  reverse,
+}: FactOfKind<'statement'>): Question[] {
+  // "What" takes a singular verb.
+  const thingPronoun =
+    term.isPlural || term.category === 'name' ? 'Which of the following' : 'What';
+  const choices = askForTerm(
+    term,
+    `${term.category === 'person' ? 'Who' : thingPronoun} ${predicate}?`,
+    ['mcq'],
+  );
+  return reverse
+    ? [
+        ...choices,
+        { type: 'flash', prompt: reverse.prompt, answer: formatSentence(reverse.answer) },
+      ]
+    : choices;
 }
 
 function writeClozeQuestions(fact: FactOfKind<'cloze'>, isEnglish: boolean): Question[] {
@@ -92,21 +125,17 @@ export function writeQuestions(fact: Fact, isEnglish: boolean): Question[] {
       return writeDefinitionQuestions(fact);
     case 'description':
       return writeDescriptionQuestions(fact, isEnglish);
-    case 'statement': {
-      const subject = fact.term.category === 'person' ? 'Who' : 'Which of the following';
-      const choices = askForTerm(fact.term, `${subject} ${fact.predicate}?`, ['mcq']);
-      const { reverse } = fact;
-      return reverse
-        ? [
-            ...choices,
-            { type: 'flash', prompt: reverse.prompt, answer: formatSentence(reverse.answer) },
-          ]
-        : choices;
-    }
+    case 'statement':
+      return writeStatementQuestions(fact);
     case 'cloze':
       return writeClozeQuestions(fact, isEnglish);
     case 'term-question':
-      return askForTerm(fact.term, fact.prompt, ['mcq', 'short', 'flash']);
+      // A name can be typed in too many forms.
+      return askForTerm(
+        fact.term,
+        fact.prompt,
+        fact.term.category === 'person' ? ['mcq', 'flash'] : ['mcq', 'short', 'flash'],
+      );
     case 'open-question':
       return [{ type: 'flash', prompt: fact.prompt, answer: fact.answer }];
   }

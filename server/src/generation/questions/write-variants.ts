@@ -1,13 +1,15 @@
 import type { CardContent } from '@riffle/domain';
 
-import type { Candidate, Material, Term } from '../candidates/types';
+import type { Material, Term } from '../candidates/types';
 import { arrangeOptions } from '../distractors/arrange-options';
 import { chooseDistractors } from '../distractors/choose-distractors';
-import type { PoolTerm } from '../distractors/term-pool';
+import { createPoolTerm, type PoolTerm } from '../distractors/term-pool';
+import type { RankedCandidate } from '../ranking/rank-candidates';
 import { containsPhrase } from '../text/contains-phrase';
 import { getContentStems } from '../text/stems';
 import { capitalizeText } from '../text/words';
 import { hasDefectiveAnswerFormat, hasDefectivePrompt } from '../validation/card-defects';
+import { addTopic } from './add-topic';
 import { type Question, writeFallbackQuestions, writeQuestions } from './write-questions';
 
 const MAX_PROMPT_LENGTH = 205;
@@ -66,20 +68,23 @@ function createCard(
 
 /** Returns the valid cards that could ask the candidate's fact, at most one of each type. */
 export function writeVariants(
-  candidate: Candidate,
+  candidate: RankedCandidate,
   pool: PoolTerm[],
   material: Material,
   allowsFallback: boolean,
 ): CardContent[] {
   const { fact, concept } = candidate;
-  const term = fact.kind === 'open-question' ? null : fact.term;
-  const distractors = term ? chooseDistractors(term, candidate, pool, material) : [];
+  const answer = createPoolTerm(candidate, material);
+  const distractors = answer ? chooseDistractors(answer, pool, material) : [];
   const createCards = (questions: Question[]): CardContent[] =>
     questions
+      .map((question) =>
+        fact.kind === 'cloze' ? addTopic(question, candidate, material) : question,
+      )
       .filter(
         (question) =>
           question.prompt.length <= MAX_PROMPT_LENGTH &&
-          (!term || isFair(question, term, distractors)),
+          (!answer || isFair(question, answer.term, distractors)),
       )
       .map((question) => createCard(question, concept, distractors, material.isEnglish))
       .filter((card) => !hasDefectivePrompt(card) && !hasDefectiveAnswerFormat(card));

@@ -12,12 +12,19 @@ export interface Draft {
   variants: CardContent[];
 }
 
+interface SelectionOptions {
+  textLength: number;
+  minScore: number;
+  /** Whether one sentence may yield several cards that it does not define. */
+  canShareSentence: boolean;
+}
+
 type WriteVariants = (candidate: RankedCandidate) => CardContent[];
 
 const GOOD_SCORE = 1;
 /** A fair candidate is used while the deck has less than one card per `CHARACTERS_PER_CARD`. */
 const FAIR_SCORE = 0.92;
-const CHARACTERS_PER_CARD = 1_200;
+const CHARACTERS_PER_CARD = 1_000;
 /** A sentence yields a further card only for a term that it clearly defines. */
 const MIN_SHARING_CONFIDENCE = 0.6;
 /** Bounds the work on a long source. */
@@ -70,11 +77,15 @@ function spreadDrafts(drafts: Draft[], textLength: number): Draft[] {
 export function selectDrafts(
   candidates: RankedCandidate[],
   writeVariants: WriteVariants,
-  { textLength, canShareSentence }: { textLength: number; canShareSentence: boolean },
+  { textLength, minScore, canShareSentence }: SelectionOptions,
 ): Draft[] {
   const drafts: Draft[] = [];
   for (const candidate of candidates) {
-    if (drafts.length >= getMaxDraftCount(candidate.score, textLength)) break;
+    if (
+      candidate.score < minScore ||
+      drafts.length >= getMaxDraftCount(candidate.score, textLength)
+    )
+      break;
     if (isRedundant(candidate, drafts, canShareSentence)) continue;
     const variants = writeVariants(candidate);
     if (variants.length > 0) drafts.push({ candidate, variants });

@@ -12,12 +12,16 @@ const THOUGHT_BOUNDARY =
 const FILLER_REPLACEMENTS: [RegExp, string][] = [
   [/\[[^\]]{0,40}\]|>>|^- /g, ' '],
   [/\s+/g, ' '],
-  [/,? ?\b(?:u+[mh]+|erm?|you know|i mean|basically|actually|literally|really)\b,?/gi, ''],
+  [
+    /,? ?\b(?:u+[mh]+|erm?|you know|i mean|basically|actually|effectively|literally|really)\b,?/gi,
+    '',
+  ],
   [/(?<!\b(?:a|the|this|that|what|any|some|one|same|each|every)) (?:sort|kind) of\b/gi, ''],
   [/\b(\p{L}+(?: \p{L}+)?)(?:,? \1\b)+/giu, '$1'],
   [/^(?:\s*(?:and|so|but|now|well|ok|okay|all right|right|then|again|remember)\b,?)+/i, ''],
   [/,? (?:right|ok|okay)[.?]?$/i, '.'],
   [/--/g, '—'],
+  [/\ba (?=[aeio][a-z]{2})(?!one|onc|eu)/g, 'an '],
 ];
 
 function removeFiller(speech: string): string {

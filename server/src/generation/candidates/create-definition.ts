@@ -1,0 +1,43 @@
+import { askByGenus } from '../grammar/ask-by-genus';
+import { measureSpecificity } from '../grammar/context-dependence';
+import { isSubjectiveAdjective } from '../grammar/general-vocabulary';
+import { renderTokens } from '../grammar/tokens';
+import type { Token } from '../grammar/types';
+import { measureOverlap } from '../text/stems';
+import { findHeadIndex } from './definition-phrase';
+import type { Fact, Term } from './types';
+
+type Definition = Extract<Fact, { kind: 'definition' }>;
+
+/** "the" claims that only one thing fits, so it needs fewer words than "a" does. */
+const UNIQUE_SPECIFICITY = { definite: 1.5, indefinite: 3.75 };
+const DISTINCTIVE_SPECIFICITY = { definite: 1, indefinite: 2 };
+
+function ratePrecision(term: Term, phrase: Token[]): Definition['precision'] {
+  const kind = phrase[0]?.word === 'the' ? 'definite' : 'indefinite';
+  const specificity = measureSpecificity(
+    phrase.filter(
+      (token) => !isSubjectiveAdjective(token) && measureOverlap(token.text, term.text) === 0,
+    ),
+  );
+  const isVague = phrase.some(({ word }) => word === 'important' || word === 'various');
+  if (specificity >= UNIQUE_SPECIFICITY[kind] && !isVague) return 'unique';
+  return specificity >= DISTINCTIVE_SPECIFICITY[kind] ? 'distinctive' : 'loose';
+}
+
+export function createDefinition(
+  term: Term,
+  phrase: Token[],
+  { qualifier = '', isPast = false } = {},
+): Definition {
+  return {
+    kind: 'definition',
+    term,
+    definition: renderTokens(phrase),
+    qualifier,
+    isPast,
+    genus: phrase[findHeadIndex(phrase)]?.word ?? '',
+    precision: ratePrecision(term, phrase),
+    genusQuestion: askByGenus(phrase, isPast),
+  };
+}

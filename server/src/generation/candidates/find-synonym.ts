@@ -1,0 +1,26 @@
+import type { Captures } from '../grammar/token-pattern';
+import { renderTokens } from '../grammar/tokens';
+import type { Clause } from '../grammar/types';
+import { createTerm, isTermLike } from './terms';
+import type { Candidate, Fact, Term } from './types';
+
+/** Asks for `term` by its other name, which includes its article. */
+export function createSynonymFact(term: Term, otherName: string): Fact {
+  return {
+    kind: 'term-question',
+    term: { ...term, aliases: [...term.aliases, otherName] },
+    prompt: `What is another name for ${otherName}?`,
+  };
+}
+
+/** Finds the second name in "is called the windpipe or the trachea". */
+export function findSynonym(
+  { article = [], term = [], alias }: Captures,
+  { passage }: Clause,
+): Candidate[] {
+  if (!alias || !isTermLike(alias)) return [];
+  const synonym = createTerm(alias, '');
+  if (synonym.category === 'abbreviation') return [];
+  const fact = createSynonymFact(synonym, renderTokens([...article, ...term]));
+  return [{ concept: synonym.text, fact, confidence: 0.8, passage, rule: 'synonym' }];
+}

@@ -1,0 +1,54 @@
+import type { Material } from '../candidates/types';
+import { containsPhrase } from '../text/contains-phrase';
+import { measureOverlap } from '../text/stems';
+import { haveSameHead } from './similarity';
+import type { PoolTerm } from './term-pool';
+
+/** An option whose own passage has this share of the answer's clue fits the clue too. */
+const MAX_CLUE_OVERLAP = 0.7;
+const GENUS_WORD_COUNT = 7;
+const LEADING_ADJECTIVE = /^\S+(?:al|ic|ive|[ao]ry|ous|ar|ing|ed|[ae]nt|-term) /;
+
+function isSynonym(option: PoolTerm, answer: PoolTerm, material: Material): boolean {
+  const listNames = ({ key, term }: PoolTerm): string[] => [
+    key,
+    ...[...term.aliases, ...(material.keyTerms.get(key)?.term.aliases ?? [])].map(
+      material.resolveConceptKey,
+    ),
+  ];
+  return listNames(option).some((name) => listNames(answer).includes(name));
+}
+
+function isBroaderOrNarrower(option: PoolTerm, answer: PoolTerm): boolean {
+  const isGenusOf = (genus: PoolTerm, species: PoolTerm): boolean =>
+    measureOverlap(genus.term.text, species.term.text) === 1 ||
+    containsPhrase(species.definition.split(' ', GENUS_WORD_COUNT).join(' '), genus.term.text);
+  return isGenusOf(option, answer) || isGenusOf(answer, option);
+}
+
+/** Adjectives divide a class (natural and legal monopoly); nouns may nest (ion and sodium channel). */
+function mayNest(option: PoolTerm, answer: PoolTerm): boolean {
+  return (
+    option.rule === 'key term' &&
+    answer.term.category === 'common' &&
+    haveSameHead(option.term, answer.term) &&
+    ![option, answer].every(({ term }) => LEADING_ADJECTIVE.test(term.text))
+  );
+}
+
+/** Whether a student could defend `option` as an answer to the card about `answer`. */
+export function mayBeCorrect(option: PoolTerm, answer: PoolTerm, material: Material): boolean {
+  const [optionTerm, answerTerm] = [option, answer].map(({ key }) => material.keyTerms.get(key));
+  const isSibling = answerTerm?.siblingKeys.has(option.key) ?? false;
+  // A definition singles out its term. Another claim may also hold for a term of the same sentence.
+  const isRelated =
+    /^(?:statement|which does)$/.test(answer.rule) &&
+    answerTerm?.offsets.some((offset) => optionTerm?.offsets.includes(offset));
+  return (
+    isSynonym(option, answer, material) ||
+    isBroaderOrNarrower(option, answer) ||
+    containsPhrase(answer.excerpt, option.term.text) ||
+    measureOverlap(answer.clue, option.excerpt) >= MAX_CLUE_OVERLAP ||
+    (!isSibling && (mayNest(option, answer) || isRelated === true))
+  );
+}

@@ -1,0 +1,84 @@
+import type { Material, Term } from '../candidates/types';
+import { measureOverlap } from '../text/stems';
+import { countWords, UNSPACED_SCRIPT } from '../text/words';
+import type { PoolTerm } from './term-pool';
+
+const NEARBY_DISTANCE = 2_500;
+
+/** Endings of nouns for processes and qualities, as opposed to things. */
+const ABSTRACT_ENDING = /(?:ion|sis|ism|ity|ment|[ae]nce|ing|ship|ics|ogy|cy|ness|ure)s?$/;
+const PRACTITIONER_ENDING = /(?:ist|ician|people)s?$/;
+const EPONYM = /['’]s /;
+
+export function getHeadWord({ text }: Term): string {
+  return (
+    text
+      .toLowerCase()
+      .split(/ (?:of|to) /)[0]
+      ?.split(' ')
+      .at(-1) ?? ''
+  );
+}
+
+export function haveSameHead(first: Term, second: Term): boolean {
+  return measureOverlap(getHeadWord(first), getHeadWord(second)) === 1;
+}
+
+/** Without grammar, an option fits if it has the answer's shape and follows the same word. */
+function hasSameShape(option: PoolTerm, answer: PoolTerm): boolean {
+  const getShape = ({ text, article }: Term): string =>
+    `${article} ${countWords(text)} ${/^\p{Lu}/u.test(text)}`;
+  const isInflected = answer.rule === 'keyword' && !UNSPACED_SCRIPT.test(answer.term.text);
+  return (
+    option.rule === answer.rule && (!isInflected || getShape(option.term) === getShape(answer.term))
+  );
+}
+
+export function isSameKind(option: PoolTerm, answer: PoolTerm, { isEnglish }: Material): boolean {
+  if (option.term.category !== answer.term.category) return false;
+  if (!isEnglish) return hasSameShape(option, answer);
+
+  const agreeOn = (getTrait: (term: Term) => boolean): boolean =>
+    getTrait(option.term) === getTrait(answer.term);
+  const isLong = ({ text }: Term): boolean => text.includes(' ');
+  switch (answer.term.category) {
+    case 'person':
+      return agreeOn(isLong) && !haveSameHead(option.term, answer.term);
+    case 'name':
+      return agreeOn(isLong) && agreeOn(({ article }) => article === 'the');
+    default:
+      return (
+        haveSameHead(option.term, answer.term) ||
+        (agreeOn(({ text }) => EPONYM.test(text)) &&
+          agreeOn(({ text }) => PRACTITIONER_ENDING.test(text)))
+      );
+  }
+}
+
+/** Rates how easily a student who does not know the answer would take the option for it. */
+export function measureSimilarity(
+  option: PoolTerm,
+  answer: PoolTerm,
+  { keyTerms }: Material,
+): number {
+  const [optionHead, answerHead] = [getHeadWord(option.term), getHeadWord(answer.term)];
+
+  const isTaught = option.rule !== 'key term';
+  const signals: [boolean, number][] = [
+    [haveSameHead(option.term, answer.term), 2.5],
+    [keyTerms.get(answer.key)?.siblingKeys.has(option.key) ?? false, 2],
+    [option.rule === answer.rule && /line|bullet|keyword|mention|cell/.test(option.rule), 1],
+    [answer.genus !== '' && option.genus === answer.genus, 2],
+    [isTaught, 0.75],
+    [answer.term.category !== 'common', 1],
+    [ABSTRACT_ENDING.test(optionHead) === ABSTRACT_ENDING.test(answerHead), 1],
+    [optionHead.slice(-3) === answerHead.slice(-3), 0.75],
+    [Math.abs(option.offset - answer.offset) < NEARBY_DISTANCE, 0.5],
+    [Math.abs(option.offset - answer.offset) < NEARBY_DISTANCE / 10, 0.5],
+    [countWords(option.term.text) === countWords(answer.term.text), 0.5],
+    // "the liver", "an enzyme" and "saliva" are different kinds of thing.
+    [option.term.article?.[0] === answer.term.article?.[0], 0.5],
+    [!isTaught && keyTerms.get(option.key)?.offsets.length === 1, -1],
+  ];
+  return signals.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0);
+}
