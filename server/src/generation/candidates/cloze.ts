@@ -5,6 +5,8 @@ import type { Token } from '../grammar/types';
 
 const MAX_CLAUSE_LENGTH = 195;
 const MIN_SPECIFICITY = 1;
+/** An opening that says less, such as "On May 23,", only links the clause to the story. */
+const MIN_OPENING_SPECIFICITY = 1.5;
 
 /** A trailing part that a clause can lose without changing what it asserts. */
 const OPTIONAL_TAIL = compilePattern(`
@@ -13,7 +15,7 @@ const OPTIONAL_TAIL = compilePattern(`
 
 /** An opening that gives the setting. One with "if" or "when" restricts the claim, and stays. */
 const OPTIONAL_OPENING = compilePattern(
-  '^ (?<opening> (between | in (the | this | these | its) | as | since | because | although | after | at | during | #PAST | #GERUND) WORD+ ,) (?! #CONJUNCTION)',
+  '^ (?<opening> (on | between | in (the | this | these | its) | as | since | because | although | after | at | during | #PAST | #GERUND) WORD+ ,) (?! #CONJUNCTION)',
 );
 
 /** A clause that was cut after its subject, inside "not only ... but", or soon after a colon. */
@@ -38,9 +40,13 @@ export function shortenClause(tokens: Token[], keptTokens: Token[]): Token[] | n
   const tailStarts = matchAll(OPTIONAL_TAIL, tokens).map(({ tail = [] }) =>
     tokens.findIndex((token) => token === tail[0]),
   );
-  const openingLength = matchFirst(OPTIONAL_OPENING, tokens)?.opening?.length;
+  const { opening = [] } = matchFirst(OPTIONAL_OPENING, tokens) ?? {};
+  const starts =
+    measureSpecificity(opening) < MIN_OPENING_SPECIFICITY
+      ? [opening.length, 0]
+      : [0, opening.length];
   return (
-    [0, ...(openingLength ? [openingLength] : [])]
+    [...new Set(starts)]
       .flatMap((start) =>
         [tokens.length, ...tailStarts.toReversed()].map((end) => tokens.slice(start, end)),
       )

@@ -20,8 +20,9 @@ function ratePrecision(term: Term, phrase: Token[]): Definition['precision'] {
       (token) => !isSubjectiveAdjective(token) && measureOverlap(token.text, term.text) === 0,
     ),
   );
-  const isVague = phrase.some(({ word }) => word === 'important' || word === 'various');
-  if (specificity >= UNIQUE_SPECIFICITY[kind] && !isVague) return 'unique';
+  const isVague = phrase.some(({ word }) => word === 'important');
+  if (isVague) return 'loose';
+  if (specificity >= UNIQUE_SPECIFICITY[kind]) return 'unique';
   return specificity >= DISTINCTIVE_SPECIFICITY[kind] ? 'distinctive' : 'loose';
 }
 
@@ -38,6 +39,6 @@ export function createDefinition(
     isPast,
     genus: phrase[findHeadIndex(phrase)]?.word ?? '',
     precision: ratePrecision(term, phrase),
-    genusQuestion: askByGenus(phrase, isPast),
+    genusQuestion: askByGenus(term.text, phrase, isPast),
   };
 }

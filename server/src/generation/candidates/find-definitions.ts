@@ -6,7 +6,7 @@ import {
 } from '../grammar/context-dependence';
 import { invertClause } from '../grammar/invert-clause';
 import { compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
-import { renderTokens } from '../grammar/tokens';
+import { isNarrative, renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { DEFINITION_PATTERNS } from '../patterns/definition-patterns';
 import { DESCRIPTION_PATTERNS } from '../patterns/description-patterns';
@@ -86,21 +86,17 @@ function isFamiliar({ captures, term, clause }: TermMatch, material: Material): 
     ({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0,
   );
   const earlierMentionCount = offsets.filter((offset) => offset < clause.passage.offset).length;
-  return !isBold(term, clause) && (isEveryday ? offsets.length < 3 : earlierMentionCount > 2);
+  return !isBold(term, clause) && (isEveryday ? offsets.length < 3 : earlierMentionCount > 1);
 }
 
 function rateMatch(match: TermMatch, { fact, content }: Reading, material: Material): number {
   const { pattern, term, clause } = match;
   const isExplicit = pattern.construction === 'announced' || pattern.construction === 'named';
-  const isNarrative =
-    clause.tokens.some(({ word }) => word === 'was' || word === 'were') ||
-    (fact.kind !== 'cloze' &&
-      !clause.tokens.some(({ tag }) => tag === 'PRESENT' || tag === 'BE' || tag === 'VERB'));
   const isOfficeHolder =
     term.category === 'person' && term.text.includes(' ') && content[0]?.word === 'the';
   const penalties: [boolean, number][] = [
     [isMinorName(term), isExplicit || isOfficeHolder ? 0.22 : 0.4],
-    [!isExplicit && isNarrative && term.category === 'common', 0.15],
+    [!isExplicit && isNarrative(clause.tokens) && term.category === 'common', 0.15],
     [
       pattern.construction === 'apposed' &&
         fact.kind !== 'term-question' &&

@@ -2,8 +2,9 @@ import { askAboutPredicate } from '../grammar/ask-about-predicate';
 import { countVagueReferences, measureSpecificity } from '../grammar/context-dependence';
 import { isSubjectiveAdjective } from '../grammar/general-vocabulary';
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
-import { hasTag, isFiniteVerb, renderTokens } from '../grammar/tokens';
+import { hasTag, isNarrative, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
+import { CREATION_VERB } from '../patterns/event-patterns';
 import { createCloze, shortenClause } from './cloze';
 import { removeComment } from './definition-phrase';
 import { findMentions, type Mention } from './key-terms';
@@ -12,9 +13,10 @@ import type { Candidate } from './types';
 
 const STATEMENT_CONFIDENCE = 0.48;
 const CLOZE_CONFIDENCE = 0.2;
-const NAME_CONFIDENCE = 0.45;
+const NAME_CONFIDENCE = 0.55;
 const BOLD_CONFIDENCE = 0.7;
 
+const CREATION = compilePattern(CREATION_VERB);
 const NATIONALITY = /(?:ans|ese|ish)$/;
 const PRACTITIONERS = /(?:ists|ians|researchers|scholars)$/;
 
@@ -54,7 +56,7 @@ function getClozeConfidence({ term, tokens, start }: Mention, clause: Clause): n
   // "Parliament passed the Stamp Act": the name of a law, a body or an event, as the object.
   const isIntroduced =
     term.article === 'the' &&
-    clause.tokens[start - 2]?.tag === 'PAST' &&
+    hasMatch(CREATION, clause.tokens.slice(start - 2, start - 1)) &&
     /^(?:,|to|in|)$/.test(clause.tokens[start + tokens.length]?.word ?? '');
   return term.category === 'name' && !isMinorName(term) && isIntroduced
     ? NAME_CONFIDENCE
@@ -77,7 +79,7 @@ function createMentionCandidate(mention: Mention, clause: Clause): Candidate | n
     isMinorName(term) ||
     (term.category === 'name' && (tokens.length === 1 || NATIONALITY.test(term.text))) ||
     PRACTITIONERS.test(term.text) ||
-    (term.category === 'common' && shortClause.find(isFiniteVerb)?.tag === 'PAST');
+    (term.category === 'common' && isNarrative(shortClause));
   const contextRating =
     rateContext(isSubject ? predicate : shortClause.filter((token) => !tokens.includes(token))) -
     (isActor ? 0.2 : 0);

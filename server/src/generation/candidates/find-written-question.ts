@@ -8,6 +8,7 @@ const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
 const ANSWER_LABEL = /^(?:A|Answer)\s?\d*:\s*/i;
 const QUESTION_END = /[?？]$/;
 const MAX_ANSWER_LENGTH = 320;
+const MAX_PROSE_ANSWER_LENGTH = 260;
 
 const MAX_CONCEPT_LENGTH = 100;
 
@@ -50,7 +51,8 @@ function composeAnswer(blocks: Block[]): { answer: string; lastBlock: Block | un
   let lastBlock: Block | undefined;
   for (const block of blocks) {
     for (const [index, { text }] of block.sentences.entries()) {
-      if (answer.length + text.length > MAX_ANSWER_LENGTH) return { answer, lastBlock };
+      const maxLength = index > 0 ? MAX_PROSE_ANSWER_LENGTH : MAX_ANSWER_LENGTH;
+      if (answer.length + text.length > maxLength) return { answer, lastBlock };
       answer += (index === 0 ? `\n${blocks.length > 1 ? getBullet(block) : ''}` : ' ') + text;
       lastBlock = block;
     }

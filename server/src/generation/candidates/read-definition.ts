@@ -1,6 +1,6 @@
 import { isIllustration } from '../grammar/context-dependence';
 import { type Captures, compilePattern, hasMatch } from '../grammar/token-pattern';
-import { isContentWord, isFiniteVerb, renderTokens } from '../grammar/tokens';
+import { isContentWord, isNarrative, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { measureOverlap } from '../text/stems';
 import { getWordRarity } from '../text/word-rarity';
@@ -13,6 +13,7 @@ import { isBold } from './terms';
 const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
   '^ (this | these) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
 );
+const BARE_NOUN = compilePattern('^ the (#NOUN | #PLURAL) $');
 const FULL_NAME = compilePattern('^ the #NAME{2,} $');
 const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
 
@@ -33,9 +34,11 @@ function joinDefinition({ definition = [], continuation = [] }: Captures): Token
 /** "The party was a coalition of ...": the subject points back to an earlier sentence. */
 function isBackReference({ term = [], article, qualifier, verb }: Captures): boolean {
   const isEveryday = term.every(({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0);
-  const isNarrative = verb?.[0]?.word.startsWith('w') ?? false;
+
   return (
-    isEveryday && (isNarrative || (article?.[0]?.word === 'the' && term.length === 1 && !qualifier))
+    isEveryday &&
+    ((verb !== undefined && isNarrative(verb)) ||
+      (article?.[0]?.word === 'the' && term.length === 1 && !qualifier))
   );
 }
 
@@ -66,7 +69,7 @@ export const readDefinition: ReadMatch = (match) => {
   const isMarked = pattern.construction === 'announced' || isBold(term, clause);
   const isExplicit = isMarked || pattern.construction === 'named';
   const content = extractDefinition(joinDefinition(captures), { isMarked });
-  if (!content) return null;
+  if (!content || hasMatch(BARE_NOUN, content)) return null;
   const isOtherName =
     pattern.name === 'noun called'
       ? hasMatch(FULL_NAME, content)
@@ -74,9 +77,11 @@ export const readDefinition: ReadMatch = (match) => {
   if (isOtherName) return { fact: createSynonymFact(term, renderTokens(content)), content };
   if (!isExplicit && isDoubtful(match, content)) return null;
 
-  const verb = captures.verb?.[0] ?? clause.tokens.find(isFiniteVerb);
-  const isPast =
-    /^(?:was|were)$/.test(verb?.word ?? '') || (verb?.tag === 'PAST' && term.category !== 'common');
+  const isPast = captures.verb
+    ? isNarrative(captures.verb)
+    : term.category !== 'common' && isNarrative(clause.tokens);
   const qualifier = renderTokens(captures.qualifier ?? []);
-  return { fact: createDefinition(term, content, { qualifier, isPast }), content };
+  const fact = createDefinition(term, content, { qualifier, isPast });
+  // "a gas called argon" names the term without saying much about it.
+  return pattern.name === 'noun called' && fact.precision === 'loose' ? null : { fact, content };
 };

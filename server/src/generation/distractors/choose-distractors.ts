@@ -46,7 +46,14 @@ function chooseTerms(answer: PoolTerm, pool: PoolTerm[], material: Material): st
       break;
     const text = matchNumber(option.term, answer.term, material);
     if (text === null || mayBeCorrect(option, answer, material)) continue;
-    if (distractors.some((other) => containsPhrase(other, text) || containsPhrase(text, other)))
+    if (
+      distractors.some(
+        (other) =>
+          containsPhrase(other, text) ||
+          containsPhrase(text, other) ||
+          (answer.term.category === 'person' && other.endsWith(text.slice(text.lastIndexOf(' ')))),
+      )
+    )
       continue;
     distractors.push(text);
     if (distractors.length === DISTRACTOR_COUNT) break;

@@ -1,11 +1,12 @@
 import type { Material } from '../candidates/types';
 import { containsPhrase } from '../text/contains-phrase';
-import { measureOverlap } from '../text/stems';
+import { getContentStems, measureOverlap } from '../text/stems';
 import { haveSameHead } from './similarity';
 import type { PoolTerm } from './term-pool';
 
 /** An option whose own passage has this share of the answer's clue fits the clue too. */
-const MAX_CLUE_OVERLAP = 0.7;
+const MAX_CLUE_OVERLAP = { short: 0.7, long: 0.6 };
+const LONG_CLUE_WORD_COUNT = 6;
 const GENUS_WORD_COUNT = 7;
 const LEADING_ADJECTIVE = /^\S+(?:al|ic|ive|[ao]ry|ous|ar|ing|ed|[ae]nt|-term) /;
 
@@ -36,6 +37,14 @@ function mayNest(option: PoolTerm, answer: PoolTerm): boolean {
   );
 }
 
+/** Whether the source says of `option` most of what the clue says of `answer`. */
+export function fitsClue(option: PoolTerm, answer: PoolTerm): boolean {
+  const isLongClue = getContentStems(answer.clue).length >= LONG_CLUE_WORD_COUNT;
+  return (
+    measureOverlap(answer.clue, option.excerpt) >= MAX_CLUE_OVERLAP[isLongClue ? 'long' : 'short']
+  );
+}
+
 /** Whether a student could defend `option` as an answer to the card about `answer`. */
 export function mayBeCorrect(option: PoolTerm, answer: PoolTerm, material: Material): boolean {
   const [optionTerm, answerTerm] = [option, answer].map(({ key }) => material.keyTerms.get(key));
@@ -48,7 +57,7 @@ export function mayBeCorrect(option: PoolTerm, answer: PoolTerm, material: Mater
     isSynonym(option, answer, material) ||
     isBroaderOrNarrower(option, answer) ||
     containsPhrase(answer.excerpt, option.term.text) ||
-    measureOverlap(answer.clue, option.excerpt) >= MAX_CLUE_OVERLAP ||
-    (!isSibling && (mayNest(option, answer) || isRelated === true))
+    fitsClue(option, answer) ||
+    (!isSibling && (option.isClass || mayNest(option, answer) || isRelated === true))
   );
 }

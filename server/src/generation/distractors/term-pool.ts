@@ -14,10 +14,13 @@ export interface PoolTerm {
   /** The clue if it is a definition, or an empty string. */
   definition: string;
   genus: string;
+  /** Whether the term covers other terms of the source, as "cell" covers "nerve cell". */
+  isClass: boolean;
 }
 
 const MIN_SCORE = 1;
 const MIN_IMPORTANCE = 0.5;
+const MIN_SUBTYPE_COUNT = 3;
 const MAX_POOL_SIZE = 300;
 
 function getClue(fact: Exclude<Fact, { kind: 'open-question' }>): string {
@@ -50,7 +53,20 @@ export function createPoolTerm(
     clue: getClue(fact),
     definition: fact.kind === 'definition' ? fact.definition : '',
     genus: fact.kind === 'definition' ? removeInflection(fact.genus) : '',
+    isClass: false,
   };
+}
+
+function isClass(
+  { key, term, definition }: PoolTerm,
+  keys: string[],
+  { resolveConceptKey }: Material,
+): boolean {
+  const members = definition.split(/,? and |, /);
+  const isDefinedByMembers =
+    members.length > 1 && members.every((member) => keys.includes(resolveConceptKey(member)));
+  const subtypeCount = keys.filter((otherKey) => otherKey.endsWith(` ${key}`)).length;
+  return term.category === 'common' && (isDefinedByMembers || subtypeCount >= MIN_SUBTYPE_COUNT);
 }
 
 /** Collects the terms that the source teaches, followed by its other key terms. */
@@ -78,7 +94,11 @@ export function collectTermPool(candidates: RankedCandidate[], material: Materia
       clue: '',
       definition: '',
       genus: '',
+      isClass: false,
     });
   }
-  return [...pool.values()].slice(0, MAX_POOL_SIZE);
+  const keys = [...material.keyTerms.keys()];
+  return [...pool.values()]
+    .slice(0, MAX_POOL_SIZE)
+    .map((poolTerm) => ({ ...poolTerm, isClass: isClass(poolTerm, keys, material) }));
 }

@@ -1,7 +1,7 @@
 import { getWordRarity } from '../text/word-rarity';
 import { isAbstractNoun } from './general-vocabulary';
 import { compilePattern, hasMatch, matchAll } from './token-pattern';
-import { isContentWord, isNoun } from './tokens';
+import { isContentWord, isNarrative, isNoun } from './tokens';
 import type { Token } from './types';
 
 /** Wording that points to the source, its author, its reader or an earlier sentence. */
@@ -69,15 +69,13 @@ export function isSelfContained(tokens: Token[]): boolean {
 
 /** Counts the phrases such as "the measure" that probably refer to an earlier sentence. */
 export function countVagueReferences(tokens: Token[]): number {
-  const isNarrative = !tokens.some(
-    ({ word, tag }) => tag === 'PRESENT' || /^(?:is|are)$/.test(word),
-  );
+  const isStory = isNarrative(tokens);
   return matchAll(BARE_DEFINITE, tokens)
     .flatMap(({ noun = [] }) => noun)
     .reduce((count, noun) => {
-      const isSubject = noun === tokens[1] && (isNarrative || getWordRarity(noun.word) === 0);
+      const isSubject = noun === tokens[1] && (isStory || getWordRarity(noun.word) === 0);
       if (isAbstractNoun(noun) || isSubject) return count + 1;
-      return isNarrative ? count + 0.5 : count;
+      return isStory ? count + 0.5 : count;
     }, 0);
 }
 

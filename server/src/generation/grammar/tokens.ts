@@ -16,6 +16,17 @@ export function isFiniteVerb(token: Token, index: number, tokens: Token[]): bool
   return hasTag(token, 'VERB', 'PAST') && isAfterSubject;
 }
 
+/** Whether the words tell of the past: they have no verb in the present tense. */
+export function isNarrative(tokens: Token[]): boolean {
+  const isPresent = (token: Token, index: number): boolean =>
+    /^(?:is|are|has|have|can|will)$/.test(token.word) ||
+    (hasTag(token, 'PRESENT', 'VERB') && isFiniteVerb(token, index, tokens));
+  return (
+    tokens.some(({ word, tag }) => tag === 'PAST' || /^(?:was|were|had)$/.test(word)) &&
+    !tokens.some(isPresent)
+  );
+}
+
 export function isContentWord(token: Token): boolean {
   return (
     isNoun(token) || hasTag(token, 'ADJECTIVE', 'GENITIVE', 'VERB', 'PRESENT', 'PAST', 'GERUND')

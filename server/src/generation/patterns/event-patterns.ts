@@ -7,7 +7,7 @@ import { formatSentence } from '../text/words';
 import type { QuestionPattern } from './types';
 
 /** Verbs that bring a thing into being, whose author and date are worth knowing. */
-const CREATION_VERB = `(founded | established | created | formed | passed | enacted | signed | ratified
+export const CREATION_VERB = `(founded | established | created | formed | passed | enacted | signed | ratified
   | adopted | issued | announced | proclaimed | launched | discovered | invented | published | isolated
   | proposed | introduced | developed | wrote | built | organized | approved | authorized)`;
 

@@ -3,6 +3,8 @@ import type { CardContent } from '@riffle/domain';
 import type { Material, Term } from '../candidates/types';
 import { arrangeOptions } from '../distractors/arrange-options';
 import { chooseDistractors } from '../distractors/choose-distractors';
+import { fitsClue } from '../distractors/may-be-correct';
+import { haveSameHead } from '../distractors/similarity';
 import { createPoolTerm, type PoolTerm } from '../distractors/term-pool';
 import type { RankedCandidate } from '../ranking/rank-candidates';
 import { containsPhrase } from '../text/contains-phrase';
@@ -76,8 +78,20 @@ export function writeVariants(
   const { fact, concept } = candidate;
   const answer = createPoolTerm(candidate, material);
   const distractors = answer ? chooseDistractors(answer, pool, material) : [];
+  // A parallel term that the clue fits too would be a fair typed answer.
+  const hasRival =
+    answer !== null &&
+    fact.kind === 'definition' &&
+    pool.some(
+      (other) =>
+        other.key !== answer.key &&
+        other.offset !== answer.offset &&
+        haveSameHead(other.term, answer.term) &&
+        fitsClue(other, answer),
+    );
   const createCards = (questions: Question[]): CardContent[] =>
     questions
+      .filter(({ type }) => type !== 'short' || !hasRival)
       .map((question) =>
         fact.kind === 'cloze' ? addTopic(question, candidate, material) : question,
       )
