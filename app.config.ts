@@ -1,9 +1,17 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withEntitlementsPlist } from 'expo/config-plugins';
 
 const APPLICATION_ID = 'app.riffle.study';
 const BACKGROUND_COLOR = '#141414';
 const ACCENT_COLOR = '#FF7A1A';
 const MICROPHONE_PERMISSION = 'Riffle records lectures to turn them into questions.';
+
+/** expo-notifications adds the push entitlement, but reminders are local notifications. */
+const withoutPushEntitlement: ConfigPlugin = (config) =>
+  withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
 
 /** `assetDirectory` is relative to the Expo project root, which differs for the dev entry. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
@@ -68,6 +76,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         'expo-notifications',
         { icon: `${assetDirectory}/notification-icon.png`, color: ACCENT_COLOR },
       ],
+      ['expo-dev-client', { addGeneratedScheme: false }],
       'expo-font',
       'expo-localization',
       'expo-sqlite',
@@ -76,4 +85,4 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   };
 }
 
-export default createAppConfig('./assets');
+export default withoutPushEntitlement(createAppConfig('./assets'));

@@ -5,7 +5,7 @@ import { createQueryClient } from './api/query-client';
 import { type LocalDatabase, openLocalDatabase } from './database/local-database';
 import type { Services } from './services';
 import { startSyncEngine, type SyncEngine } from './sync/sync-engine';
-import { readPendingImports } from './uploads/pending-imports';
+import type { PendingImport } from './uploads/pending-imports';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared between accounts. */
 export interface Account {
@@ -15,6 +15,8 @@ export interface Account {
   database: LocalDatabase;
   queryClient: QueryClient;
   sync: SyncEngine;
+  /** Idempotent. The database file stays on the phone with its unsent reviews. */
+  close: () => Promise<void>;
 }
 
 interface OpenAccountOptions {
@@ -34,20 +36,26 @@ export async function openAccount(
   const api = createApiClient({ apiUrl, fetch, token, onSessionRejected });
   const database = await openLocalDatabase(await sqlite.open(getDatabaseFileName(userId)));
   const sync = startSyncEngine({ api, database, clock, isOnline: () => onlineManager.isOnline() });
-  return { userId, token, api, database, queryClient: createQueryClient(), sync };
+  const queryClient = createQueryClient();
+
+  let closing: Promise<void> | undefined;
+  function closeAccount(): Promise<void> {
+    sync.stop();
+    queryClient.clear();
+    closing ??= database.close();
+    return closing;
+  }
+
+  return { userId, token, api, database, queryClient, sync, close: closeAccount };
 }
 
-/** The database file stays on the phone with its unsent reviews. */
-export async function closeAccount({ database, queryClient, sync }: Account): Promise<void> {
-  sync.stop();
-  queryClient.clear();
-  await database.close();
-}
-
-/** Closes the account and removes its database and its unsent files from the phone. */
-export async function eraseAccount({ files, sqlite }: Services, account: Account): Promise<void> {
-  const pendingImports = await account.database.read(readPendingImports);
-  await closeAccount(account);
+/** Closes the account and removes its database and the files of `pendingImports` from the phone. */
+export async function eraseAccount(
+  { files, sqlite }: Services,
+  account: Account,
+  pendingImports: PendingImport[],
+): Promise<void> {
+  await account.close();
   await sqlite.delete(getDatabaseFileName(account.userId));
   for (const { path } of pendingImports.flatMap((pendingImport) => pendingImport.files)) {
     files.deleteFile(path);

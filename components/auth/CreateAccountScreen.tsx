@@ -10,6 +10,7 @@ import { deckColors } from '@/constants/theme';
 import { useCreateAccount } from '@/hooks/auth/useCreateAccount';
 
 import { EmailField, NewPasswordField } from './CredentialFields';
+import { getFieldError } from './field-errors';
 import { FormIntroduction } from './FormIntroduction';
 import { LegalAgreement } from './LegalAgreement';
 import { SubmitFooter } from './SubmitFooter';
@@ -45,6 +46,7 @@ export function CreateAccountScreen({ initialEmail }: { initialEmail: string }):
       <EmailField
         control={control}
         name="email"
+        error={getFieldError(createAccount.error)}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Trans } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
@@ -21,7 +22,7 @@ export function LegalAgreement(): ReactElement | null {
   if (!about?.termsUrl || !about.privacyUrl) return null;
 
   return (
-    <Text variant="caption" color={colors.textSecondary} align="center">
+    <Text variant="caption" color={colors.textSecondary} align="center" style={styles.text}>
       <Trans
         i18nKey="auth.agreement"
         components={{
@@ -32,3 +33,7 @@ export function LegalAgreement(): ReactElement | null {
     </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  text: { marginTop: 'auto' },
+});

@@ -16,6 +16,7 @@ import { useRequestResetCode } from '@/hooks/auth/useRequestResetCode';
 import { useResetPassword } from '@/hooks/auth/useResetPassword';
 
 import { NewPasswordField } from './CredentialFields';
+import { getFieldError } from './field-errors';
 import { FormField } from './FormField';
 import { FormIntroduction } from './FormIntroduction';
 import { SubmitFooter } from './SubmitFooter';
@@ -74,6 +75,7 @@ export function ResetPasswordScreen({ email }: { email: string }): ReactElement 
       <FormField
         control={control}
         name="code"
+        error={getFieldError(resetPassword.error)}
         label={t('auth.resetPassword.code')}
         invalidMessage={t('auth.resetPassword.codeError', { length: RESET_CODE_LENGTH })}
         icon="key"

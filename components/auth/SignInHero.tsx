@@ -6,7 +6,7 @@ import { CardsIllustration, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 
 /** What the name, the form and the provider buttons need; the illustration gets the rest. */
-const RESERVED_HEIGHT = 620;
+const RESERVED_HEIGHT = 590;
 const MIN_ILLUSTRATION_WIDTH = 120;
 const MAX_ILLUSTRATION_WIDTH = 290;
 

@@ -57,7 +57,6 @@ export function SignInScreen(): ReactElement {
       />
       <RequestError error={signIn.error} />
       <Button label={t('auth.signIn.submit')} isBusy={signIn.isPending} onPress={submitForm} />
-      <ProviderButtons />
       <View style={styles.links}>
         <TextButton
           label={t('auth.signIn.forgotPassword')}
@@ -70,6 +69,7 @@ export function SignInScreen(): ReactElement {
           onPress={() => openWithEmail('/create-account')}
         />
       </View>
+      <ProviderButtons />
       <LegalAgreement />
     </Screen>
   );
@@ -80,6 +80,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    marginVertical: -spacing.xs,
     paddingHorizontal: spacing.xs,
   },
 });

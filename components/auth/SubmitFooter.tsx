@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui';
 
+import { isFieldError } from './field-errors';
 import { RequestError } from './RequestError';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
 export function SubmitFooter({ mutation, ...buttonProps }: Props): ReactElement {
   return (
     <>
-      <RequestError error={mutation.error} />
+      <RequestError error={isFieldError(mutation.error) ? null : mutation.error} />
       <Button {...buttonProps} isBusy={mutation.isPending} />
     </>
   );

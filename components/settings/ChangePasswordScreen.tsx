@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { NewPasswordField, PasswordField } from '@/components/auth/CredentialFields';
+import { getFieldError } from '@/components/auth/field-errors';
 import { FormIntroduction } from '@/components/auth/FormIntroduction';
 import { SubmitFooter } from '@/components/auth/SubmitFooter';
 import { Screen, useGoBack, useToast } from '@/components/ui';
@@ -56,6 +57,7 @@ export function ChangePasswordScreen(): ReactElement {
       <PasswordField
         control={control}
         name="currentPassword"
+        error={getFieldError(changePassword.error)}
         label={t('settings.changePassword.currentPassword')}
         returnKeyType="next"
         submitBehavior="submit"

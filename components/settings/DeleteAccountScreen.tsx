@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { PasswordField } from '@/components/auth/CredentialFields';
+import { getFieldError } from '@/components/auth/field-errors';
 import { FormIntroduction } from '@/components/auth/FormIntroduction';
 import { SubmitFooter } from '@/components/auth/SubmitFooter';
 import { RowGroup, Screen, Text, useConfirmation } from '@/components/ui';
@@ -71,6 +72,7 @@ export function DeleteAccountScreen(): ReactElement {
         <PasswordField
           control={control}
           name="password"
+          error={getFieldError(deleteAccount.error)}
           label={t('settings.deleteAccount.password')}
           isLabelHidden
         />

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { loadSettings } from '@/hooks/settings/useSettingsStore';
 import { useServices } from '@/hooks/useServices';
-import { type Account, closeAccount, eraseAccount, openAccount } from '@/services/account';
+import { type Account, openAccount } from '@/services/account';
 
-import { expireSession, useSessionStore } from './useSessionStore';
+import { expireSession } from './useSessionStore';
 
 interface OpenResult {
   account?: Account;
@@ -27,9 +27,8 @@ export function useOpenAccount(userId: string, token: string): Account | undefin
     );
 
     return () => {
-      const isDeleted = useSessionStore.getState().endReason === 'accountDeleted';
       pendingAccount
-        .then((account) => (isDeleted ? eraseAccount(services, account) : closeAccount(account)))
+        .then((account) => account.close())
         .catch((error: unknown) => console.warn('The account could not be closed', error));
     };
   }, [services, userId, token]);

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 
 /** The signed-in route that a link asked for while nobody was signed in. */
-export const usePendingLinkStore = create<{ href: Href | null }>(() => ({ href: null }));
+const usePendingLinkStore = create<{ href: Href | null }>(() => ({ href: null }));
 
 /** Stores the current route, unless it is the feed, for `useOpenPendingLink`. */
 export function useStorePendingLink(): void {

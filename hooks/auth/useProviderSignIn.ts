@@ -15,9 +15,7 @@ export function useProviderSignIn(): SessionMutation<SignInProvider> {
 
   return useMutation({
     async mutationFn(provider: SignInProvider) {
-      // Fails with "offline" here, rather than with the browser's own error page.
-      await api.GET('/health');
-      const grant = await requestGrant(services, provider);
+      const grant = await requestGrant(services, api, provider);
       if (!grant) return;
       const session = await unwrapResponse(api.POST('/auth/oauth', { body: grant }));
       await startSession(services.tokenStorage, session);

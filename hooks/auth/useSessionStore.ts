@@ -43,8 +43,8 @@ export async function endSession(
   tokenStorage: TokenStorage,
   endReason: SessionEndReason,
 ): Promise<void> {
-  await clearSession(tokenStorage);
   useSessionStore.setState({ session: null, endReason });
+  await clearSession(tokenStorage);
 }
 
 /** Ends the session only if it still uses `token`: a late response must not end the next one. */

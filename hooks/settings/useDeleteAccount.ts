@@ -4,26 +4,32 @@ import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { endSession } from '@/hooks/auth/useSessionStore';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
+import { eraseAccount } from '@/services/account';
 import { requestGrant } from '@/services/session/request-grant';
+import { readPendingImports } from '@/services/uploads/pending-imports';
 
 import { useSettingsStore } from './useSettingsStore';
 
 /** A password account confirms with `password`; any other signs in to its provider again. */
 export function useDeleteAccount(): UseMutationResult<void, Error, { password?: string }> {
   const services = useServices();
-  const { api } = useAccount();
+  const account = useAccount();
   const { signInMethod } = useCurrentUser();
 
   return useMutation({
     async mutationFn({ password }: { password?: string }) {
       const grant =
-        signInMethod === 'password' ? undefined : await requestGrant(services, signInMethod);
+        signInMethod === 'password'
+          ? undefined
+          : await requestGrant(services, account.api, signInMethod);
       if (grant === null) return;
 
-      await api.DELETE('/me', { body: { password, grant } });
-      useSettingsStore.persist.clearStorage();
-      // With this reason, closing the account also erases it from the phone.
+      // Read first: the socket can end the session and close the database before the response.
+      const pendingImports = await account.database.read(readPendingImports);
+      await account.api.DELETE('/me', { body: { password, grant } });
       await endSession(services.tokenStorage, 'accountDeleted');
+      useSettingsStore.persist.clearStorage();
+      await eraseAccount(services, account, pendingImports);
     },
   });
 }

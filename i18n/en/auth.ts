@@ -2,7 +2,7 @@ export const authMessages = {
   appName: 'Riffle',
   tagline: 'Scroll your notes. Remember them.',
   agreement:
-    'By continuing, you agree to the <terms>Terms</terms> and the <privacy>Privacy Policy</privacy>.',
+    'By continuing you accept the <terms>Terms</terms> and <privacy>Privacy Policy</privacy>.',
   fields: {
     email: 'E-mail',
     emailError: 'Enter an address like name@example.com.',

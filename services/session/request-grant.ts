@@ -2,6 +2,7 @@ import type { SignInProvider } from '@riffle/domain';
 import { AuthRequest } from 'expo-auth-session';
 
 import { ApiError } from '@/lib/api-error';
+import type { ApiClient } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 import type { Services } from '@/services/services';
 
@@ -11,8 +12,12 @@ import type { Services } from '@/services/services';
  */
 export async function requestGrant(
   { apiUrl, authBrowser }: Services,
+  api: ApiClient,
   provider: SignInProvider,
 ): Promise<Schemas['AuthorizationGrant'] | null> {
+  // Without a connection this throws, where the browser would show its own error page.
+  await api.GET('/health');
+
   const request = new AuthRequest({
     clientId: 'riffle',
     redirectUri: authBrowser.redirectUri,

@@ -43,7 +43,7 @@ describe('an avatar', () => {
     const { avatarKey } = await setAvatar(owner);
     await insertTestBlock(server, owner, viewer);
 
-    expect((await viewer.api.get(`/avatars/${avatarKey}`)).status).toBe(404);
+    expect((await viewer.api.get(`/avatars/${avatarKey}`)).status).toBe(403);
   });
 
   it('does not expose the uploaded photo', async () => {

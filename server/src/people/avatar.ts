@@ -70,10 +70,13 @@ export async function readAvatar(
   avatarKey: string,
 ): Promise<Buffer> {
   const [owner] = await database
-    .select({ id: users.id })
+    .select({ isVisible: buildPersonVisibleCondition(viewerId) })
     .from(media)
     .innerJoin(users, and(eq(users.id, media.ownerId), eq(users.avatarKey, avatarKey)))
-    .where(and(eq(media.mediaKey, avatarKey), buildPersonVisibleCondition(viewerId)));
+    .where(eq(media.mediaKey, avatarKey));
   if (!owner) throw new ApiError('not_found', `Avatar ${avatarKey} does not exist`);
+  if (!owner.isVisible) {
+    throw new ApiError('person_unavailable', `The owner of avatar ${avatarKey} is hidden`);
+  }
   return Buffer.from(await storage.getBytes(avatarKey));
 }
