@@ -16,6 +16,7 @@ import type { CardStatusFilter } from '@/hooks/library/useCardList';
 import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
 import { useSuspendedCardCount } from '@/hooks/library/useSuspendedCardCount';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
+import { useDebouncedText } from '@/hooks/useDebouncedText';
 
 import { CardList } from './CardList';
 
@@ -59,6 +60,7 @@ export function DeckCards({ deck, isOwner, children }: Props): ReactElement {
   const refreshControl = useRefreshControl(useSyncNow());
   const [status, setStatus] = useState<CardStatusFilter>('all');
   const [searchText, setSearchText] = useState('');
+  const searchTerm = useDebouncedText(searchText);
   const hasCards = deck.cardCount > 0;
 
   const header = (
@@ -96,7 +98,7 @@ export function DeckCards({ deck, isOwner, children }: Props): ReactElement {
 
   return (
     <CardList
-      filter={{ deckId: deck.id, status, searchText }}
+      filter={{ deckId: deck.id, status, searchText: searchTerm }}
       decks={[deck]}
       header={header}
       emptyState={emptyState}

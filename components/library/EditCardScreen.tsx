@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   ErrorState,
-  FieldError,
   IconButton,
   OfflinePill,
   QueryContent,
@@ -19,10 +18,10 @@ import { useCardForm } from '@/hooks/library/useCardForm';
 import { useLocalCard, type LocalCard } from '@/hooks/library/useLocalCard';
 import { useUpdateCard } from '@/hooks/library/useUpdateCard';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getErrorMessage } from '@/i18n/error-message';
 import { createCardDraft } from '@/lib/card-draft';
 
 import { CardFields } from './CardFields';
+import { CardFormError } from './CardFormError';
 import { useCardActions } from './useCardActions';
 
 function CardEditor({ card }: { card: LocalCard }): ReactElement {
@@ -69,7 +68,7 @@ function CardEditor({ card }: { card: LocalCard }): ReactElement {
       }
       footer={
         <>
-          <FieldError message={updateCard.error && getErrorMessage(updateCard.error)} />
+          <CardFormError form={form} requestError={updateCard.error} />
           <Button label={t('common.save')} isBusy={updateCard.isPending} onPress={saveCard} />
         </>
       }

@@ -18,6 +18,7 @@ import {
 import { sizes, spacing } from '@/constants/theme';
 import { useLibraryDecks, type LocalDeck } from '@/hooks/library/useLibraryDecks';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
+import { useDebouncedText } from '@/hooks/useDebouncedText';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CardList } from './CardList';
@@ -91,7 +92,7 @@ export function LibraryScreen(): ReactElement {
   const deckListState = useDeckListState(useLibraryDecks());
   const decks = deckListState.data ?? [];
   const [searchText, setSearchText] = useState('');
-  const searchTerm = searchText.trim().toLowerCase();
+  const searchTerm = useDebouncedText(searchText).trim().toLowerCase();
   const matchingDecks = decks.filter((deck) => deck.title.toLowerCase().includes(searchTerm));
 
   const header = (
@@ -116,7 +117,7 @@ export function LibraryScreen(): ReactElement {
   return (
     <Screen isTab isScrollable={false} contentStyle={styles.content}>
       <CardList
-        filter={searchTerm ? { status: 'all', searchText } : null}
+        filter={searchTerm ? { status: 'all', searchText: searchTerm } : null}
         decks={decks}
         header={header}
         refreshControl={refreshControl}

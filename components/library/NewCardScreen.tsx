@@ -4,23 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Button,
-  FieldError,
-  OfflinePill,
-  Screen,
-  useDiscardGuard,
-  useGoBack,
-  useToast,
-} from '@/components/ui';
+import { Button, OfflinePill, Screen, useDiscardGuard, useGoBack, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCardForm } from '@/hooks/library/useCardForm';
 import { useCreateCard } from '@/hooks/library/useCreateCard';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getErrorMessage } from '@/i18n/error-message';
 import { createEmptyCardDraft } from '@/lib/card-draft';
 
 import { CardFields } from './CardFields';
+import { CardFormError } from './CardFormError';
 
 export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +55,7 @@ export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
       banner={!isOnline && <OfflinePill />}
       footer={
         <>
-          <FieldError message={createCard.error && getErrorMessage(createCard.error)} />
+          <CardFormError form={form} requestError={createCard.error} />
           <View style={styles.buttons}>
             <Button
               label={t('library.editor.saveAndAddAnother')}

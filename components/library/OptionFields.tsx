@@ -39,6 +39,10 @@ function OptionField({ draft, errors, onChange, index }: Props & { index: number
     <TextField
       label={t('library.editor.option', { number })}
       isLabelHidden
+      multiline
+      scrollEnabled={false}
+      submitBehavior="blurAndSubmit"
+      style={styles.input}
       value={options[index]}
       onChangeText={changeText}
       error={getCardIssueMessage(errors.options?.[index])}
@@ -97,6 +101,7 @@ export function OptionFields(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
+  input: { minHeight: sizes.control - 2 },
   radio: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

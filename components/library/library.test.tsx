@@ -156,6 +156,25 @@ describe('Card Editor', () => {
     expect(fake.study.cards[0]?.options).toEqual(['Lysosome', 'Golgi apparatus']);
   });
 
+  it('clears the error once the option is corrected', async () => {
+    await openEditor();
+    await typeInto('Option 2', 'Lysosome');
+    await pressButton('Save');
+
+    await typeInto('Option 2', 'Peroxisome');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('deletes the card after confirmation', async () => {
+    await openEditor();
+    await pressButton('Delete card');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('1 card')).toBeOnTheScreen();
+  });
+
   it('keeps the draft when saving offline', async () => {
     const { fake } = await openEditor();
     await typeInto('Question', 'Where are proteins sorted?');

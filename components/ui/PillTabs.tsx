@@ -71,16 +71,19 @@ function SlidingSelector<Value extends string>({
                 }
                 style={({ pressed }) => [styles.option, pressed && styles.pressed]}
               >
-                <Text
-                  variant="captionStrong"
-                  color={isSelected && selectedLayout ? colors.onPrimary : colors.textSecondary}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.5}
-                  style={isCompact ? styles.compactLabel : styles.label}
-                >
-                  {label}
-                </Text>
-                {count > 0 && <View style={styles.dot} />}
+                <View>
+                  {' '}
+                  <Text
+                    variant="captionStrong"
+                    color={isSelected && selectedLayout ? colors.onPrimary : colors.textSecondary}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={1.5}
+                    style={isCompact ? styles.compactLabel : styles.label}
+                  >
+                    {label}
+                  </Text>
+                  {count > 0 && <View style={styles.dot} />}
+                </View>
               </Pressable>
             );
           })}
@@ -125,8 +128,8 @@ const styles = StyleSheet.create({
   },
   dot: {
     position: 'absolute',
-    top: 9,
-    right: 7,
+    top: -3,
+    right: -5,
     width: 7,
     height: 7,
     borderRadius: radii.pill,

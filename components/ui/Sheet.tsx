@@ -55,10 +55,10 @@ function SheetSurface({ isVisible, onClose, title, footer, children }: Props): R
 
   return (
     <View aria-hidden={!isVisible} style={[styles.fill, !isVisible && styles.closing]}>
-      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Scrim label={t('common.dismiss')} onPress={onClose} />
-      </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Scrim label={t('common.dismiss')} onPress={onClose} />
+        </Animated.View>
         <Animated.View
           style={[
             styles.sheet,
@@ -121,7 +121,6 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
   sheet: {
     flexShrink: 1,

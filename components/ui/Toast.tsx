@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,21 +43,23 @@ export function Toast({ content, onDismiss }: Props): ReactElement {
   }, [content, visibleFraction]);
 
   return (
-    <KeyboardStickyView style={[styles.container, { bottom }]}>
-      <Animated.View role="alert" style={[styles.toast, !action && styles.inert, animatedStyle]}>
-        {tone && <Icon {...TONE_ICONS[tone]} />}
-        <Text style={styles.message}>{message}</Text>
-        {action && (
-          <TextButton
-            label={action.label}
-            onPress={() => {
-              onDismiss();
-              action.onPress();
-            }}
-          />
-        )}
-      </Animated.View>
-    </KeyboardStickyView>
+    <View style={[styles.container, action ? styles.interactive : styles.inert, { bottom }]}>
+      <KeyboardStickyView style={styles.sticky}>
+        <Animated.View role="alert" style={[styles.toast, animatedStyle]}>
+          {tone && <Icon {...TONE_ICONS[tone]} />}
+          <Text style={styles.message}>{message}</Text>
+          {action && (
+            <TextButton
+              label={action.label}
+              onPress={() => {
+                onDismiss();
+                action.onPress();
+              }}
+            />
+          )}
+        </Animated.View>
+      </KeyboardStickyView>
+    </View>
   );
 }
 
@@ -67,10 +69,9 @@ const styles = StyleSheet.create({
     left: spacing.lg,
     right: spacing.lg,
     alignItems: 'center',
-    pointerEvents: 'box-none',
   },
+  sticky: { maxWidth: '100%' },
   toast: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -81,6 +82,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.floating,
   },
+  interactive: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: 13 },
 });

@@ -1,6 +1,9 @@
+import type { Route } from '@playwright/test';
+
 import { unwrapResponse } from '@/services/api/client';
 
 import { captureScreen } from '../support/capture-screen';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createUser, signInUser } from '../support/users';
 
@@ -52,4 +55,18 @@ test("another's group", async ({ openApp }) => {
   const page = await openApp(await createUser(), `/groups/${group.id}`);
   await expect(page.getByText('Only members can see this group.')).toBeVisible();
   await captureScreen(page, 'refused');
+});
+
+test('a group that does not load', async ({ openApp }) => {
+  const page = await openApp(await createUser(), '/favicon.ico');
+  const heldRequest = new Promise<Route>(
+    (resolve) => void page.route(`${API_URL}/groups/*`, resolve),
+  );
+  await page.goto(`/groups/${crypto.randomUUID()}`);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'loading');
+
+  await (await heldRequest).abort();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'offline');
 });

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { unwrapResponse } from '@/services/api/client';
 
 import { captureScreen } from '../support/capture-screen';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
 import { createUser, signInUser } from '../support/users';
 
@@ -25,7 +26,7 @@ test('a full library', async ({ openApp }) => {
   await captureScreen(page, 'deck');
   await clickButton(page, /^Who sees this deck/);
   await captureScreen(page, 'visibility');
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 80 } });
 
   await clickButton(page, 'Deck options');
   await captureScreen(page, 'deck-menu');
@@ -45,6 +46,10 @@ test('a full library', async ({ openApp }) => {
   await page.getByRole('textbox', { name: 'Option 2' }).fill('Lysosome');
   await clickButton(page, 'Save');
   await captureScreen(page, 'editor-invalid');
+  await clickButton(page, 'Close');
+  await captureScreen(page, 'discard-draft');
+  await clickButton(page, 'Discard');
+  await expect(page.getByRole('button', { name: 'Deck options' })).toBeVisible();
 });
 
 test('an empty library', async ({ openApp }) => {
@@ -63,6 +68,12 @@ test('an empty library', async ({ openApp }) => {
   await captureScreen(page, 'deck-empty');
 
   await clickButton(page, 'New card');
+  await page.getByRole('textbox', { name: 'Front' }).fill('Who was the first Roman emperor?');
+  await page.getByRole('textbox', { name: 'Back' }).fill('Augustus');
+  await clickButton(page, 'Save and add another');
+  await expect(page.getByText('Card added')).toBeVisible();
+  await captureScreen(page, 'editor-saved');
+
   await page.getByRole('textbox', { name: 'Front' }).fill('מתי נפלה חומת ברלין?');
   await page.getByRole('textbox', { name: 'Back' }).fill('9 November 1989');
   await page.context().setOffline(true);
@@ -90,4 +101,15 @@ test('a deck that is gone', async ({ openApp }) => {
   const page = await openApp(await createUser({ displayName: 'Ada' }), '/decks/unknown');
   await expect(page.getByText("This deck isn't in your library")).toBeVisible();
   await captureScreen(page, 'deck-missing');
+});
+
+test('the library before the first sync', async ({ openApp }) => {
+  const page = await openApp(await createUser({ displayName: 'Ada' }), '/favicon.ico');
+  await page.route(`${API_URL}/reviews/sync`, () => undefined);
+  await page.goto('/library');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'loading');
+  await page.goto('/decks/unknown');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'deck-loading');
 });

@@ -1,19 +1,13 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
+import { useDebouncedText } from '@/hooks/useDebouncedText';
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 
-const SEARCH_DEBOUNCE_MS = 200;
-
 export function usePeopleSearch(text: string): UseQueryResult<Schemas['RelatedPerson'][]> {
   const { api } = useAccount();
-  const [query, setQuery] = useState(text);
-  useEffect(() => {
-    const timeout = setTimeout(() => setQuery(text), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timeout);
-  }, [text]);
+  const query = useDebouncedText(text);
 
   return useQuery({
     queryKey: ['people', 'search', query],

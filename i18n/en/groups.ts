@@ -59,7 +59,7 @@ export const groupsMessages = {
   decks: {
     title: 'Shared decks',
     share: 'Share a deck',
-    shareDescription: 'Study it live, or each at your own pace',
+    shareDescription: 'Study it live or at your own pace',
     progress: '{{learnerCount}} of {{memberCount}} studying, {{percent}}% mastered',
     sharedBy: '{{cards}}, shared by {{name}}',
     sharedByYou: '{{cards}}, shared by you',
@@ -80,7 +80,7 @@ export const groupsMessages = {
     private: {
       title: 'This deck is private',
       message:
-        "To share it, it changes to Friends. Your friends and all of this group's members, friends or not, will see its cards.",
+        'Sharing it shows its cards to your friends and to everyone in this group, friend or not.',
       confirm: 'Change and share',
     },
     friends: {

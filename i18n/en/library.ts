@@ -49,7 +49,7 @@ export const libraryMessages = {
     newCard: 'New card',
     searchPlaceholder: 'Search this deck',
     emptyTitle: 'No cards yet',
-    emptyMessage: 'Add material and Riffle writes them, or write your own.',
+    emptyMessage: 'Add material, or write a card yourself.',
     emptySharedMessage: 'Cards appear here when its owner adds them.',
     noMatchMessage: 'Try another word or filter.',
     missingTitle: "This deck isn't in your library",
@@ -133,7 +133,7 @@ export const libraryMessages = {
   sources: {
     title: 'Sources',
     add: 'Add',
-    addDescription: 'A photo, PDF, video, recording or note',
+    addDescription: 'Riffle writes the cards for you',
     unavailable: "Couldn't load the sources",
   },
   card: {
@@ -173,6 +173,7 @@ export const libraryMessages = {
     conceptHint: 'Cards on the same concept are spread out and practiced together.',
     optional: 'Optional',
     saveAndAddAnother: 'Save and add another',
+    invalid: 'Fix what is marked in red to save.',
     added: 'Card added',
     saved: 'Card saved',
     issues: {
