@@ -44,7 +44,7 @@ function ActivitySentence({ name, payload }: SentenceProps): ReactElement {
   );
 }
 
-/** A new deck opens that deck; every other activity opens its person. */
+/** Another's new deck opens that deck; their other activities open their profile. */
 export function ActivityRow({ activity }: { activity: Activity }): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
@@ -63,7 +63,7 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactElement 
       value={isOwn && <ReactionCount count={activity.reactionCount} isHighlighted />}
       trailing={!isOwn && <ReactionButton activity={activity} />}
       hasChevron={false}
-      onPress={() => router.push(href)}
+      onPress={isOwn ? undefined : () => router.push(href)}
     />
   );
 }

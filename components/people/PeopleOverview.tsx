@@ -29,8 +29,11 @@ import { RankingRow } from './RankingRow';
 const PREVIEW_ROW_COUNT = 3;
 const SKELETON_FRIEND_COUNT = 6;
 
+/** Shows the latest activity of each person, so that one busy friend does not fill it. */
 function ActivityPreview({ activities }: { activities: Schemas['Activity'][] }): ReactElement {
   const { t } = useTranslation();
+  const personIds = activities.map(({ person }) => person.id);
+  const latestActivities = activities.filter(({ person }, index) => personIds.indexOf(person.id) === index);
   return (
     <>
       <SectionHeader
@@ -40,7 +43,7 @@ function ActivityPreview({ activities }: { activities: Schemas['Activity'][] }):
         onAction={() => router.push('/activity')}
       />
       <RowGroup>
-        {activities.slice(0, PREVIEW_ROW_COUNT).map((activity) => (
+        {latestActivities.slice(0, PREVIEW_ROW_COUNT).map((activity) => (
           <ActivityRow key={activity.id} activity={activity} />
         ))}
       </RowGroup>

@@ -70,6 +70,12 @@ export function RowList<Item>({
   const isRefused = isApiError(query.error, 'forbidden', 'notFound');
   const items = isRefused ? [] : (query.data ?? []);
 
+  const queryStatus = (
+    <QueryContent query={query} skeleton={<SkeletonRows rowCount={5} />}>
+      {() => items.length === 0 && emptyState}
+    </QueryContent>
+  );
+
   function loadNextPage(): void {
     if (pagedQuery?.hasNextPage && !query.isFetching) void pagedQuery.fetchNextPage();
   }
@@ -89,11 +95,10 @@ export function RowList<Item>({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <QueryContent query={query} skeleton={<SkeletonRows rowCount={5} />}>
-            {() => items.length === 0 && emptyState}
-          </QueryContent>
+          {items.length > 0 && queryStatus}
         </View>
       }
+      ListEmptyComponent={<View style={styles.empty}>{queryStatus}</View>}
       ListFooterComponent={pagedQuery && !isRefused ? <NextPageStatus query={pagedQuery} /> : null}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
@@ -109,6 +114,7 @@ const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { flexGrow: 1 },
   header: { gap: spacing.md },
+  empty: { flexGrow: 1, paddingTop: spacing.md },
   sectionHeader: { paddingVertical: spacing.sm },
   nextPage: { alignItems: 'center', paddingVertical: spacing.lg },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, Panel, PressableScale, Text } from '@/components/ui';
+import { FittedTitle, IconTile, Panel, PressableScale, Text } from '@/components/ui';
 import { colors, deckColors, radii, sizes, spacing } from '@/constants/theme';
 import { useProfile } from '@/hooks/people/useProfile';
 import type { Schemas } from '@/services/api/types';
@@ -39,9 +39,7 @@ export function SharedDeckSummary({ deck }: { deck: Schemas['Deck'] }): ReactEle
         <OwnerLink ownerId={deck.ownerId} />
       </View>
       <View style={styles.text}>
-        <Text variant="prompt" role="heading" isUserContent>
-          {deck.title}
-        </Text>
+        <FittedTitle variant="prompt" role="heading">{deck.title}</FittedTitle>
         <Text color={colors.textSecondary}>{facts.join(' · ')}</Text>
       </View>
       <CopyDeckButton deck={deck} size="regular" />

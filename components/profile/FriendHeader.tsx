@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MessageButton } from '@/components/chat/MessageButton';
 import { FollowButton } from '@/components/people/FollowButton';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { Text } from '@/components/ui';
+import { Button, FittedTitle, Text, useErrorToast } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
+import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 import type { Schemas } from '@/services/api/types';
 
 import { FollowCounts } from './FollowCounts';
@@ -34,6 +34,7 @@ function StatusLine({ profile, progress }: Props): ReactElement | null {
 
 export function FriendHeader({ profile, progress }: Props): ReactElement {
   const { t } = useTranslation();
+  const { openDirectChat, isPending } = useOpenDirectChat(useErrorToast());
   const { handle } = profile;
   const level = progress && calculateLevelProgress(sumStudyTotals(progress.dailySummaries).xp);
 
@@ -42,9 +43,7 @@ export function FriendHeader({ profile, progress }: Props): ReactElement {
       <View style={styles.identity}>
         <PersonAvatar person={profile} size={88} ringProgress={level?.fraction} />
         <View style={styles.text}>
-          <Text variant="title" role="heading" numberOfLines={2}>
-            {profile.displayName}
-          </Text>
+          <FittedTitle variant="title" role="heading" numberOfLines={3}>{profile.displayName}</FittedTitle>
           <Text color={colors.textSecondary}>
             {level
               ? t('profile.handleAndLevel', { handle, level: level.level })
@@ -56,7 +55,14 @@ export function FriendHeader({ profile, progress }: Props): ReactElement {
       </View>
       <View style={styles.buttons}>
         <FollowButton person={profile} size="regular" style={styles.button} />
-        <MessageButton userId={profile.id} style={styles.button} />
+        {profile.isFollowing && profile.isFollower && (
+          <Button
+            label={t('profile.message')}
+            isBusy={isPending}
+            onPress={() => openDirectChat(profile.id)}
+            style={styles.button}
+          />
+        )}
       </View>
     </>
   );

@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
+import { useActivities } from '@/hooks/people/useActivities';
 import { useOwnAchievements } from '@/hooks/people/useOwnAchievements';
 import { usePersonProgress } from '@/hooks/people/usePersonProgress';
 import { useProfile } from '@/hooks/people/useProfile';
@@ -28,6 +29,7 @@ import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { combineQueries } from '@/lib/combine-queries';
 
 import { AchievementsPanel } from './AchievementsPanel';
+import { Cheers } from './Cheers';
 import { FollowCounts } from './FollowCounts';
 import { Milestones } from './Milestones';
 import { OwnSharedDecks } from './ProfileDecks';
@@ -71,13 +73,16 @@ export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const localTotals = useStudyTotals().data;
-  const totals = useSyncStatus().isInitialSyncComplete ? localTotals : undefined;
+  const { isInitialSyncComplete } = useSyncStatus();
+  const totals = isInitialSyncComplete ? localTotals : undefined;
+  const streakDays = totals?.streakDays ?? user.streakDays;
   const xp = totals?.totalXp ?? user.xp;
   const { level, fraction } = calculateLevelProgress(xp);
   const achievements = useOwnAchievements().data;
   const serverData = combineQueries({
     decks: useProfileDecks(user.id),
     progress: usePersonProgress(user.id),
+    cheeredActivities: useActivities('own'),
   });
   usePeoplePolling();
 
@@ -100,17 +105,18 @@ export function ProfileScreen(): ReactElement {
             { value: level, label: t('profile.stats.level') },
             { value: xp, label: t('profile.stats.xp') },
             {
-              value: totals?.streakDays ?? user.streakDays,
+              value: streakDays,
               label: t('profile.stats.streak'),
-              color: colors.accent,
+              color: streakDays > 0 ? colors.accent : undefined,
             },
           ]}
         />
       </Panel>
-      {achievements && <AchievementsPanel userId={user.id} achievements={achievements} />}
+      {isInitialSyncComplete && achievements && <AchievementsPanel userId={user.id} achievements={achievements} />}
       <QueryContent query={serverData} skeleton={<SkeletonRows />}>
-        {({ decks, progress }) => (
+        {({ decks, progress, cheeredActivities }) => (
           <>
+            <Cheers activities={cheeredActivities} />
             <OwnSharedDecks decks={decks} />
             <Milestones milestones={progress.milestones} />
           </>

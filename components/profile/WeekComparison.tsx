@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCalendarDate } from '@/components/progress/format-progress';
-import { getAvatarColor, Panel, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { getAvatarColor, Panel, Skeleton, Text } from '@/components/ui';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useOwnWeekDays } from '@/hooks/people/useOwnWeekDays';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import type { Schemas } from '@/services/api/types';
 
 const CHART_HEIGHT = 84;
@@ -28,6 +29,9 @@ interface Props {
 export function WeekComparison({ person, weekDays }: Props): ReactElement {
   const { t } = useTranslation();
   const ownWeekDays = useOwnWeekDays();
+  const { isInitialSyncComplete } = useSyncStatus();
+  if (!isInitialSyncComplete) return <Skeleton height={168} radius={radii.panel} />;
+
   const name = person.displayName;
   const color = getAvatarColor(person.id);
   const maxXp = Math.max(1, ...[...weekDays, ...ownWeekDays].map((day) => day.xp));

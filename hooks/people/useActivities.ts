@@ -6,12 +6,13 @@ import type { Schemas } from '@/services/api/types';
 
 export const ACTIVITIES_KEY = ['people', 'activities'];
 
-export function useActivities(): UseInfiniteQueryResult<Schemas['Activity'][]> {
+/** With `own`, only the user's own activities that have a reaction. */
+export function useActivities(scope: 'all' | 'own' = 'all'): UseInfiniteQueryResult<Schemas['Activity'][]> {
   const { api } = useAccount();
   return useInfiniteQuery({
-    queryKey: ACTIVITIES_KEY,
+    queryKey: [...ACTIVITIES_KEY, scope],
     queryFn: ({ pageParam: cursor }) =>
-      unwrapResponse(api.GET('/activities', { params: { query: { cursor } } })),
+      unwrapResponse(api.GET('/activities', { params: { query: { scope, cursor } } })),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.activities),

@@ -22,8 +22,8 @@ export function useReaction(
   const request = { params: { path: { id: activityId } } };
 
   function updateCache(hasReacted: boolean): void {
-    queryClient.setQueryData<ActivityPages>(
-      ACTIVITIES_KEY,
+    queryClient.setQueriesData<ActivityPages>(
+      { queryKey: ACTIVITIES_KEY },
       (data) =>
         data && {
           ...data,

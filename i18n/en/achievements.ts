@@ -13,8 +13,8 @@ export const achievementsMessages = {
   mastered_10: { title: '10 mastered', description: 'Master 10 cards.' },
   mastered_100: { title: '100 mastered', description: 'Master 100 cards.' },
   mastered_500: { title: '500 mastered', description: 'Master 500 cards.' },
-  level_5: { title: 'Level 5', description: 'Earn 2,500 XP.' },
-  level_10: { title: 'Level 10', description: 'Earn 10,000 XP.' },
+  level_5: { title: 'Rising star', description: 'Reach level 5.' },
+  level_10: { title: 'Scholar', description: 'Reach level 10.' },
   first_friend: { title: 'First friend', description: 'Follow someone who follows you.' },
   first_live_session: { title: 'Going live', description: 'Take part in a live session.' },
   all_source_kinds: {

@@ -5,6 +5,7 @@ export const profileMessages = {
   handleAndLevel: '@{{handle}}, level {{level}}',
   studyingNow: 'Studying now',
   studyingDeckNow: 'Studying {{title}} now',
+  cheers: 'Cheers from friends',
   hiddenProgress: 'Progress is hidden',
   stats: { level: 'level', xp: 'XP', streak: 'day streak', accuracy: 'accuracy' },
   follows: {

@@ -6,6 +6,7 @@ import { addLiveRoutes } from './live';
 import { addGroupRoutes } from './groups';
 import { addImportRoutes } from './import';
 import { addLibraryRoutes } from './library';
+import { addPeopleRoutes } from './people';
 import { addSettingsRoutes } from './settings';
 import { addStudyRoutes } from './study';
 
@@ -30,6 +31,7 @@ export function createApiFake() {
     chat,
     live,
     realtime,
+    people: addPeopleRoutes(server),
     import: addImportRoutes(server),
     auth,
     settings,

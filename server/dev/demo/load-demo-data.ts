@@ -61,7 +61,7 @@ async function createReactions(transaction: Transaction, now: Date): Promise<voi
     { reactor: tomas, owners: [jonas] },
   ];
   for (const { reactor, owners } of reactionPlans) {
-    const { activities } = await listActivities(transaction, reactor.id);
+    const { activities } = await listActivities(transaction, reactor.id, { scope: 'all' });
     for (const owner of owners) {
       const activity = activities.find(({ person }) => person.id === owner.id);
       if (activity) await addReaction(transaction, reactor.id, activity.id, now);

@@ -19,11 +19,11 @@ const parts = alias(activities, 'parts');
 
 /** Condition on `parts`: the row is merged with the `activities` row. */
 function buildMergedCondition(viewerId: string): SQL {
-  // One local date spans at most 50 hours across timezones. The bound lets the index on
+  // One local date spans at most 52 hours across timezones. The bound lets the index on
   // (user_id, at) find the rows.
   return sql`(${parts.userId} = ${activities.userId} AND ${parts.date} = ${activities.date}
-    AND ${parts.at} BETWEEN ${activities.at} - interval '50 hours'
-      AND ${activities.at} + interval '50 hours'
+    AND ${parts.at} BETWEEN ${activities.at} - interval '52 hours'
+      AND ${activities.at} + interval '52 hours'
     AND ${buildDeckHiddenCondition(viewerId, activities.deckId)}
     AND ${buildDeckHiddenCondition(viewerId, parts.deckId)})`;
 }
@@ -47,23 +47,28 @@ function buildAuthorEntriesQuery(viewerId: string, entryCount: number, cursor?: 
     ORDER BY ${activities.at} DESC, ${activities.id} DESC LIMIT ${entryCount})`;
 }
 
-/**
- * Returns the ids of one page of entries: those of the people whom the viewer follows, and the
- * viewer's own that have a reaction.
- */
+export interface EntryFilter {
+  /** `own` is the viewer's entries that have a reaction; `all` adds those of their followees. */
+  scope: 'all' | 'own';
+  cursor?: TimeCursor;
+}
+
+/** Returns the ids of one page of entries, latest first. */
 export async function listEntryIds(
   database: Queryable,
   viewerId: string,
   pageSize: number,
-  cursor?: TimeCursor,
+  { scope, cursor }: EntryFilter,
 ): Promise<string[]> {
+  const ownId = sql`SELECT ${viewerId}::uuid`;
+  const followeeIds = sql`SELECT ${follows.followeeId} FROM ${follows}
+    WHERE ${follows.followerId} = ${viewerId}`;
+  const authorIds = scope === 'own' ? ownId : sql`${ownId} UNION ALL ${followeeIds}`;
   // A page has at most `pageSize` authors, so finding those first bounds the rows that are read.
   const { rows } = await database.execute<{ id: string }>(sql`
     WITH visible_authors AS MATERIALIZED (
       SELECT ${users.id} FROM ${users}
-      WHERE ${buildProgressVisibleCondition(viewerId)} AND ${users.id} IN (
-        SELECT ${follows.followeeId} FROM ${follows} WHERE ${follows.followerId} = ${viewerId}
-        UNION ALL SELECT ${viewerId}::uuid)
+      WHERE ${buildProgressVisibleCondition(viewerId)} AND ${users.id} IN (${authorIds})
     ), page_authors AS (
       SELECT authors.id FROM visible_authors AS authors,
         LATERAL ${buildAuthorEntriesQuery(viewerId, 1, cursor)} AS entries

@@ -2,12 +2,12 @@ import { desc, eq, inArray } from 'drizzle-orm';
 
 import type { Queryable } from '../database/client';
 import { decks, type DeckRow } from '../decks/tables';
-import { getNextTimeCursor, type TimeCursor } from '../http/time-cursor';
+import { getNextTimeCursor } from '../http/time-cursor';
 import { personColumns, type Person } from '../people/person';
 import { buildVisibleDeckJoin } from '../people/studying-now';
 import { activities } from '../reviews/tables';
 import { users } from '../users/tables';
-import { listEntryIds, listEntryParts, type EntryPart } from './entries';
+import { listEntryIds, listEntryParts, type EntryFilter, type EntryPart } from './entries';
 import { listReactions, type Reaction } from './reactions';
 import type { Activity } from './schemas';
 
@@ -47,9 +47,9 @@ function selectReactors(reactions: Reaction[], parts: EntryPart[]): Person[] {
 export async function listActivities(
   database: Queryable,
   viewerId: string,
-  cursor?: TimeCursor,
+  filter: EntryFilter,
 ): Promise<{ activities: Activity[]; nextCursor: string | null }> {
-  const entryIds = await listEntryIds(database, viewerId, ACTIVITY_PAGE_SIZE, cursor);
+  const entryIds = await listEntryIds(database, viewerId, ACTIVITY_PAGE_SIZE, filter);
   const rows = await database
     .select({ activity: activities, person: personColumns, deck: decks })
     .from(activities)

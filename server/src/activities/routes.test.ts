@@ -153,6 +153,16 @@ describe('a reaction', () => {
     ]);
   });
 
+  it("is listed without friends' activity in the owner's own scope", async () => {
+    const { viewer, friend, reactionPath } = await createStudiedEntry();
+    await syncReviews(viewer, [buildLogBody()]);
+    await viewer.api.put(reactionPath);
+
+    const response = await friend.api.get('/activities?scope=own');
+
+    expect(response.body).toMatchObject({ activities: [{ person: { id: friend.id } }] });
+  });
+
   it('shows other friends a count but no names', async () => {
     const { viewer, friend, reactionPath } = await createStudiedEntry();
     const otherFriend = await createTestUser(server);

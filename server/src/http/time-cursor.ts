@@ -27,5 +27,8 @@ export function buildAfterCursorCondition(
   columns: { at: SQLWrapper; id: SQLWrapper },
   cursor: TimeCursor | undefined,
 ): SQL | undefined {
-  return cursor && sql`(${columns.at}, ${columns.id}) < (${cursor.at.toISOString()}, ${cursor.id})`;
+  if (!cursor) return undefined;
+  const at = cursor.at.toISOString();
+  // The first comparison is redundant, but lets an index on the time start at the cursor.
+  return sql`(${columns.at} <= ${at} AND (${columns.at}, ${columns.id}) < (${at}, ${cursor.id}))`;
 }
