@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/client';
+import { withSchemaLock } from '../database/schema-lock';
 import type { Job, JobHandler } from './job';
 
 const POLLING_INTERVAL_SECONDS = 0.5;
@@ -74,8 +75,10 @@ export async function startJobQueue(
     maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
   boss.on('error', (error) => logger.error({ reason: error.message }, 'Job queue error'));
-  await boss.start();
-  for (const { job } of handlers) await boss.createQueue(job.name);
+  await withSchemaLock(databaseUrl, async () => {
+    await boss.start();
+    for (const { job } of handlers) await boss.createQueue(job.name);
+  });
 
   return {
     async enqueueJob(database, { name, expireInSeconds, retryLimit }, payload, options) {

@@ -1,17 +1,17 @@
 import { gradeAnswer, matchTypedAnswer } from '@riffle/domain';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { requireLiveSession } from '../access/live';
 import { cards } from '../cards/tables';
-import type { Database, Queryable } from '../database/client';
+import type { Database, Queryable, Transaction } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { ApiError } from '../http/api-error';
 import { getDeadline } from './present-session';
 import { getCurrentQuestion } from './queries';
 import { recordLiveReview } from './record-live-review';
 import {
-  liveAnswers,
-  liveParticipants,
   liveSessions,
+  type LiveAnswerRow,
   type LiveQuestionRow,
   type LiveSessionRow,
 } from './tables';
@@ -25,6 +25,24 @@ interface Submission {
   text: string;
   now: Date;
 }
+
+/** Returns no row unless the user is present. An answer also counts as a heartbeat. */
+const insertAnswer = defineNamedQuery<LiveAnswerRow & { now: Date }, { isFirstAnswer: boolean }>(
+  'insert_live_answer',
+  sql`WITH participant AS (
+      UPDATE live_participants SET last_seen_at = ${sql.placeholder('now')}
+      WHERE live_session_id = ${sql.placeholder('liveSessionId')}
+        AND user_id = ${sql.placeholder('userId')} AND left_at IS NULL
+      RETURNING live_session_id, user_id
+    ), answer AS (
+      INSERT INTO live_answers (live_session_id, user_id, question_index, text, result, ms_to_answer)
+      SELECT live_session_id, user_id, ${sql.placeholder('questionIndex')},
+        ${sql.placeholder('text')}, ${sql.placeholder('result')}, ${sql.placeholder('msToAnswer')}
+      FROM participant
+      ON CONFLICT DO NOTHING RETURNING user_id
+    )
+    SELECT EXISTS (SELECT FROM answer) AS "isFirstAnswer" FROM participant`,
+);
 
 function requireOpenQuestion(session: LiveSessionRow, { questionIndex, now }: Submission): void {
   const isCurrent = session.state === 'question' && session.currentIndex === questionIndex;
@@ -56,29 +74,29 @@ async function isAnswerCorrect(
   return matchTypedAnswer(text, question.answer, deckAnswers) !== 'wrong';
 }
 
-async function markParticipantSeen(
-  database: Queryable,
-  { liveSessionId, userId, now }: Submission,
+async function storeAnswer(
+  transaction: Transaction,
+  answer: Submission & LiveAnswerRow,
 ): Promise<void> {
-  const { rowCount } = await database
-    .update(liveParticipants)
-    .set({ lastSeenAt: now })
-    .where(
-      and(
-        eq(liveParticipants.liveSessionId, liveSessionId),
-        eq(liveParticipants.userId, userId),
-        isNull(liveParticipants.leftAt),
-      ),
-    );
-  if (!rowCount) throw new ApiError('live_not_joined', `The caller is not in ${liveSessionId}`);
+  const { liveSessionId, userId, questionIndex } = answer;
+  const session = await requireLiveSession(transaction, userId, liveSessionId, { isLocking: true });
+  requireOpenQuestion(session, answer);
+  const [participant] = await insertAnswer(transaction, answer);
+  if (!participant) throw new ApiError('live_not_joined', `The caller is not in ${liveSessionId}`);
+  if (!participant.isFirstAnswer) {
+    throw new ApiError('live_already_answered', `Question ${questionIndex} is already answered`);
+  }
+  await revealIfAllAnswered(
+    transaction,
+    await saveSession(transaction, session, [{ type: 'answer', userId }]),
+  );
 }
 
 /** Grades an answer and stores it, with its review, in one transaction. */
 export async function submitAnswer(database: Database, submission: Submission): Promise<void> {
-  const { liveSessionId, userId, questionIndex, text, now } = submission;
+  const { liveSessionId, userId, text, now } = submission;
   const session = await requireLiveSession(database, userId, liveSessionId, { isLocking: false });
   requireOpenQuestion(session, submission);
-  await markParticipantSeen(database, submission);
   const question = await getCurrentQuestion(database, session);
   const msToAnswer = Math.max(0, now.getTime() - session.questionStartedAt.getTime());
   const result = gradeAnswer(await isAnswerCorrect(database, question, text), msToAnswer);
@@ -91,19 +109,6 @@ export async function submitAnswer(database: Database, submission: Submission): 
       msToAnswer,
       now,
     });
-    const { rowCount } = await transaction
-      .insert(liveAnswers)
-      .values({ liveSessionId, questionIndex, userId, text, result, msToAnswer })
-      .onConflictDoNothing();
-    if (!rowCount) {
-      throw new ApiError('live_already_answered', `Question ${questionIndex} is already answered`);
-    }
-
-    const lockedSession = await requireLiveSession(transaction, userId, liveSessionId, {
-      isLocking: true,
-    });
-    requireOpenQuestion(lockedSession, submission);
-    const nextSession = await saveSession(transaction, lockedSession, [{ type: 'answer', userId }]);
-    await revealIfAllAnswered(transaction, nextSession);
+    await storeAnswer(transaction, { ...submission, result, msToAnswer });
   });
 }
