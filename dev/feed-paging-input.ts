@@ -1,4 +1,5 @@
 const PAGER_SELECTOR = '[data-testid="feed-pager"]';
+const PAGE_SELECTOR = '[data-testid="feed-current-page"]';
 const DRAG_STEP_COUNT = 8;
 const DRAG_HEIGHT_FRACTION = 0.7;
 /** A wheel event this soon after the previous one belongs to the same gesture. */
@@ -21,7 +22,8 @@ async function swipePager(direction: PagingDirection): Promise<void> {
   const clientX = bounds.left + bounds.width / 2;
   const distance = -direction * bounds.height * DRAG_HEIGHT_FRACTION;
   const startY = bounds.top + (bounds.height - distance) / 2;
-  const target = document.elementFromPoint(clientX, startY);
+  // Starting above the card's scroll view keeps overflowing text from taking the drag.
+  const target = document.elementFromPoint(clientX, startY)?.closest(PAGE_SELECTOR);
 
   function dispatchPointerEvent(type: string, step: number): void {
     const clientY = startY + (distance * step) / DRAG_STEP_COUNT;

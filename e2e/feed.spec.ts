@@ -78,12 +78,29 @@ test('a long explanation scrolls to its end on a small phone without turning the
   await page.setViewportSize({ width: 320, height: 568 });
   await pressPageButton(page, 'Right');
   const lastLine = getCurrentPage(page).getByText('Next review tomorrow');
+  await expect(getCurrentPage(page).getByTestId('card-scroll-view')).toHaveCSS(
+    'overflow-y',
+    'auto',
+  );
   await expect(lastLine).not.toBeInViewport();
 
   await expect(async () => {
     await swipeScreen(page, 'up');
     await expect(lastLine).toBeInViewport({ timeout: 1_000 });
-  }).toPass();
+  }).toPass({ timeout: 30_000 });
 
   await expect(getCurrentPage(page)).toContainText('Question 1');
+});
+
+test('the arrow key pages the preview, also from a card that overflows', async ({ openApp }) => {
+  const cards = [buildChoiceCard('A long question. '.repeat(100)), buildChoiceCard('Question 2')];
+  const page = await openApp(await createUserWithCards(cards));
+  await expect(getCurrentPage(page).getByTestId('card-scroll-view')).toHaveCSS(
+    'overflow-y',
+    'auto',
+  );
+
+  await page.keyboard.press('ArrowDown');
+
+  await expect(getCurrentPage(page)).toContainText('Question 2');
 });

@@ -16,7 +16,7 @@ const PAGE_TURN_MS = 400;
 type RenderOptions = Omit<NonNullable<Parameters<typeof renderApp>[0]>, 'fake'>;
 
 /** Gives the pager the size that a phone would measure. */
-export async function layOutPager(): Promise<void> {
+async function layOutPager(): Promise<void> {
   fireEvent(await screen.findByTestId('feed-pager'), 'layout', {
     nativeEvent: { layout: PAGER_LAYOUT },
   });
@@ -37,12 +37,6 @@ export async function renderFeed(
 
 export function getCurrentPage(): ReturnType<typeof within> {
   return within(screen.getByTestId('feed-current-page'));
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-  await advanceTime(0);
 }
 
 export async function swipePager(direction: 'up' | 'down' = 'up'): Promise<void> {

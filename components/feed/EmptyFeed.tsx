@@ -24,7 +24,7 @@ import { isApiError } from '@/lib/api-error';
 
 import { FeedSkeleton } from './FeedSkeleton';
 
-const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.3;
+const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.27;
 
 function FirstMaterialPrompt(): ReactElement {
   const { t } = useTranslation();
@@ -101,7 +101,13 @@ export function EmptyFeed({ reason }: { reason: 'noCards' | 'allPaused' }): Reac
 
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.sm,
+  },
   title: { maxWidth: 260 },
   message: { maxWidth: 340 },
   sourceKinds: { flexDirection: 'row', gap: 10, marginTop: spacing.sm },

@@ -43,7 +43,7 @@ function SwipeHint(): ReactElement {
   }, [offset, updateSettings]);
 
   return (
-    <Animated.View style={bounceStyle}>
+    <Animated.View style={[styles.label, bounceStyle]}>
       <Tag label={t('feed.footer.swipeHint')} icon="swipeUp" color={colors.primary} isSolid />
     </Animated.View>
   );

@@ -88,11 +88,16 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
+    gap: spacing.md,
     paddingHorizontal: spacing.xl,
   },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   level: { flex: 1, gap: 5 },
-  levelLabels: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
+  levelLabels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.xs,
+  },
   xp: { flexShrink: 1 },
 });

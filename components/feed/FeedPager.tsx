@@ -8,30 +8,24 @@ import {
   type RefObject,
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue } from 'react-native-reanimated';
 import {
   Carousel,
-  type CarouselPanGesture,
   type CarouselRef,
   type CarouselRenderItemInfo,
 } from 'react-native-reanimated-carousel';
-import { scheduleOnRN } from 'react-native-worklets';
 
 import { useErrorToast } from '@/components/ui';
 import { useFeedContext, useFeedState } from '@/hooks/feed/useFeedContext';
 
+import { DragPastEndContext } from './card/CardScrollView';
 import { FeedFooter } from './FeedFooter';
 import { PageSlot } from './PageSlot';
+import { PAGE_TIMING, usePagerGesture } from './usePagerGesture';
 
 /** Mounts the current page and two on each side. */
 const RENDER_WINDOW_SIZE = 3;
-const PAGE_TIMING = { duration: 260, easing: Easing.out(Easing.cubic) };
 const PAGE_ANIMATION = { type: 'timing', ...PAGE_TIMING } as const;
-/** Above the touch slop of a scroll view, so that overflowing card text takes a drag first. */
-const ACTIVATION_DISTANCE = 18;
-/** The carousel snaps a release below this speed back, however far the page was dragged. */
-const SLOW_RELEASE_VELOCITY = 150;
-const SLOW_TURN_FRACTION = 0.25;
 
 function renderSlot({ index }: CarouselRenderItemInfo<number>): ReactElement {
   return <PageSlot index={index} />;
@@ -63,25 +57,12 @@ const PagerCarousel = memo(function PagerCarousel({ pageHeight, carouselRef }: P
     [carouselRef, session, showError],
   );
 
-  const configurePanGesture = useCallback(
-    (gesture: CarouselPanGesture) => {
-      gesture.activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE]);
-      gesture.onEnd(({ translationY, velocityY }) => {
-        'worklet';
-        const isSlow = Math.abs(velocityY) < SLOW_RELEASE_VELOCITY;
-        if (!isSlow || Math.abs(translationY) < pageHeight * SLOW_TURN_FRACTION) return;
-        const position = -scrollOffset.get() / pageHeight;
-        const index = translationY < 0 ? Math.ceil(position) : Math.floor(position);
-        if (index < 0 || index >= slotCount) return;
-        scrollOffset.set(
-          withTiming(-index * pageHeight, PAGE_TIMING, (isFinished) => {
-            if (isFinished) scheduleOnRN(showPage, index);
-          }),
-        );
-      });
-    },
-    [pageHeight, scrollOffset, showPage, slotCount],
-  );
+  const configurePanGesture = usePagerGesture({
+    scrollOffset,
+    pageHeight,
+    slotCount,
+    onSettle: showPage,
+  });
 
   return (
     <Carousel
@@ -106,6 +87,7 @@ const PagerCarousel = memo(function PagerCarousel({ pageHeight, carouselRef }: P
 export function FeedPager(): ReactElement {
   const carouselRef = useRef<CarouselRef>(null);
   const [pageHeight, setPageHeight] = useState(0);
+  const showNextPage = useCallback(() => carouselRef.current?.next(), []);
 
   return (
     <View style={styles.pager}>
@@ -117,12 +99,11 @@ export function FeedPager(): ReactElement {
           if (layout.height > 0) setPageHeight(Math.round(layout.height));
         }}
       >
-        {pageHeight > 0 && <PagerCarousel pageHeight={pageHeight} carouselRef={carouselRef} />}
+        <DragPastEndContext value={showNextPage}>
+          {pageHeight > 0 && <PagerCarousel pageHeight={pageHeight} carouselRef={carouselRef} />}
+        </DragPastEndContext>
       </View>
-      <FeedFooter
-        onNext={() => carouselRef.current?.next()}
-        onPrevious={() => carouselRef.current?.prev()}
-      />
+      <FeedFooter onNext={showNextPage} onPrevious={() => carouselRef.current?.prev()} />
     </View>
   );
 }

@@ -4,9 +4,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createFakeNotifications } from '@/test/fake-notifications';
 import { buildChoiceCards, buildDueStates, FEED_NOW } from '@/test/feed-data';
-import { getCurrentPage, pressButton, renderFeed, swipePager } from '@/test/feed-screen';
+import { getCurrentPage, renderFeed, swipePager } from '@/test/feed-screen';
 import { buildDailySummary } from '@/test/local-data';
 import { advanceTime, renderApp, type RenderedApp } from '@/test/render-app';
+import { pressButton, typeInto } from '@/test/user-actions';
 
 const THREE_DAY_STREAK = ['2027-05-09', '2027-05-10', '2027-05-11'].map((date) =>
   buildDailySummary(date, { reviewCount: 10 }),
@@ -35,7 +36,7 @@ async function answerCards(cardCount: number): Promise<void> {
 }
 
 async function typeAnswer(text: string): Promise<void> {
-  fireEvent.changeText(screen.getByLabelText('Type your answer'), text);
+  await typeInto('Type your answer', text);
   await pressButton('Check answer');
 }
 
@@ -212,6 +213,32 @@ describe('answering', () => {
   });
 });
 
+describe('overflowing text', () => {
+  async function dragText(fromOffset: number, toOffset: number): Promise<void> {
+    const scrollView = getCurrentPage().getByTestId('card-scroll-view');
+    const sizes = { contentSize: { height: 900 }, layoutMeasurement: { height: 400 } };
+    fireEvent(scrollView, 'scrollBeginDrag', {
+      nativeEvent: { ...sizes, contentOffset: { y: fromOffset } },
+    });
+    fireEvent(scrollView, 'scrollEndDrag', {
+      nativeEvent: { ...sizes, contentOffset: { y: toOffset } },
+    });
+    await advanceTime(400);
+  }
+
+  it.each([
+    ['stays on the page for a drag to the end of the text', 0, 540, 'Prompt of c0'],
+    ['stays on the page for a drag back from the end', 500, 495, 'Prompt of c0'],
+    ['turns the page for a further drag from the end', 500, 500, 'Prompt of c1'],
+  ])('%s', async (_title, fromOffset, toOffset, expectedPrompt) => {
+    await renderFeed({ cards: buildChoiceCards(2) });
+
+    await dragText(fromOffset, toOffset);
+
+    expect(getCurrentPage().getByText(expectedPrompt)).toBeOnTheScreen();
+  });
+});
+
 describe('with a screen reader', () => {
   const services = {
     screenReader: {
@@ -287,7 +314,7 @@ describe('reminders', () => {
   it('does not ask for permission before the user accepts the offer', async () => {
     const { notifications } = await finishSession();
 
-    expect(await screen.findByText('Get a nudge when cards are due?')).toBeOnTheScreen();
+    expect(await screen.findByText('Remind me when cards are due')).toBeOnTheScreen();
     expect(notifications.permission).toBe('undetermined');
   });
 
@@ -307,7 +334,7 @@ describe('reminders', () => {
     const services = { notifications: createFakeNotifications('denied') };
     await renderApp({ initialUrl: '/settings/reminders', services });
 
-    fireEvent(screen.getByRole('switch', { name: 'Study reminders' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Study reminders'), 'valueChange', true);
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });

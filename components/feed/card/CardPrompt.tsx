@@ -6,6 +6,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Text } from '@/components/ui';
 import { sizes } from '@/constants/theme';
 
+import { useIsShortWindow } from './useIsShortWindow';
+
 interface Props {
   text: string;
   /** The colour of the blank and of `clozeAnswer`. */
@@ -35,9 +37,14 @@ export function CardPrompt({
   clozeAnswer,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const isNarrowWindow = useWindowDimensions().width < sizes.compactWindowWidth;
-  // A narrow window fits about half as much text at each size.
-  const variant = selectVariant(text.length * (isNarrowWindow ? 2 : 1), isCompact);
+  const { width, fontScale } = useWindowDimensions();
+  const heightFactor = useIsShortWindow() ? 2 : 1;
+  const widthFactor = width < sizes.compactWindowWidth ? 2 : 1;
+  // The same text takes a larger share of a small window, and grows in both directions with the font.
+  const variant = selectVariant(
+    text.length * heightFactor * widthFactor * fontScale ** 2,
+    isCompact,
+  );
   const [firstPart, ...laterParts] = text.split(CLOZE_BLANK);
 
   return (

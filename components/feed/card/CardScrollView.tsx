@@ -1,8 +1,13 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { createContext, use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { spacing } from '@/constants/theme';
+import { IconButton } from '@/components/ui';
+import { colors, radii, shadows, spacing } from '@/constants/theme';
+
+/** Called for an upward drag that starts when the text is already scrolled to its end. */
+export const DragPastEndContext = createContext<(() => void) | null>(null);
 
 interface Props {
   /** Keeps the end of the content in view while the keyboard shrinks the card. */
@@ -10,52 +15,105 @@ interface Props {
   children: ReactNode;
 }
 
-/** Absorbs rounding between the two measured heights. */
-const OVERFLOW_TOLERANCE = 2;
+/** Content that overflows by no more than this hides only its bottom padding. */
+const OVERFLOW_TOLERANCE = spacing.md;
+
+function isScrolledToEnd({
+  contentOffset,
+  contentSize,
+  layoutMeasurement,
+}: NativeScrollEvent): boolean {
+  return contentSize.height - layoutMeasurement.height - contentOffset.y <= OVERFLOW_TOLERANCE;
+}
 
 /**
  * The body of a card. It takes vertical drags only while its content overflows; otherwise they
  * reach the pager.
  */
 export function CardScrollView({ shouldShowEnd = false, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const onDragPastEnd = use(DragPastEndContext);
   const scrollViewRef = useRef<ScrollView>(null);
-  const heights = useRef({ viewport: 0, content: 0 });
+  const geometry = useRef({ viewportHeight: 0, contentHeight: 0, offset: 0 });
+  const dragStart = useRef({ offset: 0, isAtEnd: false });
   const [isOverflowing, setIsOverflowing] = useState(false);
+  const [hasMoreBelow, setHasMoreBelow] = useState(false);
 
-  function updateHeights(changes: Partial<typeof heights.current>): void {
-    heights.current = { ...heights.current, ...changes };
-    const { viewport, content } = heights.current;
-    setIsOverflowing(viewport > 0 && content > viewport + OVERFLOW_TOLERANCE);
+  function updateGeometry(changes: Partial<typeof geometry.current>): void {
+    geometry.current = { ...geometry.current, ...changes };
+    const { viewportHeight, contentHeight, offset } = geometry.current;
+    const overflowHeight = viewportHeight > 0 ? contentHeight - viewportHeight : 0;
+    setIsOverflowing(overflowHeight > OVERFLOW_TOLERANCE);
+    setHasMoreBelow(overflowHeight - offset > OVERFLOW_TOLERANCE);
+  }
+
+  function handleResize(changes: Partial<typeof geometry.current>): void {
+    updateGeometry(changes);
     if (shouldShowEnd) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
+  function scrollOneScreen(): void {
+    const { offset, viewportHeight } = geometry.current;
+    scrollViewRef.current?.scrollTo({ y: offset + viewportHeight * 0.8 });
+  }
+
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      testID="card-scroll-view"
-      enabled={isOverflowing}
-      scrollEnabled={isOverflowing}
-      persistentScrollbar
-      indicatorStyle="white"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
-      onLayout={(event: LayoutChangeEvent) =>
-        updateHeights({ viewport: event.nativeEvent.layout.height })
-      }
-      onContentSizeChange={(_width, content) => updateHeights({ content })}
-    >
-      <View style={styles.content}>{children}</View>
-    </ScrollView>
+    <View style={styles.body}>
+      <ScrollView
+        ref={scrollViewRef}
+        testID="card-scroll-view"
+        enabled={isOverflowing}
+        scrollEnabled={isOverflowing}
+        scrollEventThrottle={16}
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent }) => handleResize({ viewportHeight: nativeEvent.layout.height })}
+        onContentSizeChange={(_width, contentHeight) => handleResize({ contentHeight })}
+        onScroll={({ nativeEvent }) => updateGeometry({ offset: nativeEvent.contentOffset.y })}
+        onScrollBeginDrag={({ nativeEvent }) => {
+          dragStart.current = {
+            offset: nativeEvent.contentOffset.y,
+            isAtEnd: isScrolledToEnd(nativeEvent),
+          };
+        }}
+        onScrollEndDrag={({ nativeEvent }) => {
+          const { offset, isAtEnd } = dragStart.current;
+          if (isAtEnd && nativeEvent.contentOffset.y >= offset) onDragPastEnd?.();
+        }}
+      >
+        {children}
+      </ScrollView>
+      {hasMoreBelow && (
+        <View aria-hidden style={styles.moreButton}>
+          <IconButton
+            icon="arrowDown"
+            size={32}
+            accessibilityLabel={t('feed.card.scrollDown')}
+            onPress={scrollOneScreen}
+          />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1 },
+  body: { flex: 1 },
   content: {
     flexGrow: 1,
     gap: spacing.md,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.xl,
+  },
+  moreButton: {
+    position: 'absolute',
+    bottom: spacing.sm,
+    alignSelf: 'center',
+    borderWidth: 1,
+    borderColor: colors.textDisabled,
+    borderRadius: radii.pill,
+    boxShadow: shadows.floating,
   },
 });

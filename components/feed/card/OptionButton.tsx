@@ -5,6 +5,8 @@ import { StyleSheet } from 'react-native';
 import { Icon, PressableScale, Text } from '@/components/ui';
 import { colors, radii, sizes, spacing, withOpacity } from '@/constants/theme';
 
+import { useIsShortWindow } from './useIsShortWindow';
+
 export type OptionStatus = 'idle' | 'selected' | 'correct' | 'wrong' | 'dimmed';
 
 interface Props {
@@ -21,6 +23,7 @@ const OPTION_LETTERS = 'ABCDE';
 
 export function OptionButton({ index, text, status, onPress, trailing }: Props): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const isSelected = status === 'selected';
   const textColor = status === 'dimmed' ? colors.textSecondary : colors.textPrimary;
   const labels: Partial<Record<OptionStatus, string>> = {
@@ -35,7 +38,7 @@ export function OptionButton({ index, text, status, onPress, trailing }: Props):
       accessibilityState={{ selected: isSelected }}
       disabled={!onPress}
       onPress={onPress}
-      style={[styles.option, styles[status]]}
+      style={[styles.option, isShortWindow && styles.compact, styles[status]]}
     >
       {index !== undefined && (
         <Text
@@ -74,6 +77,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.transparent,
   },
+  compact: { minHeight: sizes.tabs },
   idle: { backgroundColor: colors.overlay },
   selected: { backgroundColor: colors.primary },
   correct: { backgroundColor: withOpacity(colors.success, 0.12), borderColor: colors.success },
