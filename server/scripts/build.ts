@@ -11,6 +11,7 @@ await build({
     'document-thread': 'src/extraction/threads/document-thread.ts',
     'generation-thread': 'src/extraction/threads/generation-thread.ts',
     'recognition-thread': 'src/extraction/threads/recognition-thread.ts',
+    'transcript-thread': 'src/extraction/threads/transcript-thread.ts',
   },
   outdir: 'dist',
   bundle: true,

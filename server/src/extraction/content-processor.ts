@@ -7,8 +7,6 @@ import { isProgramInstalled } from './speech/programs';
 import { isSphinxInstalled, sphinxRecognizer } from './speech/sphinx-recognizer';
 import type { ThreadPools } from './threads/thread-pools';
 import type { ContentProcessor, SpeechRecognizer } from './types';
-import { fetchTranscript } from './video/fetch-transcript';
-import { createWebFetcher } from './video/web-fetcher';
 
 async function rejectRecording(): Promise<never> {
   const message = 'Set TRANSCRIPTION_BASE_URL, or install ffmpeg and PocketSphinx';
@@ -42,15 +40,18 @@ function createCardGenerator(config: Config, threadPools: ThreadPools): Generate
 }
 
 export function createContentProcessor(config: Config, threadPools: ThreadPools): ContentProcessor {
-  const fetchText = createWebFetcher(config.VIDEO_TRUSTED_ORIGINS);
-  const youTubeClient = {
-    clientName: config.YOUTUBE_CLIENT_NAME,
-    clientVersion: config.YOUTUBE_CLIENT_VERSION,
+  const videoSettings = {
+    trustedOrigins: config.VIDEO_TRUSTED_ORIGINS,
+    youTubeClient: {
+      clientName: config.YOUTUBE_CLIENT_NAME,
+      clientVersion: config.YOUTUBE_CLIENT_VERSION,
+    },
   };
   return {
     ...createSpeechRecognizer(config),
     recognizeText: (image) => threadPools.recognition.runTask('recognizeText', image),
-    fetchTranscript: (videoUrl) => fetchTranscript(fetchText, videoUrl, youTubeClient),
+    fetchTranscript: (videoUrl) =>
+      threadPools.transcripts.runTask('fetchVideoTranscript', { ...videoSettings, videoUrl }),
     generateCards: createCardGenerator(config, threadPools),
   };
 }

@@ -3,10 +3,15 @@ import { MAX_NOTE_LENGTH } from '@riffle/domain';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/client';
 import { composeTranscript } from '../extraction/transcript/compose-transcript';
-import { parsePastedTranscript } from '../extraction/transcript/pasted-transcript';
 import type { ExtractedText } from '../generation/types';
 import { ApiError } from '../http/api-error';
-import { getSourceText, lockSource, type SourceSummary, updateSource } from './queries';
+import {
+  getSourceSummary,
+  getSourceText,
+  lockSource,
+  type SourceSummary,
+  updateSource,
+} from './queries';
 import {
   hasEnoughContent,
   normalizeText,
@@ -32,17 +37,25 @@ async function restartSource(
   else await startExtraction(context, transaction, source);
 }
 
-async function applyCorrection(
-  { kind }: SourceSummary,
-  original: ExtractedText,
-  text: string,
+/** Validates a corrected text or a pasted transcript, and gives it its locators. */
+async function prepareCorrection(
+  { database, threadPools }: ServerContext,
+  sourceId: string,
+  correctedText: string,
 ): Promise<ExtractedText> {
+  const { kind } = await getSourceSummary(database, sourceId);
+  const text = normalizeText(correctedText);
   if (kind === 'note' && text.length > MAX_NOTE_LENGTH) {
     throw new ApiError('invalid_input', `text: A note has at most ${MAX_NOTE_LENGTH} characters`);
   }
-  const cues = kind === 'video' || kind === 'audio' ? await parsePastedTranscript(text) : [];
-  if (cues.length > 0) return composeTranscript(cues);
-  return { text, segments: realignSegments(original, text) };
+  const isSpeech = kind === 'video' || kind === 'audio';
+  const cues = isSpeech ? await threadPools.transcripts.runTask('parsePastedTranscript', text) : [];
+  const correction =
+    cues.length > 0
+      ? composeTranscript(cues)
+      : { text, segments: realignSegments(await getSourceText(database, sourceId), text) };
+  requireEnoughContent(correction.text);
+  return correction;
 }
 
 /** Runs a failed source again. Any other source is left alone, so a repeated request is harmless. */
@@ -54,26 +67,24 @@ export function retrySource(context: ServerContext, reference: SourceReference):
 }
 
 /** Generates again, from `correctedText` if the user corrected the text or pasted a transcript. */
-export function regenerateSource(
+export async function regenerateSource(
   context: ServerContext,
   reference: SourceReference,
   correctedText: string | undefined,
 ): Promise<void> {
-  return context.database.transaction(async (transaction) => {
+  const correction =
+    correctedText === undefined
+      ? null
+      : await prepareCorrection(context, reference.id, correctedText);
+  await context.database.transaction(async (transaction) => {
     const source = await lockSource(transaction, reference);
     if (!source) return;
     if (isRunning(source)) {
       throw new ApiError('source_busy', `Source ${source.id} has status ${source.status}`);
     }
-    if (correctedText !== undefined) {
-      const original = await getSourceText(transaction, source.id);
-      const { text, segments } = await applyCorrection(
-        source,
-        original,
-        normalizeText(correctedText),
-      );
-      requireEnoughContent(text);
-      const changes = { extractedText: text, segments, unreadablePageNumbers: [] };
+    if (correction) {
+      const { text: extractedText, segments } = correction;
+      const changes = { extractedText, segments, unreadablePageNumbers: [] };
       await updateSource(transaction, source.id, changes, context.getNow());
     }
     await restartSource(context, transaction, source);

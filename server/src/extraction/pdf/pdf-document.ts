@@ -16,6 +16,10 @@ const PDFJS_DIRECTORY = path.dirname(
 
 const MAX_TRAILING_BYTES = 16 * 1024;
 
+// With this global, pdf.js inflates a stream into thousands of small buffers, which the allocator
+// keeps even after a runaway task is stopped. Without it, pdf.js uses one buffer, which is freed.
+Reflect.deleteProperty(globalThis, 'DecompressionStream');
+
 function toExtractionError(error: unknown): ExtractionError {
   if (error instanceof ExtractionError) return error;
   if (error instanceof Error && error.name === 'PasswordException') {

@@ -5,6 +5,8 @@ import { dewarpPage, type GreyImage } from './dewarp';
 
 /** Admits the 50-megapixel mode of a phone camera. */
 const MAX_PIXEL_COUNT = 52_000_000;
+/** A progressive JPEG or an interlaced PNG is decoded whole, at up to 8 bytes a pixel. */
+const MAX_PROGRESSIVE_PIXEL_COUNT = 16_000_000;
 const LONG_EDGE_PIXELS = 2_400;
 /** The background is estimated on a copy so small that no line of text survives its filter. */
 const BACKGROUND_EDGE_PIXELS = 200;
@@ -24,9 +26,10 @@ function throwUnreadable(cause: unknown): never {
 /** Rejects a damaged image, and, from its header alone, one with too many pixels. */
 export async function verifyImage(filePath: string): Promise<void> {
   const header = sharp(filePath, { limitInputPixels: false });
-  const { width, height } = await header.metadata().catch(throwUnreadable);
-  if (width * height > MAX_PIXEL_COUNT) {
-    const message = `The image has ${width}x${height} pixels; the limit is ${MAX_PIXEL_COUNT}`;
+  const { width, height, isProgressive } = await header.metadata().catch(throwUnreadable);
+  const maxPixelCount = isProgressive ? MAX_PROGRESSIVE_PIXEL_COUNT : MAX_PIXEL_COUNT;
+  if (width * height > maxPixelCount) {
+    const message = `The image has ${width}x${height} pixels; the limit is ${maxPixelCount}`;
     throw new ExtractionError('image_too_large', message);
   }
   await openImage(filePath).resize(64, 64, { fit: 'fill' }).raw().toBuffer().catch(throwUnreadable);

@@ -1,6 +1,8 @@
+import { MAX_RECORDING_SECONDS } from '@riffle/domain';
+
+import { withTemporaryFile } from '../../storage/local-files';
 import { ExtractionError } from '../extraction-error';
 import type { TimeRange } from '../types';
-import { withTemporaryFile } from '../../storage/local-files';
 import { runProgram } from './programs';
 
 /** Playlist formats would make ffmpeg open other files, so only audio containers are admitted. */
@@ -34,7 +36,7 @@ export async function splitIntoRanges(
   filePath: string,
   maxRangeSeconds: number,
 ): Promise<TimeRange[]> {
-  const durationSeconds = await measureDuration(filePath);
+  const durationSeconds = Math.min(await measureDuration(filePath), MAX_RECORDING_SECONDS);
   const rangeCount = Math.ceil(durationSeconds / maxRangeSeconds);
   return Array.from({ length: rangeCount }, (_, index) => ({
     startSeconds: (durationSeconds * index) / rangeCount,

@@ -8,7 +8,7 @@ interface TimedWord extends TimeRange {
 /** A word, its pronunciation variant, its times and its posterior. Silence is `<sil>` or `[NOISE]`. */
 const WORD_LINE_PATTERN = /^([^\s<[(]+)(?:\(\d+\))? (\d+\.\d+) (\d+\.\d+) (\d+\.\d+)$/gm;
 const MIN_UTTERANCE_PAUSE_SECONDS = 0.15;
-const MIN_UTTERANCE_CONFIDENCE = 0.35;
+const MIN_UTTERANCE_CONFIDENCE = 0.45;
 /** Below this mean, most words are wrong, including those of confident utterances. */
 const MIN_RANGE_CONFIDENCE = 0.45;
 

@@ -16,13 +16,14 @@ export interface ThreadPool<Tasks extends TaskTable> {
 }
 
 interface ThreadPoolOptions {
-  /** A module beside this one, which the build also emits beside the main bundle. */
-  moduleName: string;
+  /** Threads beyond these end when idle, which frees their memory. */
   minThreads: number;
-  maxThreads: number;
   /** Lowers the threads' CPU priority on Linux, so that the API's event loop runs first. */
   niceIncrement: number;
 }
+
+/** Threads per pool, and jobs per queue. Sized for 2 cores and 1 GB; add processes for more. */
+export const WORKER_CONCURRENCY = 2;
 
 /** Ends a task before its job expires. */
 const TASK_TIMEOUT_MS = 55_000;
@@ -45,15 +46,17 @@ function abortOnMemoryGrowth(controller: AbortController): NodeJS.Timeout {
   }, MEMORY_CHECK_INTERVAL_MS);
 }
 
-export function createThreadPool<Tasks extends TaskTable>({
-  moduleName,
-  ...threadOptions
-}: ThreadPoolOptions): ThreadPool<Tasks> {
+/** `moduleName` names a module beside this one, which the build emits beside the main bundle. */
+export function createThreadPool<Tasks extends TaskTable>(
+  moduleName: string,
+  options: ThreadPoolOptions,
+): ThreadPool<Tasks> {
   let pool: Piscina<TaskRequest, TaskResponse> | undefined;
 
   function getPool(): Piscina<TaskRequest, TaskResponse> {
     pool ??= new Piscina({
-      ...threadOptions,
+      ...options,
+      maxThreads: WORKER_CONCURRENCY,
       filename: new URL(moduleName + extname(import.meta.url), import.meta.url).href,
       idleTimeout: IDLE_TIMEOUT_MS,
       resourceLimits: RESOURCE_LIMITS,

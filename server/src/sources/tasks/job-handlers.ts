@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import { ExtractionError } from '../../extraction/extraction-error';
-import { WORKER_CONCURRENCY } from '../../extraction/threads/thread-pools';
+import { WORKER_CONCURRENCY } from '../../extraction/threads/thread-pool';
 import type { JobAttempt, JobHandler } from '../../jobs/job';
 import { getSourceSummary, lockSource } from '../queries';
 import { sourceTasks } from '../tables';

@@ -81,7 +81,8 @@ export async function runTask(
     if (input.step === 'generateCards') return await runGeneration(context, source);
     return await runExtraction(context, source, id, input);
   } catch (error) {
-    if (error instanceof ExtractionError) return reportFailure(context, error);
-    throw error;
+    if (!(error instanceof ExtractionError)) throw error;
+    context.logger.info({ sourceId: source.id, step: input.step, err: error }, 'Source failed');
+    return reportFailure(context, error);
   }
 }

@@ -2,7 +2,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
 import type { Transaction } from '../../database/client';
-import { WORKER_CONCURRENCY } from '../../extraction/threads/thread-pools';
+import { WORKER_CONCURRENCY } from '../../extraction/threads/thread-pool';
 import type { Job } from '../../jobs/job';
 import { type SourceRow, sourceTasks } from '../tables';
 import type { TaskInput, TaskStep } from './types';
