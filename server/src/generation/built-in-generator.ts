@@ -10,7 +10,7 @@ import { createConceptKeyResolver } from './text/abbreviations';
 import type { GenerateCards, GeneratedCard, GenerationRequest } from './types';
 
 /** In speech, a sentence with a lower score is narration, and no card is better than its card. */
-const MIN_SPEECH_SCORE = 0.55;
+const MIN_SPEECH_SCORE = -0.1;
 
 function generateCards({ kind, text, attempt }: GenerationRequest): GeneratedCard[] {
   // The retry accepts several cards from one sentence, and clozes that lack distractors.

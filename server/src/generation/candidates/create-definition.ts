@@ -29,7 +29,7 @@ function ratePrecision(term: Term, phrase: Token[]): Definition['precision'] {
 export function createDefinition(
   term: Term,
   phrase: Token[],
-  { qualifier = '', isPast = false } = {},
+  { qualifier = '', isPast = false, isFragment = false } = {},
 ): Definition {
   return {
     kind: 'definition',
@@ -37,6 +37,7 @@ export function createDefinition(
     definition: renderTokens(phrase),
     qualifier,
     isPast,
+    isFragment,
     genus: phrase[findHeadIndex(phrase)]?.word ?? '',
     precision: ratePrecision(term, phrase),
     genusQuestion: askByGenus(term.text, phrase, isPast),

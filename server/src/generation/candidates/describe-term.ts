@@ -85,6 +85,6 @@ export function describeTerm(
   if (predicate) return createStatement(term, predicate);
   const definition = readDefinition(description, material);
   return definition
-    ? createDefinition(term, definition)
+    ? createDefinition(term, definition, { isFragment: definition[0]?.tag !== 'ARTICLE' })
     : { kind: 'description', term, description, topic };
 }

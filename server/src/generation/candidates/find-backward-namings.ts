@@ -19,9 +19,9 @@ const MIN_SPECIFICITY = 2.5;
 const MAX_ANSWER_LENGTH = 280;
 
 const BACKWARD_NAMING = compilePattern(`
-  ^ ( (?<subject> (this | these) PHRASE? (of PHRASE)?) (?<verb> #BE) #ADVERB* (CALLED | what (we | #PLURAL) call)
+  ^ ( (?<subject> (this | these) PHRASE? (of PHRASE)? | that) (?<verb> #BE) #ADVERB* (CALLED | what (we | #PLURAL) call)
     | (?<noun> (this | these) PHRASE) , (which (#BE | became | came to be))? #ADVERB* CALLED
-    | (we | #PLURAL) #ADVERB? (call | refer to) (this | these) (PHRASE OF_PHRASE* (?= as | #ARTICLE))? as?)
+    | (we | #PLURAL) #ADVERB? (call | refer to) (this | these | that | them) (things | PHRASE OF_PHRASE* (?= as | #ARTICLE))? as?)
   ${NAMED_TERM} (?= $ | #PUNCTUATION | #CONJUNCTION | #SUBORDINATOR)`);
 
 /** Finds a term that names what the previous clause described: "This process is called osmosis." */
@@ -39,7 +39,10 @@ export function findBackwardNamings(clause: Clause, { text }: Material): Candida
 
   const verb =
     renderTokens(captures.verb ?? []) || (captures.noun?.[0]?.word === 'these' ? 'are' : 'is');
-  const subject = renderTokens(captures.subject ?? captures.noun ?? []) || 'this';
+  const subject = renderTokens(captures.subject ?? captures.noun ?? []).replace(
+    /^(?:that)?$/,
+    'this',
+  );
   const facts: Fact[] = [];
   if (isSelfContained(previous.tokens)) {
     facts.push({

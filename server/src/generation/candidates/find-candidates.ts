@@ -1,4 +1,5 @@
 import { analyzeSentences } from '../grammar/analyze-sentences';
+import type { Clause } from '../grammar/types';
 import type { SourceDocument } from '../structure/types';
 import type { ResolveConceptKey } from '../text/abbreviations';
 import { findBackwardNamings } from './find-backward-namings';
@@ -13,6 +14,15 @@ import { findWordClozes } from './find-word-clozes';
 import { collectKeyTerms } from './key-terms';
 import type { Candidate, Material } from './types';
 
+const CLAUSE_FINDERS: ((clause: Clause, material: Material) => Candidate[])[] = [
+  findDefinitions,
+  findBackwardNamings,
+  findGlosses,
+  findContrast,
+  findQuestions,
+  findStatements,
+];
+
 export function analyzeDocument(
   document: SourceDocument,
   resolveConceptKey: ResolveConceptKey,
@@ -24,16 +34,20 @@ export function analyzeDocument(
 
 /** Stage 2, candidate concepts: finds every fact that could become a card. */
 export function findCandidates(material: Material): Candidate[] {
+  const outlineFacts = findOutlineFacts(material);
+  // A glossary entry is not a sentence, and sentence patterns would misread it.
+  const entries = new Set(
+    outlineFacts
+      .filter(({ rule, confidence }) => rule === 'labelled line' && confidence >= 1)
+      .map(({ passage }) => passage),
+  );
   return [
-    ...material.clauses.flatMap((clause) => [
-      ...findDefinitions(clause, material),
-      ...findBackwardNamings(clause, material),
-      ...findContrast(clause, material),
-      ...findGlosses(clause, material),
-      ...findQuestions(clause),
-      ...findStatements(clause),
-    ]),
-    ...findOutlineFacts(material),
+    ...material.clauses
+      .filter(({ sentence }) => !entries.has(sentence))
+      .flatMap((clause) =>
+        CLAUSE_FINDERS.flatMap((findInClause) => findInClause(clause, material)),
+      ),
+    ...outlineFacts,
     ...findTableFacts(material),
     ...findWordClozes(material),
   ];

@@ -21,8 +21,7 @@ import type { Reading, ReadMatch, TermMatch } from './term-match';
 import { isBold, isMinorName, readCapturedTerm } from './terms';
 import type { Candidate, Material } from './types';
 
-const MIN_SPECIFICITY = 2.5;
-const MIN_CLAIM_SPECIFICITY = 2;
+const MIN_SPECIFICITY = 2;
 /** "When one firm buys another, it is called ...": a condition needs few words. */
 const MIN_CONDITION_SPECIFICITY = 1;
 
@@ -54,7 +53,9 @@ const readNaming: ReadMatch = ({ pattern, captures, term, clause }) => {
     (token) => !answer.includes(token) && !NAMING_VERB.test(token.word),
   );
   const minSpecificity =
-    content[0]?.tag === 'SUBORDINATOR' ? MIN_CONDITION_SPECIFICITY : MIN_SPECIFICITY;
+    content[0]?.tag === 'SUBORDINATOR' || pattern.construction === 'equated'
+      ? MIN_CONDITION_SPECIFICITY
+      : MIN_SPECIFICITY;
   if (!cloze || measureSpecificity(content) < minSpecificity) return null;
   const isUnambiguous = pattern.construction === 'named';
   return { fact: { kind: 'cloze', term, ...cloze, isUnambiguous }, content };
@@ -63,7 +64,7 @@ const readNaming: ReadMatch = ({ pattern, captures, term, clause }) => {
 const readRelation: ReadMatch = ({ captures, term }) => {
   const { claim: content = [], place } = captures;
   const question = isSelfContained(content) && invertClause(content);
-  if (!question || measureSpecificity(content) < MIN_CLAIM_SPECIFICITY) return null;
+  if (!question || measureSpecificity(content) < MIN_SPECIFICITY) return null;
   const prompt = `${place ? 'Where' : 'What'} ${question}?`;
   return { fact: { kind: 'term-question', term, prompt }, content };
 };
@@ -104,6 +105,8 @@ function rateMatch(match: TermMatch, { fact, content }: Reading, material: Mater
       0.25,
     ],
     [term.category === 'abbreviation' && !isExplicit, 0.1],
+    // A speaker's commas mark pauses rather than appositions.
+    [material.isSpeech && pattern.construction === 'apposed', 0.7],
     [
       fact.kind === 'definition' && fact.precision === 'loose' && !isBold(term, clause),
       isExplicit ? 0.3 : 0.1,

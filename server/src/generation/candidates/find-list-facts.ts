@@ -1,4 +1,4 @@
-import { CLOZE_BLANK } from '@riffle/domain';
+import { CLOZE_BLANK, MAX_CONCEPT_LENGTH } from '@riffle/domain';
 
 import { hasOutsideReference } from '../grammar/context-dependence';
 import { parseLabelledLine } from '../structure/labelled-line';
@@ -14,6 +14,8 @@ const MAX_ITEM_WORD_COUNT = 7;
 const MAX_STEP_WORD_COUNT = 16;
 const MAX_TITLE_LENGTH = 110;
 
+const ASPECT =
+  /^(?:causes|effects|consequences|types|examples|features|characteristics|properties|functions|symptoms|uses|(?:dis)?advantages|benefits|risks|parts|components)$/i;
 const SEQUENCE_TITLE = /\b(?:steps?|stages?|phases?|procedure|process|cycle|order|how to)\b/i;
 const PLURAL_TITLE =
   /^(?:the )?(?<phrase>(?:[\w-]+ ){0,3}[\w-]+[^su\W]s(?: (?:of|in|for|to) .+)?)$/i;
@@ -43,6 +45,17 @@ function writeListPrompt(
   return `What are the ${subject}${isSequence ? ', in order' : ''}?`;
 }
 
+/** "Causes" needs the subject that an earlier heading names. */
+function askForAspect(block: Block, aspect: string, { blocks }: Material): string | null {
+  const isSubject = ({ kind, offset, text }: Block): boolean =>
+    kind === 'heading' && offset < block.offset && !ASPECT.test(text) && !isEditorialLabel(text);
+  const subject =
+    block.parent && isSubject(block.parent) ? block.parent : blocks.findLast(isSubject);
+  return subject
+    ? `${subject.text.replace(/ notes$/i, '')}: what are the ${aspect.toLowerCase()}?`
+    : null;
+}
+
 /** Finds a short list, or a sequence of steps, under the line that says what it lists. */
 export function findListFacts(block: Block, material: Material): Candidate[] {
   const { children } = block;
@@ -59,9 +72,12 @@ export function findListFacts(block: Block, material: Material): Candidate[] {
   if (items.some((item) => countWords(item) > maxWordCount || isEditorialLabel(item))) return [];
   // A list that mixes sentences with phrases is a set of remarks.
   if (new Set(children.map(({ text }) => /[^c]\.$/.test(text))).size > 1) return [];
-  if (title.length > MAX_TITLE_LENGTH || isEditorialLabel(title)) return [];
+  if (title.length > MAX_TITLE_LENGTH || (isEditorialLabel(title) && !ASPECT.test(title)))
+    return [];
 
-  const prompt = writeListPrompt(title, items.length, isSequence, material);
+  const prompt = ASPECT.test(title)
+    ? askForAspect(block, title, material)
+    : writeListPrompt(title, items.length, isSequence, material);
   if (!prompt) return [];
   const answer = items
     .map((item, index) => `${isSequence ? `${index + 1}.` : '•'} ${item}`)
@@ -69,7 +85,9 @@ export function findListFacts(block: Block, material: Material): Candidate[] {
   return [
     {
       concept: material.isEnglish
-        ? prompt.replace(/^What are the |(?:, in order|: what are .*)?\?$/g, '')
+        ? prompt
+            .replace(/^What are the |what are the |(?:, in order)?\?$/g, '')
+            .slice(0, MAX_CONCEPT_LENGTH)
         : title,
       fact: { kind: 'open-question', prompt, answer },
       confidence: 1,

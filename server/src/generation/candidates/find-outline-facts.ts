@@ -1,10 +1,13 @@
-import { parseLabelledLine } from '../structure/labelled-line';
-import type { Block } from '../structure/types';
-import { countWords, incrementCount, removeFinalPunctuation } from '../text/words';
+import { CLOZE_BLANK, MAX_CONCEPT_LENGTH } from '@riffle/domain';
+
+import { type LabelledLine, parseLabelledLine } from '../structure/labelled-line';
+import type { Block, Passage } from '../structure/types';
+import { capitalizeText, countWords, incrementCount, removeFinalPunctuation } from '../text/words';
 import { describeTerm } from './describe-term';
 import { findListFacts } from './find-list-facts';
 import { findWrittenQuestion, isQuestionOrAnswerLine } from './find-written-question';
 import { isEditorialLabel, readLabel } from './labels';
+import { createLiteralTerm } from './terms';
 import type { Candidate, Material } from './types';
 
 const MAX_TOPIC_LENGTH = 45;
@@ -12,6 +15,8 @@ const MAX_SUBJECT_WORD_COUNT = 7;
 /** A line that recurs this often is part of the template of the notes: "Answer", "Keywords". */
 const MIN_TEMPLATE_COUNT = 3;
 
+const GLOSSARY = /\b(?:terms|definitions|vocabulary|concepts|glossary)\b/i;
+const YEAR = /^(?:1\d|20)\d\d\.?$/;
 const VALUE = /^[<>~≈]?\s?[-−+$€£]?\d[\d.,:/–-]*\s?(?:%|\S{1,12})?$/;
 
 /** Returns the title of the block's parent if it is short and names a subject, or ''. */
@@ -41,6 +46,30 @@ function findAttribute(block: Block, label: string, value: string): Candidate[] 
   ];
 }
 
+/** "1066: Battle of Hastings", or the other way round. */
+function findDate(
+  passage: Passage,
+  { label, value }: LabelledLine,
+  { isEnglish }: Material,
+): Candidate[] {
+  const [year, event] = YEAR.test(label) ? [label, removeFinalPunctuation(value)] : [value, label];
+  if (isEditorialLabel(event) || countWords(event) < 2) return [];
+  const term = createLiteralTerm(removeFinalPunctuation(year), 'year');
+  const prompt = isEnglish
+    ? `Which year goes with “${capitalizeText(event)}”?`
+    : `${CLOZE_BLANK}: ${event}`;
+  const concept = event.slice(0, MAX_CONCEPT_LENGTH);
+  return [
+    {
+      concept,
+      fact: { kind: 'term-question', term, prompt },
+      confidence: 1,
+      passage,
+      rule: 'date',
+    },
+  ];
+}
+
 function findLabelledFact(
   block: Block,
   isInSeries: boolean,
@@ -51,9 +80,16 @@ function findLabelledFact(
   const line = sentence && parseLabelledLine(sentence.text);
   if (!sentence || !line) return [];
   const { label, value } = line;
+  if (YEAR.test(label) || YEAR.test(value)) return findDate(sentence, line, material);
   const term = readLabel(label, material);
   const fact =
-    term && describeTerm(term, value, block.kind === 'item' ? getTopic(block) : '', material);
+    term &&
+    describeTerm(
+      term,
+      value,
+      block.kind === 'item' && !GLOSSARY.test(getTopic(block)) ? getTopic(block) : '',
+      material,
+    );
   const isDefinition = fact?.kind === 'definition';
   const isAttribute = VALUE.test(value) || ((labelCounts.get(label) ?? 0) > 1 && !isDefinition);
   if (isAttribute) return isInSeries ? findAttribute(block, label, value) : [];

@@ -1,4 +1,4 @@
-import { askAboutPredicate } from '../grammar/ask-about-predicate';
+import { askAboutAction, askAboutPredicate } from '../grammar/ask-about-predicate';
 import { countVagueReferences, measureSpecificity } from '../grammar/context-dependence';
 import { isSubjectiveAdjective } from '../grammar/general-vocabulary';
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
@@ -9,14 +9,23 @@ import { createCloze, shortenClause } from './cloze';
 import { removeComment } from './definition-phrase';
 import { findMentions, type Mention } from './key-terms';
 import { isBold, isMinorName } from './terms';
-import type { Candidate } from './types';
+import type { Candidate, Material, Term } from './types';
 
 const STATEMENT_CONFIDENCE = 0.48;
 const CLOZE_CONFIDENCE = 0.2;
+const CHARACTERIZATION_BONUS = 0.15;
+const MAX_MINOR_MENTION_COUNT = 2;
 const NAME_CONFIDENCE = 0.55;
 const BOLD_CONFIDENCE = 0.7;
 
 const CREATION = compilePattern(CREATION_VERB);
+/** A longer spoken clause is usually several that run together. */
+const MAX_SPOKEN_WORD_COUNT = 22;
+
+/** A subject that is not a pronoun, its verb, and no turn to the listener. */
+const SPOKEN_ASSERTION = compilePattern(`
+  ^ (if | when)? PHRASE OF_PHRASE? #ADVERB? FINITE ((?! you | your | we | like | stuff | thing | things) ANY)+
+  (?<! #ARTICLE | #CONJUNCTION | #PREPOSITION | #RELATIVE | #SUBORDINATOR | #BE | #AUXILIARY) $`);
 const NATIONALITY = /(?:ans|ese|ish)$/;
 const PRACTITIONERS = /(?:ists|ians|researchers|scholars)$/;
 
@@ -35,7 +44,7 @@ function rateContext(tokens: Token[]): number {
   return (
     (Math.min(measureSpecificity(tokens), 6) - 4.5) * 0.06 -
     0.15 * countVagueReferences(tokens) -
-    0.1 * tokens.filter(isSubjectiveAdjective).length -
+    0.1 * tokens.filter((token) => isSubjectiveAdjective(token) && token.word !== 'same').length -
     (hasMatch(WEAK_CLAIM, tokens) ? 0.4 : 0)
   );
 }
@@ -63,50 +72,92 @@ function getClozeConfidence({ term, tokens, start }: Mention, clause: Clause): n
     : CLOZE_CONFIDENCE;
 }
 
-function createMentionCandidate(mention: Mention, clause: Clause): Candidate | null {
-  const { term, tokens } = mention;
+/** A people, a surname, a profession or a thing in a story does many things, none of them defining. */
+function isActor({ term, tokens }: Mention, clauseTokens: Token[]): boolean {
+  if (term.category === 'name') return tokens.length === 1 || NATIONALITY.test(term.text);
+  return (
+    isMinorName(term) ||
+    PRACTITIONERS.test(term.text) ||
+    (term.category === 'common' && isNarrative(clauseTokens))
+  );
+}
 
+function createStatement(
+  term: Term,
+  subject: Token[],
+  predicate: Token[],
+  material: Material,
+): Pick<Candidate, 'fact' | 'confidence' | 'rule'> {
+  const characterization = askAboutPredicate(subject, predicate);
+  // When the source says little else about the term, any action of it answers "What does it do?".
+  const action =
+    countMentions(term, material) <= MAX_MINOR_MENTION_COUNT
+      ? askAboutAction(subject, predicate)
+      : null;
+  const verb = predicate.find(({ tag }) => tag !== 'ADVERB');
+  const isPlural = term.isPlural || verb?.tag === 'VERB' || verb?.word === 'are';
+  return {
+    fact: {
+      kind: 'statement',
+      term: { ...term, isPlural },
+      predicate: renderTokens(predicate),
+      reverse: characterization ?? action,
+    },
+    confidence:
+      STATEMENT_CONFIDENCE +
+      rateContext(predicate) +
+      (characterization ? CHARACTERIZATION_BONUS : 0),
+    rule: 'statement',
+  };
+}
+
+function createMentionCandidate(
+  mention: Mention,
+  clause: Clause,
+  material: Material,
+): Candidate | null {
+  const { term, tokens } = mention;
   const cloze = createCloze(clause.tokens, tokens);
   const shortClause = shortenClause(clause.tokens, tokens);
   if (!cloze || !shortClause) return null;
 
   const start = shortClause.findIndex((token) => token === tokens[0]);
-  const predicate = removeComment(shortClause.slice(start + tokens.length));
+  const end = start + tokens.length;
+  const predicate = removeComment(shortClause.slice(end));
   const isSubject = start === (term.article ? 1 : 0) && hasMatch(PREDICATE_START, predicate);
-
-  // A people, a surname, a profession or a thing in a story does many things, none of them defining.
-  const isActor =
-    isMinorName(term) ||
-    (term.category === 'name' && (tokens.length === 1 || NATIONALITY.test(term.text))) ||
-    PRACTITIONERS.test(term.text) ||
-    (term.category === 'common' && isNarrative(shortClause));
-  const contextRating =
-    rateContext(isSubject ? predicate : shortClause.filter((token) => !tokens.includes(token))) -
-    (isActor ? 0.2 : 0);
-  const common = { concept: term.text, passage: clause.passage };
-  if (isSubject) {
-    const reverse = askAboutPredicate(shortClause.slice(0, start + tokens.length), predicate);
-    return {
-      ...common,
-      fact: { kind: 'statement', term, predicate: renderTokens(predicate), reverse },
-      confidence: STATEMENT_CONFIDENCE + contextRating + (reverse ? 0.15 : 0),
-      rule: 'statement',
-    };
-  }
+  const { fact, confidence, rule } = isSubject
+    ? createStatement(term, shortClause.slice(0, end), predicate, material)
+    : {
+        fact: { kind: 'cloze', term, ...cloze, isUnambiguous: false } as const,
+        confidence:
+          getClozeConfidence(mention, clause) +
+          rateContext(shortClause.toSpliced(start, tokens.length)),
+        rule: 'mention',
+      };
+  const penalty =
+    (isActor(mention, shortClause) ? 0.2 : 0) + (isListed(mention, clause.tokens) ? 0.25 : 0);
   return {
-    ...common,
-    fact: { kind: 'cloze', term, ...cloze, isUnambiguous: false },
-    confidence:
-      getClozeConfidence(mention, clause) +
-      contextRating -
-      (isListed(mention, clause.tokens) ? 0.25 : 0),
-    rule: 'mention',
+    concept: term.text,
+    fact,
+    confidence: confidence - penalty,
+    passage: clause.passage,
+    rule,
   };
 }
 
+function countMentions({ text }: Term, { keyTerms, resolveConceptKey }: Material): number {
+  return keyTerms.get(resolveConceptKey(text))?.offsets.length ?? 0;
+}
+
 /** Finds what a clause says about each of its terms, where no pattern shows a definition. */
-export function findStatements(clause: Clause): Candidate[] {
-  return findMentions(clause.tokens).flatMap(
-    (mention) => createMentionCandidate(mention, clause) ?? [],
-  );
+export function findStatements(clause: Clause, material: Material): Candidate[] {
+  const { tokens } = clause;
+  if (
+    material.isSpeech &&
+    (tokens.length > MAX_SPOKEN_WORD_COUNT || !hasMatch(SPOKEN_ASSERTION, tokens))
+  )
+    return [];
+  return findMentions(tokens)
+    .filter(({ term }) => !material.isSpeech || countMentions(term, material) > 1)
+    .flatMap((mention) => createMentionCandidate(mention, clause, material) ?? []);
 }

@@ -6,12 +6,28 @@ import type { Candidate, Material } from './types';
 
 const MAX_SENTENCE_COUNT = 1_000;
 const MAX_SENTENCE_LENGTH = 200;
-const MIN_CONTEXT_WORD_COUNT = 5;
+const MAX_ANSWER_WORD_COUNT = 3;
+const MIN_CONTEXT_WORD_COUNT = 4;
 const MIN_UNSPACED_CONTEXT_LENGTH = 10;
+const BOLD_CONFIDENCE = 1.1;
+/** From this many sentences with bold terms, the author has marked what matters. */
+const MIN_BOLD_SENTENCE_COUNT = 5;
 
-/** Runs of kanji or of katakana, capitalized phrases, years, and words too long to be particles. */
-const KEYWORD =
-  /\p{sc=Han}{2,}|[\p{sc=Katakana}ー]{3,}|\p{sc=Hangul}{3,}|(?<![\p{L}\p{M}\d-])(?:\p{Lu}\p{Ll}{3,}(?:[ -]\p{Lu}\p{Ll}+)*|\d{4}|[\p{Ll}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Devanagari}\p{M}]{6,})(?![\p{L}\p{M}\d-])/gu;
+const WORD_FORMS = [
+  String.raw`\p{Lu}\p{Ll}{2,}(?:[ -]\p{Lu}\p{Ll}+)+`,
+  String.raw`\p{Lu}\p{Ll}{4,}`,
+  String.raw`[\p{Ll}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Devanagari}\p{M}]{6,}`,
+  String.raw`\d{4}`,
+];
+
+/** Runs of kanji or katakana, names, years, and words that are too long to be particles. */
+const KEYWORD = new RegExp(
+  String.raw`\p{sc=Han}{2,}|[\p{sc=Katakana}ー]{3,}|\p{sc=Hangul}{3,}|(?<![\p{L}\p{M}\d'’-])(?:${WORD_FORMS.join('|')})(?![\p{L}\p{M}\d-])`,
+  'gu',
+);
+
+/** In these scripts, the last word of a sentence is its verb. */
+const VERB_FINAL_SCRIPT = /[\p{sc=Hangul}\p{sc=Devanagari}]/u;
 
 const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
 
@@ -26,7 +42,7 @@ function findKeywords(text: string): string[] {
 
 function createWordCloze(sentence: Sentence, word: string, confidence: number): Candidate[] {
   const [before = '', after, ...rest] = sentence.text.split(word);
-  if (after === undefined || rest.length > 0 || word.length > 50 || countWords(word) > 4) return [];
+  if (after === undefined || rest.length > 0 || countWords(word) > MAX_ANSWER_WORD_COUNT) return [];
   const context = before + after;
   const hasContext = UNSPACED_SCRIPT.test(context)
     ? context.length >= MIN_UNSPACED_CONTEXT_LENGTH
@@ -39,28 +55,27 @@ function createWordCloze(sentence: Sentence, word: string, confidence: number): 
   return [{ concept: word, fact, confidence, passage: sentence, rule: 'keyword' }];
 }
 
-/** A keyword is long, recurs without being everywhere, or is capitalized inside a sentence. */
-function rateKeyword(
-  word: string,
-  sentence: Sentence,
-  sentenceShare: number,
-  count: number,
-): number {
-  const isCapitalized = /^\p{Lu}/u.test(word);
-  const isFirst = sentence.text.startsWith(word);
+/** In any language, a term tends to be long, and to be its sentence's subject or last word. */
+function rateKeyword(word: string, text: string, sentenceCount: number): number {
+  const index = text.indexOf(word);
   const length = word.length * (UNSPACED_SCRIPT.test(word) ? 3 : 1);
-  return (
-    0.4 +
-    Math.min(length, 14) * 0.025 +
-    (count > 1 && sentenceShare < 0.5 ? 0.15 : 0) +
-    (isCapitalized && !isFirst ? 0.15 : 0) +
-    (/^\d/.test(word) ? 0.3 : 0) +
-    (sentence.text.indexOf(word) <= 4 && count > 1 ? 0.1 : 0) -
-    (isCapitalized && isFirst && count === 1 ? 0.2 : 0)
+  const isLast = index + word.length >= text.length - 1;
+  const signals: [boolean, number][] = [
+    [/^\p{L}{0,3} ?$/u.test(text.slice(0, index)), 0.2],
+    [isLast, VERB_FINAL_SCRIPT.test(word) ? -0.5 : 0.22],
+    [length <= 6, -0.1],
+    [/^\p{Lu}/u.test(word) && (index > 0 || word.includes(' ')), 0.25],
+    [/^\d/.test(word), 0.35],
+    [/^[,;] /.test(text.slice(index + word.length)), 0.08],
+    [sentenceCount > 1, 0.04],
+  ];
+  return signals.reduce(
+    (sum, [isPresent, weight]) => sum + (isPresent ? weight : 0),
+    0.35 + Math.min(length, 13) * 0.035,
   );
 }
 
-/** Finds clozes without grammar, for any language: bold terms first, then likely keywords. */
+/** Finds clozes without grammar, for languages other than English: bold terms, then keywords. */
 export function findWordClozes({ sentences, isEnglish }: Material): Candidate[] {
   if (isEnglish) return [];
   const shortSentences = sampleEvenly(
@@ -68,19 +83,31 @@ export function findWordClozes({ sentences, isEnglish }: Material): Candidate[] 
     MAX_SENTENCE_COUNT,
   );
   const keywords = shortSentences.map(({ text }) => [...new Set(findKeywords(text))]);
-  const counts = new Map<string, number>();
-  for (const word of keywords.flat()) incrementCount(counts, word.toLowerCase());
-  const hasBoldTerms = sentences.filter(({ boldTerms }) => boldTerms.length > 0).length >= 5;
+  const sentenceCounts = new Map<string, number>();
+  for (const word of keywords.flat()) incrementCount(sentenceCounts, word.toLowerCase());
+  const hasBoldTerms =
+    sentences.filter(({ boldTerms }) => boldTerms.length > 0).length >= MIN_BOLD_SENTENCE_COUNT;
 
-  return shortSentences.flatMap((sentence, index) => [
-    ...sentence.boldTerms.flatMap((word) =>
-      createWordCloze(sentence, word, 1.1 - 0.12 * (countWords(word) - 1)),
-    ),
-    ...(keywords[index] ?? []).flatMap((word) => {
-      const count = counts.get(word.toLowerCase()) ?? 1;
-      const rating = rateKeyword(word, sentence, count / shortSentences.length, count);
-      const isProse = sentence.block.kind === 'paragraph' && !hasBoldTerms;
-      return createWordCloze(sentence, word, isProse ? rating : rating - 0.3);
-    }),
-  ]);
+  return shortSentences.flatMap((sentence, index) => {
+    // A nested bullet continues the thought of its parent.
+    const nestingPenalty = sentence.block.parent?.kind === 'item' ? 0.4 : 0;
+    const penalty = sentence.block.kind === 'paragraph' && !hasBoldTerms ? 0 : 0.5;
+    return [
+      ...sentence.boldTerms.flatMap((word) =>
+        createWordCloze(
+          sentence,
+          word,
+          BOLD_CONFIDENCE - 0.12 * (countWords(word) - 1) - nestingPenalty,
+        ),
+      ),
+      ...(keywords[index] ?? []).flatMap((word) => {
+        const rating = rateKeyword(
+          word,
+          sentence.text,
+          sentenceCounts.get(word.toLowerCase()) ?? 1,
+        );
+        return createWordCloze(sentence, word, rating - penalty);
+      }),
+    ];
+  });
 }

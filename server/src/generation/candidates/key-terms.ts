@@ -18,8 +18,9 @@ const TERM_PATTERN = compilePattern('(?<term> TERM)');
 
 const NAMED_TERM = compilePattern('(CALLED | the term | call) #ARTICLE? (?<term> TERM)');
 
-/** The number of mentions at which frequency stops adding to importance. */
-const SATURATING_MENTION_COUNT = 6;
+/** Frequency stops adding to importance at a number of mentions that grows with the text. */
+const MAX_SATURATING_COUNT = 6;
+const CLAUSES_PER_MENTION = 25;
 const SPECIFICITY_BY_RARITY = [0.3, 0.65, 0.8, 0.9];
 const HEADING_BONUS = 0.3;
 const BOLD_BONUS = 0.5;
@@ -95,6 +96,10 @@ export function collectKeyTerms(
     }
   }
 
+  const saturatingCount = Math.min(
+    1.5 + clauses.length / CLAUSES_PER_MENTION,
+    MAX_SATURATING_COUNT,
+  );
   const headingKeys = new Set(
     document.blocks
       .filter(({ kind }) => kind === 'heading')
@@ -111,10 +116,7 @@ export function collectKeyTerms(
   );
   return new Map(
     [...mentionsByKey].map(([key, { mention, offsets, siblingKeys }]) => {
-      const frequency = Math.min(
-        Math.log(offsets.length + 1) / Math.log(SATURATING_MENTION_COUNT + 1),
-        1,
-      );
+      const frequency = Math.min(Math.log(offsets.length + 1) / Math.log(saturatingCount + 1), 1);
       const importance =
         frequency * measureTermSpecificity(mention) * 0.8 +
         (headingKeys.has(key) ? HEADING_BONUS : 0) +

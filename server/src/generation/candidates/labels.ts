@@ -1,5 +1,6 @@
-import { isAbstractNoun } from '../grammar/general-vocabulary';
+import { isAbstractNoun, isDefinableNoun } from '../grammar/general-vocabulary';
 import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
+import { isDictionaryWord } from '../text/word-rarity';
 import { splitWords } from '../text/words';
 import { createLiteralTerm, createTerm, isTermLike } from './terms';
 import type { Material, Term } from './types';
@@ -20,7 +21,7 @@ export function isEditorialLabel(label: string): boolean {
   return (
     !/\p{L}/u.test(label) ||
     EDITORIAL_LABEL.test(label) ||
-    words.every((word) => isAbstractNoun({ word }))
+    words.every((word) => isAbstractNoun({ word }) && !isDefinableNoun({ word }))
   );
 }
 
@@ -37,7 +38,10 @@ export function readLabel(label: string, material: Material): Term | null {
   const isSameWording = keyTerm?.text.toLowerCase() === labelTerm.text.toLowerCase();
   if (keyTerm && isSameWording)
     return { ...keyTerm, article: keyTerm.article || null, aliases: labelTerm.aliases };
-  // The capitals of a label do not show whether it is a name, so it keeps its spelling.
-  const text = label.replace(/^(?:the|an?) | \(.*\)$/gi, '');
+  // The capitals of a label do not show whether it is a name, but a dictionary may.
+  const name = label.replace(/^(?:the|an?) | \(.*\)$/gi, '');
+  const isPlainPhrase =
+    /^\p{Lu}[\p{Ll} -]+$/u.test(name) && isDictionaryWord(splitWords(name)[0] ?? '');
+  const text = isPlainPhrase ? name.toLowerCase() : name;
   return { ...labelTerm, text, category: labelTerm.category === 'person' ? 'person' : 'common' };
 }

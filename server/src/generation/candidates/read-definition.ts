@@ -11,7 +11,7 @@ import type { ReadMatch, TermMatch } from './term-match';
 import { isBold } from './terms';
 
 const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
-  '^ (this | these) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
+  '^ (this | these | that (?= #NOUN of | #NOUN #LINK)) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
 );
 const BARE_NOUN = compilePattern('^ the (#NOUN | #PLURAL) $');
 const FULL_NAME = compilePattern('^ the #NAME{2,} $');
@@ -59,7 +59,7 @@ function isDoubtful({ pattern, captures, term, clause }: TermMatch, phrase: Toke
     phrase.every((token) => token.tag === 'NAME' || !isContentWord(token)) ||
     isAdjectival ||
     (isApposed && isSummary(phrase)) ||
-    ((isApposed || lacksArticle) && !agreesInNumber(phrase, term)) ||
+    ((isApposed || (lacksArticle && term.isPlural)) && !agreesInNumber(phrase, term)) ||
     (hasMatch(TERM_ONLY, phrase) && phrase[0]?.word === 'the')
   );
 }
@@ -81,7 +81,10 @@ export const readDefinition: ReadMatch = (match) => {
     ? isNarrative(captures.verb)
     : term.category !== 'common' && isNarrative(clause.tokens);
   const qualifier = renderTokens(captures.qualifier ?? []);
-  const fact = createDefinition(term, content, { qualifier, isPast });
+  // The verb shows the number better than the ending does: "physics is", "stomata are".
+  const verb = pattern.construction === 'equated' ? captures.verb?.[0]?.word : undefined;
+  const isPlural = verb ? verb === 'are' || verb === 'were' : term.isPlural;
+  const fact = createDefinition({ ...term, isPlural }, content, { qualifier, isPast });
   // "a gas called argon" names the term without saying much about it.
   return pattern.name === 'noun called' && fact.precision === 'loose' ? null : { fact, content };
 };

@@ -1,4 +1,8 @@
-import { isAbstractNoun, isSubjectiveAdjective } from '../grammar/general-vocabulary';
+import {
+  isAbstractNoun,
+  isDefinableNoun,
+  isSubjectiveAdjective,
+} from '../grammar/general-vocabulary';
 import type { Captures } from '../grammar/token-pattern';
 import { hasTag, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
@@ -65,7 +69,7 @@ export function removeClassifier(phrase: Token[]): Token[] {
 
 /** Creates the term of a pattern that captures `term`, and optionally `article` and `alias`. */
 export function readCapturedTerm(
-  { term = [], article, alias }: Captures,
+  { term = [], article, alias, definition }: Captures,
   { sentence }: Clause,
 ): Term | null {
   // Of "tiny **villi**" or "the aged Henry Clay", only the end is the term.
@@ -74,7 +78,12 @@ export function readCapturedTerm(
   );
   const phrase = term.at(-1)?.tag === 'NAME' ? removeDescriptiveWords(term) : term;
   const tokens = boldStart > 0 ? term.slice(boldStart) : removeClassifier(phrase);
-  if (!isTermLike(tokens)) return null;
+  const isDefinedNoun =
+    definition !== undefined &&
+    article?.[0]?.word !== 'the' &&
+    tokens.length === 1 &&
+    tokens.every(isDefinableNoun);
+  if (!isTermLike(tokens) && !isDefinedNoun) return null;
 
   const result = createTerm(
     tokens,

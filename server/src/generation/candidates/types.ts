@@ -21,6 +21,8 @@ interface Definition {
   /** Restricts the term: "of an object". */
   qualifier: string;
   isPast: boolean;
+  /** Whether the definition omits its article, as notes do: "bar that turns on a pivot". */
+  isFragment: boolean;
   /** Whether the definition singles out the term: by itself, only among options, or not at all. */
   precision: 'unique' | 'distinctive' | 'loose';
   /** The noun for the class of the term: "bar". */

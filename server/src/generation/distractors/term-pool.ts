@@ -21,6 +21,7 @@ export interface PoolTerm {
 const MIN_SCORE = 1;
 const MIN_IMPORTANCE = 0.5;
 const MIN_SUBTYPE_COUNT = 3;
+const MIN_POOL_SIZE = 6;
 const MAX_POOL_SIZE = 300;
 
 function getClue(fact: Exclude<Fact, { kind: 'open-question' }>): string {
@@ -73,8 +74,9 @@ function isClass(
 export function collectTermPool(candidates: RankedCandidate[], material: Material): PoolTerm[] {
   const pool = new Map<string, PoolTerm>();
   for (const candidate of candidates) {
-    const poolTerm =
-      (candidate.score >= MIN_SCORE || !material.isEnglish) && createPoolTerm(candidate, material);
+    const isTaught =
+      candidate.score >= MIN_SCORE || (pool.size < MIN_POOL_SIZE && candidate.rule !== 'mention');
+    const poolTerm = (isTaught || !material.isEnglish) && createPoolTerm(candidate, material);
     if (!poolTerm) continue;
     const { genus = '' } = pool.get(poolTerm.key) ?? {};
     pool.set(poolTerm.key, {

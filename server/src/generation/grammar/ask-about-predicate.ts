@@ -23,11 +23,29 @@ const PROVISION_VERB = compilePattern(`
     | established | created | allowed | authorized | declared | stated | extended | ended | resolved
     | gave | offered | promised | pledged | called for | aimed) ANY{3}`);
 
+const ACTION_VERB = compilePattern(`
+  ^ #ADVERB? (?! becomes | become | happens | occurs | occur | remains | remain | seems | seem | includes
+    | include | means | depends | depend | lasts | needs | need | tend | tends | comes | come | takes | take)
+  (?<verb> #PRESENT | #VERB) (?! #PREPOSITION (?<! as) | #ADJECTIVE $) ANY{2}`);
+
+interface ReverseQuestion {
+  prompt: string;
+  answer: string;
+}
+
+/** Asks for the whole of a predicate that is an action: "What does the heart do?" */
+export function askAboutAction(subject: Token[], predicate: Token[]): ReverseQuestion | null {
+  const verb = matchFirst(ACTION_VERB, predicate)?.verb?.[0];
+  if (!verb || (verb.tag === 'PRESENT' && subject.at(-1)?.tag === 'PLURAL')) return null;
+  const [auxiliary, pronoun] = verb.tag === 'PRESENT' ? ['does', 'it'] : ['do', 'they'];
+  return {
+    prompt: `What ${auxiliary} ${renderTokens(subject)} do?`,
+    answer: `${pronoun} ${renderTokens(predicate)}`,
+  };
+}
+
 /** Asks for what a characterizing predicate says: "What does a barometer measure?" */
-export function askAboutPredicate(
-  subject: Token[],
-  predicate: Token[],
-): { prompt: string; answer: string } | null {
+export function askAboutPredicate(subject: Token[], predicate: Token[]): ReverseQuestion | null {
   const { verb, object } = matchFirst(OBJECT_VERB, predicate) ?? {};
   const question = verb && invertClause([...subject, ...verb]);
   if (question && object) return { prompt: `What ${question}?`, answer: renderTokens(object) };
@@ -40,12 +58,5 @@ export function askAboutPredicate(
   ) {
     return { prompt: `What did ${renderTokens(subject)} do?`, answer: renderTokens(predicate) };
   }
-  const functionVerb = matchFirst(FUNCTION_VERB, predicate)?.verb?.[0];
-  if (!functionVerb) return null;
-  if (functionVerb.word.endsWith('s') === (subject.at(-1)?.tag === 'PLURAL')) return null;
-  const [auxiliary, pronoun] = functionVerb.word.endsWith('s') ? ['does', 'it'] : ['do', 'they'];
-  return {
-    prompt: `What ${auxiliary} ${renderTokens(subject)} do?`,
-    answer: `${pronoun} ${renderTokens(predicate)}`,
-  };
+  return hasMatch(FUNCTION_VERB, predicate) ? askAboutAction(subject, predicate) : null;
 }

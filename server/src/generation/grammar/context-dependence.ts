@@ -7,8 +7,8 @@ import type { Token } from './types';
 /** Wording that points to the source, its author, its reader or an earlier sentence. */
 const OUTSIDE_REFERENCE = compilePattern(`
   this | these | such (?! as | that) | those (?! who | that | of | in | with | #PAST)
-  | (^ | #BE) that (#NOUN | #BE) | that ($ | ,) | (do | call) that
-  | (?= #PRONOUN) i | me | my | here | let's | we'll | you'll | we're | we've | i'm | i'll | i've | gonna
+  | (^ | #BE) that (#NOUN | #BE) | that ($ | ,) | to #VERB that #NOUN $ | (do | call) that
+  | (?= #PRONOUN) i | me | my | here | let's | we'll | you'll | we're | we've | i'm | i'll | i've | gonna | wanna
   | (we | you) #ADVERB? (will | have? #PAST | #BE going | (can | shall)? (see | discuss | look))
   | (figure | table | chapter | section | example | slide | page | equation) #NUMBER
   | the (former | latter | following | above | figure | diagram | graph | table | picture)

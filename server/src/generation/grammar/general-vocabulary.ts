@@ -10,7 +10,7 @@ const ABSTRACT_NOUNS = new Set(
       bit book case category cause challenge change chapter characteristic choice class combination
       concept conclusion condition consequence context course day definition degree detail
       development diagram difference difficulty disadvantage discussion effect end event example
-      exception explanation fact factor feature figure finding focus folk form function goal group guy half
+      exception explanation fact factor feature figure finding folk form function goal group guy half
       idea illustration image impact importance increase instance issue item job key kind lecture
       lesson level list lot majority matter meaning means mechanism method moment name note notion
       number object option order outcome page part pattern people percent period person phenomenon picture
@@ -21,12 +21,21 @@ const ABSTRACT_NOUNS = new Set(
   ].map(removeInflection),
 );
 
+/** Abstract nouns that some subject defines as a term: "A function is a rule that ...". */
+const DEFINABLE_NOUNS = createWordSet(`
+  class fact function group image method object period process role series set solution system
+  table type value work`);
+
+export function isDefinableNoun({ word }: Pick<Token, 'word'>): boolean {
+  return [...DEFINABLE_NOUNS].some((noun) => removeInflection(noun) === removeInflection(word));
+}
+
 /** Adjectives that judge, or that refer to the surrounding text, and belong to no term. */
 const SUBJECTIVE_ADJECTIVES = createWordSet(`
   above actual additional amazing bad best better certain clever cool crucial different difficult
   earlier early easy entire excellent familiar famous following former further given good greater huge
   important interesting key last latter little main next nice notable numerous obvious only overall
-  own particular possible previous recent remarkable resulting same serious similar so-called
+  own particular possible previous recent remarkable resulting same serious similar single so-called
   substantial super typical unique useful usual`);
 
 /** Adjectives that usually judge, but belong to a term where the source repeats the phrase. */

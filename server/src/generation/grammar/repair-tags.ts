@@ -1,4 +1,4 @@
-import { getWordRarity } from '../text/word-rarity';
+import { getWordRarity, isDictionaryWord } from '../text/word-rarity';
 import { FUNCTION_WORD_TAGS } from './function-words';
 import { canStartTerm } from './general-vocabulary';
 import { canBeVerb, isOnlyVerb } from './inflection';
@@ -68,13 +68,13 @@ const repairInitialName: RepairRule = ({ token, next, index, tokens, usage }) =>
     usage.lowerCaseCounts.get(key),
   ];
   const isName =
-    /^.+\p{Lu}/u.test(token.text) ||
+    /^.+\p{Lu}|^\p{Lu}$/u.test(token.text) ||
     (next?.tag === 'NAME'
       ? capitalizedCount > 0 || token.entity !== null || getWordRarity(token.word) === 3
       : capitalizedCount > lowerCaseCount &&
         (capitalizedCount > 1 || getWordRarity(token.word) > 1)) ||
     (lowerCaseCount === 0 &&
-      getWordRarity(token.word) === 3 &&
+      !isDictionaryWord(token.word) &&
       (token.entity !== null || tokens.find(isFiniteVerb)?.tag === 'PAST'));
   return isName ? 'NAME' : null;
 };
@@ -91,7 +91,8 @@ const repairNoun: RepairRule = ({ token, previous, next, index, tokens, usage })
       token.tag === 'VERB') ||
     hasTag(next, 'BE', 'AUXILIARY') ||
     (next?.word === 'of' && !isOnlyVerb(token.word)) ||
-    (index === 0 && hasTag(next, 'PRESENT', 'PAST'));
+    (index === 0 && hasTag(next, 'PRESENT', 'PAST')) ||
+    (token.tag === 'VERB' && hasTag(previous, 'NAME', 'NOUN') && hasTag(next, 'PRESENT'));
   const isCompoundHead =
     isNoun(previous) && countPhrase(usage, previous, token) > 0 && !isSurelyVerb(token, usage);
   const isModifiedNoun =
@@ -172,6 +173,10 @@ const repairVerb: RepairRule = ({ token, previous, next, index, tokens, usage })
     (hasTag(previous, 'PUNCTUATION') &&
       isPlural &&
       (startsObject(next) || hasTag(next, 'DEMONSTRATIVE'))) ||
+    (isAfterRelative &&
+      isNoun(subject) &&
+      isNoun(next) &&
+      !tokens.slice(index).some(isFiniteVerb)) ||
     (previous?.word === 'to' && !isPlural && (startsObject(next) || isOnlyVerb(token.word))) ||
     (agreesWithSubject &&
       (!isPlural || hasTag(next, 'PREPOSITION')) &&

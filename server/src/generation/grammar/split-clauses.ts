@@ -9,9 +9,13 @@ const CLAUSE_BOUNDARY = compilePattern(`
 
 /** A transcript has no commas where one thought ends and the next begins. */
 const SPOKEN_BOUNDARY = compilePattern(`
-  (?<boundary> ,? (and | but | so | well | then | because | 'cause)+ ,? (?= #PRONOUN | this | PHRASE #ADVERB? (#BE | #AUXILIARY))
+  (?<boundary> ,? (and | but | so | well | then | because | 'cause)+ ,? (?= #PRONOUN | this | that is | PHRASE #ADVERB? (#BE | #AUXILIARY | #PRESENT))
+  | and (?= the HEAD (we | you | they))
+  | (?<= FINITE ANY+) (?<! MODIFIER | DETERMINER | #PREPOSITION | #LINK | #RELATIVE | #SUBORDINATOR | #CONJUNCTION | FINITE)
+    (and | so)? (?= #ARTICLE? TERM (#BE #ARTICLE | (happens | occurs) when | means | refers to))
+  | (?<= #BE #NOUN) (?= #NOUN #BE) | so (?= if | when)
   | ; | — | (?<! as | #BE) (well | ok | okay) ,?
-  | (?<= HEAD | #ADJECTIVE) (?<! the HEAD | ^ #SUBORDINATOR ANY*) ,? (?= it's | there's | that's | they're | (it | this) FINITE | (you | we | i) WORD)) (?= (?<next> ANY))`);
+  | (?<= HEAD | #ADJECTIVE) (?<! the HEAD | ^ #SUBORDINATOR ANY*) ,? (?= (there | they) #BE | that is (CALLED | what) | (it | this) FINITE | (you | we | i) WORD)) (?= (?<next> ANY))`);
 
 const LEADING_CONTRAST = compilePattern(`
   ^ (?<conjunction> while | whereas) (?<first> PHRASE #ADVERB? FINITE WORD+) (?<comma> ,)
@@ -20,6 +24,7 @@ const LEADING_CONTRAST = compilePattern(`
 const INTRODUCTION = compilePattern(`
   ^ ( (and | but | so | thus | hence | therefore | however | then | yet | also) ,?
     | (#ADVERB speaking? | first | second | third | next | last | together | today | overall) ,
+    | in order to do (that | this) ,?
     | in (fact | response | general | short | addition | contrast | comparison | other words | turn | summary | essence) ,
     | (as a (result | consequence) | by contrast | on the other hand | of course | that is) ,
     | (in contrast to | unlike | like) PHRASE ,

@@ -39,9 +39,9 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'is called',
     example: 'The point on which a lever turns is called the fulcrum.',
-    source: `^ (?! #SUBORDINATOR | #PREPOSITION | where) (?<definition> (WORD | ,){3,}?)
-      (?<! #RELATIVE | and | ,) ((?<verb> #BE) | became | came to be | can be) #ADVERB* CALLED
-      ${NAMED_TERM} (?! HEAD | FINITE | (and | ,) (#ARTICLE | #ADJECTIVE | HEAD))`,
+    source: `^ (?! #SUBORDINATOR | #PREPOSITION | where | that) (?<definition> (WORD | ,){3,}?)
+      (?<! #RELATIVE | and | ,) ((?<verb> #BE) | became | came to be | can be) #ADVERB*
+      (CALLED | what we call) ${NAMED_TERM} (?! HEAD | FINITE | (and | ,) (#ARTICLE | #ADJECTIVE | HEAD))`,
     construction: 'named',
     confidence: 1.1,
   },
@@ -57,7 +57,7 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   },
   {
     name: 'noun called, with a relative clause',
-    example: 'These roots host soil bacteria called rhizobia that fix nitrogen from the air.',
+    example: 'These roots form swellings called nodules that house nitrogen-fixing bacteria.',
     source: `(?<definition> PHRASE (of PHRASE)?) ,? CALLED ${NAMED_TERM} ,?
       (?<continuation> (that | which) FINITE ANY+ | #GERUND PHRASE)`,
     construction: 'named',
@@ -75,8 +75,8 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'copula',
     example: 'A glacier is a mass of ice that moves under its own weight.',
-    source: `${SUBJECT} (?<verb> #BE) (what's called | what (is | we) (called | call) | simply | essentially | just | typically | generally)?
-      (?<definition> (#ARTICLE ANY{2} | ${MODIFIED_PHRASE} | anything | something | someone) ANY+)`,
+    source: `${SUBJECT} (?<verb> #BE) (what (is called | we call) | simply | essentially | just | typically | generally)?
+      (?<definition> (#ARTICLE ANY{2} | (these | that)? ${MODIFIED_PHRASE} | anything | something | someone) ANY+)`,
     construction: 'equated',
     confidence: 0.85,
   },

@@ -15,7 +15,7 @@ export const DESCRIPTION_PATTERNS: TermPattern[] = [
     example:
       'Darwin proposed the idea of natural selection: fitter organisms leave more offspring.',
     source: `(idea | principle | concept | doctrine | notion) (of | #PAST in the #NUMBER?) (?<term> TERM) :
-      (?<description> PHRASE OF_PHRASE? FINITE ANY{3,})`,
+      (?<description> PHRASE OF_PHRASE? FINITE ANY{2,})`,
     construction: 'announced',
     confidence: 0.95,
   },
@@ -30,7 +30,8 @@ export const DESCRIPTION_PATTERNS: TermPattern[] = [
   },
   {
     name: 'called, with a predicate',
-    example: 'One such instrument, called a barometer, measures the pressure of the atmosphere.',
+    example:
+      'One such instrument, called a barometer, measures atmospheric pressure for forecasts.',
     source: `^ (?! other) WORD+ , #ADVERB* CALLED ${NAMED_TERM} , (?<predicate> #ADVERB? FINITE ANY{3,})`,
     construction: 'named',
     confidence: 0.75,

@@ -19,7 +19,7 @@ export const MODIFIED_PHRASE =
  * land", the comment is about the erosion.
  */
 export const COMMENTED_TERM = `
-  (?<! ^ (#PREPOSITION | #SUBORDINATOR | #GERUND | #PAST | #ADVERB) WORD*)
+  (?<! ^ (#SUBORDINATOR | #GERUND | #PAST) WORD* | ^ (#PREPOSITION | #ADVERB) ((?! #BE | #PRESENT) WORD)*)
   (?<! (, | and | or | such as | like) #ARTICLE?)
   (?<! MODIFIER | #PLURAL | #LINK | #ARTICLE) (?! (?<= HEAD (of | in)) #ARTICLE HEAD (?! HEAD))
   ${TERM} (of the HEAD)?`;

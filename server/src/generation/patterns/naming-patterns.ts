@@ -30,6 +30,13 @@ export const NAMING_PATTERNS: TermPattern[] = [
     confidence: 0.75,
   },
   {
+    name: 'which is, with the term last',
+    example: 'Navigation depends on one fixed reference line, which is the prime meridian.',
+    source: `FINITE WORD{2,} HEAD , which is (?= #ARTICLE) ${TERM} $`,
+    construction: 'equated',
+    confidence: 0.5,
+  },
+  {
     name: 'we say',
     example: 'When a solution can dissolve no more sugar, we say that it has reached saturation.',
     source: `^ (when | if) ANY+ , ((we | #PLURAL) say | WORD+ #BE said to) WORD+? ${TERM}

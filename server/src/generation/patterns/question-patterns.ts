@@ -29,22 +29,27 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'occurs when',
     example: 'Condensation occurs when humid air cools below its dew point.',
-    source: `^ (?<topic> #ARTICLE? TERM) (occurs | occur | happens | arises | exists | results | takes place)
+    source: `^ (?<topic> #ARTICLE? TERM) (occurs | occur | happens | happen | arises | arise | exists | results | takes place)
       (?<condition> (when | whenever | where) ANY{5,})`,
     confidence: 0.85,
     createFact: ({ condition }, clause) =>
-      askAbout('When', clause.slice(0, -(condition?.length ?? 0)), render(condition)),
+      askAbout(
+        condition?.[0]?.word === 'where' ? 'Where' : 'When',
+        clause.slice(0, -(condition?.length ?? 0)),
+        render(condition),
+      ),
   },
   {
     name: 'because',
     example: 'Sea ice floats on the ocean because frozen water is less dense than liquid water.',
-    source: '^ (?<topic> WORD{4,}) (?<! not | #ADVERB) ,? (?<cause> (because | due to) ANY{4,})',
+    source:
+      '^ (?<topic> WORD{4,}) (?<! not | only | mostly | partly | largely) ,? (?<cause> (because | due to) ANY{4,})',
     confidence: 0.6,
     createFact: ({ topic, cause }) => askAbout('Why', topic, render(cause)),
   },
   {
     name: 'leading because',
-    example: 'Because copper conducts heat quickly, copper pans warm food evenly.',
+    example: 'Because warm air holds more moisture, tropical storms bring heavy rain.',
     source: '^ (?<cause> because WORD{4,}) , (?<topic> WORD{4,}) $',
     confidence: 0.6,
     createFact: ({ topic, cause }) => askAbout('Why', topic, render(cause)),
@@ -107,6 +112,18 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     }),
   },
   {
+    name: 'stands for',
+    example: 'DNA stands for deoxyribonucleic acid.',
+    source:
+      '(?<topic> #NAME) (,? which)? (stands | stand) for (?<longForm> WORD{2,6}) (?= $ | #PUNCTUATION)',
+    confidence: 0.85,
+    createFact: ({ topic, longForm }) => ({
+      kind: 'open-question',
+      prompt: `What does ${render(topic)} stand for?`,
+      answer: formatSentence(render(longForm)),
+    }),
+  },
+  {
     name: 'states that',
     example: 'Boyle’s law states that the pressure of a gas rises as its volume falls.',
     source:
@@ -122,7 +139,7 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     name: 'quantity',
     example: 'An adult human skeleton contains about 206 bones.',
     source: `^ (in PHRASE ,)? (?<topic> PHRASE OF_PHRASE?) #ADVERB? (is | are | has | have | #PRESENT | #VERB) WORD{0,4}?
-      (?<! #NUMBER ANY?) (?<amount> (?! one | two | three | four | five) #NUMBER) (?= HEAD) (?! ANY* #NUMBER)`,
+      (?<! #NUMBER ANY?) (?<amount> (?! one | two | three | four | five) #NUMBER) (?= HEAD | (?<= #NOUN ANY) $) (?! ANY* #NUMBER)`,
     confidence: 0.55,
     createFact: ({ amount = [] }, clause) => {
       const term = createLiteralTerm(render(amount), 'quantity');

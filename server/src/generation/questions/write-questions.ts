@@ -37,12 +37,17 @@ function askForMeaning(term: Term, isPast = false, qualifier = ''): string {
   return `${term.category === 'person' ? 'Who' : 'What'} ${conjugateBe(term, isPast)} ${subject}?`;
 }
 
+function askByDescription(description: string): string {
+  return `Which term matches the description “${capitalizeText(description)}”?`;
+}
+
 function askForDefinedTerm(
-  { term, definition, isPast, genusQuestion }: FactOfKind<'definition'>,
+  { term, definition, isPast, isFragment, genusQuestion }: FactOfKind<'definition'>,
   type: CardType,
 ): string {
   if (term.category === 'person') return `Who ${conjugateBe(term, isPast)} ${definition}?`;
   if (genusQuestion) return genusQuestion;
+  if (isFragment) return askByDescription(definition);
   if (term.category === 'name' || term.category === 'place')
     return `What ${isPast ? 'was' : 'is'} the name of ${definition}?`;
   if (type === 'mcq') return `Which term refers to ${definition}?`;
@@ -79,13 +84,19 @@ function writeDescriptionQuestions(
       ...askForTerm(term, `${prefix}${CLOZE_BLANK}: ${description}`, ['mcq', 'short']),
     ];
   }
-  const prompt = `Which term matches the description “${capitalizeText(description)}”?`;
-  const meaningPrompt =
-    topic === '' ? askForMeaning({ ...term, article: null }) : `${topic}: explain “${term.text}”.`;
-  return [
-    { type: 'flash', prompt: meaningPrompt, answer: formatSentence(description) },
-    ...askForTerm(term, prompt, countWords(description) >= MIN_CLUE_WORD_COUNT ? ['mcq'] : []),
-  ];
+  const prompt = askByDescription(description);
+  const choices = askForTerm(
+    term,
+    `${prefix}${prompt}`,
+    countWords(description) >= MIN_CLUE_WORD_COUNT ? ['mcq'] : [],
+  );
+  // Under a title, a description may be a remark on the term, which "What is meant by" would not elicit.
+  const flash: Question = {
+    type: 'flash',
+    prompt: askForMeaning({ ...term, article: null }),
+    answer: formatSentence(description),
+  };
+  return topic === '' ? [flash, ...choices] : choices;
 }
 
 function writeStatementQuestions({
@@ -109,13 +120,14 @@ function writeStatementQuestions({
     : choices;
 }
 
-function writeClozeQuestions(fact: FactOfKind<'cloze'>, isEnglish: boolean): Question[] {
-  const { term, before, after, isUnambiguous } = fact;
+function writeClozePrompt({ before, after }: { before: string; after: string }): string {
   // "an" would reveal the answer's first letter.
-  const prompt = isEnglish
-    ? formatSentence(`${before.replace(/\ban? $/, 'a(n) ')}${CLOZE_BLANK}${after}`)
-    : `${before}${CLOZE_BLANK}${after}`;
-  return askForTerm(term, prompt, isUnambiguous ? ['mcq', 'short', 'flash'] : ['mcq']);
+  return formatSentence(`${before.replace(/\ban? $/, 'a(n) ')}${CLOZE_BLANK}${after}`);
+}
+
+function writeClozeQuestions(fact: FactOfKind<'cloze'>, isEnglish: boolean): Question[] {
+  const prompt = isEnglish ? writeClozePrompt(fact) : `${fact.before}${CLOZE_BLANK}${fact.after}`;
+  return askForTerm(fact.term, prompt, fact.isUnambiguous ? ['mcq', 'short', 'flash'] : ['mcq']);
 }
 
 /** Stage 4, question writing: returns each way in which a card can ask for the fact. */
@@ -141,16 +153,15 @@ export function writeQuestions(fact: Fact, isEnglish: boolean): Question[] {
   }
 }
 
-/** Returns a cloze that needs no options, for a fact that has too few distractors. */
+/** Returns a flashcard for a fact that has too few distractors. */
 export function writeFallbackQuestions(fact: Fact): Question[] {
-  if (fact.kind === 'cloze') return writeClozeQuestions({ ...fact, isUnambiguous: true }, true);
-  if (fact.kind !== 'statement') return [];
-  const before = fact.term.article ? `${fact.term.article} ` : '';
-  return writeFallbackQuestions({
-    kind: 'cloze',
-    term: fact.term,
-    before,
-    after: ` ${fact.predicate}`,
-    isUnambiguous: true,
-  });
+  if (fact.kind === 'description') return writeDescriptionQuestions({ ...fact, topic: '' }, true);
+  if (fact.kind !== 'cloze' && fact.kind !== 'statement') return [];
+  const { term } = fact;
+  const parts =
+    fact.kind === 'cloze'
+      ? fact
+      : { before: term.article ? `${term.article} ` : '', after: ` ${fact.predicate}` };
+  // Other answers may fit the blank, so the student judges their own.
+  return askForTerm(term, writeClozePrompt(parts), ['flash']);
 }

@@ -22,9 +22,9 @@ interface SelectionOptions {
 type WriteVariants = (candidate: RankedCandidate) => CardContent[];
 
 const GOOD_SCORE = 1;
-/** A fair candidate is used while the deck has less than one card per `CHARACTERS_PER_CARD`. */
+/** Fair candidates fill a deck to 8 cards for 2,000 characters, and 24 for 20,000. */
 const FAIR_SCORE = 0.92;
-const CHARACTERS_PER_CARD = 1_000;
+
 /** A sentence yields a further card only for a term that it clearly defines. */
 const MIN_SHARING_CONFIDENCE = 0.6;
 /** Bounds the work on a long source. */
@@ -51,7 +51,7 @@ function isRedundant(
 function getMaxDraftCount(score: number, textLength: number): number {
   if (score >= GOOD_SCORE) return MAX_DRAFT_COUNT;
   const expectedCount =
-    score >= FAIR_SCORE ? Math.min(textLength / CHARACTERS_PER_CARD, MAX_GENERATED_CARD_COUNT) : 0;
+    score >= FAIR_SCORE ? Math.min(Math.sqrt(textLength) / 6, MAX_GENERATED_CARD_COUNT) : 0;
   return Math.max(expectedCount, MIN_GENERATED_CARD_COUNT);
 }
 

@@ -1,7 +1,7 @@
 import type { SourceKind } from '@riffle/domain';
 
-import { getWordRarity } from '../text/word-rarity';
-import { splitWords } from '../text/words';
+import { isDictionaryWord } from '../text/word-rarity';
+
 import { addSentence } from './create-block';
 import { removeMarkup } from './inline-markup';
 import { findHeading, linkBlocks } from './link-blocks';
@@ -11,18 +11,20 @@ import { splitSentences } from './split-sentences';
 import type { Block, SourceDocument } from './types';
 
 const LANGUAGE_SAMPLE_LENGTH = 20_000;
-const MIN_ENGLISH_LETTER_SHARE = 0.5;
+const MIN_ENGLISH_LETTER_SHARE = 0.6;
 
 /** Sections that teach nothing. */
 const APPARATUS_HEADING =
   /^(?:(?:table of )?contents|references|bibliography|index|acknowledge?ments?.*|preface|further reading|competing interests|authors.? contributions|(?:learning )?objectives|agenda|outline|exercises):?$/i;
 
 function isEnglishText(blocks: Block[]): boolean {
-  const sample = blocks.map(({ text }) => text).join(' ');
-  const words = splitWords(sample.slice(0, LANGUAGE_SAMPLE_LENGTH)).filter((word) =>
-    /^\D{3}/.test(word),
-  );
-  const englishWords = words.filter((word) => getWordRarity(word) < 3);
+  const sample = blocks
+    .map(({ text }) => text)
+    .join(' ')
+    .slice(0, LANGUAGE_SAMPLE_LENGTH);
+  // Capitalized words are left out, since names are in no dictionary.
+  const words = sample.match(/(?<![\p{L}\p{M}])[\p{Ll}\p{Lo}\p{M}]{2,}/gu) ?? [];
+  const englishWords = words.filter(isDictionaryWord);
   return englishWords.join('').length >= words.join('').length * MIN_ENGLISH_LETTER_SHARE;
 }
 

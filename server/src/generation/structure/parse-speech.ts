@@ -7,20 +7,23 @@ const MAX_SENTENCE_LENGTH = 320;
 
 /** Words with which a speaker starts a new thought. */
 const THOUGHT_BOUNDARY =
-  /\s(?=(?:and\s+so|and\s+then|but|ok|okay|all\s+right|so\s+(?:the|this|what|if|we|now|a|an)|now\s+(?:the|if|we|let))\s)/gi;
+  /\s(?=(?:and\s+so|and\s+then|you\s+know|right\s+(?:and|so)|but|ok|okay|all\s+right|so\s+(?:the|this|what|if|we|now|a|an)|now\s+(?:the|if|we|let))\s)/gi;
 
 const FILLER_REPLACEMENTS: [RegExp, string][] = [
   [/\[[^\]]{0,40}\]|>>|^- /g, ' '],
   [/\s+/g, ' '],
   [
-    /,? ?\b(?:u+[mh]+|erm?|you know|i mean|basically|actually|effectively|literally|really)\b,?/gi,
+    /,? ?\b(?:u+[mh]+|erm?|you know|i mean|basically|actually|pretty|effectively|literally|really)\b,?/gi,
     '',
   ],
   [/(?<!\b(?:a|the|this|that|what|any|some|one|same|each|every)) (?:sort|kind) of\b/gi, ''],
-  [/\b(\p{L}+(?: \p{L}+)?)(?:,? \1\b)+/giu, '$1'],
+  [/\b(\p{L}{1,4}(?: \p{L}{1,4})?)(?:,? \1\b)+/giu, '$1'],
   [/^(?:\s*(?:and|so|but|now|well|ok|okay|all right|right|then|again|remember)\b,?)+/i, ''],
   [/,? (?:right|ok|okay)[.?]?$/i, '.'],
   [/--/g, '—'],
+  [/\b(that|it|there|what)['’]s\b/gi, '$1 is'],
+  [/\b(they)['’]re\b/gi, '$1 are'],
+  [/\b(?:kinda|sorta) /gi, ''],
   [/\ba (?=[aeio][a-z]{2})(?!one|onc|eu)/g, 'an '],
 ];
 
