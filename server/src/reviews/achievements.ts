@@ -2,29 +2,30 @@ import {
   ACHIEVEMENT_RULES,
   calculateLevel,
   findNewAchievements,
+  type AchievementCode,
   type AchievementStatistics,
 } from '@riffle/domain';
-import { and, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import type { UserIdExpression } from '../access/relationships';
 import type { Queryable, Transaction } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
-import { decks } from '../decks/tables';
-import { sources } from '../sources/tables';
 import { users } from '../users/tables';
 import { activities, userAchievements } from './tables';
 
 /**
  * Unlocks what `statistics` earn, as in `{ friendCount: 1 }`, and announces it as an activity.
- * A repeated call changes nothing.
+ * A repeated call changes nothing. Passing the unlocked `knownCodes` only saves a statement.
  */
 export async function evaluateAchievements(
   transaction: Transaction,
   userId: string,
   statistics: Partial<AchievementStatistics>,
   at: Date,
+  knownCodes: AchievementCode[] = [],
 ): Promise<void> {
-  const codes = findNewAchievements(statistics, []);
+  const codes = findNewAchievements(statistics, knownCodes);
   if (codes.length === 0) return;
   const unlocked = await transaction
     .insert(userAchievements)
@@ -44,31 +45,26 @@ export function buildMasteredCardCount(userId: UserIdExpression): SQL<number> {
     LIMIT ${sql.raw(String(ACHIEVEMENT_RULES.mastered_500.target))}) AS mastered)`;
 }
 
-async function countSourceKinds(database: Queryable, userId: string): Promise<number> {
-  const rows = await database
-    .select({ kindCount: countDistinct(sources.kind) })
-    .from(sources)
-    .innerJoin(decks, eq(decks.id, sources.deckId))
-    .where(and(eq(decks.ownerId, userId), eq(sources.status, 'ready')));
-  return getOnlyRow(rows).kindCount;
+interface StoredStatistics extends Partial<AchievementStatistics> {
+  xp: number;
+  unlockedCodes: AchievementCode[];
 }
+
+const queryStatistics = defineNamedQuery<{ userId: string }, StoredStatistics>(
+  'read_achievement_statistics',
+  sql`SELECT xp, review_count AS "reviewCount", longest_streak_days AS "longestStreakDays",
+    ${buildMasteredCardCount(users.id)} AS "masteredCardCount",
+    (SELECT count(DISTINCT kind)::integer FROM sources
+      WHERE sources.owner_id = users.id AND status = 'ready') AS "sourceKindCount",
+    ARRAY(SELECT code FROM user_achievements WHERE user_id = users.id) AS "unlockedCodes"
+  FROM users WHERE id = ${sql.placeholder('userId')}`,
+);
 
 /** Leaves out the statistics whose target is 1: those achievements are locked or complete. */
 export async function readAchievementStatistics(
   database: Queryable,
   userId: string,
-): Promise<Partial<AchievementStatistics>> {
-  const { xp, ...statistics } = getOnlyRow(
-    await database
-      .select({
-        xp: users.xp,
-        reviewCount: users.reviewCount,
-        longestStreakDays: users.longestStreakDays,
-        masteredCardCount: buildMasteredCardCount(userId),
-      })
-      .from(users)
-      .where(eq(users.id, userId)),
-  );
-  const sourceKindCount = await countSourceKinds(database, userId);
-  return { ...statistics, level: calculateLevel(xp), sourceKindCount };
+): Promise<Partial<AchievementStatistics> & { unlockedCodes: AchievementCode[] }> {
+  const { xp, ...statistics } = getOnlyRow(await queryStatistics(database, { userId }));
+  return { ...statistics, level: calculateLevel(xp) };
 }

@@ -1,3 +1,4 @@
+import { SOURCE_KINDS } from '@riffle/domain';
 import { and, eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 
@@ -16,6 +17,7 @@ import {
 } from '../../test/review-factories';
 import { startTestServer } from '../../test/test-server';
 import type { DeckRow } from '../decks/tables';
+import { sources } from '../sources/tables';
 import { recordSourceReady } from './rewards';
 import { activities } from './tables';
 import { writeLogs } from './write-logs';
@@ -223,6 +225,27 @@ describe('achievements', () => {
 
     expect(await listAchievementCodes(user)).toEqual(['first_deck', 'mastered_10']);
   });
+
+  it.each([
+    ['ready', ['all_source_kinds', 'first_deck']],
+    ['failed', ['first_deck']],
+  ] as const)(
+    'with four ready source kinds and a fifth that is %s, unlocks %j',
+    async (status, codes) => {
+      const { user, deck } = await createTestLearner(server);
+      const source = { ownerId: user.id, deckId: deck.id, name: 'Chapter 1' };
+      await database
+        .insert(sources)
+        .values([
+          ...SOURCE_KINDS.slice(1).map((kind) => ({ ...source, kind, status: 'ready' as const })),
+          { ...source, kind: SOURCE_KINDS[0], status },
+        ]);
+
+      await markSourceReady(deck);
+
+      expect(await listAchievementCodes(user)).toEqual(codes);
+    },
+  );
 
   it('unlocks the recovery of a card with 3 lapses', async () => {
     const { user, cardId } = await createTestLearner(server);

@@ -4,10 +4,13 @@ import {
   DECK_GENERATION_XP,
   STREAK_REVIEW_COUNT,
   type AchievementStatistics,
+  type LocalDate,
+  type StreakRecord,
 } from '@riffle/domain';
-import { and, eq, gte, max, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
 import { getDateInTimezone } from '../users/present-user';
 import { users } from '../users/tables';
@@ -19,38 +22,38 @@ interface OwnedDeck {
   ownerId: string;
 }
 
-/** Writes an activity for each level up to that of `xp` that has none yet. */
-async function recordLevelUps(
-  transaction: Transaction,
-  userId: string,
-  xp: number,
-  at: Date,
-): Promise<void> {
-  const { recordedLevel } = getOnlyRow(
-    await transaction
-      .select({ recordedLevel: max(activities.level) })
-      .from(activities)
-      .where(eq(activities.userId, userId)),
-  );
-  await transaction.execute(sql`
-    INSERT INTO activities (user_id, kind, level, at)
-    SELECT ${userId}, 'levelUp', level, ${at}
-    FROM generate_series(${(recordedLevel ?? 0) + 1}::integer, ${calculateLevel(xp)}) AS level`);
-}
+const queryLockUser = defineNamedQuery<{ userId: string }, { xp: number }>(
+  'lock_user',
+  sql`SELECT xp FROM users WHERE id = ${sql.placeholder('userId')} FOR NO KEY UPDATE`,
+);
 
-/** Derives the streak from the daily totals, so that a late upload repairs it. */
-async function updateStreak(transaction: Transaction, userId: string): Promise<void> {
-  const qualifyingDays = await transaction
-    .select({ date: dailySummaries.date, reviewCount: dailySummaries.reviewCount })
-    .from(dailySummaries)
-    .where(
-      and(eq(dailySummaries.userId, userId), gte(dailySummaries.reviewCount, STREAK_REVIEW_COUNT)),
-    );
-  await transaction
-    .update(users)
-    .set(calculateStreakRecord(qualifyingDays))
-    .where(eq(users.id, userId));
-}
+const queryQualifyingDays = defineNamedQuery<
+  { userId: string },
+  { date: LocalDate; reviewCount: number }
+>(
+  'read_qualifying_days',
+  sql`SELECT date, review_count AS "reviewCount" FROM daily_summaries
+    WHERE user_id = ${sql.placeholder('userId')} AND review_count >= ${STREAK_REVIEW_COUNT}`,
+);
+
+/** Stores the streak, and writes an activity for each level up to `level` that has none yet. */
+const queryWriteStreakAndLevels = defineNamedQuery<
+  StreakRecord & { userId: string; level: number; at: Date },
+  never
+>(
+  'write_streak_and_levels',
+  sql`WITH account AS (
+    UPDATE users SET streak_days = ${sql.placeholder('streakDays')},
+      longest_streak_days = ${sql.placeholder('longestStreakDays')},
+      last_study_date = ${sql.placeholder('lastStudyDate')}
+    WHERE id = ${sql.placeholder('userId')} RETURNING id
+  )
+  INSERT INTO activities (user_id, kind, level, at)
+  SELECT account.id, 'levelUp', new_level, ${sql.placeholder('at')}
+  FROM account, generate_series(
+    (SELECT coalesce(max(level), 0) + 1 FROM activities WHERE user_id = account.id),
+    ${sql.placeholder('level')}) AS new_level`,
+);
 
 /**
  * Brings streak, level-ups and achievements in line with the stored totals, dated `at`. A repeated
@@ -62,16 +65,19 @@ export async function updateMilestones(
   at: Date,
   extraStatistics: Partial<AchievementStatistics> = {},
 ): Promise<void> {
-  const [user] = await transaction
-    .select({ xp: users.xp })
-    .from(users)
-    .where(eq(users.id, userId))
-    .for('no key update');
+  const [user] = await queryLockUser(transaction, { userId });
   if (!user) return;
-  await updateStreak(transaction, userId);
-  await recordLevelUps(transaction, userId, user.xp, at);
-  const statistics = await readAchievementStatistics(transaction, userId);
-  await evaluateAchievements(transaction, userId, { ...statistics, ...extraStatistics }, at);
+  // The streak is derived from the daily totals, so that a late upload repairs it.
+  const streak = calculateStreakRecord(await queryQualifyingDays(transaction, { userId }));
+  const level = calculateLevel(user.xp);
+  await queryWriteStreakAndLevels(transaction, { ...streak, userId, level, at });
+
+  const { unlockedCodes, ...storedStatistics } = await readAchievementStatistics(
+    transaction,
+    userId,
+  );
+  const statistics = { ...storedStatistics, ...extraStatistics };
+  await evaluateAchievements(transaction, userId, statistics, at, unlockedCodes);
 }
 
 export async function recordDeckCreated(

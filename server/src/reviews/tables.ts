@@ -19,7 +19,7 @@ import { createTimestampColumn } from '../database/columns';
 import { decks } from '../decks/tables';
 import { users } from '../users/tables';
 
-export const ACTIVITY_KINDS = ['studied', 'deckCreated', 'levelUp', 'achievement'] as const;
+const ACTIVITY_KINDS = ['studied', 'deckCreated', 'levelUp', 'achievement'] as const;
 
 const userColumns = {
   userId: uuid()
