@@ -18,7 +18,6 @@ export function MessageButton({ userId, style }: Props): ReactElement {
     <Button
       label={t('chat.message.open')}
       icon="chat"
-      variant="secondary"
       isBusy={isPending}
       onPress={() => openDirectChat(userId)}
       style={style}

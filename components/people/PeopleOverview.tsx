@@ -33,7 +33,9 @@ const SKELETON_FRIEND_COUNT = 6;
 function ActivityPreview({ activities }: { activities: Schemas['Activity'][] }): ReactElement {
   const { t } = useTranslation();
   const personIds = activities.map(({ person }) => person.id);
-  const latestActivities = activities.filter(({ person }, index) => personIds.indexOf(person.id) === index);
+  const latestActivities = activities.filter(
+    ({ person }, index) => personIds.indexOf(person.id) === index,
+  );
   return (
     <>
       <SectionHeader

@@ -41,7 +41,10 @@ export function RankingScreen(): ReactElement {
         renderRow={(entry) => <RankingRow entry={entry} />}
         header={
           <>
-            <ScreenTitle title={t('people.ranking.title')} subtitle={t('people.ranking.subtitle')} />
+            <ScreenTitle
+              title={t('people.ranking.title')}
+              subtitle={t('people.ranking.subtitle')}
+            />
             {query.data && <Leaders entries={query.data} />}
           </>
         }

@@ -39,7 +39,9 @@ export function SharedDeckSummary({ deck }: { deck: Schemas['Deck'] }): ReactEle
         <OwnerLink ownerId={deck.ownerId} />
       </View>
       <View style={styles.text}>
-        <FittedTitle variant="prompt" role="heading">{deck.title}</FittedTitle>
+        <FittedTitle variant="prompt" role="heading">
+          {deck.title}
+        </FittedTitle>
         <Text color={colors.textSecondary}>{facts.join(' · ')}</Text>
       </View>
       <CopyDeckButton deck={deck} size="regular" />

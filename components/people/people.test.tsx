@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/services/api/types';
 import { createApiFake, FakeApiError, type ApiFake } from '@/test/api-fake';
@@ -42,9 +42,14 @@ function openApp(initialUrl: string, fake: ApiFake): Promise<RenderedApp> {
   return renderApp({ initialUrl, fake, now });
 }
 
-function waitForever(): Promise<never> {
-  return new Promise(() => undefined);
+const SLOW_RESPONSE_MS = 10_000;
+
+function respondSlowly(): Promise<undefined> {
+  return new Promise((resolve) => setTimeout(() => resolve(undefined), SLOW_RESPONSE_MS));
 }
+
+// A mutation that stays pending keeps a timer, and with it Jest, alive.
+afterEach(() => advanceTime(SLOW_RESPONSE_MS));
 
 describe('People', () => {
   it('offers a user without friends a link to their profile', async () => {
@@ -85,7 +90,7 @@ describe('People', () => {
   it('shows a follow from a search result before the server answers', async () => {
     const fake = createApiFake();
     fake.people.profiles = [buildProfile({ isFollowing: false, isFollower: false })];
-    fake.on('post', '/follows', waitForever);
+    fake.on('post', '/follows', respondSlowly);
     await openApp('/friends', fake);
     await typeInto('Find people by handle', '@jo');
 
@@ -138,7 +143,7 @@ describe('Activity', () => {
 
   it('counts a reaction at once', async () => {
     const fake = await openActivity(buildActivity());
-    fake.on('put', '/activities/{id}/reaction', waitForever);
+    fake.on('put', '/activities/{id}/reaction', respondSlowly);
 
     await pressCheer();
 
@@ -147,7 +152,7 @@ describe('Activity', () => {
 
   it('takes back a reaction made offline', async () => {
     const fake = await openActivity(buildActivity());
-    fake.setOnline(false);
+    act(() => fake.setOnline(false));
 
     await pressCheer();
 
@@ -248,7 +253,7 @@ describe('Profile', () => {
     fake.study.dailySummaries.push(buildDailySummary('2027-01-09', { xp: 730, reviewCount: 80 }));
     const app = await openApp('/profile', fake);
     await screen.findByText('730');
-    fake.setOnline(false);
+    act(() => fake.setOnline(false));
 
     await app.restart('/profile');
 

@@ -10,6 +10,9 @@ import type { Schemas } from '@/services/api/types';
 
 import { AchievementIcon } from './AchievementIcon';
 
+/** Four titles share a line. The full list, one tap away, scales without a limit. */
+const MAX_TITLE_SCALE = 1.3;
+
 function AchievementTile({ achievement }: { achievement: Schemas['Achievement'] }): ReactElement {
   const { t } = useTranslation();
   const { code, isUnlocked, value, target } = achievement;
@@ -20,7 +23,12 @@ function AchievementTile({ achievement }: { achievement: Schemas['Achievement'] 
   return (
     <View accessible role="img" accessibilityLabel={label} style={styles.tile}>
       <AchievementIcon achievement={achievement} size={58} />
-      <Text variant="micro" color={colors.textSecondary} align="center">
+      <Text
+        variant="micro"
+        color={colors.textSecondary}
+        align="center"
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      >
         {title}
       </Text>
     </View>

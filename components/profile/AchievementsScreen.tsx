@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   ProgressBar,
   QueryContent,
-  Row,
   RowGroup,
   Screen,
   ScreenTitle,
@@ -12,7 +12,7 @@ import {
   SkeletonRows,
   Text,
 } from '@/components/ui';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useOwnAchievements } from '@/hooks/people/useOwnAchievements';
 import { usePersonProgress } from '@/hooks/people/usePersonProgress';
 import { useRefreshPeople } from '@/hooks/people/useRefreshPeople';
@@ -29,18 +29,22 @@ function AchievementRow({ achievement }: { achievement: Achievement }): ReactEle
   const { t } = useTranslation();
   const { code, unlockedAt, value, target } = achievement;
   return (
-    <Row
-      title={t(`achievements.${code}.title`)}
-      subtitle={t(`achievements.${code}.description`)}
-      leading={<AchievementIcon achievement={achievement} size={48} />}
-      value={
-        <Text variant="micro" color={colors.textSecondary}>
-          {unlockedAt === null
-            ? t('profile.achievements.progress', { value, target })
-            : formatMilestoneDate(unlockedAt)}
+    <View accessible style={styles.row}>
+      <AchievementIcon achievement={achievement} size={52} />
+      <View style={styles.text}>
+        <View style={styles.heading}>
+          <Text variant="bodyStrong">{t(`achievements.${code}.title`)}</Text>
+          <Text variant="micro" color={colors.textSecondary}>
+            {unlockedAt === null
+              ? t('profile.achievements.progress', { value, target })
+              : formatMilestoneDate(unlockedAt)}
+          </Text>
+        </View>
+        <Text variant="caption" color={colors.textSecondary}>
+          {t(`achievements.${code}.description`)}
         </Text>
-      }
-    />
+      </View>
+    </View>
   );
 }
 
@@ -104,3 +108,21 @@ export function AchievementsScreen({ userId }: { userId: string }): ReactElement
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 2 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MessageButton } from '@/components/chat/MessageButton';
 import { FollowButton } from '@/components/people/FollowButton';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { Button, FittedTitle, Text, useErrorToast } from '@/components/ui';
+import { FittedTitle, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
-import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 import type { Schemas } from '@/services/api/types';
 
 import { FollowCounts } from './FollowCounts';
@@ -34,7 +34,6 @@ function StatusLine({ profile, progress }: Props): ReactElement | null {
 
 export function FriendHeader({ profile, progress }: Props): ReactElement {
   const { t } = useTranslation();
-  const { openDirectChat, isPending } = useOpenDirectChat(useErrorToast());
   const { handle } = profile;
   const level = progress && calculateLevelProgress(sumStudyTotals(progress.dailySummaries).xp);
 
@@ -43,7 +42,9 @@ export function FriendHeader({ profile, progress }: Props): ReactElement {
       <View style={styles.identity}>
         <PersonAvatar person={profile} size={88} ringProgress={level?.fraction} />
         <View style={styles.text}>
-          <FittedTitle variant="title" role="heading" numberOfLines={3}>{profile.displayName}</FittedTitle>
+          <FittedTitle variant="title" role="heading" numberOfLines={3}>
+            {profile.displayName}
+          </FittedTitle>
           <Text color={colors.textSecondary}>
             {level
               ? t('profile.handleAndLevel', { handle, level: level.level })
@@ -56,12 +57,7 @@ export function FriendHeader({ profile, progress }: Props): ReactElement {
       <View style={styles.buttons}>
         <FollowButton person={profile} size="regular" style={styles.button} />
         {profile.isFollowing && profile.isFollower && (
-          <Button
-            label={t('profile.message')}
-            isBusy={isPending}
-            onPress={() => openDirectChat(profile.id)}
-            style={styles.button}
-          />
+          <MessageButton userId={profile.id} style={styles.button} />
         )}
       </View>
     </>
@@ -71,6 +67,6 @@ export function FriendHeader({ profile, progress }: Props): ReactElement {
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   text: { flex: 1 },
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  button: { flex: 1 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

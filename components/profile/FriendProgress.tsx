@@ -29,7 +29,11 @@ export function FriendProgress({ person, progress, deckList }: Props): ReactElem
         <StatRow
           stats={[
             { value: summary.xp, label: t('profile.stats.xp') },
-            { value: summary.streakDays, label: t('profile.stats.streak'), color: summary.streakDays > 0 ? colors.accent : undefined },
+            {
+              value: summary.streakDays,
+              label: t('profile.stats.streak'),
+              color: summary.streakDays > 0 ? colors.accent : undefined,
+            },
             { value: formatAccuracy(summary.accuracy), label: t('profile.stats.accuracy') },
           ]}
         />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AchievementBadge, IconTile, Row, RowGroup, SectionHeader, Text } from '@/components/ui';
+import { AchievementBadge, IconTile, Row, RowGroup, SectionHeader } from '@/components/ui';
 import { achievementAppearances } from '@/constants/achievements';
 import { colors } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
@@ -9,7 +9,7 @@ import type { Schemas } from '@/services/api/types';
 import { formatMilestoneDate } from './format-date';
 
 const COLLAPSED_MILESTONE_COUNT = 4;
-const ICON_SIZE = 32;
+const ICON_SIZE = 40;
 
 function MilestoneRow({ at, level, achievementCode: code }: Schemas['Milestone']): ReactElement {
   const { t } = useTranslation();
@@ -27,11 +27,7 @@ function MilestoneRow({ at, level, achievementCode: code }: Schemas['Milestone']
           <IconTile icon="arrowUp" color={colors.accent} size={ICON_SIZE} isRound />
         )
       }
-      value={
-        <Text variant="caption" color={colors.textSecondary}>
-          {formatMilestoneDate(at)}
-        </Text>
-      }
+      subtitle={formatMilestoneDate(at)}
     />
   );
 }

@@ -112,7 +112,9 @@ export function ProfileScreen(): ReactElement {
           ]}
         />
       </Panel>
-      {isInitialSyncComplete && achievements && <AchievementsPanel userId={user.id} achievements={achievements} />}
+      {isInitialSyncComplete && achievements && (
+        <AchievementsPanel userId={user.id} achievements={achievements} />
+      )}
       <QueryContent query={serverData} skeleton={<SkeletonRows />}>
         {({ decks, progress, cheeredActivities }) => (
           <>

@@ -7,7 +7,9 @@ import type { Schemas } from '@/services/api/types';
 export const ACTIVITIES_KEY = ['people', 'activities'];
 
 /** With `own`, only the user's own activities that have a reaction. */
-export function useActivities(scope: 'all' | 'own' = 'all'): UseInfiniteQueryResult<Schemas['Activity'][]> {
+export function useActivities(
+  scope: 'all' | 'own' = 'all',
+): UseInfiniteQueryResult<Schemas['Activity'][]> {
   const { api } = useAccount();
   return useInfiniteQuery({
     queryKey: [...ACTIVITIES_KEY, scope],

@@ -1,7 +1,6 @@
 export const profileMessages = {
   settings: 'Settings',
   share: 'Share profile',
-  message: 'Message',
   handleAndLevel: '@{{handle}}, level {{level}}',
   studyingNow: 'Studying now',
   studyingDeckNow: 'Studying {{title}} now',
@@ -31,7 +30,7 @@ export const profileMessages = {
     seeAllLabel: 'See all achievements',
     unlocked: 'Unlocked',
     locked: 'Still to earn',
-    progress: '{{value, number}} / {{target, number}}',
+    progress: '{{value, number}} of {{target, number}}',
     unlockedLabel: '{{title}}, unlocked',
     lockedLabel: '{{title}}, {{value, number}} of {{target, number}}',
   },

@@ -69,7 +69,9 @@ export function addPeopleRoutes(server: FakeServer): PeopleData {
   server.on('get', '/people/{id}/decks', () => ({ decks: data.decks }));
   server.on('get', '/people/{id}/follows', () => ({ people: data.profiles, nextCursor: null }));
   server.on('get', '/activities', ({ query }) => ({
-    activities: data.activities.filter(({ reactors }) => query.scope !== 'own' || reactors.length > 0),
+    activities: data.activities.filter(
+      ({ reactors }) => query.scope !== 'own' || reactors.length > 0,
+    ),
     nextCursor: null,
   }));
   server.on('put', '/activities/{id}/reaction', () => undefined);

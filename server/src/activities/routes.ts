@@ -11,7 +11,10 @@ import { activitySchema } from './schemas';
 export const activityRoutes: Routing = {
   'get /activities': userEndpoints.build({
     operationId: 'listActivities',
-    input: z.object({ scope: z.enum(['all', 'own']).default('all'), cursor: timeCursorSchema.optional() }),
+    input: z.object({
+      scope: z.enum(['all', 'own']).default('all'),
+      cursor: timeCursorSchema.optional(),
+    }),
     output: z.object({ activities: z.array(activitySchema), nextCursor: z.string().nullable() }),
     handler: ({ input, ctx }) => listActivities(ctx.database, ctx.userId, input),
   }),

@@ -10,7 +10,7 @@ export type WeeklyTotals = {
   streakDays: number;
   todayReviewCount: number;
   weeklyXp: number;
-}
+};
 
 type StudyingUser = Pick<UserRow, 'id' | 'timezone' | 'streakDays' | 'lastStudyDate'>;
 
