@@ -161,7 +161,7 @@ describe('question', () => {
   it('shows how many have answered', async () => {
     const fake = await openQuestion();
 
-    fake.realtime.publishEvent({ type: 'answer', ...NEXT_EVENT, userId: CHAT_PARTNER.id });
+    fake.realtime.publishEvent({ type: 'answer', ...NEXT_EVENT, userIds: [CHAT_PARTNER.id] });
 
     expect(await screen.findByText('1 of 2 have answered')).toBeOnTheScreen();
   });

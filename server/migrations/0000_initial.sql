@@ -162,6 +162,7 @@ CREATE TABLE "live_answers" (
 	"text" text NOT NULL,
 	"result" text NOT NULL,
 	"ms_to_answer" integer NOT NULL,
+	"is_announced" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "live_answers_live_session_id_question_index_user_id_pk" PRIMARY KEY("live_session_id","question_index","user_id")
 );
 --> statement-breakpoint
@@ -196,6 +197,7 @@ CREATE TABLE "live_sessions" (
 	"question_count" integer NOT NULL,
 	"revealed_count" integer DEFAULT 0 NOT NULL,
 	"question_started_at" timestamp (3) with time zone NOT NULL,
+	"answers_announced_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
 	"version" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );

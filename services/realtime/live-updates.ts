@@ -44,7 +44,7 @@ function getChanges(session: LiveSession, event: LiveEvent): Partial<LiveSession
         reveal: null,
       };
     case 'answer':
-      return { answeredUserIds: [...session.answeredUserIds, event.userId] };
+      return { answeredUserIds: [...new Set([...session.answeredUserIds, ...event.userIds])] };
     case 'reveal':
       return { state: 'reveal', reveal: event.reveal, scores: event.scores };
   }

@@ -93,7 +93,7 @@ describe('live events', () => {
       type: 'answer',
       liveSessionId: 'live-1',
       version,
-      userId: 'jonas',
+      userIds: ['jonas'],
     });
 
     const state = account.queryClient.getQueryState<Schemas['LiveSession']>(SESSION_KEY);

@@ -1,6 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { groupDecks, groupMembers } from '../groups/tables';
 import { ApiError } from '../http/api-error';
 import { liveSessions, type LiveSessionRow } from '../live/tables';
@@ -12,6 +13,28 @@ export function buildLiveSessionVisibleCondition(userId: UserIdExpression): SQL<
     SELECT member.group_id FROM ${groupMembers} AS member WHERE member.user_id = ${userId})`;
 }
 
+const SELECT_SESSION = sql`
+  SELECT id, group_id AS "groupId", host_id AS "hostId", deck_id AS "deckId", state, version,
+    current_index AS "currentIndex", question_count AS "questionCount",
+    revealed_count AS "revealedCount", to_json(question_started_at) AS "questionStartedAt",
+    ${buildLiveSessionVisibleCondition(sql.placeholder('userId'))} AS "isMember"
+  FROM ${liveSessions} WHERE id = ${sql.placeholder('liveSessionId')}`;
+
+type SessionKey = { userId: string; liveSessionId: string };
+type SessionResult = Omit<LiveSessionRow, 'questionStartedAt'> & {
+  questionStartedAt: string;
+  isMember: boolean;
+};
+
+const querySession = defineNamedQuery<SessionKey, SessionResult>(
+  'get_live_session',
+  SELECT_SESSION,
+);
+const lockSession = defineNamedQuery<SessionKey, SessionResult>(
+  'lock_live_session',
+  sql`${SELECT_SESSION} FOR NO KEY UPDATE`,
+);
+
 /** Returns the session. With `isLocking`, its row stays locked until the transaction ends. */
 export async function requireLiveSession(
   database: Queryable,
@@ -19,18 +42,14 @@ export async function requireLiveSession(
   liveSessionId: string,
   { isLocking }: { isLocking: boolean },
 ): Promise<LiveSessionRow> {
-  const query = database
-    .select({ session: liveSessions, isMember: buildLiveSessionVisibleCondition(userId) })
-    .from(liveSessions)
-    .where(eq(liveSessions.id, liveSessionId));
-  const [row] = await (isLocking ? query.for('no key update') : query);
-  if (!row || row.session.deckId === null) {
+  const [row] = await (isLocking ? lockSession : querySession)(database, { userId, liveSessionId });
+  if (!row || row.deckId === null) {
     throw new ApiError('not_found', `Live session ${liveSessionId} does not exist`);
   }
   if (!row.isMember) {
-    throw new ApiError('live_not_member', `The caller is not in group ${row.session.groupId}`);
+    throw new ApiError('live_not_member', `The caller is not in group ${row.groupId}`);
   }
-  return row.session;
+  return { ...row, questionStartedAt: new Date(row.questionStartedAt) };
 }
 
 /** Any member may start a session, with a deck that is shared with the group. */

@@ -25,7 +25,7 @@ interface NewLiveSession {
 async function postChatNote(
   transaction: Transaction,
   session: LiveSessionRow,
-  senderId: string,
+  { senderId, sentAt }: { senderId: string; sentAt: Date },
 ): Promise<void> {
   const [conversation] = await transaction
     .select({ id: conversations.id })
@@ -38,7 +38,7 @@ async function postChatNote(
     senderId,
     kind: 'liveSession',
     liveSessionId: session.id,
-    sentAt: session.createdAt,
+    sentAt,
   });
 }
 
@@ -68,7 +68,7 @@ export async function createLiveSession(
   await transaction
     .insert(liveQuestions)
     .values(questions.map((question) => ({ ...question, liveSessionId: session.id })));
-  await postChatNote(transaction, session, hostId);
+  await postChatNote(transaction, session, { senderId: hostId, sentAt: now });
   const announcedSession = await saveSession(transaction, session, [
     await buildAdvanceEvent(transaction, session),
   ]);

@@ -12,6 +12,7 @@ import {
 import { startTestServer } from '../../test/test-server';
 import { connectTestUser } from '../../test/test-socket';
 import { groupDecks, groupMembers } from '../groups/tables';
+import { consumeRateLimit } from '../rate-limits/rate-limiter';
 import { deleteUnsharedSessions, removeAbsentParticipants, saveHeartbeats } from './presence';
 import { liveParticipants } from './tables';
 
@@ -78,6 +79,17 @@ describe('access', () => {
     const response = await live.thirdMember.api.get('/live-sessions');
 
     expect(response.body).toMatchObject({ liveSessions: [{ id: live.id }] });
+  });
+
+  it("refuses a member's 121st command in a minute and still serves the host", async () => {
+    const live = await createLobby(server);
+    for (let count = 1; count < 120; count++)
+      await consumeRateLimit(server.context, 'liveCommand', live.guest.id);
+
+    const response = await live.sendCommand(live.guest, 'join');
+
+    expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
+    await live.sendCommand(live.host, 'advance').expect(204);
   });
 
   it('deletes an active session when its deck is no longer shared', async () => {

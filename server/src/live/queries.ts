@@ -1,6 +1,7 @@
-import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { and, eq, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
 import { decks } from '../decks/tables';
 import { groups } from '../groups/tables';
@@ -49,18 +50,20 @@ export async function getSummary(
   return getOnlyRow(await listSummaries(database, eq(liveSessions.id, liveSessionId)));
 }
 
+const queryQuestion = defineNamedQuery<{ id: string; currentIndex: number }, LiveQuestionRow>(
+  'get_live_question',
+  sql`SELECT live_session_id AS "liveSessionId", question_index AS "questionIndex",
+      card_id AS "cardId", prompt, options, correct_index AS "correctIndex", answer, explanation
+    FROM ${liveQuestions}
+    WHERE live_session_id = ${sql.placeholder('id')}
+      AND question_index = ${sql.placeholder('currentIndex')}`,
+);
+
 export async function getCurrentQuestion(
   database: Queryable,
   { id, currentIndex }: Pick<LiveSessionRow, 'id' | 'currentIndex'>,
 ): Promise<LiveQuestionRow> {
-  return getOnlyRow(
-    await database
-      .select()
-      .from(liveQuestions)
-      .where(
-        and(eq(liveQuestions.liveSessionId, id), eq(liveQuestions.questionIndex, currentIndex)),
-      ),
-  );
+  return getOnlyRow(await queryQuestion(database, { id, currentIndex }));
 }
 
 /** Lists everyone who has joined, longest-joined first. */

@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import { tzOffset } from '@date-fns/tz';
-import { applyReview, NEW_REVIEW_STATE, type ReviewResult } from '@riffle/domain';
-import { and, eq } from 'drizzle-orm';
+import {
+  applyReview,
+  NEW_REVIEW_STATE,
+  type ReviewPace,
+  type ReviewResult,
+  type ReviewState,
+} from '@riffle/domain';
+import { sql } from 'drizzle-orm';
 
 import type { Transaction } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
 import { evaluateAchievements } from '../reviews/achievements';
 import { recordReviews } from '../reviews/record-reviews';
-import { reviewStates } from '../reviews/tables';
-import { users } from '../users/tables';
 
 interface LiveReview {
   cardId: string;
@@ -18,24 +23,42 @@ interface LiveReview {
   now: Date;
 }
 
+interface Learner {
+  timezone: string;
+  reviewPace: ReviewPace;
+  /** Null for a new card. */
+  storedState: ReviewState | null;
+  hasAchievement: boolean;
+}
+
+const queryLearner = defineNamedQuery<{ userId: string; cardId: string }, Learner>(
+  'get_live_learner',
+  sql`SELECT timezone, review_pace AS "reviewPace",
+      (SELECT json_build_object('state', state, 'ease', ease, 'intervalDays', interval_days,
+          'dueAt', extract(epoch FROM due_at) * 1000, 'reps', reps, 'lapses', lapses,
+          'lastResult', last_result)
+        FROM review_states
+        WHERE user_id = users.id AND card_id = ${sql.placeholder('cardId')}) AS "storedState",
+      EXISTS (SELECT FROM user_achievements
+        WHERE user_id = users.id AND code = 'first_live_session') AS "hasAchievement"
+    FROM users WHERE id = ${sql.placeholder('userId')}`,
+);
+
 /** Schedules the card as the user's phone would, and records an ordinary review. */
 export async function recordLiveReview(
   transaction: Transaction,
   userId: string,
   { cardId, result, msToAnswer, now }: LiveReview,
 ): Promise<void> {
-  const { timezone, reviewPace, stored } = getOnlyRow(
-    await transaction
-      .select({ timezone: users.timezone, reviewPace: users.reviewPace, stored: reviewStates })
-      .from(users)
-      .leftJoin(reviewStates, and(eq(reviewStates.userId, userId), eq(reviewStates.cardId, cardId)))
-      .where(eq(users.id, userId)),
+  const { timezone, reviewPace, storedState, hasAchievement } = getOnlyRow(
+    await queryLearner(transaction, { userId, cardId }),
   );
   const at = now.getTime();
   const utcOffsetMinutes = tzOffset(timezone, now);
-  const currentState = stored ? { ...stored, dueAt: stored.dueAt.getTime() } : NEW_REVIEW_STATE;
+  const currentState = storedState ?? NEW_REVIEW_STATE;
   const reviewState = applyReview(currentState, result, { now: at, utcOffsetMinutes, reviewPace });
   const log = { id: randomUUID(), cardId, result, msToAnswer, at, utcOffsetMinutes, reviewState };
   await recordReviews(transaction, userId, [log], now);
-  await evaluateAchievements(transaction, userId, { liveSessionCount: 1 }, now);
+  if (!hasAchievement)
+    await evaluateAchievements(transaction, userId, { liveSessionCount: 1 }, now);
 }

@@ -15,7 +15,7 @@ import {
   type LiveQuestionRow,
   type LiveSessionRow,
 } from './tables';
-import { revealIfAllAnswered, saveSession } from './transitions';
+import { revealIfAllAnswered } from './transitions';
 
 interface Submission {
   liveSessionId: string;
@@ -86,10 +86,7 @@ async function storeAnswer(
   if (!participant.isFirstAnswer) {
     throw new ApiError('live_already_answered', `Question ${questionIndex} is already answered`);
   }
-  await revealIfAllAnswered(
-    transaction,
-    await saveSession(transaction, session, [{ type: 'answer', userId }]),
-  );
+  await revealIfAllAnswered(transaction, session);
 }
 
 /** Grades an answer and stores it, with its review, in one transaction. */

@@ -1,6 +1,15 @@
 import { REVIEW_RESULTS } from '@riffle/domain';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { createTimestampColumn } from '../database/columns';
 import { decks } from '../decks/tables';
@@ -27,6 +36,7 @@ export const liveSessions = pgTable(
     revealedCount: integer().notNull().default(0),
     /** When the current question was asked; the creation time while in the lobby. */
     questionStartedAt: createTimestampColumn().notNull(),
+    answersAnnouncedAt: createTimestampColumn().notNull().defaultNow(),
     /** The number of events published about the session. */
     version: integer().notNull().default(0),
     createdAt: createTimestampColumn().notNull(),
@@ -41,7 +51,10 @@ export const liveSessions = pgTable(
   ],
 );
 
-export type LiveSessionRow = typeof liveSessions.$inferSelect;
+export type LiveSessionRow = Omit<
+  typeof liveSessions.$inferSelect,
+  'answersAnnouncedAt' | 'createdAt'
+>;
 
 /** The cards as they are asked, so that editing a card does not change a running session. */
 export const liveQuestions = pgTable(
@@ -98,6 +111,8 @@ export const liveAnswers = pgTable(
     text: text().notNull(),
     result: text({ enum: REVIEW_RESULTS }).notNull(),
     msToAnswer: integer().notNull(),
+    /** True once an `answer` event has named the user. */
+    isAnnounced: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.liveSessionId, table.questionIndex, table.userId] }),
@@ -105,4 +120,4 @@ export const liveAnswers = pgTable(
   ],
 );
 
-export type LiveAnswerRow = typeof liveAnswers.$inferSelect;
+export type LiveAnswerRow = Omit<typeof liveAnswers.$inferSelect, 'isAnnounced'>;

@@ -4,6 +4,7 @@ import { and, eq, lte, type SQL } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import { startRepeatingTask } from '../realtime/repeating-task';
+import { announceAnswers } from './announce-answers';
 import { forEachLockedSession } from './locking';
 import {
   deleteUnsharedSessions,
@@ -15,6 +16,7 @@ import { liveSessions } from './tables';
 import { revealQuestion } from './transitions';
 
 const REVEAL_INTERVAL_MS = 200;
+const ANSWER_INTERVAL_MS = 250;
 const PRESENCE_INTERVAL_MS = 2_000;
 /** After a restart, apps need up to 30 s of backoff before their heartbeats arrive again. */
 const STARTUP_GRACE_MS = 40_000;
@@ -43,6 +45,13 @@ export function startLiveTimers({ database, logger, getNow }: ServerContext): Li
     runTask: () => forEachLockedSession(database, buildOverdueCondition(getNow()), revealQuestion),
   });
 
+  const answerTask = startRepeatingTask({
+    name: 'announce-live-answers',
+    intervalMs: ANSWER_INTERVAL_MS,
+    logger,
+    runTask: () => announceAnswers(database),
+  });
+
   const presenceTask = startRepeatingTask({
     name: 'track-live-presence',
     intervalMs: PRESENCE_INTERVAL_MS,
@@ -61,7 +70,7 @@ export function startLiveTimers({ database, logger, getNow }: ServerContext): Li
   return {
     reportPresence: (liveSessionId, userId) => heartbeats.push({ liveSessionId, userId }),
     async stop() {
-      await Promise.all([revealTask.stop(), presenceTask.stop()]);
+      await Promise.all([revealTask.stop(), answerTask.stop(), presenceTask.stop()]);
     },
   };
 }

@@ -1,6 +1,7 @@
-import { and, eq, isNull, notExists, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { publishEvents } from '../realtime/publish';
 import type { EventPayload, OmitFromEach } from '../realtime/schemas';
 import {
@@ -10,7 +11,7 @@ import {
   presentScores,
 } from './present-session';
 import { getCurrentQuestion, getSummary } from './queries';
-import { liveAnswers, liveParticipants, liveSessions, type LiveSessionRow } from './tables';
+import { liveSessions, type LiveSessionRow } from './tables';
 
 // Every function here requires that the transaction holds the lock on the session's row.
 
@@ -82,30 +83,31 @@ export async function revealQuestion(
   ]);
 }
 
+const findPendingParticipant = defineNamedQuery<
+  { liveSessionId: string; questionIndex: number },
+  { userId: string }
+>(
+  'find_pending_live_participant',
+  sql`SELECT user_id AS "userId" FROM live_participants AS participant
+    WHERE live_session_id = ${sql.placeholder('liveSessionId')} AND left_at IS NULL
+      AND NOT EXISTS (
+        SELECT FROM live_answers
+        WHERE live_session_id = participant.live_session_id AND user_id = participant.user_id
+          AND question_index = ${sql.placeholder('questionIndex')})
+    LIMIT 1`,
+);
+
 /** Reveals before the deadline when no present participant is still to answer. */
 export async function revealIfAllAnswered(
   transaction: Transaction,
   session: LiveSessionRow,
 ): Promise<LiveSessionRow> {
-  const ownAnswer = transaction
-    .select({ found: sql`1` })
-    .from(liveAnswers)
-    .where(
-      and(
-        eq(liveAnswers.liveSessionId, session.id),
-        eq(liveAnswers.questionIndex, session.currentIndex),
-        eq(liveAnswers.userId, liveParticipants.userId),
-      ),
-    );
-  const pendingCount = await transaction.$count(
-    liveParticipants,
-    and(
-      eq(liveParticipants.liveSessionId, session.id),
-      isNull(liveParticipants.leftAt),
-      notExists(ownAnswer),
-    ),
-  );
-  return pendingCount === 0 ? revealQuestion(transaction, session) : session;
+  const { id: liveSessionId, currentIndex: questionIndex } = session;
+  const pendingParticipants = await findPendingParticipant(transaction, {
+    liveSessionId,
+    questionIndex,
+  });
+  return pendingParticipants.length === 0 ? revealQuestion(transaction, session) : session;
 }
 
 export async function endSession(transaction: Transaction, session: LiveSessionRow): Promise<void> {

@@ -86,7 +86,7 @@ const eventSchemas = [
     hostId: z.uuid().nullable(),
   }),
   liveEventSchema.extend({ type: z.literal('question'), question: liveQuestionSchema }),
-  liveEventSchema.extend({ type: z.literal('answer'), userId: z.uuid() }),
+  liveEventSchema.extend({ type: z.literal('answer'), userIds: z.array(z.uuid()) }),
   liveEventSchema.extend({
     type: z.literal('reveal'),
     reveal: liveRevealSchema,
