@@ -3,6 +3,7 @@ import { stat } from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
 
 import { ExtractionError } from '../extraction/extraction-error';
+import { MemoryLimitError } from '../extraction/threads/thread-pool';
 import type { ThreadPools } from '../extraction/threads/thread-pools';
 import { ApiError } from '../http/api-error';
 import type { MediaKind, MediaRow } from './tables';
@@ -34,6 +35,7 @@ export async function detectFileType(filePath: string): Promise<FileType> {
 }
 
 function toApiError(error: unknown): unknown {
+  if (error instanceof MemoryLimitError) return new ApiError('file_unreadable', error.message);
   if (!(error instanceof ExtractionError)) return error;
   const { code, message } = error;
   const isSpecific = code === 'image_too_large' || code === 'pdf_password_protected';

@@ -38,6 +38,7 @@ describe('recognizeText', () => {
   it.each([
     ['a curved page in uneven light', curveAndShade],
     ['light text on a dark ground', (image: Buffer) => sharp(image).negate().toBuffer()],
+    ['a page that is upside down', (image: Buffer) => sharp(image).rotate(180).toBuffer()],
     [
       'a sideways photo with an EXIF orientation',
       (image: Buffer) => sharp(image).rotate(270).withMetadata({ orientation: 6 }).toBuffer(),
@@ -70,6 +71,12 @@ describe('selectConfidentLines', () => {
       { text: 'ice moves' },
       { text: 'and melts', startsParagraph: true },
     ]);
+  });
+
+  it('starts a paragraph below a short line such as a heading', () => {
+    const lines = [buildLine('Methods', 90), buildLine('We measured the ice every week', 90)];
+
+    expect(selectConfidentLines(lines, 1_000).lines[1]?.startsParagraph).toBe(true);
   });
 
   it('drops a whole page on which most words are doubtful', () => {

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
+import sharp from 'sharp';
 import Tesseract from 'tesseract.js';
 
 import type { RecognizedPage } from '../types';
@@ -43,10 +44,18 @@ function listDetectedLines(page: Tesseract.Page): DetectedLine[] {
   );
 }
 
+async function readPage(png: Buffer, height: number): Promise<RecognizedPage> {
+  enginePromise ??= startEngine();
+  const { data } = await (await enginePromise).recognize(png, {}, { blocks: true, text: false });
+  return selectConfidentLines(listDetectedLines(data), height);
+}
+
 /** Recognises the printed English text of a photo or a scanned page. */
 export async function recognizeText(image: Uint8Array): Promise<RecognizedPage> {
-  enginePromise ??= startEngine();
-  const [engine, { png, height }] = await Promise.all([enginePromise, preparePageImage(image)]);
-  const { data } = await engine.recognize(png, {}, { blocks: true, text: false });
-  return selectConfidentLines(listDetectedLines(data), height);
+  const { png, height } = await preparePageImage(image);
+  const page = await readPage(png, height);
+  if (page.lines.length > 0 || page.rejectedWordCount === 0) return page;
+  // Tesseract reads upright and clockwise text; half a turn covers the other two orientations.
+  const turnedPage = await readPage(await sharp(png).rotate(180).toBuffer(), height);
+  return turnedPage.lines.length > 0 ? turnedPage : page;
 }

@@ -48,6 +48,12 @@ function getFontScale(line: DetectedLine, bodyRowHeight: number): number {
   return isHeading ? MIN_HEADING_HEIGHT_RATIO : 1;
 }
 
+/** Tesseract often runs a heading or a list entry into the line below it. */
+function followsShortLine(line: DetectedLine, previous: DetectedLine): boolean {
+  const text = getText(line);
+  return /^\p{Lu}/u.test(text) && getText(previous).length < text.length / 2;
+}
+
 /** Keeps the lines that were read with confidence. A dropped line ends its paragraph. */
 export function selectConfidentLines(lines: DetectedLine[], pageHeight: number): RecognizedPage {
   const acceptedLines = new Set(lines.filter(isConfident));
@@ -73,7 +79,8 @@ export function selectConfidentLines(lines: DetectedLine[], pageHeight: number):
         fontScale,
         indent: line.left / bodyRowHeight,
         isMonospace: false,
-        startsParagraph: line.startsParagraph || !continuesPrevious,
+        startsParagraph:
+          line.startsParagraph || !continuesPrevious || followsShortLine(line, previous),
       },
     ];
   });

@@ -33,6 +33,9 @@ const MAX_PROCESS_BYTES = 850 * 1024 * 1024;
 const MAX_TASK_GROWTH_BYTES = 500 * 1024 * 1024;
 const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 16 };
 
+/** Not an `ExtractionError`: other tasks may have caused the growth, so a job tries again. */
+export class MemoryLimitError extends Error {}
+
 /**
  * A thread's heap limit does not cover buffers, such as a stream that a small PDF inflates. So a
  * task is stopped when the process is near its budget and most of that came during the task.
@@ -41,8 +44,9 @@ function abortOnMemoryGrowth(controller: AbortController): NodeJS.Timeout {
   const limitBytes = Math.max(MAX_PROCESS_BYTES, process.memoryUsage.rss() + MAX_TASK_GROWTH_BYTES);
   return setInterval(() => {
     if (process.memoryUsage.rss() <= limitBytes) return;
-    const message = `Reading the file took more than ${MAX_TASK_GROWTH_BYTES} bytes of memory`;
-    controller.abort(new ExtractionError('file_unreadable', message));
+    controller.abort(
+      new MemoryLimitError(`The process exceeded ${limitBytes} bytes during a task`),
+    );
   }, MEMORY_CHECK_INTERVAL_MS);
 }
 
