@@ -1,9 +1,10 @@
-import { getLocalDate, type LocalDate } from '@riffle/domain';
+import { type LocalDate } from '@riffle/domain';
 import { focusManager } from '@tanstack/react-query';
 import { endOfDay } from 'date-fns/endOfDay';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/hooks/useServices';
+import { getDeviceDate } from '@/lib/device-date';
 import type { Clock } from '@/services/device/clock';
 
 /** Timers stop in the background, so each return to the foreground sets a new one. */
@@ -32,7 +33,7 @@ export function useToday(): LocalDate {
     useCallback((onChange) => subscribeToDateChange(clock, onChange), [clock]),
     () => {
       const now = clock.now();
-      return getLocalDate(now.getTime(), -now.getTimezoneOffset());
+      return getDeviceDate(now);
     },
   );
 }

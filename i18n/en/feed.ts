@@ -12,7 +12,7 @@ export const feedMessages = {
     leftToday: '{{count, number}} left today',
     left: '{{count, number}} left',
     swipe: 'Swipe for the next card',
-    swipeHint: 'Swipe up for the next card',
+    swipeHint: 'Swipe up to continue',
     keepGoing: 'Keep going',
     next: 'Next',
     previous: 'Previous',

@@ -1,5 +1,6 @@
-import { getLocalDate, type FeedEntry, type RandomSource } from '@riffle/domain';
+import { type FeedEntry, type RandomSource } from '@riffle/domain';
 
+import { getDeviceDate } from '@/lib/device-date';
 import { readCards, type LocalCard } from '@/services/database/cards';
 import type { SqliteConnection } from '@/services/database/sqlite-connection';
 import { readDailySummary } from '@/services/database/totals';
@@ -56,7 +57,7 @@ export class FeedNavigator {
     this.emptyReason = await readEmptyReason(connection, deckIds, this.scope);
     await this.updateCardPages(connection);
 
-    const today = getLocalDate(now.getTime(), -now.getTimezoneOffset());
+    const today = getDeviceDate(now);
     const { newCardCount } = await readDailySummary(connection, today);
     await this.queue.load(connection, {
       deckIds,

@@ -7,6 +7,7 @@ import {
 } from '@riffle/domain';
 import { createStore } from 'zustand/vanilla';
 
+import { getUtcOffsetMinutes } from '@/lib/device-date';
 import type { LocalDatabase } from '@/services/database/local-database';
 import {
   isReviewUndoable,
@@ -178,7 +179,7 @@ export class FeedSession {
     const { database, getSettings } = this.options;
     const { navigator } = this;
     const { logId, at, result, msToAnswer } = graded;
-    const utcOffsetMinutes = -new Date(at).getTimezoneOffset();
+    const utcOffsetMinutes = getUtcOffsetMinutes(at);
     const { reviewPace } = getSettings();
     const reviewState = applyReview(page.reviewState, result, {
       now: at,

@@ -1,5 +1,4 @@
 import {
-  getLocalDate,
   MAX_COUNTED_DUE_CARDS,
   planReminders,
   type PlannedReminder,
@@ -7,6 +6,7 @@ import {
 } from '@riffle/domain';
 
 import { i18n } from '@/i18n';
+import { getDeviceDate } from '@/lib/device-date';
 import type { SqliteConnection } from '@/services/database/sqlite-connection';
 import { readStudyTotals } from '@/services/database/totals';
 import type { LocalNotification } from '@/services/device/notifications';
@@ -37,7 +37,7 @@ export async function readReminderNotifications(
   now: Date,
   settings: Pick<ReminderInput, 'minutesOfDay' | 'isStreakReminderEnabled'>,
 ): Promise<LocalNotification[]> {
-  const date = getLocalDate(now.getTime(), -now.getTimezoneOffset());
+  const date = getDeviceDate(now);
   const { streakDays, today } = await readStudyTotals(connection, date);
   return planReminders({
     ...settings,

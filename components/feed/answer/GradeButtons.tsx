@@ -12,6 +12,7 @@ import { PressableScale, Text } from '@/components/ui';
 import { colors, radii, spacing, withOpacity } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useServices } from '@/hooks/useServices';
+import { getUtcOffsetMinutes } from '@/lib/device-date';
 import { getIntervalParts } from '@/lib/feed-format';
 
 interface Props {
@@ -35,7 +36,7 @@ export function GradeButtons({ reviewState, onGrade }: Props): ReactElement {
   const isSingleRow = useWindowDimensions().fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
   const intervals = previewIntervals(reviewState, {
     now: now.getTime(),
-    utcOffsetMinutes: -now.getTimezoneOffset(),
+    utcOffsetMinutes: getUtcOffsetMinutes(now),
     reviewPace,
   });
 

@@ -109,8 +109,8 @@ const styles = StyleSheet.create({
   },
   moreButton: {
     position: 'absolute',
-    bottom: spacing.sm,
-    alignSelf: 'center',
+    bottom: spacing.md,
+    right: spacing.md,
     borderWidth: 1,
     borderColor: colors.textDisabled,
     borderRadius: radii.pill,

@@ -27,7 +27,7 @@ export interface ReminderInput {
 }
 
 /** Returns the instant of `minuteOfDay` in the device's time zone, `dayOffset` days from `now`. */
-export function getWallClockTime(now: number, minuteOfDay: number, dayOffset = 0): number {
+function getWallClockTime(now: number, minuteOfDay: number, dayOffset: number): number {
   const time = { hours: 0, minutes: minuteOfDay, seconds: 0, milliseconds: 0 };
   return set(addDays(now, dayOffset), time).getTime();
 }

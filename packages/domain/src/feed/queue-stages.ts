@@ -22,7 +22,7 @@ export function sortDueCards(cards: readonly DueCard[], now: number): DueCard[] 
     .map(({ card }) => card);
 }
 
-export function calculateNewCardAllowance(introducedCount: number): number {
+function calculateNewCardAllowance(introducedCount: number): number {
   return Math.max(0, DAILY_NEW_CARD_LIMIT - introducedCount);
 }
 
