@@ -141,6 +141,21 @@ describe('Activity', () => {
     expect(screen.getByText('Jonas made <name/> {{count}} <b>')).toBeOnTheScreen();
   });
 
+  it('appends the next page at the end of the list', async () => {
+    const fake = createApiFake();
+    const olderActivity = buildActivity({ id: 'older', payload: { kind: 'levelUp', level: 5 } });
+    fake.on('get', '/activities', ({ query }) =>
+      query.cursor === 'next'
+        ? { activities: [olderActivity], nextCursor: null }
+        : { activities: [buildActivity()], nextCursor: 'next' },
+    );
+    await openApp('/activity', fake);
+
+    fireEvent(await screen.findByText('Today'), 'endReached');
+
+    expect(await screen.findByText('Jonas reached level 5')).toBeOnTheScreen();
+  });
+
   it('counts a reaction at once', async () => {
     const fake = await openActivity(buildActivity());
     fake.on('put', '/activities/{id}/reaction', respondSlowly);
@@ -268,7 +283,7 @@ describe('Profile', () => {
 
     await openApp('/profile', fake);
 
-    expect(await screen.findByText('4 min ago, Jonas cheered')).toBeOnTheScreen();
+    expect(await screen.findByText('4 min ago, cheered by Jonas')).toBeOnTheScreen();
   });
 
   it('shows a saved name', async () => {

@@ -112,7 +112,7 @@ export const noor: DemoAccount = {
   today: { reviewCount: 2, minutesAgo: 240 },
 };
 
-export const lena: DemoAccount = {
+const lena: DemoAccount = {
   id: '00000000-0000-4000-8000-000000000005',
   handle: 'lena',
   displayName: 'Lena',

@@ -1,5 +1,5 @@
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { alias, union } from 'drizzle-orm/pg-core';
 
 import { buildActivityShownCondition, buildDeckHiddenCondition } from '../access/activities';
 import { buildProgressVisibleCondition } from '../access/people';
@@ -93,18 +93,23 @@ export function listEntryParts(
   viewerId: string,
   entryIds: string[],
 ): Promise<EntryPart[]> {
-  const selectParts = (condition: SQL) =>
+  const columns = {
+    entryId: activities.id,
+    activityId: parts.id,
+    reviewCount: parts.reviewCount,
+    correctCount: parts.correctCount,
+  };
+  // As two joins, each uses an index.
+  return union(
     database
-      .select({
-        entryId: activities.id,
-        activityId: parts.id,
-        reviewCount: parts.reviewCount,
-        correctCount: parts.correctCount,
-      })
+      .select(columns)
       .from(activities)
-      .innerJoin(parts, condition)
-      .where(inArray(activities.id, entryIds));
-  return selectParts(eq(parts.id, activities.id)).union(
-    selectParts(buildMergedCondition(viewerId)),
+      .innerJoin(parts, eq(parts.id, activities.id))
+      .where(inArray(activities.id, entryIds)),
+    database
+      .select(columns)
+      .from(activities)
+      .innerJoin(parts, buildMergedCondition(viewerId))
+      .where(inArray(activities.id, entryIds)),
   );
 }

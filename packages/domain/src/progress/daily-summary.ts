@@ -3,7 +3,7 @@ import { isCorrectResult } from '../study/grading';
 import { getLocalDate, type LocalDate } from './local-date';
 import { getReviewXp } from './xp';
 
-export const MAX_COUNTED_ANSWER_MS = 60_000;
+const MAX_COUNTED_ANSWER_MS = 60_000;
 
 export interface StudyTotals {
   reviewCount: number;

@@ -10,7 +10,7 @@ import { addLocalDays, getWeekBounds, listLocalDates, type LocalDate } from './l
 import { calculateStreakRecord, getCurrentStreakDays, listQualifyingDates } from './streak';
 import { calculateLevel } from './xp';
 
-export const RECENT_DAY_COUNT = 30;
+const RECENT_DAY_COUNT = 30;
 
 /** The figures that follow from a user's daily totals. Plain JSON, so the API returns it as is. */
 export interface ProgressSummary {

@@ -1,6 +1,6 @@
 import type { ReviewResult } from '../enums';
 
-export const SLOW_ANSWER_MS = 10_000;
+const SLOW_ANSWER_MS = 10_000;
 
 /** Grades a choice or typed answer. A flashcard takes the grade that the user chooses. */
 export function gradeAnswer(isCorrect: boolean, msToAnswer: number): ReviewResult {

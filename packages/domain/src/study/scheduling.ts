@@ -3,9 +3,9 @@ import { millisecondsInDay, minutesInDay } from 'date-fns/constants';
 import type { CardState, ReviewResult } from '../enums';
 import type { ReviewState } from './review-state';
 
-export const INITIAL_EASE = 2.5;
+const INITIAL_EASE = 2.5;
 export const MIN_EASE = 1.3;
-export const MASTERED_INTERVAL_DAYS = 21;
+const MASTERED_INTERVAL_DAYS = 21;
 export const MAX_INTERVAL_DAYS = 36_500;
 
 const AGAIN_INTERVAL_DAYS = 10 / minutesInDay;

@@ -1,7 +1,7 @@
 import type { ReviewState } from './review-state';
 
-export const WEAK_CARD_LAPSE_COUNT = 2;
-export const SUSPENSION_OFFER_LAPSE_COUNT = 8;
+const WEAK_CARD_LAPSE_COUNT = 2;
+const SUSPENSION_OFFER_LAPSE_COUNT = 8;
 
 /** A concept is weak when any of its cards is. */
 export function isWeakCard({
