@@ -100,11 +100,14 @@ export function createModelGenerator(settings: ModelSettings): GenerateCards {
       { signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) },
     );
     let content = '';
-    for await (const { choices } of stream) {
-      if (choices[0]?.finish_reason === 'length') return null;
-      content += choices[0]?.delta.content ?? '';
+    for await (const {
+      choices: [choice],
+    } of stream) {
+      content += choice?.delta.content ?? '';
+      if (choice?.finish_reason) return choice.finish_reason === 'length' ? null : content;
     }
-    return content;
+    // The client also ends a stream without an error when its signal aborts.
+    throw new Error('The stream ended without a finish_reason');
   }
 
   async function generateSequentially(requests: ChunkRequest[]): Promise<GeneratedCard[]> {

@@ -7,6 +7,7 @@ import type { PoolTerm } from './term-pool';
 
 const DISTRACTOR_COUNT = 3;
 const MIN_DISTRACTOR_COUNT = 2;
+const MAX_CONSIDERED_COUNT = 20;
 const MIN_SIMILARITY = 2.5;
 const MAX_SIMILARITY_SPREAD = 2.5;
 
@@ -33,7 +34,8 @@ function chooseTerms(answer: PoolTerm, pool: PoolTerm[], material: Material): st
     .filter((option) => isSameKind(option, answer, material))
     .map((option) => ({ option, similarity: measureSimilarity(option, answer, material) }))
     .filter(({ similarity }) => similarity >= MIN_SIMILARITY)
-    .sort((first, second) => second.similarity - first.similarity);
+    .sort((first, second) => second.similarity - first.similarity)
+    .slice(0, MAX_CONSIDERED_COUNT);
 
   const distractors: string[] = [];
   const bestSimilarity = options.find(({ option }) => option.key !== answer.key)?.similarity ?? 0;

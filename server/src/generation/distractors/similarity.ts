@@ -1,4 +1,5 @@
 import type { Material, Term } from '../candidates/types';
+import { memoizeResults } from '../text/memoize';
 import { measureOverlap } from '../text/stems';
 import { countWords, UNSPACED_SCRIPT } from '../text/words';
 import type { PoolTerm } from './term-pool';
@@ -10,14 +11,17 @@ const ABSTRACT_ENDING = /(?:ion|sis|ism|ity|ment|[ae]nce|ing|ship|ics|ogy|cy|nes
 const PRACTITIONER_ENDING = /(?:ist|ician|people)s?$/;
 const EPONYM = /['’]s /;
 
-export function getHeadWord({ text }: Term): string {
-  return (
+const findHeadWord = memoizeResults(
+  (text) =>
     text
       .toLowerCase()
       .split(/ (?:of|to) /)[0]
       ?.split(' ')
-      .at(-1) ?? ''
-  );
+      .at(-1) ?? '',
+);
+
+function getHeadWord({ text }: Term): string {
+  return findHeadWord(text);
 }
 
 export function haveSameHead(first: Term, second: Term): boolean {

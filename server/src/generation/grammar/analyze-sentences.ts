@@ -13,6 +13,8 @@ import type { Clause, Token } from './types';
 import { measureWordUsage, type WordUsage } from './word-usage';
 
 const MAX_SENTENCE_LENGTH = 450;
+/** Bounds the backtracking of the sentence patterns. */
+const MAX_TOKEN_COUNT = 80;
 /** Tagging takes most of the time, so a long source is tagged in part. */
 const MAX_SENTENCE_COUNT = 1_000;
 const MAX_BOLD_TERM_WORD_COUNT = 3;
@@ -26,7 +28,10 @@ export interface Analysis {
 }
 
 function preselectSentences(sentences: Sentence[]): Sentence[] {
-  const shortSentences = sentences.filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH);
+  const shortSentences = sentences.filter(
+    ({ text }) =>
+      text.length <= MAX_SENTENCE_LENGTH && (text.match(/[ ,—]/g)?.length ?? 0) <= MAX_TOKEN_COUNT,
+  );
   const selection = new Set(
     sampleEvenly(
       shortSentences.filter(

@@ -20,6 +20,7 @@ type RepairRule = (context: Context) => Tag | null;
 
 const NAMING_VERB = /^(?:called|termed|named|known|considered)$/;
 const BODY = /^(?:Committee|Commission|Council|Association|Conference|Convention|Organization)$/;
+const LATIN_PLURAL = /^.{2,}(?:mata|[lrt]ae|illi|eoli|uli|chi|teria|ndria|ilia|nglia)$/;
 const MIN_RECURRENCE_COUNT = 4;
 
 function getNounTag({ word }: Token): Tag {
@@ -172,7 +173,7 @@ const repairVerb: RepairRule = ({ token, previous, next, index, tokens, usage })
     (agreesWithSubject && (isAfterRelative || startsObject(next) || isSurelyVerb(token, usage))) ||
     (hasTag(previous, 'PUNCTUATION') &&
       isPlural &&
-      (startsObject(next) || hasTag(next, 'DEMONSTRATIVE'))) ||
+      (startsObject(next) || hasTag(next, 'DEMONSTRATIVE', 'ADJECTIVE'))) ||
     (isAfterRelative &&
       isNoun(subject) &&
       isNoun(next) &&
@@ -204,9 +205,12 @@ const repairModifier: RepairRule = ({ token, previous, next, index, tokens }) =>
   return isInsidePhrase && !NAMING_VERB.test(token.word) ? 'ADJECTIVE' : null;
 };
 
-/** "the pancreas is": a singular that ends like a plural. */
-const repairNumber: RepairRule = ({ token, usage }) =>
-  token.tag === 'PLURAL' && usage.singularWords.has(token.word) ? 'NOUN' : null;
+/** "the pancreas is", "the stomata": a number that the English ending does not show. */
+const repairNumber: RepairRule = ({ token, usage }) => {
+  if (token.tag === 'NOUN' && LATIN_PLURAL.test(token.word)) return 'PLURAL';
+  const isSingular = usage.singularWords.has(token.word) || token.word.endsWith('umen');
+  return token.tag === 'PLURAL' && isSingular ? 'NOUN' : null;
+};
 
 /** "the work done": a participle that ends a recurring term. */
 const repairTrailingParticiple: RepairRule = ({ token, previous, index, tokens, usage }) => {

@@ -4,6 +4,7 @@ import {
   type CardContent,
 } from '@riffle/domain';
 
+import { incrementCount } from '../text/words';
 import type { RankedCandidate } from './rank-candidates';
 
 /** A candidate with each form of card that could ask it. */
@@ -27,8 +28,7 @@ const FAIR_SCORE = 0.92;
 
 /** A sentence yields a further card only for a term that it clearly defines. */
 const MIN_SHARING_CONFIDENCE = 0.6;
-/** Bounds the work on a long source. */
-const MAX_DRAFT_COUNT = 160;
+
 const SECTION_COUNT = 10;
 /** What each card of a section subtracts from the score of the section's next card. */
 const CROWDING_PENALTY = 0.1;
@@ -48,8 +48,12 @@ function isRedundant(
   });
 }
 
+function getSection({ passage }: RankedCandidate, textLength: number): number {
+  return Math.floor((passage.offset / textLength) * SECTION_COUNT);
+}
+
 function getMaxDraftCount(score: number, textLength: number): number {
-  if (score >= GOOD_SCORE) return MAX_DRAFT_COUNT;
+  if (score >= GOOD_SCORE) return Infinity;
   const expectedCount =
     score >= FAIR_SCORE ? Math.min(Math.sqrt(textLength) / 6, MAX_GENERATED_CARD_COUNT) : 0;
   return Math.max(expectedCount, MIN_GENERATED_CARD_COUNT);
@@ -60,7 +64,7 @@ function spreadDrafts(drafts: Draft[], textLength: number): Draft[] {
   const cardCounts = new Array<number>(SECTION_COUNT).fill(0);
   return drafts
     .map((draft) => {
-      const section = Math.floor((draft.candidate.passage.offset / textLength) * SECTION_COUNT);
+      const section = getSection(draft.candidate, textLength);
       const cardCount = cardCounts[section] ?? 0;
       cardCounts[section] = cardCount + 1;
       return { draft, score: draft.candidate.score - cardCount * CROWDING_PENALTY };
@@ -80,15 +84,23 @@ export function selectDrafts(
   { textLength, minScore, canShareSentence }: SelectionOptions,
 ): Draft[] {
   const drafts: Draft[] = [];
+  const draftCounts = new Map<number, number>();
   for (const candidate of candidates) {
     if (
       candidate.score < minScore ||
       drafts.length >= getMaxDraftCount(candidate.score, textLength)
     )
       break;
-    if (isRedundant(candidate, drafts, canShareSentence)) continue;
+    const section = getSection(candidate, textLength);
+    if (
+      (draftCounts.get(section) ?? 0) >= MAX_GENERATED_CARD_COUNT ||
+      isRedundant(candidate, drafts, canShareSentence)
+    )
+      continue;
     const variants = writeVariants(candidate);
-    if (variants.length > 0) drafts.push({ candidate, variants });
+    if (variants.length === 0) continue;
+    drafts.push({ candidate, variants });
+    incrementCount(draftCounts, section);
   }
   return spreadDrafts(drafts, textLength).sort(
     (first, second) => first.candidate.passage.offset - second.candidate.passage.offset,

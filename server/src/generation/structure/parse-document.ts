@@ -2,6 +2,7 @@ import type { SourceKind } from '@riffle/domain';
 
 import { isDictionaryWord } from '../text/word-rarity';
 
+import { createWordSet } from '../text/words';
 import { addSentence } from './create-block';
 import { removeMarkup } from './inline-markup';
 import { findHeading, linkBlocks } from './link-blocks';
@@ -12,6 +13,10 @@ import type { Block, SourceDocument } from './types';
 
 const LANGUAGE_SAMPLE_LENGTH = 20_000;
 const MIN_ENGLISH_LETTER_SHARE = 0.6;
+
+/** Technical English has few dictionary words, but as many of these as any English. */
+const ENGLISH_MARKERS = createWordSet('the and for that with are from by which');
+const MIN_ENGLISH_MARKER_SHARE = 0.1;
 
 /** Sections that teach nothing. */
 const APPARATUS_HEADING =
@@ -25,7 +30,11 @@ function isEnglishText(blocks: Block[]): boolean {
   // Capitalized words are left out, since names are in no dictionary.
   const words = sample.match(/(?<![\p{L}\p{M}])[\p{Ll}\p{Lo}\p{M}]{2,}/gu) ?? [];
   const englishWords = words.filter(isDictionaryWord);
-  return englishWords.join('').length >= words.join('').length * MIN_ENGLISH_LETTER_SHARE;
+  const markerCount = words.filter((word) => ENGLISH_MARKERS.has(word)).length;
+  return (
+    englishWords.join('').length >= words.join('').length * MIN_ENGLISH_LETTER_SHARE ||
+    markerCount >= words.length * MIN_ENGLISH_MARKER_SHARE
+  );
 }
 
 function isApparatus(block: Block): boolean {

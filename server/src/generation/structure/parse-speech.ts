@@ -43,7 +43,7 @@ function splitPassage(passage: Passage, boundary: RegExp): Passage[] {
 export function parseSpeech(text: string): Block[] {
   const transcript = { offset: 0, excerpt: text };
   // In a punctuated transcript, a pause inside a sentence is a hesitation.
-  const isPunctuated = text.length / splitSentences(transcript).length < MAX_SENTENCE_LENGTH;
+  const isPunctuated = text.length / (text.match(/[.!?。]/g)?.length ?? 0) < MAX_SENTENCE_LENGTH;
   const pause = isPunctuated ? /(?<=[.!?。])\n\n/g : /\n\n/g;
   return splitPassage(transcript, pause).map((passage) => {
     const block = createBlock('paragraph', passage);

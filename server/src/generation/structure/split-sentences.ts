@@ -1,7 +1,7 @@
 import type { Passage } from './types';
 
 /** A full-width terminator, or another terminator that is followed by a space. */
-const SENTENCE_END = /[。！？]+[」』）]?\s*|[.!?।؟]+["”’)*]*\s+(?!\p{Ll}(?!\p{Lu}))/gu;
+const SENTENCE_END = /[。！？]+[」』）]?\s*|[.!?।؟]["”’)*]{0,4}\s+(?!\p{Ll}(?!\p{Lu}))/gu;
 
 const ABBREVIATION_END =
   /(?:(?:^|[\s(])\p{Lu}|\p{L}\.\p{L}|\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Gen|vs|Figs?|No|al|approx|ca|cf|bzw|Evtl)|\. )\.\s+$/u;

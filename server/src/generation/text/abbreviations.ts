@@ -1,4 +1,5 @@
 import { getConceptKey } from '../concept-key';
+import { memoizeResults } from './memoize';
 import { splitWords } from './words';
 
 const PARENTHESIZED_ABBREVIATION = /\((\p{Lu}[\p{L}&]{0,5}\p{Lu})s?[,;)]/gu;
@@ -41,5 +42,7 @@ export function createConceptKeyResolver(text: string): ResolveConceptKey {
     const longForm = findLongForm(abbreviation, precedingText);
     if (longForm) longFormKeys.set(abbreviation, getConceptKey(longForm));
   }
-  return (concept) => longFormKeys.get(concept.replace(/s$/, '')) ?? getConceptKey(concept);
+  return memoizeResults(
+    (concept) => longFormKeys.get(concept.replace(/s$/, '')) ?? getConceptKey(concept),
+  );
 }

@@ -1,9 +1,10 @@
 import { removeInflection } from '../concept-key';
+import { memoizeResults } from './memoize';
 import { splitWords, UNSPACED_SCRIPT } from './words';
 
-function normalizeText(text: string): string {
-  return ` ${splitWords(text).map(removeInflection).join(' ')} `;
-}
+const normalizeText = memoizeResults(
+  (text) => ` ${splitWords(text).map(removeInflection).join(' ')} `,
+);
 
 /** Whether `text` contains the words of `phrase` in order, ignoring case, number and article. */
 export function containsPhrase(text: string, phrase: string): boolean {

@@ -1,0 +1,67 @@
+import { describe, expect, it } from 'vitest';
+
+import { parseDocument } from './parse-document';
+
+function listSentences(...parameters: Parameters<typeof parseDocument>): string[] {
+  return parseDocument(...parameters).sentences.map(({ text }) => text);
+}
+
+describe('parseDocument', () => {
+  it('splits Japanese sentences at 。', () => {
+    expect(listSentences('葉は緑である。根は水を吸う。', 'note')).toEqual([
+      '葉は緑である。',
+      '根は水を吸う。',
+    ]);
+  });
+
+  it('does not split after an abbreviation or an initial', () => {
+    expect(listSentences('Dr. J. Snow left the U.S. Army. He went home.', 'note')).toEqual([
+      'Dr. J. Snow left the U.S. Army.',
+      'He went home.',
+    ]);
+  });
+
+  it('joins the lines of a wrapped sentence', () => {
+    const text = 'A glacier is a mass of ice that moves under its own\nweight.';
+
+    expect(listSentences(text, 'note')).toEqual([
+      'A glacier is a mass of ice that moves under its own weight.',
+    ]);
+  });
+
+  it('removes markup from a sentence and keeps it in the excerpt', () => {
+    const [sentence] = parseDocument('- A **quota** limits [trade](a.md).', 'note').sentences;
+
+    expect(sentence).toMatchObject({
+      text: 'A quota limits trade.',
+      excerpt: 'A **quota** limits [trade](a.md).',
+      boldTerms: ['quota'],
+    });
+  });
+
+  it('leaves out code and the list of references', () => {
+    const text = 'Loops repeat work.\n```\nx is a list.\n```\n# References\nSmith wrote a book.';
+
+    expect(listSentences(text, 'pdf')).toEqual(['Loops repeat work.']);
+  });
+
+  it('removes filler from speech', () => {
+    expect(listSentences('So, um, the the tide is basically a wave, right?', 'audio')).toEqual([
+      'the tide is a wave.',
+    ]);
+  });
+
+  it('splits unpunctuated speech at a pause', () => {
+    expect(listSentences('tides rise twice\na day\n\nwaves come from wind', 'video')).toEqual([
+      'tides rise twice a day',
+      'waves come from wind',
+    ]);
+  });
+
+  it.each([
+    [true, 'Ludwig Boltzmann and Josiah Gibbs founded statistical mechanics.'],
+    [false, 'Die Sonne ist ein Stern und besteht aus heißem Gas.'],
+  ])('sets isEnglish to %s for "%s"', (expectedResult, text) => {
+    expect(parseDocument(text, 'note').isEnglish).toBe(expectedResult);
+  });
+});

@@ -1,0 +1,33 @@
+import type { SourceKind } from '@riffle/domain';
+
+import { analyzeDocument, findCandidates } from '../src/generation/candidates/find-candidates';
+import { writeQuestions } from '../src/generation/questions/write-questions';
+import { parseDocument } from '../src/generation/structure/parse-document';
+import { createConceptKeyResolver } from '../src/generation/text/abbreviations';
+import type { GeneratedCard } from '../src/generation/types';
+
+export function buildGeneratedCard(overrides: Partial<GeneratedCard> = {}): GeneratedCard {
+  return {
+    type: 'flash',
+    prompt: 'What does a lever multiply?',
+    options: [],
+    correctIndex: null,
+    answer: 'Force',
+    explanation: null,
+    concept: 'lever',
+    excerpt: 'A lever multiplies force.',
+    ...overrides,
+  };
+}
+
+/** Returns concept, prompt and answer of the first question of each fact that `rule` finds. */
+export function listQuestions(text: string, rule: string, kind: SourceKind = 'note'): string[][] {
+  const material = analyzeDocument(parseDocument(text, kind), createConceptKeyResolver(text));
+  return findCandidates(material)
+    .filter((candidate) => candidate.rule === rule)
+    .flatMap(({ concept, fact }) =>
+      writeQuestions(fact, material.isEnglish)
+        .slice(0, 1)
+        .map(({ prompt, answer }) => [concept, prompt, answer]),
+    );
+}
