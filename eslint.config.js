@@ -42,6 +42,10 @@ const iteratorHelperCall = {
   message: 'Hermes has no iterator helpers: spread the iterator into an array first.',
 };
 
+const dateFnsIndexImport = {
+  name: 'date-fns',
+  message: "The index bundles every function: import from 'date-fns/<function>'.",
+};
 const paperImport = { name: 'react-native-paper', message: 'Use components/ui.' };
 const serviceImport = {
   group: ['@/services/*'],
@@ -72,6 +76,7 @@ module.exports = defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-restricted-paths': ['error', { zones: [...layerZones, toolingZone] }],
       'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
+      'no-restricted-imports': ['error', dateFnsIndexImport],
       'no-restricted-properties': ['error', ...propertiesMissingInHermes],
       'no-restricted-syntax': ['error', iteratorHelperCall],
     },

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
 import type { TFunction } from 'i18next';
 
 import type { Schemas } from '@/services/api/types';

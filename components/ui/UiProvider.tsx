@@ -1,18 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { configureFonts, MD3DarkTheme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider } from 'react-native-paper';
 
 import { colors, fontFamilies } from '@/constants/theme';
 
 import { ConfirmationProvider } from './ConfirmationProvider';
 import { ToastProvider } from './ToastProvider';
 
+// Paper's Babel plugin has no mapping for `MD3DarkTheme`: importing it bundles the whole library.
 const paperTheme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.body } }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     background: colors.background,
