@@ -18,7 +18,7 @@ const { result } = concurrently(
       env: { EXPO_PUBLIC_DEV_API_PORT: apiPort },
     },
   ],
-  { raw: true, killOthersOn: ['failure', 'success'] },
+  { raw: true, killOthersOn: ['failure', 'success'], successCondition: 'first' },
 );
 
 result.catch(() => {

@@ -12,10 +12,11 @@ function createResettableStore<State>(
 }
 
 /** Stands in for zustand's `create`, in its plain and its curried form. */
-export function create<State>(initializer?: Zustand.StateCreator<State>): unknown {
+function createStoreHook<State>(initializer?: Zustand.StateCreator<State>): unknown {
   return initializer ? createResettableStore(initializer) : createResettableStore;
 }
 
+export { createStoreHook as create };
 export const { createStore, useStore } = zustand;
 
 /** Returns every module-level store to its initial state, so that tests stay independent. */

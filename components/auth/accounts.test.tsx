@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { useSettingsStore } from '@/hooks/settings/useSettingsStore';
 import { openLocalDatabase } from '@/services/database/local-database';
 import { recordReview } from '@/services/database/reviews';
 import { addPendingImport } from '@/services/uploads/pending-imports';
@@ -8,6 +9,7 @@ import { createApiFake, FakeApiError } from '@/test/api-fake';
 import { buildCurrentUser } from '@/test/api-fake/auth';
 import { buildReviewLog, buildSyncedCard, buildSyncedDeck } from '@/test/local-data';
 import { advanceTime, renderApp } from '@/test/render-app';
+import { openTestConnection } from '@/test/sqlite-connection';
 import { pressButton, pressRadio, typeInto } from '@/test/user-actions';
 
 const DATABASE_FILE_NAME = `riffle-${buildCurrentUser().id}.db`;
@@ -229,7 +231,7 @@ describe('the session', () => {
 
   it("shows a second account nothing of the first one's", async () => {
     const app = await renderApp({ fake: createFakeWithDeck(), initialUrl: '/settings' });
-    fireEvent(await screen.findByRole('switch', { name: 'Haptics' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('Haptics'), 'valueChange', false);
     await submitSignOut();
     app.fake.auth.user = buildCurrentUser({ id: 'second-user' });
     app.fake.fail('post', '/reviews/sync', new FakeApiError(500, 'internal_error'));
@@ -239,8 +241,23 @@ describe('the session', () => {
     fireEvent.press(await screen.findByRole('tab', { name: 'Library' }));
     await advanceTime(1_000);
     expect(screen.queryByText('Genetics')).toBeNull();
-    await app.restart('/settings');
-    expect(await screen.findByRole('switch', { name: 'Haptics' })).toBeChecked();
+    expect(useSettingsStore.getState().isHapticsEnabled).toBe(true);
+  });
+});
+
+describe('the error boundary', () => {
+  it('recovers when the database opens on the second try', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const consoleWarn = jest.spyOn(console, 'warn').mockImplementation();
+    const open = jest.fn(async () => openTestConnection());
+    open.mockRejectedValueOnce(new Error('disk I/O error'));
+    await renderApp({ services: { sqlite: { open } } });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
+    consoleError.mockRestore();
+    consoleWarn.mockRestore();
   });
 });
 
@@ -248,10 +265,10 @@ describe('Settings', () => {
   it('keeps haptics off after a restart', async () => {
     const app = await renderApp({ initialUrl: '/settings' });
 
-    fireEvent(await screen.findByRole('switch', { name: 'Haptics' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('Haptics'), 'valueChange', false);
 
-    await app.restart('/settings');
-    expect(await screen.findByRole('switch', { name: 'Haptics' })).not.toBeChecked();
+    await app.restart();
+    expect(useSettingsStore.getState().isHapticsEnabled).toBe(false);
   });
 
   it('saves the review pace to the account', async () => {

@@ -7,7 +7,8 @@ import { Icon } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useAbout } from '@/hooks/auth/useAbout';
 
-import { SettingsRow, SettingsSection } from './SettingsRow';
+import { IconRow } from './IconRow';
+import { SettingsSection } from './SettingsSection';
 
 const LINKS = [
   { name: 'terms', icon: 'document' },
@@ -27,7 +28,7 @@ export function AboutSection(): ReactElement {
         const url = about?.[`${name}Url`];
         if (!url) return null;
         return (
-          <SettingsRow
+          <IconRow
             key={name}
             icon={icon}
             title={t(`settings.about.${name}`)}
@@ -37,7 +38,7 @@ export function AboutSection(): ReactElement {
           />
         );
       })}
-      <SettingsRow
+      <IconRow
         icon="info"
         title={t('settings.about.version')}
         value={Constants.expoConfig?.version}

@@ -8,7 +8,8 @@ import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useSignOut } from '@/hooks/auth/useSignOut';
 import { type UnsentWork, useCountUnsentWork } from '@/hooks/settings/useCountUnsentWork';
 
-import { SettingsRow, SettingsSection } from './SettingsRow';
+import { IconRow } from './IconRow';
+import { SettingsSection } from './SettingsSection';
 
 function SignOutRow(): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +41,7 @@ function SignOutRow(): ReactElement {
   }
 
   return (
-    <SettingsRow
+    <IconRow
       icon="logout"
       title={t('settings.signOut.action')}
       hasChevron={false}
@@ -59,14 +60,14 @@ export function AccountSection(): ReactElement {
   return (
     <SettingsSection title={t('settings.sections.account')}>
       {signInMethod === 'password' && (
-        <SettingsRow
+        <IconRow
           icon="key"
           title={t('settings.changePassword.title')}
           onPress={() => router.push('/settings/password')}
         />
       )}
       <SignOutRow />
-      <SettingsRow
+      <IconRow
         icon="trash"
         title={t('settings.deleteAccount.title')}
         titleColor={colors.danger}

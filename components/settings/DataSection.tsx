@@ -10,7 +10,8 @@ import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { getErrorMessage } from '@/i18n/error-message';
 
-import { SettingsRow, SettingsSection } from './SettingsRow';
+import { IconRow } from './IconRow';
+import { SettingsSection } from './SettingsSection';
 
 function describeSyncStatus(t: TFunction, status: SyncStatus, now: Date): string {
   const { error, unsentReviewCount: count, lastSyncedAt } = status;
@@ -27,7 +28,7 @@ function SyncRow(): ReactElement {
   const status = useSyncStatus();
 
   return (
-    <SettingsRow
+    <IconRow
       icon="sync"
       title={t('settings.sync.title')}
       subtitle={describeSyncStatus(t, status, clock.now())}
@@ -52,7 +53,7 @@ export function DataSection(): ReactElement {
   return (
     <SettingsSection title={t('settings.sections.data')}>
       <SyncRow />
-      <SettingsRow
+      <IconRow
         icon="download"
         title={t('settings.export.title')}
         subtitle={t('settings.export.description')}

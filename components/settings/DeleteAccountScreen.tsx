@@ -14,7 +14,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useDeleteAccount } from '@/hooks/settings/useDeleteAccount';
 
-import { SettingsRow } from './SettingsRow';
+import { IconRow } from './IconRow';
 
 const passwordFormSchema = z.object({ password: passwordSchema });
 
@@ -65,7 +65,7 @@ export function DeleteAccountScreen(): ReactElement {
       />
       <RowGroup>
         {CONSEQUENCES.map(({ name, icon }) => (
-          <SettingsRow key={name} icon={icon} title={t(`settings.deleteAccount.${name}`)} />
+          <IconRow key={name} icon={icon} title={t(`settings.deleteAccount.${name}`)} />
         ))}
       </RowGroup>
       {signInMethod === 'password' ? (

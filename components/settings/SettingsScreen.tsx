@@ -11,7 +11,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { DataSection } from './DataSection';
-import { SettingsRow, SettingsSection } from './SettingsRow';
+import { IconRow } from './IconRow';
+import { SettingsSection } from './SettingsSection';
 import { StudySection } from './StudySection';
 
 function ProfileRow(): ReactElement {
@@ -42,7 +43,7 @@ export function SettingsScreen(): ReactElement {
       <StudySection />
       <SettingsSection title={t('settings.sections.privacy')}>
         <ProgressVisibilityRow />
-        <SettingsRow
+        <IconRow
           icon="block"
           title={t('settings.blockedPeople.title')}
           onPress={() => router.push('/settings/blocked')}

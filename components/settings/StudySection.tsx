@@ -8,7 +8,8 @@ import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useUpdateCurrentUser } from '@/hooks/auth/useUpdateCurrentUser';
 import { useSettingsStore } from '@/hooks/settings/useSettingsStore';
 
-import { SettingsRow, SettingsSection } from './SettingsRow';
+import { IconRow } from './IconRow';
+import { SettingsSection } from './SettingsSection';
 
 function ReviewPaceRow(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ function ReviewPaceRow(): ReactElement {
 
   return (
     <>
-      <SettingsRow
+      <IconRow
         icon="speed"
         title={t('settings.reviewPace.title')}
         value={t(`settings.reviewPace.${reviewPace}`)}
@@ -49,14 +50,14 @@ export function StudySection(): ReactElement {
 
   return (
     <SettingsSection title={t('settings.sections.study')}>
-      <SettingsRow
+      <IconRow
         icon="bell"
         title={t('settings.reminders.title')}
         value={t(hasReminders ? 'settings.reminders.on' : 'settings.reminders.off')}
         onPress={() => router.push('/settings/reminders')}
       />
       <ReviewPaceRow />
-      <SettingsRow
+      <IconRow
         icon="vibration"
         title={t('settings.haptics')}
         trailing={

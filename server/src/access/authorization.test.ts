@@ -87,7 +87,11 @@ const INPUTS = {
   createReport: { targetKind: 'message', targetId: ids.message, reason: 'spam' },
   createSource: { kind: 'note', text: SAMPLE_NOTE, deckId: ids.deck },
   followUser: { followeeId: user.id },
-  importCardFile: { id: randomUUID(), deck: { deckId: ids.deck }, file: { text: 'front\tback' } },
+  importCardFile: {
+    id: randomUUID(),
+    deck: { deckId: ids.deck },
+    file: { text: 'Ion\tcharged atom' },
+  },
   inviteToGroup: { handle: stranger.handle },
   listCards: { deckId: ids.deck },
   listFollows: { kind: 'followers' },

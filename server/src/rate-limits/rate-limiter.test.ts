@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { createDirectChat, sendText } from '../../test/chat-factories';
 import { createTestUser } from '../../test/factories';
+import { SAMPLE_NOTE } from '../../test/sample-files';
 import { startTestServer } from '../../test/test-server';
 import { hashSecret } from '../auth/secrets';
 import { connectDatabase } from '../database/client';
+import { RATE_LIMITS } from './limits';
 import { consumeRateLimit } from './rate-limiter';
 
 const server = await startTestServer();
@@ -52,6 +55,25 @@ describe('the sign-in limit', () => {
     const response = await signIn(proxiedServer, 'b@example.com', { forwardedFor: '192.0.2.2' });
 
     expect(response.status).toBe(401);
+  });
+});
+
+describe("a user's limit", () => {
+  const note = { kind: 'note', deckTitle: 'Geology', text: SAMPLE_NOTE };
+
+  it.each([
+    ['message', (chat) => sendText(chat, 'Hello')],
+    ['search', ({ sender }) => sender.api.get('/people').query({ query: 'ann' })],
+    ['import', ({ sender }) => sender.api.post('/sources').send(note)],
+  ])('refuses the next %s once it is used up', async (limitName, sendRequest) => {
+    const chat = await createDirectChat(server);
+    await repeatAction(RATE_LIMITS[limitName].points, () =>
+      consumeRateLimit(server.context, limitName, chat.sender.id),
+    );
+
+    const response = await sendRequest(chat);
+
+    expect(response.status).toBe(429);
   });
 });
 
