@@ -4,7 +4,12 @@ import type { Schemas } from '@/services/api/types';
 import { createApiFake, FakeApiError, type ApiFake } from '@/test/api-fake';
 import { buildPersonProgress, buildProfile } from '@/test/api-fake/people';
 import { createTestPickers } from '@/test/capture-services';
-import { buildDailySummary, buildSyncedCard, buildSyncedDeck } from '@/test/local-data';
+import {
+  buildDailySummary,
+  buildSyncedCard,
+  buildSyncedDeck,
+  buildSyncedReviewState,
+} from '@/test/local-data';
 import { advanceTime, renderApp, type RenderedApp } from '@/test/render-app';
 import { pressButton, typeInto } from '@/test/user-actions';
 
@@ -109,6 +114,29 @@ describe('People', () => {
 
     expect(await screen.findByText("This profile isn't available.")).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Follow back: Jonas' })).toBeOnTheScreen();
+  });
+});
+
+describe("the feed's caught-up page", () => {
+  it('names the nearest friend ahead', async () => {
+    const fake = createApiFake();
+    const card = buildSyncedCard();
+    fake.study.decks.push(buildSyncedDeck({ ownerId: fake.auth.user.id }));
+    fake.study.cards.push(card);
+    fake.study.reviewStates.push(
+      buildSyncedReviewState({ cardId: card.id, dueAt: Date.UTC(2027, 1) }),
+    );
+    fake.people.ranking = [
+      { person: jonas, weeklyXp: 1_240, rank: 1 },
+      { person: buildProfile({ id: fake.auth.user.id }), weeklyXp: 1_200, rank: 2 },
+    ];
+    await openApp('/', fake);
+
+    fireEvent(await screen.findByTestId('feed-pager'), 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 600 } },
+    });
+
+    expect(await screen.findByText('Jonas is 40 XP ahead of you this week')).toBeOnTheScreen();
   });
 });
 
