@@ -21,9 +21,11 @@ export function Countdown({ deadlineAt }: { deadlineAt: string }): ReactElement 
         strokeWidth={4}
         color={count <= WARNING_SECONDS ? colors.danger : colors.accent}
       >
-        <Text variant="heading" allowFontScaling={false}>
-          {count}
-        </Text>
+        <View aria-hidden>
+          <Text variant="heading" allowFontScaling={false}>
+            {count}
+          </Text>
+        </View>
       </ProgressRing>
     </View>
   );

@@ -37,7 +37,7 @@ function WinnerPanel({ session }: Props): ReactElement {
   function listPodiumEntries(): PodiumEntry[] {
     return session.scores.flatMap(({ userId: scorerId, rank, correctCount }) => {
       const person = findPerson(session, scorerId);
-      if (!person || correctCount === 0) return [];
+      if (!person) return [];
       const name = getParticipantName(t, session, scorerId, userId);
       return [{ person, name, rank, score: t('live.results.correctCount', { correctCount }) }];
     });

@@ -66,7 +66,7 @@ describe('banner', () => {
 
   it('disappears when the session ends', async () => {
     const { fake } = await renderApp({ fake: createLiveFake(), initialUrl: '/progress' });
-    await screen.findByText('Bio 101 crew is live');
+    await screen.findByText('Live: Bio 101 crew');
 
     fake.realtime.publishEvent({
       type: 'advance',
@@ -75,7 +75,7 @@ describe('banner', () => {
     });
 
     await advanceTime(10);
-    expect(screen.queryByText('Bio 101 crew is live')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Live: Bio 101 crew')).not.toBeOnTheScreen();
   });
 });
 

@@ -72,7 +72,7 @@ test('joining', async ({ openApp }) => {
   const page = await openApp(jonas, '/friends?section=chats');
   const id = await openLobby(maya, groupId, deckId);
   const { sendCommand } = createSessionApi(id);
-  await expect(page.getByText('Bio 101 crew is live')).toBeVisible();
+  await expect(page.getByText('Live: Bio 101 crew')).toBeVisible();
   await captureScreen(page, 'banner');
 
   await sendCommand(maya, 'join');

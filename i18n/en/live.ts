@@ -14,7 +14,7 @@ export const liveMessages = {
     emptyTitle: 'Share a deck first',
     emptyMessage: "A live session uses the cards of one of the group's shared decks.",
   },
-  banner: { title: '{{groupName}} is live', join: 'Join', dismiss: 'Not now' },
+  banner: { title: 'Live: {{groupName}}', join: 'Join', dismiss: 'Not now' },
   lobby: {
     summary: '{{groupName}} · {{cardCount}}',
     rules: 'Everyone gets the same card and {{seconds}} seconds to answer.',
