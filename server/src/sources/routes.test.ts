@@ -276,6 +276,17 @@ describe('processing', () => {
     expect(source.unreadablePageNumbers).toHaveLength(1);
   });
 
+  it('names unclear speech as the cause when a raw transcript yields no cards', async () => {
+    const cues = [{ startSeconds: 0, endSeconds: 30, text: 'eyes belts in the '.repeat(20) }];
+    vi.spyOn(processor, 'transcribeRecording').mockResolvedValue({ cues, rejectedWordCount: 0 });
+    vi.spyOn(processor, 'generateCards').mockResolvedValue([]);
+    const mediaKeys = [await uploadFile(user, buildSilentRecording(1))];
+
+    const source = await importSource(server, user, { kind: 'audio', mediaKeys });
+
+    expect(source.failureCode).toBe('speech_unclear');
+  });
+
   it('adds up the parts of a recording', async () => {
     const mediaKey = await uploadFile(user, buildSilentRecording(1));
 

@@ -1,15 +1,19 @@
+import type { SourceKind } from '@riffle/domain';
+
 import type { ServerContext } from '../../context';
-import { ExtractionError } from '../../extraction/extraction-error';
+import { ExtractionError, type FailureCode } from '../../extraction/extraction-error';
 import { generateValidCards } from '../../generation/generate-valid-cards';
 import { GenerationError } from '../../generation/generation-error';
 import { getSourceText, type SourceSummary } from '../queries';
 import type { LocatedCard } from '../save-cards';
 import { locateExcerpt } from '../source-text';
 
-const FAILURE_CODE_BY_GENERATION_CODE = {
-  insufficient_cards: 'generation_failed',
-  model_unavailable: 'generator_unavailable',
-} as const;
+function getFailureCode(error: GenerationError, kind: SourceKind, text: string): FailureCode {
+  if (error.code === 'model_unavailable') return 'generator_unavailable';
+  // PocketSphinx writes no punctuation. Its transcript lacks sound sentences rather than facts.
+  const isRawTranscript = kind === 'audio' && !/[.?!。]$/m.test(text);
+  return isRawTranscript ? 'speech_unclear' : 'generation_failed';
+}
 
 /** Generates cards from the source's stored text, each with the page or time of its excerpt. */
 export async function generateLocatedCards(
@@ -23,6 +27,6 @@ export async function generateLocatedCards(
     return cards.map((card) => ({ ...card, ...locateExcerpt(content, card.excerpt) }));
   } catch (error) {
     if (!(error instanceof GenerationError)) throw error;
-    throw new ExtractionError(FAILURE_CODE_BY_GENERATION_CODE[error.code], error.message);
+    throw new ExtractionError(getFailureCode(error, kind, content.text), error.message);
   }
 }
