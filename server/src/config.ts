@@ -5,6 +5,7 @@ import { contentSettingsShape } from './extraction/settings';
 
 const configSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'Expected a PostgreSQL address' }),
+  HOST: z.string().min(1).optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   SERVER_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   MEDIA_DIRECTORY: z.string().min(1).default('media'),

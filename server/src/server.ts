@@ -35,7 +35,7 @@ export async function startServer(
   const api =
     config.SERVER_ROLE === 'worker'
       ? undefined
-      : await startHttpServer(createApp(context, middleware), config.PORT);
+      : await startHttpServer(createApp(context, middleware), config.PORT, config.HOST);
   const realtime = api && (await startRealtimeServer(context, api.httpServer));
   context.logger.info({ role: config.SERVER_ROLE, port: api?.port }, 'Started');
 

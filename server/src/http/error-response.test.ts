@@ -1,6 +1,10 @@
-import { expect, it } from 'vitest';
+import { Readable } from 'node:stream';
+
+import { expect, it, vi } from 'vitest';
 
 import { createTestUser } from '../../test/factories';
+import { buildBlankImage } from '../../test/sample-files';
+import { uploadFile } from '../../test/source-factories';
 import { startTestServer } from '../../test/test-server';
 
 const server = await startTestServer();
@@ -28,4 +32,20 @@ it('answers an unknown route with 404', async () => {
   const response = await user.api.get('/unknown');
 
   expect([response.status, response.body.code]).toEqual([404, 'not_found']);
+});
+
+it('logs an error that follows the first bytes of a response', async () => {
+  const { storage, logger } = server.context;
+  const mediaKey = await uploadFile(user, await buildBlankImage());
+  const error = new Error('The disk failed');
+  async function* readOneChunk() {
+    yield 'chunk';
+    throw error;
+  }
+  vi.spyOn(storage, 'getStream').mockResolvedValueOnce(Readable.from(readOneChunk()));
+  const logWarning = vi.spyOn(logger, 'warn');
+
+  await expect(user.api.get(`/media/${mediaKey}/content`)).rejects.toThrow();
+
+  expect(logWarning.mock.lastCall[0].err).toBe(error);
 });

@@ -48,12 +48,15 @@ export function handleUnknownRoute(request: Request): never {
   throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
 }
 
+/** Express recognises an error handler by its four parameters. */
 export function handleExpressError(
   error: unknown,
   request: Request,
   response: Response,
-  next: NextFunction,
+  _next: NextFunction,
 ): void {
-  if (response.headersSent) next(error);
-  else sendError(error, request, response);
+  if (!response.headersSent) return sendError(error, request, response);
+  // Express's own handler would print the whole error, with a failed query's parameters.
+  getServerContext(request).logger.warn({ err: error, path: request.path }, 'Response failed');
+  if (!response.writableEnded) response.destroy();
 }

@@ -13,8 +13,9 @@ interface RunningHttpServer {
 export async function startHttpServer(
   listener: RequestListener,
   port: number,
+  host?: string,
 ): Promise<RunningHttpServer> {
-  const httpServer = createServer(listener).listen(port);
+  const httpServer = createServer(listener).listen(port, host);
   await once(httpServer, 'listening');
 
   async function stopHttpServer(): Promise<void> {

@@ -46,8 +46,7 @@ async function detectAudioType(filePath: string): Promise<string> {
   throw new ApiError('file_unsupported', `Expected a recording, received ${contentType}`);
 }
 
-/** Moves a complete upload into the media storage and starts the sources that wait for it. */
-async function finishUpload(context: ServerContext, mediaKey: string): Promise<void> {
+async function storeUpload(context: ServerContext, mediaKey: string): Promise<void> {
   const filePath = getPartialFilePath(context.config, mediaKey);
   const contentType = await detectAudioType(filePath).catch(async (error: unknown) => {
     if (error instanceof ApiError) await discardUpload(context, mediaKey);
@@ -58,6 +57,10 @@ async function finishUpload(context: ServerContext, mediaKey: string): Promise<v
     .update(media)
     .set({ contentType, isStored: true, receivedByteCount: media.byteCount })
     .where(eq(media.mediaKey, mediaKey));
+}
+
+/** Starts the sources that wait for a stored upload. Repeatable, since a crash can precede it. */
+async function finishUpload(context: ServerContext, mediaKey: string): Promise<void> {
   await startUploadedSources(context, mediaKey);
   await removePartialFile(context.config, mediaKey);
 }
@@ -108,6 +111,7 @@ function createTusServer(context: ServerContext): TusServer {
       return {};
     },
     async onUploadFinish(_request, upload) {
+      await storeUpload(context, upload.id);
       await finishUpload(context, upload.id);
       return {};
     },
@@ -138,8 +142,9 @@ export function createResumableUploadHandlers(
       if (!file.isStored) {
         const isWhole = (await recordProgress(context, file)) === file.byteCount;
         if (!isWhole) return tusServer.handle(request, response);
-        await finishUpload(context, file.mediaKey);
+        await storeUpload(context, file.mediaKey);
       }
+      await finishUpload(context, file.mediaKey);
       const length = String(file.byteCount);
       response.set({ 'Tus-Resumable': '1.0.0', 'Upload-Offset': length, 'Upload-Length': length });
       response.set('Cache-Control', 'no-store').end();

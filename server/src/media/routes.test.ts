@@ -14,6 +14,7 @@ import { startTestServer } from '../../test/test-server';
 import { users } from '../users/tables';
 import { mediaCleanupHandler } from './cleanup';
 import { getPartialFilePath } from './partial-files';
+import { media } from './tables';
 
 const server = await startTestServer({ adapters: { contentProcessor: fakeContentProcessor } });
 const { storage, database, config, jobs } = server.context;
@@ -193,6 +194,16 @@ describe('resumable uploads', () => {
     const { id } = await postSource(user, { kind: 'audio', mediaKeys: [mediaKey] });
 
     await sendChunk(mediaKey, 0, RECORDING);
+
+    expect((await getSource(user, id)).status).toBe('extracting');
+  });
+
+  it('starts a waiting source whose server stopped right after storing the upload', async () => {
+    const mediaKey = await createUpload();
+    const { id } = await postSource(user, { kind: 'audio', mediaKeys: [mediaKey] });
+    await database.update(media).set({ isStored: true }).where(eq(media.mediaKey, mediaKey));
+
+    await getUploadOffset(mediaKey);
 
     expect((await getSource(user, id)).status).toBe('extracting');
   });

@@ -3,10 +3,16 @@ import { REVIEW_PACES, SIGN_IN_METHODS, VISIBILITIES } from '@riffle/domain';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
 
+const MAX_OFFSET_MINUTES = 14 * 60;
+
+// `tzOffset` does not return NaN for every unknown name: it also takes "+99" and "__proto__".
 export const timezoneSchema = z
   .string()
   .max(64)
-  .refine((timezone) => !Number.isNaN(tzOffset(timezone, new Date())), 'Unknown time zone');
+  .refine(
+    (timezone) => Math.abs(tzOffset(timezone, new Date())) <= MAX_OFFSET_MINUTES,
+    'Unknown time zone',
+  );
 
 /** The caller's own account. It holds the e-mail address, so it is never sent to anyone else. */
 export const userSchema = z
