@@ -104,6 +104,9 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** The limit of system text scaling in bars, tags and charts, which cannot wrap or scroll. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
+
 export const motion = {
   pressedScale: 0.97,
   spring: { damping: 26, stiffness: 380, mass: 0.8 },

@@ -8,6 +8,7 @@ import { createDeviceServices } from '@/services/device/create-device-services';
 
 import { addFeedPagingInput } from './feed-paging-input';
 import { renderPhoneFrame, shouldRenderPhoneFrame } from './phone-frame';
+import { addPreviewFontScale } from './preview-font-scale';
 import { createPreviewServices } from './preview-services';
 
 /** The dev server runs on the machine that serves this bundle. */
@@ -24,5 +25,6 @@ if (Platform.OS !== 'web') {
   // The end-to-end tests store the address, so that one export serves any server port.
   const apiUrl = localStorage.getItem('preview.apiUrl') ?? getDevApiUrl(location.hostname);
   addFeedPagingInput();
+  addPreviewFontScale();
   registerApp(createPreviewServices(apiUrl));
 }

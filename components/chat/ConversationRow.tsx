@@ -3,8 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { CountBadge, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { CountBadge, Text, useIsLargeText } from '@/components/ui';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import type { Schemas } from '@/services/api/types';
@@ -21,6 +21,7 @@ export function ConversationRow({ conversation, title, leading }: Props): ReactE
   const { t } = useTranslation();
   const { userId } = useAccount();
   const { clock } = useServices();
+  const lineCount = useIsLargeText() ? 2 : 1;
   const { id, lastMessage, unreadCount } = conversation;
   const preview = getConversationPreview(t, conversation, userId);
   const time = lastMessage && formatListTime(t, Date.parse(lastMessage.sentAt), clock.now());
@@ -36,10 +37,14 @@ export function ConversationRow({ conversation, title, leading }: Props): ReactE
       {leading}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="bodyStrong" numberOfLines={1} isUserContent style={styles.text}>
+          <Text variant="bodyStrong" numberOfLines={lineCount} isUserContent style={styles.text}>
             {title}
           </Text>
-          <Text variant="caption" color={colors.textSecondary}>
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {time}
           </Text>
         </View>
@@ -47,7 +52,7 @@ export function ConversationRow({ conversation, title, leading }: Props): ReactE
           <Text
             variant="caption"
             color={unreadCount > 0 ? colors.textPrimary : colors.textSecondary}
-            numberOfLines={1}
+            numberOfLines={lineCount}
             isUserContent
             style={styles.text}
           >

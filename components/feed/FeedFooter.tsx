@@ -10,14 +10,13 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon, PressableScale, Tag, Text, TextButton } from '@/components/ui';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { selectPage, useFeedContext, useFeedState } from '@/hooks/feed/useFeedContext';
 import { useSettingsStore } from '@/hooks/settings/useSettingsStore';
 import type { FeedState } from '@/services/feed/feed-page';
 
 import { UnsentIndicator } from './UnsentIndicator';
 
-const MAX_FONT_SCALE = 1.3;
 const HINT_BOUNCE_DISTANCE = 4;
 const HINT_BOUNCE_COUNT = 12;
 
@@ -88,7 +87,7 @@ function NextButton({ onNext, onPrevious }: Props): ReactElement | null {
             variant="caption"
             color={colors.textSecondary}
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.label}
           >
             {label}

@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flame, ProgressBar, ProgressRing, Skeleton, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { useStudyTotals } from '@/hooks/sync/useStudyTotals';
 
-/** The header shares one row, and larger text would take the room of the card. */
-const MAX_FONT_SCALE = 1.3;
 const RING_SIZE = 38;
 
 function StreakStatus({
@@ -32,10 +30,14 @@ function StreakStatus({
         <Flame size={18} color={isActive ? colors.accent : colors.textSecondary} />
       </ProgressRing>
       <View>
-        <Text variant="subheading" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="subheading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('feed.header.streak', { count: streakDays })}
         </Text>
-        <Text variant="micro" color={colors.textSecondary} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text
+          variant="micro"
+          color={colors.textSecondary}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t('feed.header.today', counts)}
         </Text>
       </View>
@@ -49,7 +51,7 @@ function LevelStatus({ totalXp }: { totalXp: number }): ReactElement {
   return (
     <View accessible style={styles.level}>
       <View style={styles.levelLabels}>
-        <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="captionStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('feed.header.level', { level })}
         </Text>
         <Text
@@ -57,7 +59,7 @@ function LevelStatus({ totalXp }: { totalXp: number }): ReactElement {
           color={colors.textSecondary}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           style={styles.xp}
         >
           {t('feed.header.xp', { xp: totalXp, nextLevelXp })}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { Icon, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 
 /** From left to right: the second, first and third entry. */
 const STEP_ENTRY_INDEXES = [1, 0, 2];
@@ -31,10 +31,20 @@ function PodiumStep({ entry, rank }: StepProps): ReactElement {
       {entry ? (
         <>
           <PersonAvatar person={entry.person} size={avatarSize} />
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.name}
+          >
             {entry.name}
           </Text>
-          <Text variant="caption" color={colors.textSecondary} align="center">
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {entry.score}
           </Text>
         </>

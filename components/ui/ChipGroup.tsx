@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 
 import { PressableScale } from './PressableScale';
 import type { SelectionProps } from './selection';
@@ -37,11 +37,19 @@ export function ChipGroup<Value extends string>({
             onPress={() => onChange(optionValue)}
             style={[styles.chip, isSelected && styles.selectedChip]}
           >
-            <Text variant="captionStrong" color={isSelected ? colors.onPrimary : undefined}>
+            <Text
+              variant="captionStrong"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              color={isSelected ? colors.onPrimary : undefined}
+            >
               {label}
             </Text>
             {count > 0 && (
-              <Text variant="captionStrong" color={isSelected ? colors.onPrimary : countColor}>
+              <Text
+                variant="captionStrong"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                color={isSelected ? colors.onPrimary : countColor}
+              >
                 {count.toLocaleString()}
               </Text>
             )}

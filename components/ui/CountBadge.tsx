@@ -5,11 +5,12 @@ import { Badge } from 'react-native-paper';
 import { colors, typography } from '@/constants/theme';
 
 const MAX_DISPLAYED_COUNT = 99;
+const SIZE = 24;
 
 export function CountBadge({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
-    <Badge size={24} style={styles.badge}>
+    <Badge size={SIZE} allowFontScaling={false} style={styles.badge}>
       {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
     </Badge>
   );
@@ -19,6 +20,7 @@ const styles = StyleSheet.create({
   badge: {
     alignSelf: 'center',
     paddingHorizontal: 7,
+    lineHeight: SIZE,
     backgroundColor: colors.primary,
     color: colors.onPrimary,
     fontFamily: typography.captionStrong.fontFamily,

@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { typography } from '@/constants/theme';
 
-import { Text, type TextVariant } from './Text';
+import { getMaxFontScale, Text, type TextVariant } from './Text';
 
 /** Words of scripts that may not break between letters. */
 const WORD_PATTERN = /[A-Za-z\u00C0-\u052F]+/g;
@@ -18,7 +18,7 @@ interface Props extends ComponentProps<typeof Text> {
 
 /** A user's title, set smaller where its longest word would otherwise break across lines. */
 export function FittedTitle({ variant, children, ...textProps }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const { fontSize, lineHeight } = typography[variant];
   const wordLengths = children.match(WORD_PATTERN)?.map((word) => word.length) ?? [];

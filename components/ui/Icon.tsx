@@ -1,6 +1,6 @@
 import { SymbolView } from 'expo-symbols';
 import type { ReactElement } from 'react';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { materialSymbolFont } from '@/constants/fonts';
 import { colors } from '@/constants/theme';
@@ -19,9 +19,9 @@ const SF_SYMBOL_SCALE = 0.84;
 
 /** A decorative glyph: the enclosing control provides the accessibility label. */
 export function Icon({ name, size = 22, color = colors.textPrimary }: Props): ReactElement {
+  const { fontScale } = useWindowDimensions();
   // Material Symbols are drawn as text, which the system font scale would enlarge past `size`.
-  const symbolSize =
-    Platform.OS === 'ios' ? size * SF_SYMBOL_SCALE : size / PixelRatio.getFontScale();
+  const symbolSize = Platform.OS === 'ios' ? size * SF_SYMBOL_SCALE : size / fontScale;
   const frame = { width: size, height: size };
   return (
     <View aria-hidden style={[styles.frame, frame]}>

@@ -5,6 +5,9 @@ import { colors, sizes, spacing } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text, type TextVariant } from './Text';
+import { useIsLargeText } from './useIsLargeText';
+
+const MAX_LINE_COUNT = 3;
 
 interface Props {
   title: ReactNode;
@@ -35,28 +38,42 @@ export function Row({
   isSelected,
   accessibilityLabel,
 }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
+  const numberOfLines = isLargeText ? undefined : MAX_LINE_COUNT;
+  const valueContent =
+    typeof value === 'string' ? (
+      <Text
+        color={colors.textSecondary}
+        numberOfLines={isLargeText ? undefined : 1}
+        style={!isLargeText && styles.value}
+      >
+        {value}
+      </Text>
+    ) : (
+      value
+    );
   const content = (
     <>
       {leading}
       <View style={styles.text}>
-        <Text variant={titleVariant} color={titleColor} numberOfLines={3} isUserContent>
+        <Text variant={titleVariant} color={titleColor} numberOfLines={numberOfLines} isUserContent>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" color={colors.textSecondary} numberOfLines={3} isUserContent>
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            numberOfLines={numberOfLines}
+            isUserContent
+          >
             {subtitle}
           </Text>
         )}
+        {isLargeText && Boolean(value) && <View style={styles.stackedValue}>{valueContent}</View>}
       </View>
-      {typeof value === 'string' ? (
-        <Text color={colors.textSecondary} numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : (
-        value
-      )}
+      {!isLargeText && valueContent}
       {isSelected && <Icon name="checkCircle" color={colors.primary} />}
-      {hasChevron && <Icon name="chevronRight" color={colors.textSecondary} />}
+      {hasChevron && !isLargeText && <Icon name="chevronRight" color={colors.textSecondary} />}
     </>
   );
   const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
@@ -98,6 +115,7 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.55 },
   text: { flex: 1, gap: 1 },
   value: { maxWidth: '50%' },
+  stackedValue: { alignItems: 'flex-start' },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

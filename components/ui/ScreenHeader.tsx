@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -41,7 +41,13 @@ export function ScreenHeader({
       <View style={styles.center}>
         {headerContent}
         {title !== undefined && (
-          <Text variant="optionStrong" role="heading" align="center" numberOfLines={1}>
+          <Text
+            variant="optionStrong"
+            role="heading"
+            align="center"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, withOpacity } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing, withOpacity } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import type { IconName } from './icon-symbols';
@@ -31,6 +31,7 @@ export function Tag({
         variant={size === 'small' ? 'microStrong' : 'captionStrong'}
         color={contentColor}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.label}
       >
         {label}

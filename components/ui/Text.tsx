@@ -17,6 +17,10 @@ interface Props extends TextProps {
 /** System text scaling stops at this size, so that a word of a title still fits a line. */
 const MAX_SCALED_FONT_SIZE = 44;
 
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.max(1, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
+}
+
 export function getDirectionStyle(text: string): TextStyle {
   return getWritingDirection(text) === 'rtl' ? styles.rightToLeft : styles.leftToRight;
 }
@@ -38,7 +42,7 @@ export function Text({
   const defaultColor = variant === 'label' ? colors.textSecondary : colors.textPrimary;
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.max(1, MAX_SCALED_FONT_SIZE / typography[variant].fontSize)}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         typography[variant],

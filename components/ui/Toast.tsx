@@ -16,9 +16,10 @@ export interface ToastContent {
   action?: { label: string; onPress: () => void };
 }
 
-const TONE_ICONS = {
-  success: { name: 'checkCircle', color: colors.success },
-  error: { name: 'error', color: colors.danger },
+/** Solid fills, which stand out from the charcoal rows that a toast covers. */
+const TONES = {
+  success: { icon: 'checkCircle', color: colors.success },
+  error: { icon: 'error', color: colors.danger },
 } as const;
 /** Keeps the toast above a screen's footer button. */
 const FOOTER_CLEARANCE = sizes.control + spacing.md;
@@ -30,6 +31,7 @@ interface Props {
 
 export function Toast({ content, onDismiss }: Props): ReactElement {
   const { message, tone, action } = content;
+  const backgroundColor = tone ? TONES[tone].color : colors.textPrimary;
   const bottom = Math.max(useSafeAreaInsets().bottom, spacing.lg) + FOOTER_CLEARANCE;
   const visibleFraction = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
@@ -45,12 +47,15 @@ export function Toast({ content, onDismiss }: Props): ReactElement {
   return (
     <View style={[styles.container, action ? styles.interactive : styles.inert, { bottom }]}>
       <KeyboardStickyView style={styles.sticky}>
-        <Animated.View role="alert" style={[styles.toast, animatedStyle]}>
-          {tone && <Icon {...TONE_ICONS[tone]} />}
-          <Text style={styles.message}>{message}</Text>
+        <Animated.View role="alert" style={[styles.toast, { backgroundColor }, animatedStyle]}>
+          {tone && <Icon name={TONES[tone].icon} color={colors.onPrimary} />}
+          <Text color={colors.onPrimary} style={styles.message}>
+            {message}
+          </Text>
           {action && (
             <TextButton
               label={action.label}
+              color={colors.onPrimary}
               onPress={() => {
                 onDismiss();
                 action.onPress();
@@ -77,9 +82,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.panel,
-    borderWidth: 1,
-    borderColor: colors.track,
-    backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.floating,
   },
   interactive: { pointerEvents: 'box-none' },

@@ -42,4 +42,5 @@ export { UiProvider } from './UiProvider';
 export { useDiscardGuard, useDraftClosing } from './useDiscardGuard';
 export { useErrorToast } from './useErrorToast';
 export { useGoBack } from './useGoBack';
+export { useIsLargeText } from './useIsLargeText';
 export { useRefreshControl } from './useRefreshControl';

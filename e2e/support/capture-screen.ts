@@ -4,44 +4,42 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { type Page, test } from '@playwright/test';
 
 import { REPOSITORY_ROOT } from './environment';
+import { reportFontScale, zoomText } from './font-scale';
 
 interface Viewport {
   width: number;
   height: number;
   insets: { top: number; bottom: number };
-  textScale: number;
+  fontScale: number;
 }
 
-const PHONE: Viewport = { width: 390, height: 844, insets: { top: 47, bottom: 34 }, textScale: 1 };
+const PHONE: Viewport = { width: 390, height: 844, insets: { top: 47, bottom: 34 }, fontScale: 1 };
 
 const VIEWPORTS: Record<string, Viewport> = {
   phone: PHONE,
-  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 }, textScale: 1 },
-  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 }, textScale: 1 },
-  'large-text': { ...PHONE, textScale: 2 },
+  small: { width: 320, height: 568, insets: { top: 20, bottom: 0 }, fontScale: 1 },
+  tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 }, fontScale: 1 },
+  'large-text': { ...PHONE, fontScale: 2 },
 };
 
-const ANIMATION_DURATION_MS = 600;
+const ANIMATION_DURATION_MS = 300;
+const LAYOUT_DURATION_MS = 150;
 
 /** Rules about the structure of a web page, which a phone app does not have. */
 const WEB_PAGE_RULES = ['aria-hidden-focus', 'scrollable-region-focusable', 'link-in-text-block'];
-
-/** The browser has no font scale, so text is zoomed instead. Tab labels cap their scale. */
-const TEXT_SCALE_STYLE = `
-  :is(#root [dir], [aria-modal] [dir], input, textarea):not(
-    :is(#root, [aria-modal]) [dir] *, [role='tablist'] *, [aria-hidden='true'] *
-  ) { zoom: var(--text-scale); }`;
 
 function getSelectedViewportNames(): string[] {
   const selection = process.env.VIEWPORTS ?? 'phone';
   return selection === 'all' ? Object.keys(VIEWPORTS) : selection.split(',');
 }
 
-async function applyViewport(page: Page, { width, height, insets, textScale }: Viewport) {
+async function applyViewport(page: Page, { width, height, insets, fontScale }: Viewport) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
-  await page.addStyleTag({ content: `:root { --text-scale: ${textScale}; } ${TEXT_SCALE_STYLE}` });
+  await reportFontScale(page, fontScale);
+  await page.waitForTimeout(LAYOUT_DURATION_MS);
+  await zoomText(page, fontScale);
 }
 
 async function reportAccessibilityViolations(page: Page, screenName: string) {
@@ -59,6 +57,7 @@ async function reportAccessibilityViolations(page: Page, screenName: string) {
 export async function captureScreen(page: Page, screenName: string): Promise<void> {
   const fileName = `${path.basename(test.info().file, '.ts')}-${screenName}.png`;
 
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   for (const viewportName of getSelectedViewportNames()) {
     const viewport = VIEWPORTS[viewportName];
     if (!viewport) throw new Error(`VIEWPORTS names the unknown viewport "${viewportName}"`);

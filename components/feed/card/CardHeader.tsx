@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Tag, Text } from '@/components/ui';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 
 interface Props {
   deckTitle: string;
@@ -21,6 +21,7 @@ export function CardHeader({ deckTitle, color, caption, trailing }: Props): Reac
             variant="caption"
             color={colors.textSecondary}
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={styles.caption}
           >
             {caption}

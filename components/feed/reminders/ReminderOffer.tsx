@@ -2,7 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, IconButton, Panel, Text, useErrorToast, useToast } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  Panel,
+  Text,
+  useErrorToast,
+  useIsLargeText,
+  useToast,
+} from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { useNotificationPermission } from '@/hooks/feed/useNotificationPermission';
 import { useSettingsStore } from '@/hooks/settings/useSettingsStore';
@@ -15,6 +23,7 @@ export function ReminderOffer({ fallback }: { fallback: ReactNode }): ReactEleme
   const hasAnsweredOffer = useSettingsStore((settings) => settings.hasAnsweredReminderOffer);
   const updateSettings = useSettingsStore((settings) => settings.updateSettings);
   const hasStudiedToday = (useStudyTotals().data?.today.reviewCount ?? 0) > 0;
+  const isLargeText = useIsLargeText();
   const showToast = useToast();
   const showError = useErrorToast();
   if (hasAnsweredOffer || !hasStudiedToday || permission === 'denied') return <>{fallback}</>;
@@ -31,7 +40,7 @@ export function ReminderOffer({ fallback }: { fallback: ReactNode }): ReactEleme
 
   return (
     <Panel radius={20} style={styles.offer}>
-      <Text variant="captionStrong" style={styles.text}>
+      <Text variant="captionStrong" style={isLargeText ? styles.stackedText : styles.text}>
         {t('feed.reminders.offer')}
       </Text>
       <Button
@@ -54,6 +63,7 @@ export function ReminderOffer({ fallback }: { fallback: ReactNode }): ReactEleme
 const styles = StyleSheet.create({
   offer: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
@@ -61,4 +71,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.overlay,
   },
   text: { flex: 1 },
+  stackedText: { width: '100%' },
 });

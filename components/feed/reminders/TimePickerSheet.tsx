@@ -2,7 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, PressableScale, SegmentedControl, Sheet, Text } from '@/components/ui';
+import {
+  Button,
+  PressableScale,
+  SegmentedControl,
+  Sheet,
+  Text,
+  useIsLargeText,
+} from '@/components/ui';
 import { colors, radii, sizes } from '@/constants/theme';
 import { formatMinuteOfDay } from '@/lib/feed-format';
 
@@ -27,6 +34,7 @@ function HourGrid({
   value: number;
   onChange: (hour: number) => void;
 }): ReactElement {
+  const width = useIsLargeText() ? '33.33%' : '16.66%';
   return (
     <View role="radiogroup" style={styles.grid}>
       {HOURS.map((hour) => (
@@ -35,7 +43,7 @@ function HourGrid({
           accessibilityRole="radio"
           aria-checked={hour === value}
           onPress={() => onChange(hour)}
-          style={[styles.hour, hour === value && styles.selectedHour]}
+          style={[styles.hour, { width }, hour === value && styles.selectedHour]}
         >
           <Text
             variant="captionStrong"
@@ -83,7 +91,6 @@ export function TimePickerSheet({ initialMinuteOfDay, onSave, onClose }: Props):
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   hour: {
-    width: '16.66%',
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',

@@ -113,7 +113,7 @@ export function CropArea({
         <View style={{ width: size.width + 2 * MARGIN, height: size.height + 2 * MARGIN }}>
           <Image
             source={{ uri: image.uri }}
-            alt={t('import.photo.picture')}
+            accessibilityLabel={t('import.photo.picture')}
             style={[styles.layer, size]}
           />
           <CropMask crop={crop} size={size} />

@@ -25,7 +25,7 @@ export function PageThumbnail({ page: { image, crop } }: { page: PhotoPage }): R
       <View style={[styles.frame, frame]}>
         <Image
           source={{ uri: image.uri }}
-          alt={t('import.photo.picture')}
+          accessibilityLabel={t('import.photo.picture')}
           style={[styles.image, imageStyle]}
         />
       </View>
