@@ -39,10 +39,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         monochromeImage: `${assetDirectory}/monochrome-icon.png`,
         backgroundColor: BACKGROUND_COLOR,
       },
+      // expo-image-picker needs WRITE_EXTERNAL_STORAGE to open the camera before Android 10.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
     plugins: [
@@ -78,7 +78,8 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
       ],
       ['expo-dev-client', { addGeneratedScheme: false }],
       'expo-font',
-      'expo-localization',
+      // The interface is English; Android would mirror it on a right-to-left phone.
+      ['expo-localization', { supportsRTL: false }],
       'expo-sqlite',
       'expo-web-browser',
     ],

@@ -42,6 +42,13 @@ const iteratorHelperCall = {
   message: 'Hermes has no iterator helpers: spread the iterator into an array first.',
 };
 
+const textOutsideText = {
+  selector:
+    'JSXElement[openingElement.name.name=/(View|Pressable|PressableScale|Panel|Screen)$/]' +
+    ' > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+  message: 'A browser accepts a string outside Text, but React Native does not.',
+};
+
 const dateFnsIndexImport = {
   name: 'date-fns',
   message: "The index bundles every function: import from 'date-fns/<function>'.",
@@ -78,7 +85,7 @@ module.exports = defineConfig(
       'no-restricted-globals': ['error', '__DEV__', 'document', 'localStorage', 'window'],
       'no-restricted-imports': ['error', dateFnsIndexImport],
       'no-restricted-properties': ['error', ...propertiesMissingInHermes],
-      'no-restricted-syntax': ['error', iteratorHelperCall],
+      'no-restricted-syntax': ['error', iteratorHelperCall, textOutsideText],
     },
   },
   {

@@ -106,6 +106,8 @@ describe('the Android project', () => {
       'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'VIBRATE',
+      // For the camera before Android 10.
+      'WRITE_EXTERNAL_STORAGE',
     ]);
   });
 
@@ -120,6 +122,12 @@ describe('the Android project', () => {
 
     const linkData = activity[0]['intent-filter'].flatMap((filter) => filter.data ?? []);
     expect(linkData.map(({ $ }) => $['android:scheme'])).toEqual(['riffle']);
+  });
+
+  it('keeps its left-to-right layout on a right-to-left phone', () => {
+    const stringsPath = path.join(projectDirectory, 'android/app/src/main/res/values/strings.xml');
+
+    expect(readFileSync(stringsPath, 'utf8')).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
   });
 
   it("keeps accounts' data out of backups", async () => {

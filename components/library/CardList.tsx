@@ -1,5 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, Keyboard, StyleSheet, type FlatListProps } from 'react-native';
+import {
+  FlatList,
+  Keyboard,
+  StyleSheet,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QueryContent, RowGroupItem, SkeletonRows } from '@/components/ui';
@@ -10,6 +17,9 @@ import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
 import { CardRow } from './CardRow';
 import { CardSheet } from './CardSheet';
 
+/** Kept visible between the focused search field and the keyboard. */
+const SEARCH_RESULTS_HEIGHT = 140;
+
 interface Props {
   /** With `null`, only `header` is shown. */
   filter: CardListFilter | null;
@@ -18,6 +28,11 @@ interface Props {
   header: ReactElement;
   emptyState: ReactElement;
   refreshControl?: FlatListProps<CardListEntry>['refreshControl'];
+}
+
+/** Keeps a search field in `header` above the keyboard, which a plain list does only on iOS. */
+function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return <KeyboardAwareScrollView {...props} bottomOffset={SEARCH_RESULTS_HEIGHT} />;
 }
 
 /** A virtualized list of the cards that match `filter`. Pressing one opens its sheet. */
@@ -62,7 +77,7 @@ export function CardList({
         }
         onEndReached={loadMore}
         refreshControl={refreshControl}
-        automaticallyAdjustKeyboardInsets
+        renderScrollComponent={renderScrollView}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ConnectionPill } from '@/components/chat/ConnectionPill';
 import { KeyboardResizingView } from '@/components/chat/KeyboardResizingView';
@@ -62,6 +63,7 @@ function AnswerControls({ session, question }: Props): ReactElement {
 
 export function LiveQuestion({ session, question }: Props): ReactElement {
   const { t } = useTranslation();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const color = deckColors[session.deckColor];
   return (
     <KeyboardResizingView>
@@ -78,7 +80,7 @@ export function LiveQuestion({ session, question }: Props): ReactElement {
             <CardHeader deckTitle={session.deckTitle} color={color} caption={t('live.live')} />
           }
         >
-          <CardScrollView>
+          <CardScrollView shouldShowEnd={isKeyboardVisible}>
             <View style={styles.prompt}>
               <CardPrompt text={question.prompt} color={color} />
             </View>

@@ -90,7 +90,9 @@ export function RowList<Item>({
         </RowGroupItem>
       )}
       renderSectionHeader={({ section: { title } }) => (
-        <View style={styles.sectionHeader}>{title && <SectionHeader title={title} />}</View>
+        <View style={styles.sectionHeader}>
+          {title !== undefined && <SectionHeader title={title} />}
+        </View>
       )}
       ListHeaderComponent={
         <View style={styles.header}>

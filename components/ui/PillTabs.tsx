@@ -72,7 +72,6 @@ function SlidingSelector<Value extends string>({
                 style={({ pressed }) => [styles.option, pressed && styles.pressed]}
               >
                 <View>
-                  {' '}
                   <Text
                     variant="captionStrong"
                     color={isSelected && selectedLayout ? colors.onPrimary : colors.textSecondary}

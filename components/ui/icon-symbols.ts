@@ -1,5 +1,12 @@
 import type { AndroidSymbol, SFSymbol } from 'expo-symbols';
 
+// Limits `SFSymbol` to iOS 16.4, the oldest supported version, where a newer symbol draws nothing.
+declare module 'sf-symbols-typescript' {
+  interface Overrides {
+    SFSymbolsVersion: '4.2';
+  }
+}
+
 interface PlatformSymbols {
   ios: SFSymbol;
   android: AndroidSymbol;
@@ -41,7 +48,7 @@ export const ICON_SYMBOLS = {
   settings: mapSymbols('gearshape.fill', 'settings'),
   share: mapSymbols('square.and.arrow.up', 'share'),
   swap: mapSymbols('arrow.left.arrow.right', 'swap_horiz'),
-  swipeUp: mapSymbols('chevron.up.2', 'keyboard_double_arrow_up'),
+  swipeUp: mapSymbols('chevron.up', 'keyboard_double_arrow_up'),
   sync: mapSymbols('arrow.triangle.2.circlepath', 'sync'),
   trash: mapSymbols('trash.fill', 'delete'),
   undo: mapSymbols('arrow.counterclockwise', 'replay'),
@@ -110,7 +117,7 @@ export const ICON_SYMBOLS = {
   astronomy: mapSymbols('moon.stars.fill', 'rocket_launch'),
   biology: mapSymbols('leaf.fill', 'biotech'),
   book: mapSymbols('book.fill', 'menu_book'),
-  chemistry: mapSymbols('flask.fill', 'science'),
+  chemistry: mapSymbols('testtube.2', 'science'),
   economics: mapSymbols('chart.line.uptrend.xyaxis', 'trending_up'),
   geography: mapSymbols('map.fill', 'map'),
   government: mapSymbols('building.columns.fill', 'account_balance'),

@@ -5,14 +5,15 @@ import { openLocalDatabase } from '../database/local-database';
 import { readPendingImports } from './pending-imports';
 import { startRecordingSession } from './recording-session';
 
+const DETAILS = { id: 'import-1', name: 'Lecture', deck: { deckTitle: 'Lecture' } };
+
 async function startSession() {
   const database = await openLocalDatabase(openTestConnection());
   const services = { recorder: createTestRecorder(), files: createTestFiles() };
-  const details = { id: 'import-1', name: 'Lecture', deck: { deckTitle: 'Lecture' } };
   return {
     ...services,
     database,
-    session: await startRecordingSession(services, database, details),
+    session: await startRecordingSession(services, database, DETAILS),
   };
 }
 
@@ -22,6 +23,21 @@ it('stores the import while it is still recording', async () => {
   expect(await database.read(readPendingImports)).toMatchObject([
     { status: 'recording', files: [{ path: TEST_RECORDING_PATH }] },
   ]);
+});
+
+it('leaves no import behind when the recorder cannot start', async () => {
+  const database = await openLocalDatabase(openTestConnection());
+  const recorder = createTestRecorder();
+  const recording = await recorder.prepareRecording();
+  jest.spyOn(recorder, 'prepareRecording').mockResolvedValue(recording);
+  jest.spyOn(recording, 'record').mockImplementation(() => {
+    throw new Error('start failed');
+  });
+
+  const start = startRecordingSession({ recorder, files: createTestFiles() }, database, DETAILS);
+
+  await expect(start).rejects.toThrow('start failed');
+  expect(await database.read(readPendingImports)).toEqual([]);
 });
 
 it('pauses again when the system resumes a paused recording', async () => {

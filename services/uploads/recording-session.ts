@@ -37,7 +37,6 @@ export async function startRecordingSession(
     failure: null,
   };
   await addPendingImport(database, pendingImport);
-  recording.record();
 
   let isPausedByUser = false;
   let ending: Promise<void> | undefined;
@@ -45,6 +44,18 @@ export async function startRecordingSession(
   function endRecording(updateQueue: () => Promise<unknown>): Promise<void> {
     ending ??= recording.stop().finally(updateQueue);
     return ending;
+  }
+
+  function discardRecording(): Promise<void> {
+    return endRecording(() => deletePendingImport(files, database, pendingImport));
+  }
+
+  try {
+    recording.record();
+  } catch (error) {
+    // Android throws while another app or a call holds the microphone.
+    await discardRecording();
+    throw error;
   }
 
   return {
@@ -69,6 +80,6 @@ export async function startRecordingSession(
     },
     finish: () =>
       endRecording(() => updatePendingImport(database, details.id, { status: 'queued' })),
-    discard: () => endRecording(() => deletePendingImport(files, database, pendingImport)),
+    discard: discardRecording,
   };
 }

@@ -13,13 +13,22 @@ import { ROUTING_CONFIG } from './routing-config';
 /** Paths whose JSON bodies hold a whole document or card file. */
 const LARGE_BODY_PATHS = ['/sources', '/card-files'];
 
+/**
+ * Without this header a phone's HTTP stack may store a response and reuse it by URL, also for the
+ * next account. Routes that serve immutable files override it.
+ */
+const disableCaching: RequestHandler = (_request, response, next) => {
+  response.set('Cache-Control', 'no-store');
+  next();
+};
+
 export function createApp(context: ServerContext, middleware: RequestHandler[]): Express {
   const app = express();
   app.locals.context = context;
   app.set('etag', false);
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
 
-  app.use(createRequestLogger(context.logger), ...middleware, helmet());
+  app.use(createRequestLogger(context.logger), ...middleware, helmet(), disableCaching);
   app.use(LARGE_BODY_PATHS, express.json({ limit: '16mb' }));
   app.use(express.json({ limit: '1mb' }));
   app.use(CALLBACK_PATH, express.urlencoded());
