@@ -22,8 +22,10 @@ export function removeInflection(word: string): string {
   return replaceEnding(replaceEnding(word, PLURAL_ENDINGS), IRREGULAR_ENDINGS);
 }
 
-/** Equal for concepts that differ only in case, article, number, hyphens or a parenthesis. */
+/** Equal for concepts that differ only in case, article, number, hyphens or a final aside. */
 export function getConceptKey(concept: string): string {
-  const name = concept.replace(/\s\(.*\)$/, '').replace(/^(?:the|an?)\s+(?=\S)/i, '');
+  const name = concept
+    .replace(/\s\(.*\)$|(?<=\S \S+) of \d{4}$/, '')
+    .replace(/^(?:the|an?)\s+(?=\S)/i, '');
   return splitWords(name).map(removeInflection).join(' ') || name;
 }

@@ -4,11 +4,9 @@ import { GenerationError } from './generation-error';
 import type { GenerateCards, GeneratedCard, GenerationRequest } from './types';
 import { validateCards } from './validation/validate-cards';
 
-const MAX_ATTEMPT_COUNT = 2;
-
 /**
  * Returns 5 to 40 valid cards in source order. When fewer than 5 are valid, `generateCards` is
- * called once more, and the valid cards of both calls count.
+ * called once more, and the cards of the first call make up what the retry lacks.
  *
  * @throws GenerationError with code `insufficient_cards` when the retry also leaves too few.
  */
@@ -16,14 +14,16 @@ export async function generateValidCards(
   generateCards: GenerateCards,
   { kind, text }: Omit<GenerationRequest, 'attempt'>,
 ): Promise<GeneratedCard[]> {
-  let validCards: GeneratedCard[] = [];
-  for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
-    const cards = await generateCards({ kind, text, attempt });
-    validCards = validateCards([...validCards, ...cards], text);
-    if (validCards.length >= MIN_GENERATED_CARD_COUNT) return validCards;
-  }
+  const firstCards = validateCards(await generateCards({ kind, text, attempt: 1 }), text);
+  if (firstCards.length >= MIN_GENERATED_CARD_COUNT) return firstCards;
+
+  const retryCards = validateCards(await generateCards({ kind, text, attempt: 2 }), text);
+  if (retryCards.length >= MIN_GENERATED_CARD_COUNT) return retryCards;
+
+  const allCards = validateCards([...firstCards, ...retryCards], text);
+  if (allCards.length >= MIN_GENERATED_CARD_COUNT) return allCards;
   throw new GenerationError(
     'insufficient_cards',
-    `Expected at least ${MIN_GENERATED_CARD_COUNT} valid cards after ${MAX_ATTEMPT_COUNT} attempts, received ${validCards.length}`,
+    `Expected at least ${MIN_GENERATED_CARD_COUNT} valid cards after 2 attempts, received ${allCards.length}`,
   );
 }

@@ -1,4 +1,3 @@
-import { removeInflection } from '../concept-key';
 import {
   hasOutsideReference,
   hasUnresolvedPronoun,
@@ -8,7 +7,7 @@ import { canStartTerm, isSubjectiveAdjective } from '../grammar/general-vocabula
 import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
 import { isNoun } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
-import { createWordSet } from '../text/words';
+import { createWordSet, hasNoun } from '../text/words';
 
 import type { Term } from './types';
 
@@ -31,7 +30,7 @@ const DASH_INSERTION = compilePattern(
 
 /** The phrase was cut after a function word, or inside a relative clause that has no verb yet. */
 const INCOMPLETE_END = compilePattern(`
-  (#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of) $
+  (#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of | (who | that | which) #PAST) $
   | (?<= FINITE | in) (that | which) (#PAST | (?! FINITE) WORD){2,} (?<= HEAD) (?<! HEAD #PAST WORD*) $`);
 
 /** A noun phrase that runs into a main verb is a clause. */
@@ -45,14 +44,10 @@ const CONTACT_CLAUSE = compilePattern(
 );
 
 /** "X is a consequence of Y" relates X to something without saying what X is. */
-const RELATIONAL_NOUNS = new Set(
-  [
-    ...createWordSet(`
-      advantage aspect attempt basis beginning case cause challenge concern consequence constituent
-      example exception factor feature focus generalization goal issue key matter opposite problem
-      part question reason restatement result reverse sign step violation subject success thing time topic`),
-  ].map(removeInflection),
-);
+const RELATIONAL_NOUNS = createWordSet(`
+  advantage aspect attempt basis beginning case cause challenge concern consequence constituent
+  example exception factor feature focus generalization goal issue key matter opposite problem
+  part question reason restatement result reverse sign step violation subject success thing time topic`);
 
 const JUDGING_WORDS = createWordSet(`
   also another characteristic critical less major many more no not one second significant third very vital`);
@@ -116,12 +111,12 @@ export function isSummary(phrase: Token[]): boolean {
 /** Whether the phrase judges or relates its subject instead of saying what it is. */
 export function isComment(definition: Token[]): boolean {
   const headIndex = findHeadIndex(definition);
-  const head = removeInflection(definition[headIndex]?.word ?? '');
+  const head = definition[headIndex]?.word ?? '';
   const isJudgement = (token: Token): boolean =>
     JUDGING_WORDS.has(token.word) ||
     (isSubjectiveAdjective(token) && (!canStartTerm(token) || headIndex === definition.length - 1));
   return (
-    (RELATIONAL_NOUNS.has(head) ||
+    (hasNoun(RELATIONAL_NOUNS, head) ||
       definition[1]?.word === 'reason' ||
       definition.slice(0, Math.max(headIndex, 0)).some(isJudgement)) &&
     !hasMatch(UNIQUE_MEMBER, definition)

@@ -4,7 +4,7 @@ import {
   isSelfContained,
   measureSpecificity,
 } from '../grammar/context-dependence';
-import { compilePattern, matchFirst } from '../grammar/token-pattern';
+import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { joinPassages } from '../structure/split-sentences';
@@ -18,18 +18,26 @@ import type { Candidate, Fact, Material } from './types';
 const MIN_SPECIFICITY = 2.5;
 const MAX_ANSWER_LENGTH = 280;
 
+const OTHER_DEFINITION = compilePattern('^ #ARTICLE? TERM #BE the');
+
 const BACKWARD_NAMING = compilePattern(`
-  ^ ( (?<subject> (this | these) PHRASE? (of PHRASE)? | that) (?<verb> #BE) #ADVERB* (CALLED | what (we | #PLURAL) call)
+  ^ ( (?<subject> (this | these) ((kind | type) of)? (#ADJECTIVE? HEAD)? | that) (?<verb> #BE) #ADVERB* (CALLED | what (we | #PLURAL) call)
     | (?<noun> (this | these) PHRASE) , (which (#BE | became | came to be))? #ADVERB* CALLED
     | (we | #PLURAL) #ADVERB? (call | refer to) (this | these | that | them) (things | PHRASE OF_PHRASE* (?= as | #ARTICLE))? as?)
-  ${NAMED_TERM} (?= $ | #PUNCTUATION | #CONJUNCTION | #SUBORDINATOR)`);
+  ${NAMED_TERM} (?= $ | #PUNCTUATION | and FINITE | #SUBORDINATOR)`);
 
 /** Finds a term that names what the previous clause described: "This process is called osmosis." */
 export function findBackwardNamings(clause: Clause, { text }: Material): Candidate[] {
   const { tokens, previous, passage } = clause;
   const captures = matchFirst(BACKWARD_NAMING, tokens);
   const term = captures && readCapturedTerm(captures, clause);
-  if (!term || !previous || isIllustration(previous.tokens)) return [];
+  if (
+    !term ||
+    !previous ||
+    isIllustration(previous.tokens) ||
+    hasMatch(OTHER_DEFINITION, previous.tokens)
+  )
+    return [];
   const description = formatSentence(renderTokens(previous.tokens));
   if (
     measureSpecificity(previous.tokens) < MIN_SPECIFICITY ||

@@ -1,24 +1,21 @@
 import { askAboutPredicate } from '../grammar/ask-about-predicate';
-import {
-  countVagueReferences,
-  isSelfContained,
-  measureSpecificity,
-} from '../grammar/context-dependence';
+import { isSelfContained, measureSpecificity } from '../grammar/context-dependence';
 import { invertClause } from '../grammar/invert-clause';
 import { compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
-import { isNarrative, renderTokens } from '../grammar/tokens';
+import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { DEFINITION_PATTERNS } from '../patterns/definition-patterns';
 import { DESCRIPTION_PATTERNS } from '../patterns/description-patterns';
 import { NAMING_PATTERNS } from '../patterns/naming-patterns';
 import { RELATION_PATTERNS } from '../patterns/relation-patterns';
-import { getWordRarity } from '../text/word-rarity';
+
 import { createCloze } from './cloze';
 import { removeComment } from './definition-phrase';
 import { findSynonym } from './find-synonym';
+import { rateMatch } from './rate-match';
 import { readDefinition } from './read-definition';
-import type { Reading, ReadMatch, TermMatch } from './term-match';
-import { isBold, isMinorName, readCapturedTerm } from './terms';
+import type { ReadMatch } from './term-match';
+import { readCapturedTerm } from './terms';
 import type { Candidate, Material } from './types';
 
 const MIN_SPECIFICITY = 2;
@@ -79,46 +76,6 @@ const PATTERN_TABLE = (
 ).flatMap(([patterns, readMatch]) =>
   patterns.map((pattern) => ({ pattern, readMatch, expression: compilePattern(pattern.source) })),
 );
-
-/** An author explains in passing only a term that is new to the reader. */
-function isFamiliar({ captures, term, clause }: TermMatch, material: Material): boolean {
-  const { offsets = [] } = material.keyTerms.get(material.resolveConceptKey(term.text)) ?? {};
-  const isEveryday = captures.term?.every(
-    ({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0,
-  );
-  const earlierMentionCount = offsets.filter((offset) => offset < clause.passage.offset).length;
-  return !isBold(term, clause) && (isEveryday ? offsets.length < 3 : earlierMentionCount > 1);
-}
-
-function rateMatch(match: TermMatch, { fact, content }: Reading, material: Material): number {
-  const { pattern, term, clause } = match;
-  const isExplicit = pattern.construction === 'announced' || pattern.construction === 'named';
-  const isOfficeHolder =
-    term.category === 'person' && term.text.includes(' ') && content[0]?.word === 'the';
-  const penalties: [boolean, number][] = [
-    [isMinorName(term), isExplicit || isOfficeHolder ? 0.22 : 0.4],
-    [!isExplicit && isNarrative(clause.tokens) && term.category === 'common', 0.15],
-    [
-      pattern.construction === 'apposed' &&
-        fact.kind !== 'term-question' &&
-        isFamiliar(match, material),
-      0.25,
-    ],
-    [term.category === 'abbreviation' && !isExplicit, 0.1],
-    // A speaker's commas mark pauses rather than appositions.
-    [material.isSpeech && pattern.construction === 'apposed', 0.7],
-    [
-      fact.kind === 'definition' && fact.precision === 'loose' && !isBold(term, clause),
-      isExplicit ? 0.3 : 0.1,
-    ],
-  ];
-  return (
-    pattern.confidence +
-    (Math.min(measureSpecificity(content), 5) - 2.5) * 0.05 -
-    0.06 * countVagueReferences(content) -
-    penalties.reduce((sum, [applies, penalty]) => sum + (applies ? penalty : 0), 0)
-  );
-}
 
 /** Finds the terms that a clause defines, describes or names. */
 export function findDefinitions(clause: Clause, material: Material): Candidate[] {

@@ -5,6 +5,7 @@ import {
   isSelfContained,
 } from '../grammar/context-dependence';
 import { compilePattern, matchAll } from '../grammar/token-pattern';
+import { isNarrative } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import { EVENT_PATTERNS } from '../patterns/event-patterns';
 import { QUESTION_PATTERNS } from '../patterns/question-patterns';
@@ -15,11 +16,11 @@ import type { Candidate, Term } from './types';
 /** Returns the terms that can serve as the concept, each with what it costs in confidence. */
 type ChooseConcepts = (topic: Token[]) => { term: Term; penalty: number }[];
 
-/** The earlier a term stands, the more the question is about it. A remark on a name is an anecdote. */
+/** The earlier a term stands, the more the question is about it. A remark about the past is an anecdote. */
 const chooseSubjects: ChooseConcepts = (topic) =>
   findMentions(topic).map(({ term }, index) => ({
     term,
-    penalty: 0.1 * index + (term.category === 'common' || term.text.includes(' ') ? 0 : 0.3),
+    penalty: 0.2 * index + (isNarrative(topic) || isMinorName(term) ? 0.25 : 0),
   }));
 
 /** An event is about what was founded or signed, rather than about who did it or where. */

@@ -7,15 +7,16 @@ import type { Clause, Token } from '../grammar/types';
 import { CREATION_VERB } from '../patterns/event-patterns';
 import { createCloze, shortenClause } from './cloze';
 import { removeComment } from './definition-phrase';
-import { findMentions, type Mention } from './key-terms';
+import { countMentions, findMentions, type Mention } from './key-terms';
 import { isBold, isMinorName } from './terms';
 import type { Candidate, Material, Term } from './types';
 
 const STATEMENT_CONFIDENCE = 0.48;
 const CLOZE_CONFIDENCE = 0.2;
-const CHARACTERIZATION_BONUS = 0.15;
+const CHARACTERIZATION_BONUS = 0.2;
 const MAX_MINOR_MENTION_COUNT = 2;
-const NAME_CONFIDENCE = 0.55;
+const NAME_CONFIDENCE = 0.45;
+const MIN_NAME_CONTEXT_LENGTH = 10;
 const BOLD_CONFIDENCE = 0.7;
 
 const CREATION = compilePattern(CREATION_VERB);
@@ -25,7 +26,7 @@ const MAX_SPOKEN_WORD_COUNT = 22;
 /** A subject that is not a pronoun, its verb, and no turn to the listener. */
 const SPOKEN_ASSERTION = compilePattern(`
   ^ (if | when)? PHRASE OF_PHRASE? #ADVERB? FINITE ((?! you | your | we | like | stuff | thing | things) ANY)+
-  (?<! #ARTICLE | #CONJUNCTION | #PREPOSITION | #RELATIVE | #SUBORDINATOR | #BE | #AUXILIARY) $`);
+  (?<= HEAD | #ADJECTIVE | #NUMBER | #PAST) $`);
 const NATIONALITY = /(?:ans|ese|ish)$/;
 const PRACTITIONERS = /(?:ists|ians|researchers|scholars)$/;
 
@@ -56,6 +57,7 @@ function isListed({ tokens, start }: Mention, clauseTokens: Token[]): boolean {
   return (
     [previous, next].some((token) => hasTag(token, 'CONJUNCTION')) ||
     /^(?:as|like|including)$/.test(previous?.word ?? '') ||
+    previous?.tag === 'NUMBER' ||
     (previous?.word === ',' && next?.word === ',')
   );
 }
@@ -65,6 +67,7 @@ function getClozeConfidence({ term, tokens, start }: Mention, clause: Clause): n
   // "Parliament passed the Stamp Act": the name of a law, a body or an event, as the object.
   const isIntroduced =
     term.article === 'the' &&
+    clause.tokens.length - tokens.length >= MIN_NAME_CONTEXT_LENGTH &&
     hasMatch(CREATION, clause.tokens.slice(start - 2, start - 1)) &&
     /^(?:,|to|in|)$/.test(clause.tokens[start + tokens.length]?.word ?? '');
   return term.category === 'name' && !isMinorName(term) && isIntroduced
@@ -143,10 +146,6 @@ function createMentionCandidate(
     passage: clause.passage,
     rule,
   };
-}
-
-function countMentions({ text }: Term, { keyTerms, resolveConceptKey }: Material): number {
-  return keyTerms.get(resolveConceptKey(text))?.offsets.length ?? 0;
 }
 
 /** Finds what a clause says about each of its terms, where no pattern shows a definition. */

@@ -1,6 +1,7 @@
 import { joinPassages } from '../structure/split-sentences';
 import type { Block } from '../structure/types';
 import { hasOutsideReference } from '../grammar/context-dependence';
+import { measureOverlap } from '../text/stems';
 import { findMentions } from './key-terms';
 import type { Candidate, Material } from './types';
 
@@ -8,7 +9,6 @@ const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
 const ANSWER_LABEL = /^(?:A|Answer)\s?\d*:\s*/i;
 const QUESTION_END = /[?？]$/;
 const MAX_ANSWER_LENGTH = 320;
-const MAX_PROSE_ANSWER_LENGTH = 260;
 
 const MAX_CONCEPT_LENGTH = 100;
 
@@ -51,8 +51,7 @@ function composeAnswer(blocks: Block[]): { answer: string; lastBlock: Block | un
   let lastBlock: Block | undefined;
   for (const block of blocks) {
     for (const [index, { text }] of block.sentences.entries()) {
-      const maxLength = index > 0 ? MAX_PROSE_ANSWER_LENGTH : MAX_ANSWER_LENGTH;
-      if (answer.length + text.length > maxLength) return { answer, lastBlock };
+      if (answer.length + text.length > MAX_ANSWER_LENGTH) return { answer, lastBlock };
       answer += (index === 0 ? `\n${blocks.length > 1 ? getBullet(block) : ''}` : ' ') + text;
       lastBlock = block;
     }
@@ -86,11 +85,10 @@ export function findWrittenQuestion(
   const subject = mentions.length === 1 && tokens.length <= 5 ? mentions[0]?.term.text : undefined;
   // In a book, the text under a question leads up to the answer instead of starting with it.
   const isEssay =
-    block.children.reduce(
-      (sum, { kind, text }) => sum + (kind === 'paragraph' ? text.length : 0),
-      0,
-    ) >
-    1.5 * MAX_ANSWER_LENGTH;
+    block.kind === 'heading' &&
+    lastBlock.kind === 'paragraph' &&
+    !answer.includes(lastBlock.text) &&
+    measureOverlap(prompt, answer) < 1;
   return [
     {
       concept: subject ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),

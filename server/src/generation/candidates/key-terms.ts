@@ -12,7 +12,7 @@ import {
   removeClassifier,
   removeDescriptiveWords,
 } from './terms';
-import type { KeyTerm, Term } from './types';
+import type { KeyTerm, Material, Term } from './types';
 
 const TERM_PATTERN = compilePattern('(?<term> TERM)');
 
@@ -129,4 +129,8 @@ export function collectKeyTerms(
       ];
     }),
   );
+}
+
+export function countMentions({ text }: Term, { keyTerms, resolveConceptKey }: Material): number {
+  return keyTerms.get(resolveConceptKey(text))?.offsets.length ?? 0;
 }

@@ -7,7 +7,7 @@ import type { Material, Term } from './types';
 
 /** Labels that organize a page instead of naming a concept. */
 const EDITORIAL_LABEL =
-  /^(?:e\.?g\.?|i\.?e\.?|ex|n\.?b\.?|[qa]|tip|hint|warning|important|source|todo|see also|other|misc|intro(?:duction)?|overview|background|methods?|recap|review|date|author|e-?mail|homework|reading|keywords?|correspondence|abstract|objectives?|conclusions?|glossary|pros|cons|https?|(?:chapter|week|lecture|unit|part|step|figure|table|page) \w+)$/i;
+  /^(?:e\.?g\.?|i\.?e\.?|ex|n\.?b\.?|[qa]|tip|hint|warning|important|source|todo|see also|other|misc|intro(?:duction)?|overview|background|methods?|recap|review|date|author|e-?mail|homework|reading|keywords?|correspondence|abstract|objectives?|conclusions?|glossary|pros|cons|https?|(?:chapter|week|lecture|unit|part|step|stage|phase|figure|table|page) \w+)$/i;
 
 const NOUN_LABEL = compilePattern(
   '^ (?<article> #ARTICLE)? (?<term> (MODIFIER | HEAD | #GERUND | #VERB | #PAST | #NUMBER | #LINK | of | as a | and)+) $',

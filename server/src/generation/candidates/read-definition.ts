@@ -14,6 +14,7 @@ const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
   '^ (this | these | that (?= #NOUN of | #NOUN #LINK)) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
 );
 const BARE_NOUN = compilePattern('^ the (#NOUN | #PLURAL) $');
+const SHORT_CLASS = compilePattern('^ #ARTICLE MODIFIER? HEAD $');
 const FULL_NAME = compilePattern('^ the #NAME{2,} $');
 const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
 
@@ -31,15 +32,12 @@ function joinDefinition({ definition = [], continuation = [] }: Captures): Token
     : tokens;
 }
 
-/** "The party was a coalition of ...": the subject points back to an earlier sentence. */
-function isBackReference({ term = [], article, qualifier, verb }: Captures): boolean {
+/** "The party was ...", "The heated gases are ...": the subject points back to an earlier sentence. */
+function isBackReference({ term = [], article, qualifier, verb = [] }: Captures): boolean {
   const isEveryday = term.every(({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0);
-
-  return (
-    isEveryday &&
-    ((verb !== undefined && isNarrative(verb)) ||
-      (article?.[0]?.word === 'the' && term.length === 1 && !qualifier))
-  );
+  if (isEveryday && isNarrative(verb)) return true;
+  if (article?.[0]?.word !== 'the') return false;
+  return term.length === 1 ? isEveryday && !qualifier : /^[a-z]+ed$/.test(term[0]?.text ?? '');
 }
 
 /** Whether a phrase that "is" or a comma ties to the term fails to define it. */
@@ -60,6 +58,8 @@ function isDoubtful({ pattern, captures, term, clause }: TermMatch, phrase: Toke
     isAdjectival ||
     (isApposed && isSummary(phrase)) ||
     ((isApposed || (lacksArticle && term.isPlural)) && !agreesInNumber(phrase, term)) ||
+    // "Iron is a metal" gives a class, and "the aim is the summit" another name.
+    (hasMatch(SHORT_CLASS, phrase) && !isApposed) ||
     (hasMatch(TERM_ONLY, phrase) && phrase[0]?.word === 'the')
   );
 }
@@ -75,7 +75,12 @@ export const readDefinition: ReadMatch = (match) => {
       ? hasMatch(FULL_NAME, content)
       : pattern.construction === 'named' && hasMatch(TERM_ONLY, content);
   if (isOtherName) return { fact: createSynonymFact(term, renderTokens(content)), content };
-  if (!isExplicit && isDoubtful(match, content)) return null;
+  if (
+    isExplicit
+      ? captures.continuation && !agreesInNumber(content, term)
+      : isDoubtful(match, content)
+  )
+    return null;
 
   const isPast = captures.verb
     ? isNarrative(captures.verb)

@@ -14,7 +14,7 @@ const ALIAS_INTRODUCTION = /^(?:or|(?:also|sometimes) (?:called|known as)) (?:th
 const MONTH =
   /^(?:Jan|Febr)uary$|^(?:March|April|May|June|July|August|October)$|^(?:Sept|Nov|Dec)ember$/;
 const CLASSIFIER =
-  /^(?:process|policy|strategy|practice|idea|concept|notion|doctrine|field|presence)$/;
+  /^(?:process|policy|strategy|practice|idea|concept|notion|doctrine|field|presence|situation)$/;
 const TITLE =
   /^(?:president|general|senator|governor|king|queen|emperor|pope|lord|sir|dr\.|premier)$/;
 
@@ -79,7 +79,7 @@ export function readCapturedTerm(
   const phrase = term.at(-1)?.tag === 'NAME' ? removeDescriptiveWords(term) : term;
   const tokens = boldStart > 0 ? term.slice(boldStart) : removeClassifier(phrase);
   const isDefinedNoun =
-    definition !== undefined &&
+    (definition !== undefined || article !== undefined) &&
     article?.[0]?.word !== 'the' &&
     tokens.length === 1 &&
     tokens.every(isDefinableNoun);
@@ -100,9 +100,13 @@ export function createLiteralTerm(text: string, category: Term['category'] = 'co
 /** Whether the noun phrase can name a concept, as "surface tension" can and "main reason" cannot. */
 export function isTermLike(tokens: Token[]): boolean {
   const [first] = tokens;
-  if (!first || (tokens.length === 1 && (first.text.length < 3 || MONTH.test(first.text))))
+  if (
+    !first ||
+    (tokens.length === 1 &&
+      (/^(?:.|\p{Lu}.|\p{Ll}{2})$/u.test(first.text) || MONTH.test(first.text)))
+  )
     return false;
-  if (tokens.some(({ text }) => /^[\d⁰¹²³⁴-⁹]+\D|[/=]/.test(text))) return false;
+  if (tokens.some(({ text }) => /^[\d⁰¹²³⁴-⁹]+\D|[/=°%]/.test(text))) return false;
   return (
     !isSubjectiveAdjective(first) &&
     !tokens.every((token) => isAbstractNoun(token) || hasTag(token, 'LINK', 'PREPOSITION'))

@@ -76,7 +76,7 @@ export function collectTermPool(candidates: RankedCandidate[], material: Materia
   for (const candidate of candidates) {
     const isTaught =
       candidate.score >= MIN_SCORE || (pool.size < MIN_POOL_SIZE && candidate.rule !== 'mention');
-    const poolTerm = (isTaught || !material.isEnglish) && createPoolTerm(candidate, material);
+    const poolTerm = isTaught && createPoolTerm(candidate, material);
     if (!poolTerm) continue;
     const { genus = '' } = pool.get(poolTerm.key) ?? {};
     pool.set(poolTerm.key, {

@@ -9,13 +9,13 @@ const OBJECT_VERB = compilePattern(`
     | involves | involve | contains | contain | produces | produce | regulates | regulate
     | controls | control | secretes | secrete | protects | protect | (consists | consist) of
     | #BE (responsible for | (composed | made up?) of | used for | based on
-      | (characterized | determined | driven | motivated | produced) by))
-  (?<object> (?! #RELATIVE | #PREPOSITION | #CONJUNCTION) ANY{2,})`);
+      | (characterized | determined | driven | motivated | controlled | produced) by))
+  (?<object> (?! that | #POSSESSIVE | #PREPOSITION | #CONJUNCTION) (?! WORD* and (#VERB | #PRESENT)) ANY{2,})`);
 
 /** Verbs that introduce the purpose of the subject. */
 const FUNCTION_VERB = compilePattern(`
   ^ #ADVERB? (?<verb> (acts | act | serves | serve | functions | function) as | allows | allow | enables
-    | enable | gives | give | prevents | prevent | converts | convert | carries | carry | connects | connect) ANY{3}`);
+    | enable | gives | give | prevents | prevent | converts | convert | carries | carry | connects | connect | provides | provide | limits | limit) ANY{3}`);
 
 /** Verbs for what a law, a treaty or a programme did. */
 const PROVISION_VERB = compilePattern(`

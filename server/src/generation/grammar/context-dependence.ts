@@ -13,7 +13,7 @@ const OUTSIDE_REFERENCE = compilePattern(`
   | (figure | table | chapter | section | example | slide | page | equation) #NUMBER
   | the (former | latter | following | above | figure | diagram | graph | table | picture)
   | (above | below | earlier | previously | again) ($ | #PUNCTUATION)
-  | ^ (another | other | others | both | each of | similar | one #ADJECTIVE? #NOUN | the (other | same | two | second | third))`);
+  | ^ there #BE another | ^ (another | other | others | both | each of | similar | one #ADJECTIVE? #NOUN | the (other | same | two | second | third | remaining | residual | resulting))`);
 
 /** A supposition, an illustration or a question, which asserts no general fact. */
 const NON_ASSERTION = compilePattern(`
@@ -41,9 +41,12 @@ export function hasUnresolvedPronoun(tokens: Token[]): boolean {
       return !precedingTokens.some(({ tag, entity }) => tag === 'NAME' && entity !== 'place');
     }
     const isPlural = pronoun?.word.startsWith('the');
-    return !precedingTokens.some(
-      (token) =>
-        isNoun(token) && (isPlural ? /s$|^people$/.test(token.word) : !isAbstractNoun(token)),
+    return !precedingTokens.some((token) =>
+      isPlural
+        ? token.tag === 'PLURAL' ||
+          token.word === 'someone' ||
+          (isNoun(token) && token.word.endsWith('s'))
+        : isNoun(token) && !isAbstractNoun(token),
     );
   });
 }

@@ -1,25 +1,20 @@
-import { removeInflection } from '../concept-key';
-import { createWordSet } from '../text/words';
+import { createWordSet, hasNoun } from '../text/words';
 import type { Token } from './types';
 
 /** Nouns that organize an explanation in any subject, and name nothing by themselves. */
-const ABSTRACT_NOUNS = new Set(
-  [
-    ...createWordSet(`
-      ability activity advantage amount answer approach area aspect attempt basis beginning benefit
-      bit book case category cause challenge change chapter characteristic choice class combination
-      concept conclusion condition consequence context course day definition degree detail
-      development diagram difference difficulty disadvantage discussion effect end event example
-      exception explanation fact factor feature figure finding folk form function goal group guy half
-      idea illustration image impact importance increase instance issue item job key kind lecture
-      lesson level list lot majority matter meaning means mechanism method moment name note notion
-      number object option order outcome page part pattern people percent period person phenomenon picture
-      piece place point possibility problem process purpose question reason relationship rest result
-      role section sense series set side situation slide solution sort stage step story study stuff
-      subject summary system table task term theme thing time tool topic trick type use value variety
-      version view way week word work world year`),
-  ].map(removeInflection),
-);
+const ABSTRACT_NOUNS = createWordSet(`
+  ability activity advantage amount answer approach area aspect attempt basis beginning benefit
+  bit book case category cause challenge change chapter characteristic choice class combination
+  concept conclusion condition consequence context course day definition degree detail
+  development diagram difference difficulty disadvantage discussion effect end event example
+  exception explanation fact factor feature figure finding folk form function goal group guy half
+  idea illustration image impact importance increase instance issue item job key kind lecture
+  lesson level list lot majority matter meaning means mechanism method moment name note notion
+  number object option order outcome page part pattern people percent period person phenomenon picture
+  piece place point possibility problem process purpose question reason relationship rest result
+  role section sense series set side situation slide solution sort stage step story study stuff
+  subject summary system table task term theme thing time tool topic trick type use value variety
+  version view way week word work world year`);
 
 /** Abstract nouns that some subject defines as a term: "A function is a rule that ...". */
 const DEFINABLE_NOUNS = createWordSet(`
@@ -27,7 +22,7 @@ const DEFINABLE_NOUNS = createWordSet(`
   table type value work`);
 
 export function isDefinableNoun({ word }: Pick<Token, 'word'>): boolean {
-  return [...DEFINABLE_NOUNS].some((noun) => removeInflection(noun) === removeInflection(word));
+  return hasNoun(DEFINABLE_NOUNS, word);
 }
 
 /** Adjectives that judge, or that refer to the surrounding text, and belong to no term. */
@@ -48,7 +43,7 @@ export function canStartTerm({ word }: Token): boolean {
 }
 
 export function isAbstractNoun({ word }: Pick<Token, 'word'>): boolean {
-  return ABSTRACT_NOUNS.has(removeInflection(word));
+  return hasNoun(ABSTRACT_NOUNS, word);
 }
 
 export function isSubjectiveAdjective({ word, tag }: Token): boolean {

@@ -20,7 +20,7 @@ type RepairRule = (context: Context) => Tag | null;
 
 const NAMING_VERB = /^(?:called|termed|named|known|considered)$/;
 const BODY = /^(?:Committee|Commission|Council|Association|Conference|Convention|Organization)$/;
-const LATIN_PLURAL = /^.{2,}(?:mata|[lrt]ae|illi|eoli|uli|chi|teria|ndria|ilia|nglia)$/;
+const LATIN_PLURAL = /^.{2,}(?:mata|[lrt]ae|illi|eoli|uli|chi|teria|ndria|ilia|nglia|ctra)$/;
 const MIN_RECURRENCE_COUNT = 4;
 
 function getNounTag({ word }: Token): Tag {
@@ -51,8 +51,10 @@ function followsDeterminer(tokens: Token[], index: number): boolean {
 }
 
 function followsNamingVerb(tokens: Token[], index: number): boolean {
-  const precedingWords = tokens.slice(Math.max(index - 3, 0), index).map(({ word }) => word);
-  return /\b(?:called|termed|(?:known|to) as)(?: an?| the)?$/.test(precedingWords.join(' '));
+  const precedingWords = tokens.slice(Math.max(index - 4, 0), index).map(({ word }) => word);
+  return /\b(?:called|termed|(?:known|to) as|said to be)(?: an?| the)?$/.test(
+    precedingWords.join(' '),
+  );
 }
 
 /** The capital of a sentence's first word says nothing; the word's other occurrences do. */
@@ -82,14 +84,14 @@ const repairInitialName: RepairRule = ({ token, next, index, tokens, usage }) =>
 
 /** "sodium channels open": a noun that was taken for a verb. */
 const repairNoun: RepairRule = ({ token, previous, next, index, tokens, usage }) => {
+  if (token.tag === 'VERB' && /^(?:such|each|every|any|no|another)$/.test(previous?.word ?? ''))
+    return 'NOUN';
   if (!hasTag(token, 'VERB', 'PRESENT') || previous?.word === 'to' || startsObject(next)) {
     return null;
   }
   const isNounPosition =
     followsDeterminer(tokens, index) ||
     hasTag(previous, 'PREPOSITION') ||
-    (/^(?:such|each|every|any|all|no|another)$/.test(previous?.word ?? '') &&
-      token.tag === 'VERB') ||
     hasTag(next, 'BE', 'AUXILIARY') ||
     (next?.word === 'of' && !isOnlyVerb(token.word)) ||
     (index === 0 && hasTag(next, 'PRESENT', 'PAST')) ||

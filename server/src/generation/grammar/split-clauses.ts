@@ -23,7 +23,7 @@ const LEADING_CONTRAST = compilePattern(`
 
 const INTRODUCTION = compilePattern(`
   ^ ( (and | but | so | thus | hence | therefore | however | then | yet | also) ,?
-    | (#ADVERB speaking? | first | second | third | next | last | together | today | overall) ,
+    | (even? more #ADVERB | #ADVERB speaking? | first | second | third | next | last | together | today | overall) ,
     | in order to do (that | this) ,?
     | in (fact | response | general | short | addition | contrast | comparison | other words | turn | summary | essence) ,
     | (as a (result | consequence) | by contrast | on the other hand | of course | that is) ,

@@ -13,6 +13,10 @@ const CROSS_REFERENCE =
   /,? (?:as |also |which (?:is|are) |and (?:is|are) )?(?:(?:shown|illustrated|seen|depicted|listed|summarized) in|such as|like|as in) (?:Figure|Table) \d+(?:\.\d+)?[a-z]?,?/g;
 
 const HYPHENATED_MODIFIER = /-(?:\p{L}+(?:ed|ing)|up|down|in|out|off|on|like|term|bound)$/u;
+const FIGURE_INSERTION = /, [a-z]+ed [^,]{0,40} in (?:Figure|Table) [\d.]+,/g;
+const OPENING_CROSS_REFERENCE =
+  /^As (?:can be )?(?:seen|shown|illustrated|noted|discussed|described) [^,]{0,50}, /;
+
 const NAMING_ASIDE = / \(((?:called|known as) [\p{L} -]{1,40})\)/gu;
 /** "the pressure, P, is" */
 const SYMBOL_INSERTION =
@@ -70,7 +74,9 @@ function extractAsides(text: string): { body: string; asides: Map<number, string
 export function tokenizeSentence(sentence: string): Token[] {
   const { body, asides } = extractAsides(
     sentence
+      .replace(OPENING_CROSS_REFERENCE, '')
       .replace(CROSS_REFERENCE, '')
+      .replace(FIGURE_INSERTION, '')
       .replace(NAMING_ASIDE, ', $1,')
       .replace(SYMBOL_INSERTION, ' ($1)')
       .replace(/,([,.])/g, '$1')

@@ -21,7 +21,7 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'refers to',
     example: 'The term albedo refers to the share of sunlight that a surface reflects.',
-    source: `${SUBJECT} #ADVERB? ((refers | refer) to | means (?! that | PHRASE FINITE) | denotes
+    source: `${SUBJECT} #ADVERB? ((refers | refer) to (?! ANY+ as #ARTICLE? TERM $) | means (?! that | PHRASE FINITE) | denotes
       | is (#ARTICLE #ADJECTIVE? | another) (term | name | word)
         (for | given to | that refers to | used to describe))
       (?<definition> ANY+)`,
@@ -90,7 +90,7 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'inverted copula',
     example: 'The distance between two crests of a wave is the wavelength.',
-    source: `^ (?<definition> ${MODIFIED_PHRASE} (WORD | ,){2,}) (?<! #RELATIVE | ,)
+    source: `^ (?<definition> ${MODIFIED_PHRASE} ((?! #BE) WORD | , (?! #PREPOSITION | #RELATIVE)){2,}) (?<! #RELATIVE | ,)
       (?<verb> is (?= #ARTICLE) | are (?= ANY* #PLURAL)) ${TERM} (of the #NOUN)? $`,
     construction: 'equated',
     confidence: 0.65,

@@ -1,4 +1,4 @@
-import { COMMENTED_TERM, NAMED_TERM, PHRASE_REST, SUBJECT } from './fragments';
+import { ANTECEDENT, COMMENTED_TERM, NAMED_TERM, PHRASE_REST, SUBJECT, TERM } from './fragments';
 import type { TermPattern } from './types';
 
 /** Each captures a `term`, and either a clause as its `description` or its `predicate`. */
@@ -37,17 +37,31 @@ export const DESCRIPTION_PATTERNS: TermPattern[] = [
     confidence: 0.75,
   },
   {
+    name: 'or, with a predicate',
+    example: 'A sphygmomanometer, or pressure cuff, measures arterial blood pressure.',
+    source: `^ ${TERM} , or #ARTICLE? (?<alias> TERM) , (?<predicate> (#PRESENT | #VERB) ANY{3,})`,
+    construction: 'named',
+    confidence: 0.7,
+  },
+  {
+    name: 'meaning',
+    example: 'Many deserts show diurnal cooling, meaning that temperatures plunge after sunset.',
+    source: `${COMMENTED_TERM} , meaning that? (?<description> PHRASE FINITE ${PHRASE_REST})`,
+    construction: 'apposed',
+    confidence: 0.8,
+  },
+  {
     name: 'in which',
     example: 'Ponds can suffer eutrophication, in which excess nutrients feed a bloom of algae.',
-    source: `${COMMENTED_TERM} , (in which | during which | whereby) (?<description> ANY{6,})`,
+    source: `${COMMENTED_TERM} , (in which | during which | whereby | (?<! the WORD{1,4} ,) where (?! #PRONOUN)) (?<description> ANY{6,})`,
     construction: 'apposed',
     confidence: 0.62,
   },
   {
     name: 'which does',
     example: 'The signal reaches the pineal gland, which releases melatonin during darkness.',
-    source: `${COMMENTED_TERM} , which (?! means | gives)
-      (?<predicate> #ADVERB? (#PRESENT | #VERB | #PAST) ${PHRASE_REST})`,
+    source: `(?<! (such as | like) #ARTICLE?) ${ANTECEDENT} , which (?! means | gives)
+      (?<predicate> #ADVERB? (#PRESENT | #VERB | #PAST | (is | are) #PAST out? by) ${PHRASE_REST})`,
     construction: 'apposed',
     confidence: 0.5,
   },

@@ -79,7 +79,7 @@ export const EVENT_PATTERNS: QuestionPattern[] = [
     source: `(?<topic> ${PROPER_NAME} | (?<= CALLED) #GENITIVE #NAME+) ,
       (?<verb> stating | declaring | promising | requiring | banning | prohibiting | granting
         | providing | allowing | guaranteeing | outlawing | abolishing | authorizing)
-      (?<provision> WORD{4,})`,
+      (?! WORD* and #GERUND) (?<provision> WORD{4,})`,
     confidence: 0.8,
     createFact: ({ topic = [], verb = [], provision = [] }) => ({
       kind: 'open-question',

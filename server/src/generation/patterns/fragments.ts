@@ -14,15 +14,17 @@ export const MODIFIED_PHRASE =
   'PHRASE (#RELATIVE | #PREPOSITION | #LINK | #PAST | #GERUND | #ADJECTIVE)';
 
 /**
- * A term that a comment can follow. It is not in an opening phrase ("In Rome, the senate"), not a
- * list item, and not the end of a longer phrase: in "the erosion of the coast, a slow loss of
- * land", the comment is about the erosion.
+ * A term that a relative clause can follow. It is not the end of a longer phrase: in "the erosion
+ * of the coast, which is a slow loss of land", the clause is about the erosion.
  */
+export const ANTECEDENT = `
+  (?<! MODIFIER | #PLURAL | #LINK | #ARTICLE) (?! (?<= HEAD (of | in)) #ARTICLE HEAD (?! HEAD))
+  ${TERM} (of the (?<owner> HEAD))?`;
+
+/** An antecedent that is neither in an opening phrase ("In Rome, the senate") nor in a list. */
 export const COMMENTED_TERM = `
   (?<! ^ (#SUBORDINATOR | #GERUND | #PAST) WORD* | ^ (#PREPOSITION | #ADVERB) ((?! #BE | #PRESENT) WORD)*)
-  (?<! (, | and | or | such as | like) #ARTICLE?)
-  (?<! MODIFIER | #PLURAL | #LINK | #ARTICLE) (?! (?<= HEAD (of | in)) #ARTICLE HEAD (?! HEAD))
-  ${TERM} (of the HEAD)?`;
+  (?<! (, | and | or | such as | like) #ARTICLE?) ${ANTECEDENT}`;
 
 /** A phrase that ends at the next comma, unless the comma is inside a short list. */
 export const PHRASE_REST =

@@ -39,8 +39,8 @@ export const NAMING_PATTERNS: TermPattern[] = [
   {
     name: 'we say',
     example: 'When a solution can dissolve no more sugar, we say that it has reached saturation.',
-    source: `^ (when | if) ANY+ , ((we | #PLURAL) say | WORD+ #BE said to) WORD+? ${TERM}
-      (?= $ | in (that | the) HEAD $)`,
+    source: `^ (when | if) ANY+ , ((we | #PLURAL) say WORD+? | WORD+ #BE said to (be | have)) ${TERM}
+      (?= $ | (in | for) (that | the) HEAD $)`,
     construction: 'named',
     confidence: 0.8,
   },

@@ -79,6 +79,18 @@ const EXPECTED_QUESTIONS = [
     'barometer',
   ],
   [
+    'or, with a predicate',
+    'sphygmomanometer',
+    'What measures arterial blood pressure?',
+    'sphygmomanometer',
+  ],
+  [
+    'meaning',
+    'diurnal cooling',
+    'What is meant by “diurnal cooling”?',
+    'Temperatures plunge after sunset.',
+  ],
+  [
     'in which',
     'eutrophication',
     'What is meant by “eutrophication”?',
@@ -183,6 +195,12 @@ const EXPECTED_QUESTIONS = [
     'Boyle’s law',
     'What does Boyle’s law state?',
     'The pressure of a gas rises as its volume falls.',
+  ],
+  [
+    'according to',
+    'germ theory',
+    'What does the germ theory state?',
+    'Microorganisms cause many infectious diseases.',
   ],
   [
     'quantity',

@@ -1,4 +1,5 @@
 import { invertClause } from '../grammar/invert-clause';
+import type { Captures } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { formatSentence } from '../text/words';
@@ -8,9 +9,11 @@ import { createLiteralTerm } from '../candidates/terms';
 import type { Fact } from '../candidates/types';
 
 const COUNT = '(?<count> two | three | four | five | six | seven | #NUMBER)';
+const THEORY_NOUN = '(law | theory | hypothesis | principle | rule | model | theorem | doctrine)';
+const THEORY = `(the? MODIFIER{1,4} ${THEORY_NOUN} (of COMPOUND)? | the ${THEORY_NOUN} of COMPOUND)`;
 const LIST = '(?<list> (?! #PAST | #ADVERB) WORD{1,7} (, WORD{1,7})* ,? (and | or) WORD{1,7}) $';
 
-function render(tokens: Token[] | undefined): string {
+function renderCapture(tokens: Token[] | undefined): string {
   return renderTokens(tokens ?? []);
 }
 
@@ -25,6 +28,14 @@ function askAbout(questionWord: string, clause: Token[] | undefined, answer: str
   };
 }
 
+function askForClaim({ topic, claim = [] }: Captures): Fact {
+  return {
+    kind: 'open-question',
+    prompt: `What does ${renderCapture(topic)} state?`,
+    answer: formatSentence(renderCapture(claim)),
+  };
+}
+
 export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'occurs when',
@@ -36,23 +47,23 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
       askAbout(
         condition?.[0]?.word === 'where' ? 'Where' : 'When',
         clause.slice(0, -(condition?.length ?? 0)),
-        render(condition),
+        renderCapture(condition),
       ),
   },
   {
     name: 'because',
     example: 'Sea ice floats on the ocean because frozen water is less dense than liquid water.',
     source:
-      '^ (?<topic> WORD{4,}) (?<! not | only | mostly | partly | largely) ,? (?<cause> (because | due to) ANY{4,})',
+      '^ (?! some | many | #ADVERB) (?<topic> ((?! that) WORD){4,}) (?<! not | only | mostly | partly | largely) ,? (?<cause> (because | due to) ANY{4,})',
     confidence: 0.6,
-    createFact: ({ topic, cause }) => askAbout('Why', topic, render(cause)),
+    createFact: ({ topic, cause }) => askAbout('Why', topic, renderCapture(cause)),
   },
   {
     name: 'leading because',
     example: 'Because warm air holds more moisture, tropical storms bring heavy rain.',
     source: '^ (?<cause> because WORD{4,}) , (?<topic> WORD{4,}) $',
     confidence: 0.6,
-    createFact: ({ topic, cause }) => askAbout('Why', topic, render(cause)),
+    createFact: ({ topic, cause }) => askAbout('Why', topic, renderCapture(cause)),
   },
   {
     name: 'caused by',
@@ -61,8 +72,8 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     confidence: 0.75,
     createFact: ({ topic, cause }) => ({
       kind: 'open-question',
-      prompt: `What causes ${render(topic)}?`,
-      answer: formatSentence(render(cause)),
+      prompt: `What causes ${renderCapture(topic)}?`,
+      answer: formatSentence(renderCapture(cause)),
     }),
   },
   {
@@ -72,8 +83,8 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     confidence: 1,
     createFact: ({ verb, count, topic, list }) => ({
       kind: 'open-question',
-      prompt: `What ${render(verb)} the ${render(count)} ${render(topic)}?`,
-      answer: formatSentence(render(list)),
+      prompt: `What ${renderCapture(verb)} the ${renderCapture(count)} ${renderCapture(topic)}?`,
+      answer: formatSentence(renderCapture(list)),
     }),
   },
   {
@@ -83,8 +94,8 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     confidence: 1,
     createFact: ({ verb, count, topic, list }) => ({
       kind: 'open-question',
-      prompt: `What ${render(verb)} the ${render(count)} ${render(topic)}?`,
-      answer: formatSentence(render(list)),
+      prompt: `What ${renderCapture(verb)} the ${renderCapture(count)} ${renderCapture(topic)}?`,
+      answer: formatSentence(renderCapture(list)),
     }),
   },
   {
@@ -95,8 +106,8 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     confidence: 1,
     createFact: ({ topic, count, parts, list }) => ({
       kind: 'open-question',
-      prompt: `What are the ${render(count)} ${render(parts)} of ${render(topic)}?`,
-      answer: formatSentence(render(list)),
+      prompt: `What are the ${renderCapture(count)} ${renderCapture(parts)} of ${renderCapture(topic)}?`,
+      answer: formatSentence(renderCapture(list)),
     }),
   },
   {
@@ -107,8 +118,8 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     confidence: 0.85,
     createFact: ({ role, topic, verb, purpose }) => ({
       kind: 'open-question',
-      prompt: `What ${render(verb)} ${render(role)} ${render(topic)}?`,
-      answer: formatSentence(render(purpose)),
+      prompt: `What ${renderCapture(verb)} ${renderCapture(role)} ${renderCapture(topic)}?`,
+      answer: formatSentence(renderCapture(purpose)),
     }),
   },
   {
@@ -119,30 +130,34 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     confidence: 0.85,
     createFact: ({ topic, longForm }) => ({
       kind: 'open-question',
-      prompt: `What does ${render(topic)} stand for?`,
-      answer: formatSentence(render(longForm)),
+      prompt: `What does ${renderCapture(topic)} stand for?`,
+      answer: formatSentence(renderCapture(longForm)),
     }),
   },
   {
     name: 'states that',
     example: 'Boyle’s law states that the pressure of a gas rises as its volume falls.',
-    source:
-      '^ (?<topic> #ARTICLE? MODIFIER+ HEAD (of PHRASE)? | the HEAD (of | #LINK) PHRASE) (?<verb> states | says | holds) that (?<claim> ANY{5,})',
+    source: `(?<topic> ${THEORY} | ^ (?! the HEAD FINITE) #ARTICLE? TERM (?= states | asserts | posits)) (,? (that | which))?
+      (states | says | holds | asserts | proposes | predicts | posits | suggests)
+      (that | (?= PHRASE FINITE)) (?<claim> ANY{4,})`,
     confidence: 0.95,
-    createFact: ({ topic, claim }) => ({
-      kind: 'open-question',
-      prompt: `What does ${render(topic)} state?`,
-      answer: formatSentence(render(claim)),
-    }),
+    createFact: askForClaim,
+  },
+  {
+    name: 'according to',
+    example: 'According to the germ theory, microorganisms cause many infectious diseases.',
+    source: `^ according to (?<topic> ${THEORY}) , (?<claim> (?! #PRONOUN) ANY{5,})`,
+    confidence: 0.85,
+    createFact: askForClaim,
   },
   {
     name: 'quantity',
     example: 'An adult human skeleton contains about 206 bones.',
-    source: `^ (in PHRASE ,)? (?<topic> PHRASE OF_PHRASE?) #ADVERB? (is | are | has | have | #PRESENT | #VERB) WORD{0,4}?
+    source: `^ (in PHRASE ,)? (?<topic> PHRASE OF_PHRASE?) #ADVERB? (is | are | (has | have) (?! #PAST) | #PRESENT | #VERB) WORD{0,4}?
       (?<! #NUMBER ANY?) (?<amount> (?! one | two | three | four | five) #NUMBER) (?= HEAD | (?<= #NOUN ANY) $) (?! ANY* #NUMBER)`,
     confidence: 0.55,
     createFact: ({ amount = [] }, clause) => {
-      const term = createLiteralTerm(render(amount), 'quantity');
+      const term = createLiteralTerm(renderCapture(amount), 'quantity');
       const cloze = createCloze(clause, amount);
       return cloze && { kind: 'cloze', term, ...cloze, isUnambiguous: true };
     },

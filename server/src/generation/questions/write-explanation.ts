@@ -1,5 +1,5 @@
 import type { Candidate, Material } from '../candidates/types';
-import type { Sentence } from '../structure/types';
+import type { Block, Passage, Sentence } from '../structure/types';
 import { containsPhrase } from '../text/contains-phrase';
 import { measureOverlap } from '../text/stems';
 import { capitalizeText } from '../text/words';
@@ -8,6 +8,7 @@ const MIN_LENGTH = 25;
 const MAX_LENGTH = 280;
 /** A sentence that shares more of its words with the card repeats the card. */
 const MAX_OVERLAP = 0.7;
+const SEARCH_DISTANCE = 4_000;
 
 const FIGURE_ASIDE = /\s\((?:see )?(?:Figure|Table)[^)]*\)/g;
 const SOURCE_REFERENCE = /\b(?:figure|table|chapter|slide|diagram|we|let’s|let's|I)\b|[?:]$/i;
@@ -16,45 +17,66 @@ const CONTINUATION =
 const BACK_REFERENCE =
   /\b(?:this|these|those|such|however|also|thus)\b|^(?:it|they|he|she|but|and|so)\b/i;
 
-/** Returns a nearby sentence that adds to what the card says about its concept, or null. */
-export function writeExplanation(
+function isInside({ offset }: Passage, passage: Passage): boolean {
+  return offset >= passage.offset && offset < passage.offset + passage.excerpt.length;
+}
+
+/** Returns each cell of a table row under its column's label. */
+function listRowFacts({ cells, parent }: Block): string[] {
+  const labels = parent?.kind === 'row' && parent.cells[0] ? parent.cells : [];
+  return cells.flatMap((cell, index) =>
+    index > 0 && labels[index] ? `${labels[index]}: ${cell}` : [],
+  );
+}
+
+/** Returns the sentences that may explain the candidate, best first. */
+function listRelatedSentences(
   { concept, passage }: Candidate,
+  { sentences, isSpeech }: Material,
+): Sentence[] {
+  const index = sentences.findLastIndex((sentence) => isInside(sentence, passage));
+  const own = sentences[index];
+  const [next, previous] = [sentences[index + 1], sentences[index - 1]].map((sentence) =>
+    own &&
+    (sentence?.block === own.block || sentence?.block.parent === own.block) &&
+    own.offset === passage.offset
+      ? sentence
+      : undefined,
+  );
+  const measureDistance = ({ offset }: Sentence): number => Math.abs(offset - passage.offset);
+  const mentions = sentences
+    .filter(
+      (sentence) => measureDistance(sentence) < SEARCH_DISTANCE && !isInside(sentence, passage),
+    )
+    .filter(({ text }) => containsPhrase(text, concept))
+    .sort((first, second) => measureDistance(first) - measureDistance(second));
+  const standsAlone = (sentence?: Sentence): boolean => !BACK_REFERENCE.test(sentence?.text ?? '');
+  return [
+    next && (CONTINUATION.test(next.text) || mentions.includes(next)) ? next : undefined,
+    ...mentions.filter(standsAlone),
+    own?.offset === passage.offset ? own : undefined,
+    ...(isSpeech ? [] : [next, previous].filter(standsAlone)),
+  ].filter((sentence) => sentence !== undefined);
+}
+
+/** Returns a nearby fact that adds to what the card says about its concept, or null. */
+export function writeExplanation(
+  candidate: Candidate,
   cardText: string,
   material: Material,
 ): string | null {
-  const { sentences } = material;
-  const index = sentences.findLastIndex(
-    ({ offset }) => offset < passage.offset + passage.excerpt.length,
+  const row = material.blocks.find(
+    ({ kind, offset }) => kind === 'row' && offset === candidate.passage.offset,
   );
-  const [previous, own, next] = [sentences[index - 1], sentences[index], sentences[index + 1]];
-  const isAdjacent = (sentence: Sentence | undefined): sentence is Sentence =>
-    sentence !== undefined &&
-    (sentence.block === own?.block || sentence.block.parent === own?.block);
-
-  const neighbours = [next, previous].filter(isAdjacent);
-  const mentions = sentences
-    .slice(Math.max(index - 10, 0), index + 40)
-    .filter((sentence) => sentence !== own && containsPhrase(sentence.text, concept))
-    .sort(
-      (first, second) =>
-        Math.abs(first.offset - passage.offset) - Math.abs(second.offset - passage.offset),
-    );
-  const options = [
-    ...(isAdjacent(next) && (CONTINUATION.test(next.text) || mentions.includes(next))
-      ? [next]
-      : []),
-    ...mentions.filter(({ text }) => !BACK_REFERENCE.test(text)),
-    ...(own && own.offset === passage.offset ? [own] : []),
-    ...neighbours.filter(({ text }) => !BACK_REFERENCE.test(text) && !material.isSpeech),
-  ];
-  const explanation = options
-    .map(({ text }) => text.replace(FIGURE_ASIDE, ''))
-    .find(
-      (text) =>
-        text.length >= MIN_LENGTH &&
-        text.length <= MAX_LENGTH &&
-        !SOURCE_REFERENCE.test(text) &&
-        measureOverlap(text, cardText) <= MAX_OVERLAP,
-    );
+  const explanation = [
+    ...(row ? listRowFacts(row) : []),
+    ...listRelatedSentences(candidate, material).map(({ text }) => text.replace(FIGURE_ASIDE, '')),
+  ].find(
+    (text) =>
+      text.length >= MIN_LENGTH &&
+      text.length <= MAX_LENGTH &&
+      !SOURCE_REFERENCE.test(text) &&
+      measureOverlap(text, cardText) <= MAX_OVERLAP,
+  );
   return explanation === undefined ? null : capitalizeText(explanation);
 }

@@ -33,7 +33,8 @@ function conjugateBe({ isPlural }: Term, isPast: boolean): string {
 function askForMeaning(term: Term, isPast = false, qualifier = ''): string {
   if (term.article === null && term.category !== 'person')
     return `What is meant by “${term.text}”?`;
-  const subject = [term.article, term.text, qualifier].filter(Boolean).join(' ');
+  const article = term.category === 'name' && term.isPlural ? 'the' : term.article;
+  const subject = [article, term.text, qualifier].filter(Boolean).join(' ');
   return `${term.category === 'person' ? 'Who' : 'What'} ${conjugateBe(term, isPast)} ${subject}?`;
 }
 
@@ -65,7 +66,9 @@ function writeDefinitionQuestions(fact: FactOfKind<'definition'>): Question[] {
   };
   // Without its qualifier, the definition may not make sense: "the space that it occupies".
   const needsQualifier = qualifier !== '' && /\b(?:it|its|they|their)\b/.test(definition);
-  const types = needsQualifier ? [] : TYPES_BY_PRECISION[precision];
+  const types = (needsQualifier ? [] : TYPES_BY_PRECISION[precision]).filter(
+    (type) => type !== 'short' || term.category !== 'person',
+  );
   return [
     flash,
     ...types.map((type) => ({ type, prompt: askForDefinedTerm(fact, type), answer: term.text })),

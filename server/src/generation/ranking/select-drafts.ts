@@ -24,14 +24,15 @@ type WriteVariants = (candidate: RankedCandidate) => CardContent[];
 
 const GOOD_SCORE = 1;
 /** Fair candidates fill a deck to 8 cards for 2,000 characters, and 24 for 20,000. */
-const FAIR_SCORE = 0.92;
+const FAIR_SCORE = 0.95;
 
 /** A sentence yields a further card only for a term that it clearly defines. */
 const MIN_SHARING_CONFIDENCE = 0.6;
 
 const SECTION_COUNT = 10;
-/** What each card of a section subtracts from the score of the section's next card. */
-const CROWDING_PENALTY = 0.1;
+const SECTION_SHARE = MAX_GENERATED_CARD_COUNT / SECTION_COUNT;
+/** What each card beyond its section's share subtracts from the score of the section's next card. */
+const CROWDING_PENALTY = 0.05;
 
 function isRedundant(
   candidate: RankedCandidate,
@@ -67,7 +68,11 @@ function spreadDrafts(drafts: Draft[], textLength: number): Draft[] {
       const section = getSection(draft.candidate, textLength);
       const cardCount = cardCounts[section] ?? 0;
       cardCounts[section] = cardCount + 1;
-      return { draft, score: draft.candidate.score - cardCount * CROWDING_PENALTY };
+      return {
+        draft,
+        score:
+          draft.candidate.score - Math.max(cardCount + 1 - SECTION_SHARE, 0) * CROWDING_PENALTY,
+      };
     })
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_GENERATED_CARD_COUNT)

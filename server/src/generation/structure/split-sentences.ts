@@ -25,6 +25,7 @@ export function joinPassages(text: string, first: Passage, last: Passage): Passa
   };
 }
 
+/** Leaves out a sentence in parentheses, which is an aside. */
 export function splitSentences(passage: Passage): Passage[] {
   const sentences: Passage[] = [];
   let start = 0;
@@ -36,5 +37,7 @@ export function splitSentences(passage: Passage): Passage[] {
     start = end;
   }
   sentences.push(slicePassage(passage, start));
-  return sentences.filter(({ excerpt }) => /\p{L}/u.test(excerpt));
+  return sentences.filter(
+    ({ excerpt }) => /\p{L}/u.test(excerpt) && !/^\(\p{Lu}\P{Lu}.*[.?]\)$/su.test(excerpt),
+  );
 }

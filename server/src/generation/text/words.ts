@@ -20,6 +20,16 @@ export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
+/** Whether `nouns` has `word` or its regular singular. */
+export function hasNoun(nouns: ReadonlySet<string>, word: string): boolean {
+  return [
+    word,
+    word.replace(/s$/, ''),
+    word.replace(/sses$/, 'ss'),
+    word.replace(/ies$/, 'y'),
+  ].some((form) => nouns.has(form));
+}
+
 export function capitalizeText(text: string): string {
   // Leaves mRNA and pH as they are.
   return /^\p{Ll}\p{Lu}/u.test(text)
@@ -35,10 +45,6 @@ export function removeFinalPunctuation(text: string): string {
 export function formatSentence(text: string): string {
   const trimmedText = capitalizeText(text.replace(/[\s,;:—]+$/, ''));
   return /[.!?。]["”’]?$/.test(trimmedText) ? trimmedText : `${trimmedText}.`;
-}
-
-export function formatList(items: string[]): string {
-  return new Intl.ListFormat('en').format(items);
 }
 
 export function incrementCount<Key>(counts: Map<Key, number>, key: Key): void {
