@@ -473,6 +473,7 @@ CREATE INDEX "group_decks_deck_id_index" ON "group_decks" USING btree ("deck_id"
 CREATE INDEX "group_invitations_invitee_id_index" ON "group_invitations" USING btree ("invitee_id");--> statement-breakpoint
 CREATE INDEX "group_invitations_inviter_id_index" ON "group_invitations" USING btree ("inviter_id");--> statement-breakpoint
 CREATE INDEX "group_members_user_id_index" ON "group_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "groups_owner_id_index" ON "groups" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "live_answers_user_id_index" ON "live_answers" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "live_participants_user_id_index" ON "live_participants" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "live_sessions_one_active_per_group" ON "live_sessions" USING btree ("group_id") WHERE "live_sessions"."state" <> 'ended';--> statement-breakpoint

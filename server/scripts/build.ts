@@ -8,6 +8,7 @@ await build({
     main: 'src/main.ts',
     migrate: 'src/migrate.ts',
     moderate: 'src/moderate.ts',
+    'card-file-thread': 'src/extraction/threads/card-file-thread.ts',
     'document-thread': 'src/extraction/threads/document-thread.ts',
     'generation-thread': 'src/extraction/threads/generation-thread.ts',
     'recognition-thread': 'src/extraction/threads/recognition-thread.ts',

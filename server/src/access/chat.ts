@@ -1,7 +1,7 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 
 import { conversations } from '../chat/tables';
-import { definePreparedStatement } from '../database/prepared';
+import { defineNamedQuery } from '../database/named-query';
 import type { Database } from '../database/client';
 import { groupMembers } from '../groups/tables';
 import { ApiError } from '../http/api-error';
@@ -26,20 +26,16 @@ export const conversationMembers = sql`(
 export const canSendCondition: SQL<boolean> = sql`(${conversations.groupId} IS NOT NULL
   OR ${buildFriendsCondition(conversations.firstUserId, conversations.secondUserId)})`;
 
-const getAccessStatement = definePreparedStatement((database) =>
-  database
-    .select({
-      isMember: sql<boolean>`conversation_member.user_id IS NOT NULL`,
-      canSend: canSendCondition,
-    })
-    .from(conversations)
-    .leftJoin(
-      conversationMembers,
-      sql`conversation_member.conversation_id = ${conversations.id}
-        AND conversation_member.user_id = ${sql.placeholder('userId')}`,
-    )
-    .where(eq(conversations.id, sql.placeholder('conversationId')))
-    .prepare('get_conversation_access'),
+const queryAccess = defineNamedQuery<
+  { userId: string; conversationId: string },
+  { isMember: boolean; canSend: boolean }
+>(
+  'get_conversation_access',
+  sql`SELECT conversation_member.user_id IS NOT NULL AS "isMember", ${canSendCondition} AS "canSend"
+    FROM ${conversations} LEFT JOIN ${conversationMembers}
+      ON conversation_member.conversation_id = ${conversations.id}
+        AND conversation_member.user_id = ${sql.placeholder('userId')}
+    WHERE ${conversations.id} = ${sql.placeholder('conversationId')}`,
 );
 
 export async function requireConversationMember(
@@ -47,7 +43,7 @@ export async function requireConversationMember(
   userId: string,
   conversationId: string,
 ): Promise<{ canSend: boolean }> {
-  const [access] = await getAccessStatement(database).execute({ userId, conversationId });
+  const [access] = await queryAccess(database, { userId, conversationId });
   if (!access) throw new ApiError('not_found', `Conversation ${conversationId} does not exist`);
   if (!access.isMember) {
     throw new ApiError('not_in_conversation', `The caller is not in ${conversationId}`);

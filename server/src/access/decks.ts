@@ -71,3 +71,14 @@ export async function requireVisibleDeck(
   const { visibility } = await getDeck(database, deckId);
   throw new ApiError(REFUSAL_BY_VISIBILITY[visibility], `Deck ${deckId} is hidden from the caller`);
 }
+
+export async function requireShareableDeck(
+  database: Queryable,
+  userId: string,
+  deckId: string,
+): Promise<void> {
+  const deck = await requireVisibleDeck(database, userId, deckId);
+  if (deck.visibility === 'private') {
+    throw new ApiError('deck_private', `Deck ${deckId} is private and cannot be shared`);
+  }
+}

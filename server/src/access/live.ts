@@ -7,23 +7,34 @@ import { ApiError } from '../http/api-error';
 import { liveSessions, type LiveSessionRow } from '../live/tables';
 import type { UserIdExpression } from './relationships';
 
-/** Condition on `liveSessions`: the user belongs to the session's group. */
-export function buildLiveSessionVisibleCondition(userId: UserIdExpression): SQL<boolean> {
+/** Condition on `liveSessions`. A session shows its deck's title and cards, so it needs the share. */
+export const liveDeckSharedCondition: SQL<boolean> = sql`EXISTS (
+  SELECT FROM ${groupDecks} AS shared
+  WHERE shared.group_id = ${liveSessions.groupId} AND shared.deck_id = ${liveSessions.deckId})`;
+
+function buildMemberCondition(userId: UserIdExpression): SQL<boolean> {
   return sql`${liveSessions.groupId} IN (
     SELECT member.group_id FROM ${groupMembers} AS member WHERE member.user_id = ${userId})`;
+}
+
+/** Condition on `liveSessions`: the user is in the session's group, which still has the deck. */
+export function buildLiveSessionVisibleCondition(userId: string): SQL<boolean> {
+  return sql`(${buildMemberCondition(userId)} AND ${liveDeckSharedCondition})`;
 }
 
 const SELECT_SESSION = sql`
   SELECT id, group_id AS "groupId", host_id AS "hostId", deck_id AS "deckId", state, version,
     current_index AS "currentIndex", question_count AS "questionCount",
     revealed_count AS "revealedCount", to_json(question_started_at) AS "questionStartedAt",
-    ${buildLiveSessionVisibleCondition(sql.placeholder('userId'))} AS "isMember"
+    ${buildMemberCondition(sql.placeholder('userId'))} AS "isMember",
+    ${liveDeckSharedCondition} AS "isDeckShared"
   FROM ${liveSessions} WHERE id = ${sql.placeholder('liveSessionId')}`;
 
 type SessionKey = { userId: string; liveSessionId: string };
 type SessionResult = Omit<LiveSessionRow, 'questionStartedAt'> & {
   questionStartedAt: string;
   isMember: boolean;
+  isDeckShared: boolean;
 };
 
 const querySession = defineNamedQuery<SessionKey, SessionResult>(
@@ -43,13 +54,18 @@ export async function requireLiveSession(
   { isLocking }: { isLocking: boolean },
 ): Promise<LiveSessionRow> {
   const [row] = await (isLocking ? lockSession : querySession)(database, { userId, liveSessionId });
-  if (!row || row.deckId === null) {
+  if (!row?.isDeckShared) {
     throw new ApiError('not_found', `Live session ${liveSessionId} does not exist`);
   }
   if (!row.isMember) {
     throw new ApiError('live_not_member', `The caller is not in group ${row.groupId}`);
   }
   return { ...row, questionStartedAt: new Date(row.questionStartedAt) };
+}
+
+export function requireLiveHost(userId: string, session: LiveSessionRow): void {
+  if (session.hostId === userId) return;
+  throw new ApiError('live_not_host', `The caller is not the host of session ${session.id}`);
 }
 
 /** Any member may start a session, with a deck that is shared with the group. */

@@ -1,7 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { scheduleTokenRevocation } from '../auth/oauth/identities';
-import { conversations } from '../chat/tables';
+import { deleteOrphanedConversations } from '../chat/conversations';
 import type { ServerContext } from '../context';
 import { leaveAllGroups } from '../groups/membership';
 import { scheduleMediaCleanup } from '../media/cleanup';
@@ -23,10 +23,7 @@ export async function deleteAccount(
     await leaveAllGroups(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
 
-    const { groupId, firstUserId, secondUserId } = conversations;
-    await transaction
-      .delete(conversations)
-      .where(and(isNull(groupId), isNull(firstUserId), isNull(secondUserId)));
+    await deleteOrphanedConversations(transaction);
     await redactEvents(transaction, userId);
     await scheduleMediaCleanup(context, transaction, userId);
     await disconnectUser(transaction, userId);

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, getTableName, inArray, or, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
 import { reactions } from '../activities/tables';
@@ -6,6 +6,7 @@ import { identities } from '../auth/tables';
 import { cards } from '../cards/tables';
 import { conversations, messages } from '../chat/tables';
 import type { Database, Queryable } from '../database/client';
+import { getOnlyRow } from '../database/rows';
 import { decks } from '../decks/tables';
 import { deckSubscriptions, groupInvitations, groupMembers, groups } from '../groups/tables';
 import { liveAnswers, liveParticipants } from '../live/tables';
@@ -68,28 +69,30 @@ function listExportedRows(database: Queryable, userId: string): ExportedRows[] {
   ];
 }
 
-function selectRows(database: Queryable, [table, condition]: ExportedRows): Promise<unknown[]> {
-  const columns = Object.entries(getTableColumns(table)).filter(
-    ([columnName]) => !OMITTED_COLUMNS.includes(columnName),
-  );
-  return database.select(Object.fromEntries(columns)).from(table).where(condition);
+/** PostgreSQL writes the JSON: mapping and serialising a long history would block the event loop. */
+async function selectRowsAsJson(
+  database: Queryable,
+  [table, condition]: ExportedRows,
+): Promise<string> {
+  const columns = Object.entries(getTableColumns(table))
+    .filter(([columnName]) => !OMITTED_COLUMNS.includes(columnName))
+    .map(([columnName, column]) => sql`${column} AS ${sql.identifier(columnName)}`);
+  const { rows } = await database.execute<{ json: string }>(sql`
+    SELECT coalesce(json_agg(item), '[]')::text AS json
+    FROM (SELECT ${sql.join(columns, sql`, `)} FROM ${table} WHERE ${condition}) AS item`);
+  return getOnlyRow(rows).json;
 }
 
-/** Returns the user's rows by table name, all from one snapshot of the database. */
-export function exportAccount(
-  database: Database,
-  userId: string,
-): Promise<Record<string, unknown[]>> {
+/** Returns the JSON text of `{ exportedAt, tables }`: the user's rows by table name, from one snapshot. */
+export function exportAccount(database: Database, userId: string, now: Date): Promise<string> {
   return database.transaction(
     async (transaction) => {
-      const rowsByTableName: Record<string, unknown[]> = {};
+      const tableEntries: string[] = [];
       for (const exportedRows of listExportedRows(transaction, userId)) {
-        rowsByTableName[getTableName(exportedRows[0])] = await selectRows(
-          transaction,
-          exportedRows,
-        );
+        const rowsJson = await selectRowsAsJson(transaction, exportedRows);
+        tableEntries.push(`"${getTableName(exportedRows[0])}":${rowsJson}`);
       }
-      return rowsByTableName;
+      return `{"exportedAt":"${now.toISOString()}","tables":{${tableEntries.join(',')}}}`;
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

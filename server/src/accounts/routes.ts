@@ -6,23 +6,26 @@ import { requireOwnGrant } from '../auth/oauth/identities';
 import { grantSchema } from '../auth/oauth/schemas';
 import { requireCurrentPassword } from '../auth/password-accounts';
 import { ApiError } from '../http/api-error';
-import { userEndpoints } from '../http/endpoints';
+import { createContentEndpoints } from '../http/content-endpoints';
+import { sessionMiddleware, userEndpoints } from '../http/endpoints';
 import { consumeRateLimit } from '../rate-limits/rate-limiter';
 import { deleteAccount } from './delete-account';
 import { exportAccount } from './export-account';
 
 export const accountRoutes: Routing = {
-  'get /me/export': userEndpoints.build({
-    operationId: 'exportAccount',
-    output: z.object({
-      exportedAt: ez.dateOut(),
-      tables: z.record(z.string(), z.array(z.unknown())),
+  'get /me/export': createContentEndpoints('application/json', 'no-store')
+    .addMiddleware(sessionMiddleware)
+    .build({
+      operationId: 'exportAccount',
+      description: "A file with `exportedAt` and `tables`, the caller's rows by table name.",
+      output: z.object({ content: ez.buffer() }),
+      handler: async ({ ctx }) => {
+        await consumeRateLimit(ctx, 'dataExport', ctx.userId);
+        return {
+          content: Buffer.from(await exportAccount(ctx.database, ctx.userId, ctx.getNow())),
+        };
+      },
     }),
-    handler: async ({ ctx }) => {
-      await consumeRateLimit(ctx, 'dataExport', ctx.userId);
-      return { exportedAt: ctx.getNow(), tables: await exportAccount(ctx.database, ctx.userId) };
-    },
-  }),
 
   'delete /me': userEndpoints.buildVoid({
     operationId: 'deleteAccount',

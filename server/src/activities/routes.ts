@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema } from '../http/schemas';
 import { timeCursorSchema } from '../http/time-cursor';
+import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { listActivities } from './list-activities';
 import { addReaction, removeReaction } from './reactions';
 import { activitySchema } from './schemas';
@@ -19,7 +20,7 @@ export const activityRoutes: Routing = {
     handler: ({ input, ctx }) => listActivities(ctx.database, ctx.userId, input),
   }),
 
-  'put /activities/:id/reaction': userEndpoints.buildVoid({
+  'put /activities/:id/reaction': createLimitedEndpoints('socialAction').buildVoid({
     operationId: 'addReaction',
     input: idInputSchema,
     handler: ({ input, ctx }) =>

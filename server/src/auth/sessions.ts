@@ -5,7 +5,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/client';
-import { definePreparedStatement } from '../database/prepared';
+import { defineNamedQuery } from '../database/named-query';
 import { ApiError } from '../http/api-error';
 import { disconnectSession } from '../realtime/publish';
 import { createRandomToken, hashToken } from './secrets';
@@ -19,12 +19,13 @@ export interface AuthenticatedSession {
   sessionId: string;
 }
 
-const getSessionStatement = definePreparedStatement((database) =>
-  database
-    .select()
-    .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session'),
+const querySession = defineNamedQuery<
+  { tokenHash: string; now: Date },
+  { id: string; userId: string; expiresAt: string }
+>(
+  'find_session',
+  sql`SELECT id, user_id AS "userId", to_json(expires_at) AS "expiresAt" FROM ${sessions}
+    WHERE token_hash = ${sql.placeholder('tokenHash')} AND expires_at > ${sql.placeholder('now')}`,
 );
 
 /** Returns the bearer token of the new session. */
@@ -63,8 +64,8 @@ export async function authenticateToken(
   token: string,
 ): Promise<AuthenticatedSession> {
   const now = getNow();
-  const [session] = await getSessionStatement(database).execute({ tokenHash: hashToken(token) });
-  if (!session || session.expiresAt <= now) {
+  const [session] = await querySession(database, { tokenHash: hashToken(token), now });
+  if (!session) {
     throw new ApiError('unauthenticated', 'The bearer token is unknown or expired');
   }
 

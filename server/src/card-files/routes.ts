@@ -1,23 +1,37 @@
 import { deckTitleSchema } from '@riffle/domain';
-import { eq } from 'drizzle-orm';
 import type { Routing } from 'express-zod-api';
 import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 
 import { requireOwnedDeck } from '../access/decks';
-import { cards } from '../cards/tables';
+import { listCardContents } from '../cards/queries';
 import { insertCards } from '../cards/writes';
+import type { ServerContext } from '../context';
 import { createDeck } from '../decks/queries';
 import { ApiError } from '../http/api-error';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { consumeRateLimit } from '../rate-limits/rate-limiter';
-import { formatCardFile } from './export-format';
-import { readCardFile, type CardFile } from './read-card-file';
-import { cardFileInputSchema, cardFilePreviewSchema, type CardFilePreview } from './schemas';
+import type { CardFile } from './read-card-file';
+import {
+  cardFileInputSchema,
+  cardFilePreviewSchema,
+  type CardFileInput,
+  type CardFilePreview,
+} from './schemas';
 
 const SAMPLE_SIZE = 3;
 const COLUMN_SAMPLE_LENGTH = 80;
+
+async function readCardFileInThread(
+  { threadPools }: ServerContext,
+  input: CardFileInput,
+): Promise<CardFile> {
+  const result = await threadPools.cardFiles.runTask('tryReadCardFile', input);
+  if ('refusal' in result) throw new ApiError(result.refusal.code, result.refusal.message);
+  return result.file;
+}
 
 function createPreview(file: CardFile): CardFilePreview {
   return {
@@ -40,7 +54,7 @@ export const cardFileRoutes: Routing = {
     output: cardFilePreviewSchema,
     handler: async ({ input, ctx }) => {
       await consumeRateLimit(ctx, 'upload', ctx.userId);
-      return createPreview(readCardFile(input));
+      return createPreview(await readCardFileInThread(ctx, input));
     },
   }),
 
@@ -55,7 +69,8 @@ export const cardFileRoutes: Routing = {
     output: z.object({ deckId: z.uuid(), cardCount: z.int() }),
     handler: async ({ input, ctx }) => {
       await consumeRateLimit(ctx, 'import', ctx.userId);
-      const newCards = readCardFile(input).cards.map((card, index) => ({
+      const file = await readCardFileInThread(ctx, input);
+      const newCards = file.cards.map((card, index) => ({
         ...card,
         id: createNameBasedUuid(String(index), input.id),
       }));
@@ -77,18 +92,14 @@ export const cardFileRoutes: Routing = {
     },
   }),
 
-  'get /decks/:id/export': userEndpoints.build({
+  'get /decks/:id/export': createLimitedEndpoints('deckTransfer').build({
     operationId: 'exportDeck',
     input: idInputSchema,
     output: z.object({ text: z.string() }),
     handler: async ({ input, ctx }) => {
       await requireOwnedDeck(ctx.database, ctx.userId, input.id);
-      const deckCards = await ctx.database
-        .select()
-        .from(cards)
-        .where(eq(cards.deckId, input.id))
-        .orderBy(cards.position);
-      return { text: formatCardFile(deckCards) };
+      const deckCards = await listCardContents(ctx.database, input.id);
+      return { text: await ctx.threadPools.cardFiles.runTask('formatCardFile', deckCards) };
     },
   }),
 };

@@ -9,6 +9,7 @@ import { redactCard, requireOwnedCard } from '../access/cards';
 import { requireOwnedDeck, requireVisibleDeck } from '../access/decks';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { cardSchema } from './schemas';
 import { cards } from './tables';
 import { deleteCards, insertCards, updateCard } from './writes';
@@ -41,7 +42,7 @@ export const cardRoutes: Routing = {
     },
   }),
 
-  'post /cards': userEndpoints.build({
+  'post /cards': createLimitedEndpoints('creation').build({
     operationId: 'createCard',
     input: cardContentSchema.safeExtend({ id: idSchema.optional(), deckId: idSchema }),
     output: cardSchema,

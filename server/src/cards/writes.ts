@@ -2,12 +2,13 @@ import type { CardContent } from '@riffle/domain';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { decks } from '../decks/tables';
 import { ApiError } from '../http/api-error';
 import { cards, cardTombstones, type CardRow } from './tables';
 
-/** Keeps one INSERT below PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 500;
+/** Bounds the time for which serialising one statement's rows blocks the event loop. */
+const INSERT_BATCH_SIZE = 1_000;
 
 export type NewCard = CardContent &
   Partial<Pick<CardRow, 'id' | 'sourceId' | 'excerpt' | 'pageNumber' | 'seconds'>>;
@@ -43,30 +44,48 @@ async function addToCardCount(
     .where(eq(decks.id, deckId));
 }
 
-/** Appends cards to a deck and returns their ids. A card whose `id` exists is skipped. */
+// Building a VALUES list of thousands of rows costs more than inserting them, so they travel as JSON.
+const queryInsertCards = defineNamedQuery<
+  { deckId: string; firstVersion: number; now: Date; cardsJson: string },
+  { id: string }
+>(
+  'insert_cards',
+  sql`INSERT INTO ${cards} (id, deck_id, source_id, type, prompt, options, correct_index, answer,
+      explanation, concept, excerpt, page_number, seconds, position, version, created_at)
+    SELECT coalesce(id, gen_random_uuid()), ${sql.placeholder('deckId')}, "sourceId", type, prompt,
+      options, "correctIndex", answer, explanation, concept, excerpt, "pageNumber", seconds,
+      version, version, ${sql.placeholder('now')}
+    FROM ROWS FROM (json_to_recordset(${sql.placeholder('cardsJson')}) AS (
+        id uuid, "sourceId" uuid, type text, prompt text, options text[], "correctIndex" integer,
+        answer text, explanation text, concept text, excerpt text, "pageNumber" integer,
+        seconds integer)) WITH ORDINALITY,
+      LATERAL (SELECT ${sql.placeholder('firstVersion')}::integer + ordinality - 1 AS version) AS versions
+    ON CONFLICT DO NOTHING
+    RETURNING id`,
+);
+
+/** PostgreSQL rejects JSON with an unpaired surrogate, which truncating a text can leave. */
+function serializeCards(newCards: NewCard[]): string {
+  return JSON.stringify(newCards, (_key, value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : value,
+  );
+}
+
+/** Appends cards to a deck. A card whose `id` exists is skipped. */
 export async function insertCards(
   transaction: Transaction,
   deckId: string,
   newCards: NewCard[],
   now: Date,
-): Promise<string[]> {
+): Promise<void> {
   const firstVersion = await reserveVersions(transaction, deckId, newCards.length, now);
-  const rows = newCards.map((card, index) => {
-    const version = firstVersion + index;
-    return { ...card, deckId, version, position: version, createdAt: now };
-  });
-
-  const cardIds: string[] = [];
-  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-    const insertedCards = await transaction
-      .insert(cards)
-      .values(rows.slice(start, start + INSERT_BATCH_SIZE))
-      .onConflictDoNothing()
-      .returning({ id: cards.id });
-    cardIds.push(...insertedCards.map((card) => card.id));
+  let insertedCount = 0;
+  for (let start = 0; start < newCards.length; start += INSERT_BATCH_SIZE) {
+    const cardsJson = serializeCards(newCards.slice(start, start + INSERT_BATCH_SIZE));
+    const values = { deckId, firstVersion: firstVersion + start, now, cardsJson };
+    insertedCount += (await queryInsertCards(transaction, values)).length;
   }
-  await addToCardCount(transaction, deckId, cardIds.length);
-  return cardIds;
+  await addToCardCount(transaction, deckId, insertedCount);
 }
 
 export async function updateCard(

@@ -7,9 +7,7 @@ import {
   requireConversationMember,
   requireConversationSender,
 } from '../access/chat';
-import { requireVisibleDeck } from '../access/decks';
-import type { Queryable } from '../database/client';
-import { ApiError } from '../http/api-error';
+import { requireShareableDeck } from '../access/decks';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
 import { consumeRateLimit } from '../rate-limits/rate-limiter';
@@ -29,17 +27,6 @@ const newMessageSchema = z.discriminatedUnion('kind', [
   }),
   z.object({ ...newMessageShape, kind: z.literal('deckShare'), deckId: idSchema }),
 ]);
-
-async function requireShareableDeck(
-  database: Queryable,
-  userId: string,
-  deckId: string,
-): Promise<void> {
-  const deck = await requireVisibleDeck(database, userId, deckId);
-  if (deck.visibility === 'private') {
-    throw new ApiError('deck_private', `Deck ${deckId} is private and cannot be shared`);
-  }
-}
 
 export const chatRoutes: Routing = {
   'get /conversations': userEndpoints.build({

@@ -1,7 +1,4 @@
-import { normalizeCardContent } from '@riffle/domain';
-import { eq } from 'drizzle-orm';
-
-import { cards } from '../cards/tables';
+import { listCardContents } from '../cards/queries';
 import { insertCards } from '../cards/writes';
 import type { Transaction } from '../database/client';
 import { createDeck } from './queries';
@@ -19,11 +16,7 @@ export async function copyDeck(
   const deck = await createDeck(transaction, newDeck, now);
   if (deck.version > 0) return deck;
 
-  const originalCards = await transaction
-    .select()
-    .from(cards)
-    .where(eq(cards.deckId, original.id))
-    .orderBy(cards.position);
-  await insertCards(transaction, deck.id, originalCards.map(normalizeCardContent), now);
+  const originalCards = await listCardContents(transaction, original.id);
+  await insertCards(transaction, deck.id, originalCards, now);
   return { ...deck, cardCount: originalCards.length };
 }

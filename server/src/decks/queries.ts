@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { requireOwnedDeck } from '../access/decks';
 import type { Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
-import { groupDecks } from '../groups/tables';
+import { detachDeckFromAllGroups } from '../groups/shared-decks';
 import { recordDeckCreated } from '../reviews/rewards';
 import { decks, type DeckRow } from './tables';
 
@@ -45,9 +45,7 @@ export async function updateDeck(
     .set({ ...changes, updatedAt: now })
     .where(eq(decks.id, deckId))
     .returning();
-  if (changes.visibility === 'private') {
-    await transaction.delete(groupDecks).where(eq(groupDecks.deckId, deckId));
-  }
+  if (changes.visibility === 'private') await detachDeckFromAllGroups(transaction, deckId);
   return getOnlyRow(updatedDecks);
 }
 

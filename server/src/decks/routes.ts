@@ -7,6 +7,7 @@ import { requireOwnedDeck, requireVisibleDeck } from '../access/decks';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
 import { scheduleMediaCleanup } from '../media/cleanup';
+import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { copyDeck } from './copy-deck';
 import { presentDeck } from './present-deck';
 import { createDeck, deleteDeck, updateDeck } from './queries';
@@ -33,7 +34,7 @@ export const deckRoutes: Routing = {
     }),
   }),
 
-  'post /decks': userEndpoints.build({
+  'post /decks': createLimitedEndpoints('creation').build({
     operationId: 'createDeck',
     input: z.object({ id: idSchema.optional(), title: deckTitleSchema, ...deckSettingsShape }),
     output: deckSchema,
@@ -73,7 +74,7 @@ export const deckRoutes: Routing = {
       }),
   }),
 
-  'post /decks/:id/copy': userEndpoints.build({
+  'post /decks/:id/copy': createLimitedEndpoints('deckTransfer').build({
     operationId: 'copyDeck',
     input: idInputSchema.extend({ copyId: idSchema.optional() }),
     output: deckSchema,

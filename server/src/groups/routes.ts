@@ -15,6 +15,7 @@ import type { ServerContext } from '../context';
 import type { Transaction } from '../database/client';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { consumeRateLimit } from '../rate-limits/rate-limiter';
 import { addMember, deleteInvitation, inviteUser, removeMember } from './membership';
 import { presentGroup } from './present-group';
@@ -62,7 +63,7 @@ export const groupRoutes: Routing = {
     }),
   }),
 
-  'post /groups': userEndpoints.build({
+  'post /groups': createLimitedEndpoints('creation').build({
     operationId: 'createGroup',
     input: z.object({ id: idSchema.optional(), name: groupNameSchema }),
     output: groupSchema,

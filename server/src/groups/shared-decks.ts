@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../database/client';
 import { decks } from '../decks/tables';
+import { redactEvents } from '../realtime/redact-events';
 import { publishGroupChange } from './queries';
 import { deckSubscriptions, groupDecks } from './tables';
 
@@ -41,6 +42,19 @@ export async function detachDeck(
     .delete(groupDecks)
     .where(and(eq(groupDecks.groupId, groupId), eq(groupDecks.deckId, deckId)));
   await publishGroupChange(transaction, groupId);
+}
+
+/** Also redacts the logged events about the deck, from which a resuming socket would get its title. */
+export async function detachDeckFromAllGroups(
+  transaction: Transaction,
+  deckId: string,
+): Promise<void> {
+  const shares = await transaction
+    .delete(groupDecks)
+    .where(eq(groupDecks.deckId, deckId))
+    .returning();
+  if (shares.length > 0) await redactEvents(transaction, deckId);
+  for (const { groupId } of shares) await publishGroupChange(transaction, groupId);
 }
 
 export async function subscribeToDeck(

@@ -4,15 +4,19 @@ import { createTimestampColumn } from '../database/columns';
 import { decks } from '../decks/tables';
 import { users } from '../users/tables';
 
-export const groups = pgTable('groups', {
-  id: uuid().primaryKey().defaultRandom(),
-  name: text().notNull(),
-  /** Does not cascade: a group is handed over or deleted before its owner is. */
-  ownerId: uuid()
-    .notNull()
-    .references(() => users.id),
-  createdAt: createTimestampColumn().notNull().defaultNow(),
-});
+export const groups = pgTable(
+  'groups',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    /** Does not cascade: a group is handed over or deleted before its owner is. */
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.ownerId)],
+);
 
 export type GroupRow = typeof groups.$inferSelect;
 

@@ -1,4 +1,4 @@
-import { EndpointsFactory, ResultHandler } from 'express-zod-api';
+import { EndpointsFactory, Middleware, ResultHandler } from 'express-zod-api';
 import { z } from 'zod';
 
 import { authenticateRequest } from '../auth/sessions';
@@ -29,8 +29,14 @@ export const publicEndpoints = new EndpointsFactory(resultHandler).addMiddleware
   handler: async ({ request }) => ({ ...getServerContext(request) }),
 });
 
-/** Builds endpoints that need a session. `ctx` also has `userId` and `sessionId`. */
-export const userEndpoints = publicEndpoints.addMiddleware({
+/** Requires a session. `ctx` is then the `ServerContext` with `userId` and `sessionId`. */
+export const sessionMiddleware = new Middleware({
   security: { type: 'bearer' },
-  handler: async ({ request, ctx }) => ({ ...(await authenticateRequest(ctx, request)) }),
+  handler: async ({ request }) => {
+    const context = getServerContext(request);
+    return { ...context, ...(await authenticateRequest(context, request)) };
+  },
 });
+
+/** Builds endpoints that need a session. */
+export const userEndpoints = new EndpointsFactory(resultHandler).addMiddleware(sessionMiddleware);

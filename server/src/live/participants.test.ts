@@ -13,6 +13,7 @@ import { startTestServer } from '../../test/test-server';
 import { connectTestUser } from '../../test/test-socket';
 import { groupDecks, groupMembers } from '../groups/tables';
 import { consumeRateLimit } from '../rate-limits/rate-limiter';
+import { realtimeEvents } from '../realtime/tables';
 import { deleteUnsharedSessions, removeAbsentParticipants, saveHeartbeats } from './presence';
 import { liveParticipants } from './tables';
 
@@ -90,6 +91,38 @@ describe('access', () => {
 
     expect(response).toMatchObject({ status: 429, body: { code: 'rate_limited' } });
     await live.sendCommand(live.host, 'advance').expect(204);
+  });
+
+  it('hides an ended session once its deck is private', async () => {
+    const live = await createLobby(server);
+    await live.sendCommand(live.guest, 'leave');
+    await live.sendCommand(live.host, 'leave');
+    await live.host.api.patch(`/decks/${live.deck.id}`).send({ visibility: 'private' });
+
+    const response = await live.guest.api.get(`/live-sessions/${live.id}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it('stops listing an active session once its deck is private', async () => {
+    const live = await createLobby(server);
+    await live.host.api.patch(`/decks/${live.deck.id}`).send({ visibility: 'private' });
+
+    const response = await live.guest.api.get('/live-sessions');
+
+    expect(response.body).toEqual({ liveSessions: [] });
+  });
+
+  it('keeps no event with the title of a deck that became private', async () => {
+    const live = await createLobby(server);
+
+    await live.host.api.patch(`/decks/${live.deck.id}`).send({ visibility: 'private' });
+
+    const events = await database
+      .select()
+      .from(realtimeEvents)
+      .where(eq(realtimeEvents.audienceId, live.group.id));
+    expect(JSON.stringify(events)).not.toContain(live.deck.title);
   });
 
   it('deletes an active session when its deck is no longer shared', async () => {

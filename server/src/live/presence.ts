@@ -1,8 +1,9 @@
 import { subSeconds } from 'date-fns';
-import { and, eq, exists, isNull, lte, ne, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, lte, ne, not, or, sql } from 'drizzle-orm';
 
+import { liveDeckSharedCondition } from '../access/live';
 import type { Database } from '../database/client';
-import { groupDecks, groupMembers } from '../groups/tables';
+import { groupMembers } from '../groups/tables';
 import { publishRefresh } from '../realtime/publish';
 import { forEachLockedSession } from './locking';
 import { removeParticipants } from './participants';
@@ -59,15 +60,14 @@ export function removeAbsentParticipants(database: Database, now: Date): Promise
 
 /** Deletes the sessions of deleted decks, and the active ones of decks that are no longer shared. */
 export async function deleteUnsharedSessions(database: Database): Promise<void> {
-  const share = database
-    .select()
-    .from(groupDecks)
-    .where(
-      and(eq(groupDecks.groupId, liveSessions.groupId), eq(groupDecks.deckId, liveSessions.deckId)),
-    );
   const deletedSessions = await database
     .delete(liveSessions)
-    .where(or(isNull(liveSessions.deckId), and(ne(liveSessions.state, 'ended'), notExists(share))))
+    .where(
+      or(
+        isNull(liveSessions.deckId),
+        and(ne(liveSessions.state, 'ended'), not(liveDeckSharedCondition)),
+      ),
+    )
     .returning({ groupId: liveSessions.groupId });
   for (const { groupId } of deletedSessions) {
     await publishRefresh(database, { groupId }, ['live-sessions']);

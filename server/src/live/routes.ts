@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import {
   buildLiveSessionVisibleCondition,
+  requireLiveHost,
   requireLiveSession,
   requireLiveSessionStarter,
 } from '../access/live';
@@ -12,6 +13,7 @@ import type { Database, Transaction } from '../database/client';
 import { ApiError } from '../http/api-error';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { consumeRateLimit } from '../rate-limits/rate-limiter';
 import { createLiveSession } from './create-session';
 import { joinSession, removeParticipants } from './participants';
@@ -59,9 +61,7 @@ async function changeSession(
 
 function advanceSession(caller: Caller, id: string): Promise<void> {
   return changeSession(caller, id, (transaction, session) => {
-    if (session.hostId !== caller.userId) {
-      throw new ApiError('live_not_host', `Only the host may advance session ${id}`);
-    }
+    requireLiveHost(caller.userId, session);
     if (session.state !== 'lobby' && session.state !== 'reveal') {
       throw new ApiError('live_cannot_advance', `Session ${id} is in state ${session.state}`);
     }
@@ -73,12 +73,7 @@ function advanceSession(caller: Caller, id: string): Promise<void> {
 }
 
 /** Commands lock the session and reach every participant, so one member must not flood them. */
-const commandEndpoints = userEndpoints.addMiddleware({
-  handler: async ({ ctx }) => {
-    await consumeRateLimit(ctx, 'liveCommand', ctx.userId);
-    return {};
-  },
-});
+const commandEndpoints = createLimitedEndpoints('liveCommand');
 
 export const liveRoutes: Routing = {
   'get /live-sessions': userEndpoints.build({

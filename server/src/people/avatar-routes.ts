@@ -1,10 +1,8 @@
 import { ez, type Routing } from 'express-zod-api';
 import { z } from 'zod';
 
-import { authenticateRequest } from '../auth/sessions';
 import { createContentEndpoints } from '../http/content-endpoints';
-import { userEndpoints } from '../http/endpoints';
-import { getServerContext } from '../http/request-context';
+import { sessionMiddleware, userEndpoints } from '../http/endpoints';
 import { idSchema } from '../http/schemas';
 import { mediaKeyInputSchema } from '../media/schemas';
 import { consumeRateLimit } from '../rate-limits/rate-limiter';
@@ -16,13 +14,7 @@ import { AVATAR_CONTENT_TYPE, readAvatar, removeAvatar, setAvatar } from './avat
 const imageEndpoints = createContentEndpoints(
   AVATAR_CONTENT_TYPE,
   'private, max-age=31536000, immutable',
-).addMiddleware({
-  security: { type: 'bearer' },
-  handler: async ({ request }) => {
-    const context = getServerContext(request);
-    return { ...context, ...(await authenticateRequest(context, request)) };
-  },
-});
+).addMiddleware(sessionMiddleware);
 
 export const avatarRoutes: Routing = {
   'put /me/avatar': userEndpoints.build({

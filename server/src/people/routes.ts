@@ -8,6 +8,7 @@ import {
 } from '../access/people';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
+import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { avatarRoutes } from './avatar-routes';
 import { followUser, unfollowUser } from './follow';
 import { FOLLOW_LIST_KINDS, listFollows } from './follow-lists';
@@ -29,7 +30,7 @@ export const peopleRoutes: Routing = {
   ...avatarRoutes,
   ...linkRoutes,
 
-  'post /follows': userEndpoints.buildVoid({
+  'post /follows': createLimitedEndpoints('socialAction').buildVoid({
     operationId: 'followUser',
     input: followInputSchema,
     handler: ({ input, ctx }) =>

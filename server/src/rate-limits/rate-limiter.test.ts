@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { createDirectChat, sendText } from '../../test/chat-factories';
@@ -65,6 +67,11 @@ describe("a user's limit", () => {
     ['message', (chat) => sendText(chat, 'Hello')],
     ['search', ({ sender }) => sender.api.get('/people').query({ query: 'ann' })],
     ['import', ({ sender }) => sender.api.post('/sources').send(note)],
+    [
+      'socialAction',
+      ({ sender, recipient }) => sender.api.post('/follows').send({ followeeId: recipient.id }),
+    ],
+    ['deckTransfer', ({ sender }) => sender.api.post(`/decks/${randomUUID()}/copy`).send({})],
   ])('refuses the next %s once it is used up', async (limitName, sendRequest) => {
     const chat = await createDirectChat(server);
     await repeatAction(RATE_LIMITS[limitName].points, () =>

@@ -17,7 +17,9 @@ export async function setSuspension(
   const [card] = await transaction
     .select({ deckId: cards.deckId })
     .from(cards)
-    .where(eq(cards.id, cardId));
+    .where(eq(cards.id, cardId))
+    // The card is locked before the user, as in a transaction that deletes it.
+    .for('key share');
   if (!card) throw new ApiError('not_found', `Card ${cardId} does not exist`);
   await requireVisibleDeck(transaction, userId, card.deckId);
 

@@ -26,6 +26,7 @@ export interface WriteResult {
 
 const userId = sql`${sql.placeholder('userId')}::uuid`;
 
+// Locks are taken in the order deck, card, user, as in every transaction that changes cards.
 // Every step after `account` reads its version and therefore runs with the user's row locked.
 // That makes versions visible in increasing order, which a pull's cursor relies on.
 const queryWriteLogs = defineNamedQuery<{ userId: string; logs: string }, WriteResult>(
@@ -49,6 +50,7 @@ const queryWriteLogs = defineNamedQuery<{ userId: string; logs: string }, WriteR
     SELECT batch.*, (
       SELECT decks.id FROM cards JOIN decks ON decks.id = cards.deck_id
       WHERE cards.id = batch.card_id AND ${buildDeckVisibleCondition(userId)}
+        FOR SHARE OF decks FOR KEY SHARE OF cards
     ) AS deck_id
     FROM batch JOIN inserted USING (id)
   ), added AS (
