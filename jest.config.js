@@ -8,7 +8,6 @@ const TRANSPILED_PACKAGES = [
   'expo',
   '@expo',
   '@flyerhq',
-  '@shopify/flash-list',
   'standard-navigation',
 ];
 

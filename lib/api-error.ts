@@ -53,3 +53,8 @@ export function getApiErrorKind(status: number): ApiErrorKind {
 export function isApiError(error: unknown, ...kinds: ApiErrorKind[]): error is ApiError {
   return error instanceof ApiError && kinds.includes(error.kind);
 }
+
+/** Returns whether the server denied access to a resource or no longer has it. */
+export function isRefusal(error: unknown): boolean {
+  return isApiError(error, 'forbidden', 'notFound');
+}

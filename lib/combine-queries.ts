@@ -1,4 +1,5 @@
-interface QueryState<Data> {
+/** The part of a react-query result that decides which state is shown. */
+export interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
   isFetching: boolean;

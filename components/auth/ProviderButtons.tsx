@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { PressableScale, Spinner, Text } from '@/components/ui';
+import { PressableScale, RequestError, Spinner, Text } from '@/components/ui';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useAbout } from '@/hooks/auth/useAbout';
 import { useProviderSignIn } from '@/hooks/auth/useProviderSignIn';
 
 import { AppleLogo, GoogleLogo } from './ProviderLogos';
-import { RequestError } from './RequestError';
 
 /** Each provider's branding rules fix the logo, the fill and the full title. */
 const BRANDS = {

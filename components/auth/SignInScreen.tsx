@@ -7,14 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, Screen, TextButton } from '@/components/ui';
+import { Button, RequestError, Screen, TextButton } from '@/components/ui';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useSignIn } from '@/hooks/auth/useSignIn';
 
 import { EmailField, PasswordField } from './CredentialFields';
 import { LegalAgreement } from './LegalAgreement';
 import { ProviderButtons } from './ProviderButtons';
-import { RequestError } from './RequestError';
 import { SessionEndNotice } from './SessionEndNotice';
 import { SignInHero } from './SignInHero';
 

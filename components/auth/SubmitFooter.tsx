@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/ui';
+import { Button, RequestError } from '@/components/ui';
 
 import { isFieldError } from './field-errors';
-import { RequestError } from './RequestError';
 
 interface Props {
   label: string;

@@ -8,6 +8,7 @@ import { useConversation } from '@/hooks/chat/useConversation';
 import { useMarkRead } from '@/hooks/chat/useMarkRead';
 import { type MessagesQuery, useMessages } from '@/hooks/chat/useMessages';
 import { useOutbox } from '@/hooks/chat/useOutbox';
+import { combineQueries } from '@/lib/combine-queries';
 import type { Schemas } from '@/services/api/types';
 
 import { getConversationTitle } from './chat-text';
@@ -65,12 +66,7 @@ export function ConversationScreen({ conversationId }: { conversationId: string 
   const conversationQuery = useConversation(conversationId);
   const messagesQuery = useMessages(conversationId);
   const conversation = conversationQuery.data;
-  const query = {
-    data: messagesQuery.data && conversation,
-    error: conversationQuery.error ?? messagesQuery.error,
-    isFetching: conversationQuery.isFetching || messagesQuery.isFetching,
-    refetch: () => Promise.all([conversationQuery.refetch(), messagesQuery.refetch()]),
-  };
+  const query = combineQueries({ conversation: conversationQuery, messages: messagesQuery });
 
   return (
     <KeyboardResizingView>
@@ -83,8 +79,8 @@ export function ConversationScreen({ conversationId }: { conversationId: string 
       >
         {!query.error && <ConnectionPill />}
         <QueryContent query={query} skeleton={<ConversationSkeleton />}>
-          {(loadedConversation) => (
-            <ConversationBody conversation={loadedConversation} messagesQuery={messagesQuery} />
+          {(data) => (
+            <ConversationBody conversation={data.conversation} messagesQuery={messagesQuery} />
           )}
         </QueryContent>
       </Screen>

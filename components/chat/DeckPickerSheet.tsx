@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useShareableDeck } from '@/components/library/useShareableDeck';
 import {
   EmptyState,
   IconTile,
@@ -10,12 +11,9 @@ import {
   RowGroup,
   Sheet,
   SkeletonRows,
-  useConfirmation,
-  useErrorToast,
 } from '@/components/ui';
 import { colors, deckColors } from '@/constants/theme';
 import { type LocalDeck, useLibraryDecks } from '@/hooks/library/useLibraryDecks';
-import { useUpdateDeck } from '@/hooks/library/useUpdateDeck';
 
 interface Props {
   isVisible: boolean;
@@ -27,30 +25,15 @@ interface Props {
 export function DeckPickerSheet({ isVisible, onClose, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const decksQuery = useLibraryDecks();
-  const updateDeck = useUpdateDeck();
-  const requestConfirmation = useConfirmation();
-  const showError = useErrorToast();
+  const shareWhenVisible = useShareableDeck();
 
-  async function selectDeck({ id, title, visibility }: LocalDeck): Promise<void> {
+  function selectDeck(deck: LocalDeck): void {
     onClose();
-    if (visibility !== 'private') {
-      onSelect(id);
-      return;
-    }
-    const isConfirmed = await requestConfirmation({
-      title: t('chat.deck.makeVisibleTitle'),
-      message: t('chat.deck.makeVisibleMessage', { title }),
-      confirmLabel: t('chat.deck.makeVisibleConfirm'),
-    });
-    if (!isConfirmed) return;
-    updateDeck.mutate(
-      { id, visibility: 'friends' },
-      { onSuccess: () => onSelect(id), onError: showError },
-    );
+    void shareWhenVisible(deck, () => onSelect(deck.id));
   }
 
   function describeDeck(deck: LocalDeck): string {
-    const cardCount = t('chat.deck.cardCount', { count: deck.cardCount });
+    const cardCount = t('common.cardCount', { count: deck.cardCount });
     return deck.visibility === 'private' ? t('chat.deck.private', { cardCount }) : cardCount;
   }
 
@@ -73,7 +56,7 @@ export function DeckPickerSheet({ isVisible, onClose, onSelect }: Props): ReactE
                   title={deck.title}
                   subtitle={describeDeck(deck)}
                   leading={<IconTile icon={deck.icon} color={deckColors[deck.color]} />}
-                  onPress={() => void selectDeck(deck)}
+                  onPress={() => selectDeck(deck)}
                 />
               ))}
             </RowGroup>

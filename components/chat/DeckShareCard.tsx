@@ -3,22 +3,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { deckColors } from '@/constants/theme';
-import { useMessageDeck } from '@/hooks/chat/useMessageDeck';
+import { useSharedDeck } from '@/hooks/people/useSharedDeck';
 import { getErrorMessage } from '@/i18n/error-message';
-import { isApiError } from '@/lib/api-error';
+import { isRefusal } from '@/lib/api-error';
 
 import { AttachmentCard } from './AttachmentCard';
 
 export function DeckShareCard({ deckId }: { deckId: string }): ReactElement {
   const { t } = useTranslation();
-  const { data: deck, error } = useMessageDeck(deckId);
+  const { data: deck, error } = useSharedDeck(deckId);
   const title = t('chat.deck.unavailable');
   const action = {
     label: t('chat.deck.open'),
     onPress: () => router.push(`/shared-decks/${deckId}`),
   };
 
-  if (isApiError(error, 'forbidden', 'notFound')) {
+  if (isRefusal(error)) {
     return <AttachmentCard icon="lock" title={title} subtitle={getErrorMessage(error)} />;
   }
   if (!deck) {
@@ -30,7 +30,7 @@ export function DeckShareCard({ deckId }: { deckId: string }): ReactElement {
       icon={deck.icon}
       color={deckColors[deck.color]}
       title={deck.title}
-      subtitle={t('chat.deck.cardCount', { count: deck.cardCount })}
+      subtitle={t('common.cardCount', { count: deck.cardCount })}
       action={action}
     />
   );

@@ -18,7 +18,7 @@ const TAIL_RADIUS = 6;
 
 function MessageContent({ item }: { item: ChatItem }): ReactElement {
   const { t } = useTranslation();
-  const senderName = item.isOwn ? t('chat.you') : getPersonName(t, item.sender);
+  const senderName = item.isOwn ? t('common.you') : getPersonName(t, item.sender);
   if (item.liveSessionId)
     return <LiveSessionNote liveSessionId={item.liveSessionId} senderName={senderName} />;
   if (item.deckId) return <DeckShareCard deckId={item.deckId} />;

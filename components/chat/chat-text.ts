@@ -2,35 +2,30 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import type { TFunction } from 'i18next';
 
+import { formatTimeOfDay } from '@/lib/feed-format';
 import type { Schemas } from '@/services/api/types';
 
 const WEEKDAY_NAME_DAY_COUNT = 7;
-
-const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
-const weekdayFormat = new Intl.DateTimeFormat(undefined, { weekday: 'long' });
-const dayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
-const fullDateFormat = new Intl.DateTimeFormat(undefined, {
-  year: 'numeric',
-  month: 'short',
-  day: 'numeric',
-});
 
 function formatDay(t: TFunction, time: number, now: Date): string {
   const dayCount = differenceInCalendarDays(now, time);
   if (dayCount === 0) return t('chat.today');
   if (dayCount === 1) return t('chat.yesterday');
-  if (dayCount > 0 && dayCount < WEEKDAY_NAME_DAY_COUNT) return weekdayFormat.format(time);
-  return (isSameYear(now, time) ? dayFormat : fullDateFormat).format(time);
+  const date = new Date(time);
+  if (dayCount > 0 && dayCount < WEEKDAY_NAME_DAY_COUNT)
+    return date.toLocaleDateString(undefined, { weekday: 'long' });
+  const year = isSameYear(now, time) ? undefined : 'numeric';
+  return date.toLocaleDateString(undefined, { year, month: 'short', day: 'numeric' });
 }
 
 /** The chat library uses this text as a list key, so it includes the time of day. */
 export function formatSeparator(t: TFunction, time: number, now: Date): string {
-  return `${formatDay(t, time, now)}, ${timeFormat.format(time)}`;
+  return `${formatDay(t, time, now)}, ${formatTimeOfDay(time)}`;
 }
 
 export function formatListTime(t: TFunction, time: number, now: Date): string {
   return differenceInCalendarDays(now, time) === 0
-    ? timeFormat.format(time)
+    ? formatTimeOfDay(time)
     : formatDay(t, time, now);
 }
 
@@ -51,7 +46,7 @@ export function getConversationPreview(
   const text =
     lastMessage.kind === 'text' ? (lastMessage.text ?? '') : t(`chat.list.${lastMessage.kind}`);
   if (lastMessage.senderId === ownUserId)
-    return t('chat.list.senderPreview', { name: t('chat.you'), text });
+    return t('chat.list.senderPreview', { name: t('common.you'), text });
   if (kind === 'direct') return text;
   return t('chat.list.senderPreview', { name: getPersonName(t, lastMessage.sender), text });
 }

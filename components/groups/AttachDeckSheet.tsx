@@ -5,9 +5,9 @@ import { StyleSheet } from 'react-native';
 
 import {
   EmptyState,
-  FieldError,
   IconTile,
   QueryContent,
+  RequestError,
   Row,
   RowGroup,
   Sheet,
@@ -20,7 +20,6 @@ import { useAttachDeck } from '@/hooks/groups/useAttachDeck';
 import type { Group } from '@/hooks/groups/useGroup';
 import { useLibraryDecks, type LocalDeck } from '@/hooks/library/useLibraryDecks';
 import { useAccount } from '@/hooks/useAccount';
-import { getErrorMessage } from '@/i18n/error-message';
 
 interface Props {
   group: Group;
@@ -70,14 +69,14 @@ function DeckChoices({ group, onClose }: Omit<Props, 'isVisible'>): ReactElement
     <QueryContent query={deckQuery} skeleton={<SkeletonRows />}>
       {() => (
         <>
-          <FieldError message={attachDeck.error && getErrorMessage(attachDeck.error)} />
+          <RequestError error={attachDeck.error} />
           <RowGroup style={styles.decks}>
             {attachableDecks.map((deck) => (
               <Row
                 key={deck.id}
                 title={deck.title}
                 subtitle={t(`groups.attach.subtitles.${deck.visibility}`, {
-                  cards: t('library.cardCount', { count: deck.cardCount }),
+                  cards: t('common.cardCount', { count: deck.cardCount }),
                 })}
                 leading={<IconTile icon={deck.icon} color={deckColors[deck.color]} />}
                 trailing={

@@ -19,7 +19,7 @@ import {
 import { colors, deckColors, radii } from '@/constants/theme';
 import { useGroup, type Group } from '@/hooks/groups/useGroup';
 import { useAccount } from '@/hooks/useAccount';
-import { isApiError } from '@/lib/api-error';
+import { isRefusal } from '@/lib/api-error';
 
 import { formatGroupSize } from './format-group';
 import { MemberList } from './MemberList';
@@ -74,7 +74,7 @@ export function GroupScreen({ groupId }: { groupId: string }): ReactElement {
   const { userId } = useAccount();
   const groupQuery = useGroup(groupId);
   const { confirmLeaving, isExiting } = useGroupExit();
-  const isRefused = isApiError(groupQuery.error, 'forbidden', 'notFound');
+  const isRefused = isRefusal(groupQuery.error);
   const group = isRefused ? undefined : groupQuery.data;
 
   if (isExiting) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  FieldError,
+  RequestError,
   SectionHeader,
   Sheet,
   Text,
@@ -16,7 +16,6 @@ import { useDetachDeck } from '@/hooks/groups/useDetachDeck';
 import type { Group, GroupDeck } from '@/hooks/groups/useGroup';
 import { useSubscribeToDeck } from '@/hooks/groups/useSubscribeToDeck';
 import { useAccount } from '@/hooks/useAccount';
-import { getErrorMessage } from '@/i18n/error-message';
 
 import { LearnerProgress } from './LearnerProgress';
 
@@ -40,7 +39,7 @@ function StudyActions({ deck, onClose }: Pick<Props, 'deck' | 'onClose'>): React
 
   return (
     <>
-      <FieldError message={subscribeToDeck.error && getErrorMessage(subscribeToDeck.error)} />
+      <RequestError error={subscribeToDeck.error} />
       {isStudied ? (
         <Button
           label={t('library.deck.study')}
@@ -81,7 +80,7 @@ function DetachAction({ group, deck }: Pick<Props, 'group' | 'deck'>): ReactElem
 
   return (
     <>
-      <FieldError message={detachDeck.error && getErrorMessage(detachDeck.error)} />
+      <RequestError error={detachDeck.error} />
       <TextButton
         label={t('groups.decks.detach')}
         color={colors.danger}
@@ -113,7 +112,7 @@ export function SharedDeckSheet({ group, deck, isVisible, onClose }: Props): Rea
     >
       <Text color={colors.textSecondary}>
         {t(deck.ownerId === userId ? 'groups.decks.sharedByYou' : 'groups.decks.sharedBy', {
-          cards: t('library.cardCount', { count: deck.cardCount }),
+          cards: t('common.cardCount', { count: deck.cardCount }),
           name: peopleById.get(deck.ownerId)?.displayName ?? '',
         })}
       </Text>

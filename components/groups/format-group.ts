@@ -11,5 +11,5 @@ export function formatMemberName(
   person: { id: string; displayName: string },
   viewerId: string,
 ): string {
-  return person.id === viewerId ? i18n.t('groups.you') : person.displayName;
+  return person.id === viewerId ? i18n.t('common.you') : person.displayName;
 }

@@ -50,7 +50,7 @@ function DeckOptions({ choice, onChange }: Props): ReactElement {
               <Row
                 key={deck.id}
                 title={deck.title}
-                subtitle={t('import.cardCount', { count: deck.cardCount })}
+                subtitle={t('common.cardCount', { count: deck.cardCount })}
                 leading={<IconTile icon={deck.icon} color={deckColors[deck.color]} />}
                 isSelected={deck.id === choice.deckId}
                 hasChevron={false}

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldError } from '@/components/ui';
-import { getErrorMessage } from '@/i18n/error-message';
+import { Button, RequestError } from '@/components/ui';
 import type { DeckChoice } from '@/lib/deck-target';
 
 import { DeckPicker } from './DeckPicker';
@@ -27,7 +26,7 @@ export function ImportFooter({
   const { t } = useTranslation();
   return (
     <>
-      <FieldError message={request.error && getErrorMessage(request.error)} />
+      <RequestError error={request.error} />
       <DeckPicker choice={deckChoice} onChange={onDeckChange} />
       <Button
         label={label ?? t('import.makeCards')}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, Row, RowGroup, Screen, Text } from '@/components/ui';
+import { IconTile, Row, RowGroup, Screen, Text, useOfflineBanner } from '@/components/ui';
 import { deckColors, sourceKindColors, spacing } from '@/constants/theme';
 import { useDeckChoice } from '@/hooks/import/useDeckChoice';
 import { useServices } from '@/hooks/useServices';
@@ -12,7 +12,6 @@ import { DeckPicker } from './DeckPicker';
 import { IMPORT_PATHS, type ImportKind } from './import-paths';
 import { PermissionSheet } from './PermissionSheet';
 import { SourceTile } from './SourceTile';
-import { useOfflineBanner } from './useOfflineBanner';
 
 export function ImportScreen(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '@riffle/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen } from '@/components/ui';
+import { Screen, useOfflineBanner } from '@/components/ui';
 import { useCreateSources } from '@/hooks/import/useCreateSources';
 import { useDeckChoice } from '@/hooks/import/useDeckChoice';
 import { useImportDraft } from '@/hooks/import/useImportDraft';
@@ -12,7 +12,6 @@ import { openCreatedSources } from './import-paths';
 import { ImportFooter } from './ImportFooter';
 import { LongTextField } from './LongTextField';
 import { PasteButton } from './PasteButton';
-import { useOfflineBanner } from './useOfflineBanner';
 
 export function NoteImportScreen(): ReactElement {
   const { t } = useTranslation();

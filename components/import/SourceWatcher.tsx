@@ -8,7 +8,7 @@ import { sourceKeys } from '@/hooks/import/source-keys';
 import { useImportStore } from '@/hooks/import/useImportStore';
 import { useSource, type SourceDetail } from '@/hooks/import/useSource';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
-import { isApiError } from '@/lib/api-error';
+import { isRefusal } from '@/lib/api-error';
 import { isSourceRunning } from '@/lib/sources';
 
 import { getSourceName } from './source-wording';
@@ -65,7 +65,7 @@ export function SourceWatcher({ sourceId }: { sourceId: string }): null {
   }, [finishedSource, queryClient, syncNow]);
 
   useEffect(() => {
-    if (isApiError(error, 'notFound', 'forbidden')) unwatchSource(sourceId);
+    if (isRefusal(error)) unwatchSource(sourceId);
   }, [error, sourceId, unwatchSource]);
 
   return null;

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, TextField } from '@/components/ui';
+import { Screen, TextField, useOfflineBanner } from '@/components/ui';
 import { sourceKindColors } from '@/constants/theme';
 import { useCreateSources } from '@/hooks/import/useCreateSources';
 import { useDeckChoice } from '@/hooks/import/useDeckChoice';
@@ -14,7 +14,6 @@ import { ImportFooter } from './ImportFooter';
 import { ImportHero } from './ImportHero';
 import { PasteButton } from './PasteButton';
 import { createDatedName } from './source-wording';
-import { useOfflineBanner } from './useOfflineBanner';
 
 export function VideoImportScreen(): ReactElement {
   const { t } = useTranslation();

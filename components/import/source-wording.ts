@@ -49,6 +49,6 @@ export function describeSourceStatus(source: Source): string {
   const { status, cardCount, progress } = source;
   if (status === 'failed') return describeFailure(source).title;
   if (status !== 'ready') return i18n.t(`import.job.running.${status}`);
-  const cards = i18n.t('import.cardCount', { count: cardCount });
+  const cards = i18n.t('common.cardCount', { count: cardCount });
   return progress ? `${cards}, ${describeLength(progress)}` : cards;
 }

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError } from '@/components/ui';
+import { FieldError, RequestError } from '@/components/ui';
 import type { CardForm } from '@/hooks/library/useCardForm';
-import { getErrorMessage } from '@/i18n/error-message';
 
 interface Props {
   form: CardForm;
@@ -16,5 +15,5 @@ export function CardFormError({ form, requestError }: Props): ReactElement {
   const { t } = useTranslation();
   const { errors } = useFormState({ control: form.control });
   if (Object.keys(errors).length > 0) return <FieldError message={t('library.editor.invalid')} />;
-  return <FieldError message={requestError && getErrorMessage(requestError)} />;
+  return <RequestError error={requestError} />;
 }

@@ -5,8 +5,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button, FieldError, Sheet, TextField, useDraftClosing } from '@/components/ui';
-import { getErrorMessage } from '@/i18n/error-message';
+import { Button, RequestError, Sheet, TextField, useDraftClosing } from '@/components/ui';
 
 import { DeckColorPicker, DeckIconPicker } from './DeckAppearancePickers';
 
@@ -49,7 +48,7 @@ export function DeckDetailsSheet(props: Props): ReactElement {
       title={title}
       footer={
         <>
-          <FieldError message={saveError && getErrorMessage(saveError)} />
+          <RequestError error={saveError} />
           <Button
             label={submitLabel}
             isBusy={isSaving}

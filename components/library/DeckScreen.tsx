@@ -5,17 +5,16 @@ import { StyleSheet } from 'react-native';
 import {
   ErrorState,
   IconButton,
-  OfflinePill,
   QueryContent,
   Screen,
   Skeleton,
   SkeletonRows,
+  useOfflineBanner,
 } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { useLibraryDecks } from '@/hooks/library/useLibraryDecks';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { useAccount } from '@/hooks/useAccount';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { DeckCards } from './DeckCards';
 import { DeckMenu } from './DeckMenu';
@@ -50,7 +49,7 @@ function MissingDeck({ isExpected }: { isExpected: boolean }): ReactElement {
 export function DeckScreen({ deckId }: { deckId: string }): ReactElement {
   const { t } = useTranslation();
   const { userId } = useAccount();
-  const isOnline = useIsOnline();
+  const offlineBanner = useOfflineBanner();
   const deckListState = useDeckListState(useLibraryDecks());
   const { confirmRemoval, isRemoving } = useDeckRemoval();
   const deck = deckListState.data?.find((candidate) => candidate.id === deckId);
@@ -82,7 +81,7 @@ export function DeckScreen({ deckId }: { deckId: string }): ReactElement {
     <Screen
       navigation="back"
       action={action}
-      banner={!isOnline && <OfflinePill />}
+      banner={offlineBanner}
       isScrollable={false}
       contentStyle={styles.content}
     >

@@ -51,7 +51,7 @@ export function DeckSummary({ deck, isOwner }: Props): ReactElement {
               <Tag icon="group" label={t('library.deck.groupDeck')} />
             )}
             <Text variant="caption" color={colors.textSecondary}>
-              {t('library.cardCount', { count: deck.cardCount })}
+              {t('common.cardCount', { count: deck.cardCount })}
             </Text>
           </View>
         </View>

@@ -53,7 +53,7 @@ export function DeckTile({ deck }: { deck: LocalDeck }): ReactElement {
               <Icon name="group" size={16} color={colors.textSecondary} />
             )}
             <Text variant="caption" color={colors.textSecondary}>
-              {t('library.cardCount', { count: deck.cardCount })}
+              {t('common.cardCount', { count: deck.cardCount })}
             </Text>
           </View>
           <DeckStatus deck={deck} />

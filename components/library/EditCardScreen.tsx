@@ -5,19 +5,18 @@ import {
   Button,
   ErrorState,
   IconButton,
-  OfflinePill,
   QueryContent,
   Screen,
   Skeleton,
   useDiscardGuard,
   useGoBack,
+  useOfflineBanner,
   useToast,
 } from '@/components/ui';
 import { radii, sizes } from '@/constants/theme';
 import { useCardForm } from '@/hooks/library/useCardForm';
 import { useLocalCard, type LocalCard } from '@/hooks/library/useLocalCard';
 import { useUpdateCard } from '@/hooks/library/useUpdateCard';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { createCardDraft } from '@/lib/card-draft';
 
 import { CardFields } from './CardFields';
@@ -28,7 +27,7 @@ function CardEditor({ card }: { card: LocalCard }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const goBack = useGoBack();
-  const isOnline = useIsOnline();
+  const offlineBanner = useOfflineBanner();
   const updateCard = useUpdateCard();
   const { confirmDeletion, isDeleting } = useCardActions();
   const form = useCardForm(createCardDraft(card));
@@ -57,7 +56,7 @@ function CardEditor({ card }: { card: LocalCard }): ReactElement {
     <Screen
       navigation="close"
       title={t('library.editor.editTitle')}
-      banner={!isOnline && <OfflinePill />}
+      banner={offlineBanner}
       action={
         <IconButton
           icon="trash"

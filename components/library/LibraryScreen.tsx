@@ -7,19 +7,18 @@ import { ImportList } from '@/components/import/ImportList';
 import {
   EmptyState,
   IconButton,
-  OfflinePill,
   QueryContent,
   Screen,
   ScreenTitle,
   SearchField,
   SectionHeader,
+  useOfflineBanner,
   useRefreshControl,
 } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useLibraryDecks, type LocalDeck } from '@/hooks/library/useLibraryDecks';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
 import { useDebouncedText } from '@/hooks/useDebouncedText';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CardList } from './CardList';
 import { DeckGrid, DeckGridSkeleton } from './DeckGrid';
@@ -87,7 +86,7 @@ function DeckSearchResults({ decks }: { decks: readonly LocalDeck[] }): ReactEle
 
 export function LibraryScreen(): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineBanner = useOfflineBanner();
   const refreshControl = useRefreshControl(useSyncNow());
   const deckListState = useDeckListState(useLibraryDecks());
   const decks = deckListState.data ?? [];
@@ -98,7 +97,7 @@ export function LibraryScreen(): ReactElement {
   const header = (
     <View style={styles.header}>
       <LibraryTitle decks={decks} />
-      {!isOnline && <OfflinePill />}
+      {offlineBanner}
       {(decks.length > 0 || searchText !== '') && (
         <SearchField
           value={searchText}

@@ -4,11 +4,17 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, OfflinePill, Screen, useDiscardGuard, useGoBack, useToast } from '@/components/ui';
+import {
+  Button,
+  Screen,
+  useDiscardGuard,
+  useGoBack,
+  useOfflineBanner,
+  useToast,
+} from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCardForm } from '@/hooks/library/useCardForm';
 import { useCreateCard } from '@/hooks/library/useCreateCard';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { createEmptyCardDraft } from '@/lib/card-draft';
 
 import { CardFields } from './CardFields';
@@ -18,7 +24,7 @@ export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const goBack = useGoBack();
-  const isOnline = useIsOnline();
+  const offlineBanner = useOfflineBanner();
   const createCard = useCreateCard();
   const [cardId, setCardId] = useState(randomUUID);
   const form = useCardForm(createEmptyCardDraft('flash'));
@@ -52,7 +58,7 @@ export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
     <Screen
       navigation="close"
       title={t('library.editor.newTitle')}
-      banner={!isOnline && <OfflinePill />}
+      banner={offlineBanner}
       footer={
         <>
           <CardFormError form={form} requestError={createCard.error} />

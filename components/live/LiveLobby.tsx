@@ -19,7 +19,7 @@ export function LiveLobby({ session }: { session: Schemas['LiveSession'] }): Rea
   const { userId } = useAccount();
   const color = deckColors[session.deckColor];
   const people = listPresentPeople(session);
-  const cardCount = t('live.cardCount', { count: session.questionCount });
+  const cardCount = t('common.cardCount', { count: session.questionCount });
 
   return (
     <Screen

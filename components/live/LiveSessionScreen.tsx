@@ -7,7 +7,7 @@ import { radii } from '@/constants/theme';
 import { useLiveSession } from '@/hooks/live/useLiveSession';
 import { useParticipation } from '@/hooks/live/useParticipation';
 import { getErrorMessage } from '@/i18n/error-message';
-import { isApiError } from '@/lib/api-error';
+import { isRefusal } from '@/lib/api-error';
 import type { Schemas } from '@/services/api/types';
 
 import { LiveLobby } from './LiveLobby';
@@ -55,8 +55,7 @@ function LoadedSession({ session }: SessionProps): ReactElement {
 export function LiveSessionScreen({ liveSessionId }: { liveSessionId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useLiveSession(liveSessionId);
-  if (query.data && !isApiError(query.error, 'forbidden', 'notFound'))
-    return <LoadedSession session={query.data} />;
+  if (query.data && !isRefusal(query.error)) return <LoadedSession session={query.data} />;
 
   const skeleton = (
     <>

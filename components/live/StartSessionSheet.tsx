@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   EmptyState,
-  FieldError,
   IconTile,
+  RequestError,
   Row,
   RowGroup,
   SegmentedControl,
@@ -17,7 +17,6 @@ import {
 } from '@/components/ui';
 import { colors, deckColors } from '@/constants/theme';
 import { useCreateLiveSession } from '@/hooks/live/useCreateLiveSession';
-import { getErrorMessage } from '@/i18n/error-message';
 import type { Schemas } from '@/services/api/types';
 
 export type LiveDeck = Pick<Schemas['Deck'], 'id' | 'title' | 'color' | 'icon' | 'cardCount'>;
@@ -76,7 +75,7 @@ export function StartSessionSheet({ groupId, decks, isVisible, onClose }: Props)
 
   const footer = (
     <>
-      <FieldError message={error && getErrorMessage(error)} />
+      <RequestError error={error} />
       <Button
         label={t('live.start.confirm')}
         icon="live"
@@ -93,7 +92,7 @@ export function StartSessionSheet({ groupId, decks, isVisible, onClose }: Props)
           <Row
             key={option.id}
             title={option.title}
-            subtitle={t('live.cardCount', { count: option.cardCount })}
+            subtitle={t('common.cardCount', { count: option.cardCount })}
             leading={<IconTile icon={option.icon} color={deckColors[option.color]} />}
             isSelected={option.id === deck.id}
             hasChevron={false}

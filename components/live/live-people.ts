@@ -19,5 +19,5 @@ export function getParticipantName(
   userId: string | null,
   ownUserId: string,
 ): string {
-  return userId === ownUserId ? t('chat.you') : getPersonName(t, findPerson(session, userId));
+  return userId === ownUserId ? t('common.you') : getPersonName(t, findPerson(session, userId));
 }

@@ -8,8 +8,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RequestError } from '@/components/auth/RequestError';
-import { Button, Row, RowGroup, Sheet, TextField, useToast } from '@/components/ui';
+import { Button, RequestError, Row, RowGroup, Sheet, TextField, useToast } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useCreateReport } from '@/hooks/moderation/useCreateReport';
 

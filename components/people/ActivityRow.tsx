@@ -56,7 +56,7 @@ export function ActivityRow({ activity }: { activity: Activity }): ReactElement 
   return (
     <Row
       title={
-        <ActivitySentence name={isOwn ? t('people.you') : person.displayName} payload={payload} />
+        <ActivitySentence name={isOwn ? t('common.you') : person.displayName} payload={payload} />
       }
       subtitle={formatActivitySubtitle(activity, clock.now())}
       leading={<PersonAvatar person={person} />}

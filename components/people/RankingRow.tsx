@@ -14,7 +14,7 @@ export function RankingRow({ entry }: { entry: Schemas['RankingEntry'] }): React
   const { t } = useTranslation();
   const { person, rank, weeklyXp: xp } = entry;
   const isOwn = person.id === useAccount().userId;
-  const name = isOwn ? t('people.you') : person.displayName;
+  const name = isOwn ? t('common.you') : person.displayName;
   const rankColor = rank === 1 && xp > 0 ? colors.accent : colors.textSecondary;
 
   return (

@@ -20,7 +20,7 @@ function Leaders({ entries }: { entries: Schemas['RankingEntry'][] }): ReactElem
     .map(({ person, rank, weeklyXp }) => ({
       person,
       rank,
-      name: person.id === userId ? t('people.you') : person.displayName,
+      name: person.id === userId ? t('common.you') : person.displayName,
       score: t('people.xp', { xp: weeklyXp }),
     }));
   return (

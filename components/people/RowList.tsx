@@ -15,7 +15,7 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useRefreshPeople } from '@/hooks/people/useRefreshPeople';
-import { isApiError } from '@/lib/api-error';
+import { isRefusal } from '@/lib/api-error';
 
 interface Props<Item> {
   query: UseQueryResult<Item[]> | UseInfiniteQueryResult<Item[]>;
@@ -67,7 +67,7 @@ export function RowList<Item>({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(useRefreshPeople());
   const pagedQuery = 'fetchNextPage' in query ? query : undefined;
-  const isRefused = isApiError(query.error, 'forbidden', 'notFound');
+  const isRefused = isRefusal(query.error);
   const items = isRefused ? [] : (query.data ?? []);
 
   const queryStatus = (

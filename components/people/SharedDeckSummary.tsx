@@ -28,7 +28,7 @@ export function SharedDeckSummary({ deck }: { deck: Schemas['Deck'] }): ReactEle
   const { t } = useTranslation();
   const color = deckColors[deck.color];
   const facts = [
-    t('people.cardCount', { count: deck.cardCount }),
+    t('common.cardCount', { count: deck.cardCount }),
     t(`people.deck.visibility.${deck.visibility}`),
   ];
 

@@ -31,7 +31,7 @@ function formatDetail({ payload, reactors, reactionCount }: Activity): string | 
     return i18n.t('people.activity.accuracy', { accuracy });
   }
   if (payload.kind === 'deckCreated') {
-    return i18n.t('people.cardCount', { count: payload.deck.cardCount });
+    return i18n.t('common.cardCount', { count: payload.deck.cardCount });
   }
   return undefined;
 }

@@ -21,7 +21,7 @@ function DeckRow({ deck, isOwn, masteredCount = 0 }: DeckRowProps): ReactElement
   const { t } = useTranslation();
   const percent = calculateMasteryPercent(masteredCount, deck.cardCount);
   const facts = [
-    t('people.cardCount', { count: deck.cardCount }),
+    t('common.cardCount', { count: deck.cardCount }),
     percent > 0 && t('profile.decks.mastered', { percent }),
     deck.visibility === 'friends' && t('profile.decks.friendsOnly'),
     isOwn && deck.copyCount > 0 && t('profile.decks.copied', { count: deck.copyCount }),

@@ -46,7 +46,7 @@ export function WeekComparison({ person, weekDays }: Props): ReactElement {
           {t('profile.week.total', { name, xp: sumStudyTotals(weekDays).xp })}
         </Text>
         <Text variant="captionStrong">
-          {t('profile.week.total', { name: t('people.you'), xp: sumStudyTotals(ownWeekDays).xp })}
+          {t('profile.week.total', { name: t('common.you'), xp: sumStudyTotals(ownWeekDays).xp })}
         </Text>
       </View>
       <View style={styles.days}>

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import { ProgressVisibilityRow } from '@/components/progress/ProgressVisibilityRow';
-import { OfflinePill, Row, RowGroup, Screen } from '@/components/ui';
+import { Row, RowGroup, Screen, useOfflineBanner } from '@/components/ui';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
-import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
@@ -35,10 +34,10 @@ function ProfileRow(): ReactElement {
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineBanner = useOfflineBanner();
 
   return (
-    <Screen navigation="back" title={t('settings.title')} banner={!isOnline && <OfflinePill />}>
+    <Screen navigation="back" title={t('settings.title')} banner={offlineBanner}>
       <ProfileRow />
       <StudySection />
       <SettingsSection title={t('settings.sections.privacy')}>

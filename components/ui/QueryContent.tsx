@@ -4,18 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { getErrorMessage } from '@/i18n/error-message';
-import { isApiError } from '@/lib/api-error';
+import { isApiError, isRefusal } from '@/lib/api-error';
+import type { QueryState } from '@/lib/combine-queries';
 
 import { ErrorState } from './EmptyState';
 import { OfflinePill, StatusPill } from './StatusPill';
-
-/** The part of a react-query result that decides which state is shown. */
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-}
 
 interface Props<Data> {
   query: QueryState<Data>;
@@ -53,7 +46,7 @@ export function QueryContent<Data>({ query, skeleton, children }: Props<Data>): 
   const { t } = useTranslation();
   const { data, error } = query;
 
-  if (isApiError(error, 'forbidden', 'notFound')) {
+  if (isRefusal(error)) {
     return (
       <ErrorState
         icon="lock"

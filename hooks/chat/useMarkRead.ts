@@ -1,8 +1,9 @@
-import { focusManager, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
+import { useIsAppInForeground } from '@/hooks/useIsAppInForeground';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Schemas } from '@/services/api/types';
 import { cacheReadMarker } from '@/services/realtime/query-cache';
@@ -15,9 +16,7 @@ export function useMarkRead(
   const { api, queryClient } = useAccount();
   const isScreenFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(focusManager.subscribe, () =>
-    focusManager.isFocused(),
-  );
+  const isInForeground = useIsAppInForeground();
   const { mutate } = useMutation({
     mutationFn: (sequence: number) =>
       api.PUT('/conversations/{id}/read-marker', { params: { path: { id } }, body: { sequence } }),

@@ -6,12 +6,12 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSessionStore } from '@/hooks/auth/useSessionStore';
 import { useSettingsStore } from '@/hooks/settings/useSettingsStore';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsAppInForeground } from '@/hooks/useIsAppInForeground';
 import { useServices } from '@/hooks/useServices';
 import type { FeedScope } from '@/services/feed/feed-scope';
 import { FeedSession, type FeedSessionOptions } from '@/services/feed/feed-session';
 
 import type { FeedContextValue } from './useFeedContext';
-import { useIsAppInForeground } from './useIsAppInForeground';
 
 const getSettings: FeedSessionOptions['getSettings'] = () => ({
   reviewPace: useSessionStore.getState().session?.user.reviewPace ?? 'standard',

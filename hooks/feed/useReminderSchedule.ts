@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { useSessionStore } from '@/hooks/auth/useSessionStore';
 import { useSettingsStore } from '@/hooks/settings/useSettingsStore';
 import { useAccount } from '@/hooks/useAccount';
+import { useIsAppInForeground } from '@/hooks/useIsAppInForeground';
 import { useServices } from '@/hooks/useServices';
 import { readReminderNotifications } from '@/services/feed/reminder-notifications';
 
 import { openTab } from './open-tab';
-import { useIsAppInForeground } from './useIsAppInForeground';
 import { useNotificationPermission } from './useNotificationPermission';
 
 /** Keeps rescheduling out of a run of answers. Leaving the app reschedules at once. */

@@ -1,7 +1,6 @@
 export const chatMessages = {
   reconnecting: 'Reconnecting…',
   deletedUser: 'Deleted user',
-  you: 'You',
   today: 'Today',
   yesterday: 'Yesterday',
   list: {
@@ -43,16 +42,11 @@ export const chatMessages = {
   },
   deck: {
     open: 'Open deck',
-    cardCount_one: '{{count}} card',
-    cardCount_other: '{{count}} cards',
     unavailable: 'Shared deck',
     deleted: 'This deck has been deleted.',
     private: '{{cardCount}} · Private',
     emptyTitle: 'No decks to share',
     emptyMessage: 'Decks that you make in your Library appear here.',
-    makeVisibleTitle: 'Let friends see this deck?',
-    makeVisibleMessage: '“{{title}}” is private. To share it, make it visible to your friends.',
-    makeVisibleConfirm: 'Show to friends and share',
     sendTo: 'Send to',
     send: 'Send',
     sendLabel: 'Send to {{name}}',

@@ -1,5 +1,4 @@
 export const groupsMessages = {
-  you: 'You',
   xp: '{{xp, number}} XP',
   size: '{{members}}, {{decks}}',
   memberCount_one: '{{count}} member',

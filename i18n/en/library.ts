@@ -6,8 +6,6 @@ export const libraryMessages = {
   dueCardCount_zero: 'nothing due',
   dueCardCount_one: '{{count}} card due',
   dueCardCount_other: '{{count, number}} cards due',
-  cardCount_one: '{{count}} card',
-  cardCount_other: '{{count, number}} cards',
   percent: '{{percent}}%',
   mastery: '{{percent}}% mastered',
   addMaterial: 'Add material',

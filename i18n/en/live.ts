@@ -2,8 +2,6 @@ export const liveMessages = {
   title: 'Live session',
   live: 'Live',
   host: 'Host',
-  cardCount_one: '{{count}} card',
-  cardCount_other: '{{count}} cards',
   start: {
     open: 'Start a live session',
     joinRunning: 'Join the live session',

@@ -1,11 +1,8 @@
 export const peopleMessages = {
   sections: { people: 'People', chats: 'Chats', groups: 'Groups' },
-  you: 'You',
   handle: '@{{handle}}',
   seeAll: 'See all',
   xp: '{{xp, number}} XP',
-  cardCount_one: '{{count}} card',
-  cardCount_other: '{{count, number}} cards',
   search: {
     placeholder: 'Find people by handle',
     emptyTitle: 'No one has that handle',

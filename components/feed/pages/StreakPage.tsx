@@ -6,12 +6,11 @@ import {
   type AchievementCode,
 } from '@riffle/domain';
 import { daysInWeek } from 'date-fns/constants';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCalendarDate } from '@/components/progress/format-progress';
 import { Flame, Icon, Text } from '@/components/ui';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useQualifyingDates } from '@/hooks/feed/useQualifyingDates';
@@ -37,7 +36,7 @@ function StreakWeek(): ReactElement {
     <View style={styles.week}>
       {listLocalDates(firstDate, daysInWeek).map((date) => {
         const hasQualified = qualifyingDates.includes(date);
-        const day = format(parseISO(date), 'EEEE');
+        const day = formatCalendarDate(date, 'EEEE');
         const qualifiedStyle = date === today ? styles.today : styles.qualified;
         return (
           <View

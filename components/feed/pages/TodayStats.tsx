@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { formatAccuracy } from '@/components/progress/format-progress';
 import { Panel, StatRow } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { useStudyTotals } from '@/hooks/sync/useStudyTotals';
@@ -21,7 +22,7 @@ export function TodayStats(): ReactElement | null {
             value: today.reviewCount,
             label: t('feed.summary.cards', { count: today.reviewCount }),
           },
-          { value: `${Math.round(accuracy * 100)}%`, label: t('feed.summary.correct') },
+          { value: formatAccuracy(accuracy), label: t('feed.summary.correct') },
           {
             value: `+${today.xp.toLocaleString()}`,
             label: t('feed.summary.xp'),

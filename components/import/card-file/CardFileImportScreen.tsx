@@ -2,15 +2,22 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FieldError, IconTile, Row, RowGroup, Screen, Spinner } from '@/components/ui';
+import {
+  Button,
+  IconTile,
+  RequestError,
+  Row,
+  RowGroup,
+  Screen,
+  Spinner,
+  useOfflineBanner,
+} from '@/components/ui';
 import { deckColors } from '@/constants/theme';
 import type { CardFile } from '@/hooks/import/useCardFilePreview';
 import { usePickCardFile } from '@/hooks/import/usePickCardFile';
-import { getErrorMessage } from '@/i18n/error-message';
 
 import { LongTextField } from '../LongTextField';
 import { PasteButton } from '../PasteButton';
-import { useOfflineBanner } from '../useOfflineBanner';
 import { CardFilePreviewScreen } from './CardFilePreviewScreen';
 
 export function CardFileImportScreen(): ReactElement {
@@ -46,7 +53,7 @@ export function CardFileImportScreen(): ReactElement {
           }
         />
       </RowGroup>
-      <FieldError message={picking.error && getErrorMessage(picking.error)} />
+      <RequestError error={picking.error} />
       <LongTextField
         label={t('import.cardFile.label')}
         placeholder={t('import.cardFile.placeholder')}

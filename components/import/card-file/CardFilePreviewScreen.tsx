@@ -73,7 +73,7 @@ export function CardFilePreviewScreen({ file, onChangeFile }: Props): ReactEleme
         icon="table"
         color={deckColors.cyan}
         name={file.name ?? t('import.cardFile.pastedName')}
-        detail={preview.data && t('import.cardCount', { count: cardCount })}
+        detail={preview.data && t('common.cardCount', { count: cardCount })}
         onChange={onChangeFile}
       />
       <QueryContent query={preview} skeleton={<SkeletonRows rowCount={3} />}>

@@ -2,7 +2,14 @@ import { MAX_PDF_BYTES } from '@riffle/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ErrorState, ProgressBar, Screen } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  ProgressBar,
+  Screen,
+  useOfflineBanner,
+} from '@/components/ui';
 import { sourceKindColors } from '@/constants/theme';
 import { useUploadPdf } from '@/hooks/import/useUploadPdf';
 import { useServices } from '@/hooks/useServices';
@@ -12,7 +19,6 @@ import type { PickedDocument } from '@/services/device/pickers';
 
 import { FileRow } from '../FileRow';
 import { describeProgress } from '../source-wording';
-import { useOfflineBanner } from '../useOfflineBanner';
 import { PdfOptionsScreen } from './PdfOptionsScreen';
 
 function isTooLarge(file: PickedDocument): boolean {

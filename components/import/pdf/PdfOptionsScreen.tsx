@@ -2,7 +2,7 @@ import { MAX_PDF_PAGE_COUNT } from '@riffle/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FieldError, Screen, SegmentedControl, Text } from '@/components/ui';
+import { FieldError, Screen, SegmentedControl, Text, useOfflineBanner } from '@/components/ui';
 import { colors, sourceKindColors } from '@/constants/theme';
 import { useCreateSources, type Material } from '@/hooks/import/useCreateSources';
 import { useDeckChoice } from '@/hooks/import/useDeckChoice';
@@ -14,7 +14,6 @@ import type { Schemas } from '@/services/api/types';
 import { FileRow } from '../FileRow';
 import { openCreatedSources } from '../import-paths';
 import { ImportFooter } from '../ImportFooter';
-import { useOfflineBanner } from '../useOfflineBanner';
 import { ChapterList } from './ChapterList';
 import { PageRangeFields } from './PageRangeFields';
 

@@ -2,7 +2,15 @@ import { MAX_PHOTO_PAGE_COUNT } from '@riffle/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, FieldError, Screen, SectionHeader, Text } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  FieldError,
+  Screen,
+  SectionHeader,
+  Text,
+  useOfflineBanner,
+} from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useDeckChoice } from '@/hooks/import/useDeckChoice';
 import { usePhotoPages } from '@/hooks/import/usePhotoPages';
@@ -14,7 +22,6 @@ import { leaveImportFlow } from '../import-paths';
 import { ImportFooter } from '../ImportFooter';
 import { PermissionSheet } from '../PermissionSheet';
 import { createDatedName } from '../source-wording';
-import { useOfflineBanner } from '../useOfflineBanner';
 import { CropScreen } from './CropScreen';
 import { PageGrid } from './PageGrid';
 

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorState, Screen, useErrorToast } from '@/components/ui';
+import { Button, ErrorState, Screen, useErrorToast, useOfflineBanner } from '@/components/ui';
 import { useRetrySource } from '@/hooks/import/useRetrySource';
 import type { SourceDetail } from '@/hooks/import/useSource';
 
 import { describeFailure, getSourceName } from '../source-wording';
-import { useOfflineBanner } from '../useOfflineBanner';
 import { RemoveSourceButton } from './RemoveSourceButton';
 
 /** For every other failure, changing the text is more likely to help than a retry. */

@@ -2,9 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen } from '@/components/ui';
+import { Button, EmptyState, Screen, useOfflineBanner } from '@/components/ui';
 
-import { useOfflineBanner } from '../useOfflineBanner';
 import { JobSteps, type JobStepsProps } from './JobSteps';
 
 interface Props extends JobStepsProps {

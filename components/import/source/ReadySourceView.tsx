@@ -10,6 +10,7 @@ import {
   SectionHeader,
   Text,
   useErrorToast,
+  useOfflineBanner,
 } from '@/components/ui';
 import { colors, sourceKindColors } from '@/constants/theme';
 import { useRegenerateSource } from '@/hooks/import/useRegenerateSource';
@@ -17,7 +18,6 @@ import type { SourceDetail } from '@/hooks/import/useSource';
 
 import { ImportHero } from '../ImportHero';
 import { describeSourceStatus, getSourceName } from '../source-wording';
-import { useOfflineBanner } from '../useOfflineBanner';
 import { RemoveSourceButton } from './RemoveSourceButton';
 
 /** Laying out a whole book as one text would freeze the screen. */

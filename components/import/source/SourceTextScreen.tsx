@@ -4,25 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
-  FieldError,
   IconButton,
   QueryContent,
+  RequestError,
   Screen,
   Skeleton,
   Text,
   useDiscardGuard,
   useGoBack,
+  useOfflineBanner,
 } from '@/components/ui';
 import { colors, radii } from '@/constants/theme';
 import { useRegenerateSource } from '@/hooks/import/useRegenerateSource';
 import { useSource, type SourceDetail } from '@/hooks/import/useSource';
-import { getErrorMessage } from '@/i18n/error-message';
 import { splitTextIntoParts } from '@/lib/text-parts';
 
 import { LongTextField } from '../LongTextField';
 import { PasteButton } from '../PasteButton';
 import { getSourceName } from '../source-wording';
-import { useOfflineBanner } from '../useOfflineBanner';
 
 /** A native text field becomes slow well below the length of a 200-page PDF. */
 const PART_LENGTH = 10_000;
@@ -84,7 +83,7 @@ function TextEditor({ source }: { source: SourceDetail }): ReactElement {
       banner={useOfflineBanner()}
       footer={
         <>
-          <FieldError message={regeneration.error && getErrorMessage(regeneration.error)} />
+          <RequestError error={regeneration.error} />
           <Button
             label={t('import.makeCards')}
             icon="sparkles"

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { OfflinePill } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
+
+import { OfflinePill } from './StatusPill';
 
 /** Returns the `banner` of a screen that needs a connection. */
 export function useOfflineBanner(): ReactElement | null {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { FieldError } from '@/components/ui';
 import { getErrorMessage } from '@/i18n/error-message';
+
+import { FieldError } from './FieldError';
 
 /** Shows why a form's request failed, if it did. */
 export function RequestError({ error }: { error: Error | null }): ReactElement {
