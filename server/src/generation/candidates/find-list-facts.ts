@@ -64,7 +64,7 @@ export function findListFacts(block: Block, material: Material): Candidate[] {
   if (children.some(({ kind, sentences }) => kind !== 'item' || sentences.length === 0)) return [];
 
   const title = removeFinalPunctuation(block.sentences.at(-1)?.text ?? block.text);
-  const isSequence = lastItem.isNumbered && SEQUENCE_TITLE.test(title);
+  const isSequence = lastItem.marker === 'number' && SEQUENCE_TITLE.test(title);
   const items = children.map(({ text }) =>
     removeFinalPunctuation(parseLabelledLine(text)?.label ?? text),
   );

@@ -74,6 +74,13 @@ describe('facts in the layout of notes', () => {
     ]);
   });
 
+  it.each([
+    '1. What is a delta?\n   - A kind of cloud\n   - A fan of sediment\n   - A deep trench',
+    'What is a delta?\na) A kind of cloud\nb) A fan of sediment',
+  ])('does not take the options of an exercise for its answer: %j', (text) => {
+    expect(listQuestions(text, 'written question')).toEqual([]);
+  });
+
   it('asks for numbered steps in order', () => {
     const text = 'Stages of sleep:\n1. Light sleep\n2. Deep sleep\n3. Dreaming';
 

@@ -13,7 +13,9 @@ import { isBold } from './terms';
 const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
   '^ (this | these | that (?= #NOUN of | #NOUN #LINK)) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
 );
-const BARE_NOUN = compilePattern('^ the (#NOUN | #PLURAL) $');
+const EMPTY_DEFINITION = compilePattern(
+  '^ the ((#NOUN | #PLURAL) $ | #ADJECTIVE (name | term) for)',
+);
 const SHORT_CLASS = compilePattern('^ #ARTICLE MODIFIER? HEAD $');
 const FULL_NAME = compilePattern('^ the #NAME{2,} $');
 const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
@@ -69,7 +71,7 @@ export const readDefinition: ReadMatch = (match) => {
   const isMarked = pattern.construction === 'announced' || isBold(term, clause);
   const isExplicit = isMarked || pattern.construction === 'named';
   const content = extractDefinition(joinDefinition(captures), { isMarked });
-  if (!content || hasMatch(BARE_NOUN, content)) return null;
+  if (!content || hasMatch(EMPTY_DEFINITION, content)) return null;
   const isOtherName =
     pattern.name === 'noun called'
       ? hasMatch(FULL_NAME, content)

@@ -28,7 +28,7 @@ export function isDefinableNoun({ word }: Pick<Token, 'word'>): boolean {
 /** Adjectives that judge, or that refer to the surrounding text, and belong to no term. */
 const SUBJECTIVE_ADJECTIVES = createWordSet(`
   above actual additional amazing bad best better certain clever cool crucial different difficult
-  earlier early easy entire excellent familiar famous following former further given good greater huge
+  earlier early easy entire excellent familiar famous following former further future given good greater huge
   important interesting key last latter little main next nice notable numerous obvious only overall
   own particular possible previous recent remarkable resulting same serious similar single so-called
   substantial super typical unique useful usual`);

@@ -6,7 +6,7 @@ export function createBlock(kind: Block['kind'], passage: Passage, fields?: Part
     kind,
     ...passage,
     level: 0,
-    isNumbered: false,
+    marker: null,
     text: removeMarkup(passage.excerpt),
     cells: [],
     sentences: [],

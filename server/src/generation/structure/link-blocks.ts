@@ -1,7 +1,7 @@
 import type { Block } from './types';
 
 function isLeadIn(block: Block): boolean {
-  return block.kind === 'paragraph' && /[:：]$/.test(block.text);
+  return block.kind === 'paragraph' && /[:：?？]$/.test(block.text);
 }
 
 function canContain(ancestor: Block, block: Block): boolean {
@@ -9,7 +9,11 @@ function canContain(ancestor: Block, block: Block): boolean {
     case 'heading':
       return block.kind !== 'heading' || block.level > ancestor.level;
     case 'item':
-      return block.kind === 'item' && block.level > ancestor.level;
+      return (
+        block.kind === 'item' &&
+        (block.level > ancestor.level ||
+          (block.marker === 'letter' && ancestor.marker === 'number'))
+      );
     case 'row':
       return block.kind === 'row' && ancestor.parent?.kind !== 'row';
     case 'paragraph':

@@ -37,10 +37,18 @@ function isEnglishText(blocks: Block[]): boolean {
   );
 }
 
+/** The list under an exercise holds options, most of them wrong. */
+function isQuizOption({ parent, marker }: Block): boolean {
+  if (!parent || parent.children.length < 2 || !/[?？]$/.test(parent.text)) return false;
+  return marker === 'letter' || (parent.marker === 'number' && parent.children.length > 2);
+}
+
 function isApparatus(block: Block): boolean {
   const heading = block.kind === 'heading' ? block : findHeading(block);
   const isLinkOnly = /^\[[^\]]+\]\([^)]+\)$/.test(block.excerpt);
-  return isLinkOnly || (heading !== null && APPARATUS_HEADING.test(heading.text));
+  return (
+    isLinkOnly || isQuizOption(block) || (heading !== null && APPARATUS_HEADING.test(heading.text))
+  );
 }
 
 function parseWrittenText(text: string): Block[] {

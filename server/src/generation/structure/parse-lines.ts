@@ -6,7 +6,7 @@ import { joinPassages, slicePassage } from './split-sentences';
 import type { Block, Passage } from './types';
 
 const HEADING_MARKER = /^(#{1,6})\s+(?:\d+(?:\.\d+)*\.?\s+)?/;
-const ITEM_MARKER = /^(\s*)(?:[-*+–]\s+|[•◦▪●・]\s*|(\d{1,2}|[a-z])[.)]\s+)/;
+const ITEM_MARKER = /^(\s*)(?:[-*+–]\s+|[•◦▪●・]\s*|(\d{1,2}|[a-z]|[A-E](?=\)))[.)]\s+)/;
 const QUOTE_MARKER = /^\uFEFF?(?:>\s?)*/;
 const HEADING_UNDERLINE = /^(?:-{3,}|={3,})$/;
 const CODE_FENCE = /^\s*(?:```|~~~)/;
@@ -49,6 +49,11 @@ function isPlainHeading(text: string, nextText: string): boolean {
   return isTitleCase(text) || countWords(text) <= (introducesText ? 7 : 3);
 }
 
+function getMarkerKind(ordinal: string | undefined): Block['marker'] {
+  if (ordinal === undefined) return null;
+  return /\d/.test(ordinal) ? 'number' : 'letter';
+}
+
 function parseMarkedLine(line: Passage, nextLine: string): Block | null {
   const headingMarker = HEADING_MARKER.exec(line.excerpt);
   if (headingMarker) {
@@ -59,7 +64,7 @@ function parseMarkedLine(line: Passage, nextLine: string): Block | null {
   if (itemMarker) {
     return createBlock('item', slicePassage(line, itemMarker[0].length), {
       level: itemMarker[1]?.length ?? 0,
-      isNumbered: itemMarker[2] !== undefined,
+      marker: getMarkerKind(itemMarker[2]),
     });
   }
   const cells = splitCells(line.excerpt).map(removeMarkup);

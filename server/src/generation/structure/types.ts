@@ -16,7 +16,8 @@ export interface Block extends Passage {
   kind: 'heading' | 'paragraph' | 'item' | 'row';
   /** The level of a heading, or the indentation of a list item. */
   level: number;
-  isNumbered: boolean;
+  /** What starts a list item; null for a bullet and for other blocks. */
+  marker: 'number' | 'letter' | null;
   /** Without markup. */
   text: string;
   /** The cells of a table row. */
