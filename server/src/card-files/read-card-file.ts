@@ -19,7 +19,13 @@ import {
   joinOverflowCells,
 } from './rows';
 import type { CardFileInput, CardFileLayout, CardFilePreview } from './schemas';
-import { findCommonWidth, inferSeparator, parseTable, type TableRow } from './table';
+import {
+  findCommonWidth,
+  inferSeparator,
+  parseTable,
+  requireFewQuotesPerLine,
+  type TableRow,
+} from './table';
 
 const MAX_COLUMN_COUNT = 100;
 /** Surrounds a table that was copied from a chat. */
@@ -99,6 +105,7 @@ function buildUnvalidatedCard(fields: string[], { layout, isRiffleExport }: Card
 export function readCardFile({ file, layout: chosenLayout }: CardFileInput): CardFile {
   const encoding = chosenLayout.encoding ?? 'utf-8';
   const text = decodeFile(file, encoding);
+  requireFewQuotesPerLine(text);
   const table = readCardTable(text, { ...chosenLayout, encoding });
   const { layout, rows } = table;
   if (rows.length > MAX_CARD_FILE_CARD_COUNT) {

@@ -47,12 +47,14 @@ export function findTextColumns(rows: TableRow[], width: number): number[] {
 /** Quizlet leaves an answer's line breaks unquoted: a line without a tab continues the answer. */
 export function joinContinuationRows(rows: TableRow[]): TableRow[] {
   const joinedRows: TableRow[] = [];
+  let continuableCells: string[] | undefined;
   for (const row of rows) {
-    const previousCells = joinedRows.at(-1)?.cells;
-    if (previousCells && countFilledCells(previousCells) > 1 && row.cells.length === 1) {
-      previousCells[previousCells.length - 1] += `\n${row.cells[0]}`;
+    if (continuableCells && row.cells.length === 1) {
+      continuableCells[continuableCells.length - 1] += `\n${row.cells[0]}`;
     } else {
-      joinedRows.push({ ...row, cells: [...row.cells] });
+      const cells = [...row.cells];
+      joinedRows.push({ ...row, cells });
+      continuableCells = countFilledCells(cells) > 1 ? cells : undefined;
     }
   }
   return joinedRows;

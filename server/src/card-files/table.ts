@@ -8,6 +8,8 @@ const INFERRED_SEPARATORS: SeparatorName[] = ['tab', 'semicolon', 'comma', 'pipe
 const INFERENCE_ROW_COUNT = 100;
 /** Bounds the work for a file of empty or continuation lines. */
 const MAX_ROW_COUNT = 200_000;
+/** Papa Parse scans to the end of the line for each quoted cell. */
+const MAX_LINE_QUOTE_COUNT = 20_000;
 
 export interface TableRow {
   /** One-based, as a spreadsheet shows it. */
@@ -28,6 +30,17 @@ export function findCommonWidth(rows: string[][]): { width: number; rowCount: nu
   const [width = 0, rowCount = 0] =
     [...rowCountByWidth].sort((a, b) => b[1] - a[1] || a[0] - b[0])[0] ?? [];
   return { width, rowCount };
+}
+
+export function requireFewQuotesPerLine(text: string): void {
+  let quoteCount = 0;
+  for (const [character] of text.matchAll(/["\n]/g)) {
+    quoteCount = character === '"' ? quoteCount + 1 : 0;
+    if (quoteCount > MAX_LINE_QUOTE_COUNT) {
+      const message = `A line of file has more than ${MAX_LINE_QUOTE_COUNT} quotation marks`;
+      throw new ApiError('too_large', message);
+    }
+  }
 }
 
 function parseCells(

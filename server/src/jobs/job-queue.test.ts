@@ -8,7 +8,10 @@ const job = { name: 'test-job', expireInSeconds: 30, retryLimit: 0 };
 const handledNames = [];
 const handler = {
   job,
-  handleJob: async (_context, payload) => void handledNames.push(payload.name),
+  async handleJob(_context, payload) {
+    if (payload.name === 'failing') throw new Error('The job failed');
+    handledNames.push(payload.name);
+  },
 };
 const queue = await startJobQueue(context.config.DATABASE_URL, [handler], context.logger);
 await queue.startWorkers(context);
@@ -33,4 +36,19 @@ it('drops a job whose transaction rolled back', async () => {
 
   await vi.waitFor(() => expect(handledNames).toContain('subsequent'), 30_000);
   expect(handledNames).not.toContain('rolled back');
+});
+
+it('records a failure only once the database is reachable again', async () => {
+  const execute = vi.spyOn(context.database, 'execute');
+  await context.database.transaction(async (transaction) => {
+    await queue.enqueueJob(transaction, job, { name: 'failing' });
+    execute.mockRejectedValueOnce(new Error('connect ECONNREFUSED'));
+  });
+
+  await vi.waitFor(async () => {
+    const query = "SELECT FROM pgboss.job WHERE name = 'test-job' AND state = 'failed'";
+    expect((await context.database.$client.query(query)).rowCount).toBe(1);
+  }, 30_000);
+
+  expect(execute.mock.settledResults.map(({ type }) => type)).toEqual(['rejected', 'fulfilled']);
 });

@@ -1,3 +1,5 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -10,6 +12,8 @@ import type { Job, JobHandler } from './job';
 const POLLING_INTERVAL_SECONDS = 0.5;
 const MAINTENANCE_INTERVAL_SECONDS = 10;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+const RECONNECT_ATTEMPT_COUNT = 30;
+const RECONNECT_INTERVAL_MS = 1_000;
 
 type EnqueueOptions = Pick<PgBoss.JobOptions, 'priority' | 'startAfter'>;
 
@@ -39,6 +43,17 @@ function adaptDatabase(database: Queryable): PgBoss.Db {
   };
 }
 
+async function waitForDatabase(database: Queryable): Promise<void> {
+  for (let attempt = 0; attempt < RECONNECT_ATTEMPT_COUNT; attempt++) {
+    try {
+      await database.execute(sql`SELECT 1`);
+      return;
+    } catch {
+      await delay(RECONNECT_INTERVAL_MS);
+    }
+  }
+}
+
 async function startWorker(
   boss: PgBoss,
   handler: JobHandler,
@@ -56,6 +71,8 @@ async function startWorker(
           await handler.handleJob(context, data, { isLastAttempt: retryCount >= retryLimit });
         } catch (error) {
           context.logger.error({ err: error, job: name, retryCount }, 'Job failed');
+          // A failure that pg-boss cannot record is retried only when the job expires.
+          await waitForDatabase(context.database);
           // pg-boss stores the thrown error, and the original may hold study text.
           throw new Error(`Job ${name} failed; see the log`);
         }

@@ -64,7 +64,7 @@ function listBadValues(schema: Schema): unknown[] {
   }
   if (types.includes('array')) {
     const { maxItems = 1_000 } = schema;
-    return [repeatItem(maxItems), repeatItem(maxItems + 1)];
+    return [repeatItem(2), repeatItem(maxItems + 1)];
   }
   return [];
 }

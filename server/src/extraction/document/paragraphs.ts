@@ -85,17 +85,19 @@ function isProse({ kind, isOnSlide }: Paragraph): boolean {
   return !isOnSlide && (kind === 'text' || kind === 'listItem');
 }
 
+/** Reads only the start, because it is called again each time the paragraph grows. */
+function isCaption({ lines: [firstLine, secondLine] }: Paragraph): boolean {
+  return CAPTION_PATTERN.test(removeBold(`${firstLine.text} ${secondLine?.text ?? ''}`));
+}
+
 /** Finds the paragraph that a column or page break cut off before `paragraph`. */
 function findFirstHalf(paragraph: Paragraph, preceding: Paragraph[]): Paragraph | undefined {
   const [firstLine] = paragraph.lines;
   if (!isProse(paragraph) || paragraph.kind !== 'text') return undefined;
-  if (CAPTION_PATTERN.test(getPlainText(paragraph))) return undefined;
+  if (isCaption(paragraph)) return undefined;
   const candidate = preceding
     .slice(-MAX_INTERRUPTION_COUNT - 1)
-    .findLast(
-      (item) =>
-        item.lines[0].fontScale >= firstLine.fontScale && !CAPTION_PATTERN.test(getPlainText(item)),
-    );
+    .findLast((item) => item.lines[0].fontScale >= firstLine.fontScale && !isCaption(item));
   const lastLine = candidate?.lines.at(-1);
   if (!candidate || !lastLine || !isProse(candidate) || endsSentence(lastLine.text)) {
     return undefined;

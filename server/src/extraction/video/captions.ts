@@ -1,5 +1,7 @@
+import { ReadableStream as NodeReadableStream } from 'node:stream/web';
+
 import { DomUtils, parseDocument } from 'htmlparser2';
-import { parseText } from 'media-captions';
+import { parseTextStream } from 'media-captions';
 
 import type { Cue } from '../types';
 
@@ -47,7 +49,10 @@ export function cleanCues(cues: Cue[]): Cue[] {
 export async function parseCaptions(text: string): Promise<Cue[]> {
   const content = text.trimStart();
   const type = content.startsWith('WEBVTT') ? 'vtt' : 'srt';
-  const { cues } = await parseText(content, { type, errors: false });
+  // The library takes quadratic time for a run of spaces, and its `parseText` for many lines.
+  const lines = content.split(/\r\n?|\n/).map((line) => line.replace(/\s+/g, ' '));
+  const stream = NodeReadableStream.from(lines) as ReadableStream<string>;
+  const { cues } = await parseTextStream(stream, { type, errors: false });
   return cleanCues(
     cues.map((cue) => ({
       startSeconds: cue.startTime,

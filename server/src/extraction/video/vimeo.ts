@@ -7,7 +7,8 @@ import type { FetchText } from './web-fetcher';
 
 const HOST_PATTERN = /(?:^|\.)vimeo\.com$/;
 const VIDEO_PATH_PATTERN = /\/(\d+)(?:\/([\da-f]{10}))?\/?$/;
-const PLAYER_CONFIG_PATTERN = /playerConfig\s*=\s*(\{.*?\})\s*(?:;\s*(?:var\b|\n)|;?\s*<\/script>)/;
+const CONFIG_START_PATTERN = /(?<=playerConfig\s{0,9}=\s{0,9})\{/;
+const CONFIG_PATTERN = /^(\{.*?\})\s*(?:;\s*(?:var\b|\n)|;?\s*<\/script>)/;
 
 const playerConfigSchema = z.object({
   video: z.object({ title: z.string() }).optional(),
@@ -31,7 +32,8 @@ export async function fetchVimeoTranscript(
   if (unlistedHash) playerUrl.searchParams.set('h', unlistedHash);
 
   const page = requireSuccess(await fetchText(playerUrl.href));
-  const config = parseJson(playerConfigSchema, PLAYER_CONFIG_PATTERN.exec(page.text)?.[1] ?? '');
+  const script = page.text.slice(page.text.search(CONFIG_START_PATTERN));
+  const config = parseJson(playerConfigSchema, CONFIG_PATTERN.exec(script)?.[1] ?? '');
   if (!config) throw new ExtractionError('video_blocked', 'The player page has no configuration');
   const tracks = config.request.text_tracks.map(({ lang, url }) => ({ language: lang, url }));
   const cues = await fetchTrackCues(fetchText, tracks, page.url);

@@ -11,12 +11,17 @@ interface VideoPage {
 }
 
 const SPOKEN_TRACK_KINDS = ['subtitles', 'captions'];
+/** The HTML parser's time is quadratic in the depth of nesting, so reading stops here. */
+const MAX_HTML_DEPTH = 5_000;
 
 function parseVideoPage(html: string): VideoPage {
   const page: VideoPage = { title: '', tracks: [] };
   let isInTitle = false;
+  let depth = 0;
   const parser = new Parser({
     onopentag(name, { src, srclang = '', kind = 'subtitles' }) {
+      depth += 1;
+      if (depth > MAX_HTML_DEPTH) parser.pause();
       isInTitle = name === 'title' && page.title === '';
       if (name === 'track' && src && SPOKEN_TRACK_KINDS.includes(kind.toLowerCase())) {
         page.tracks.push({ url: src, language: srclang });
@@ -26,6 +31,7 @@ function parseVideoPage(html: string): VideoPage {
       if (isInTitle) page.title += text;
     },
     onclosetag() {
+      depth -= 1;
       isInTitle = false;
     },
   });
