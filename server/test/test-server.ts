@@ -27,11 +27,15 @@ interface TestServerOptions {
   /** Settings. `SERVER_ROLE` defaults to `api`; pass `all` to run jobs. */
   environment?: NodeJS.ProcessEnv;
   adapters?: Partial<Adapters>;
+  /** The database to clone. Defaults to a migrated one without rows. */
+  templateUrl?: string;
 }
 
 /** Starts a server on a database of its own. Await it at the top level of a test file. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+  const databaseUrl = await createTemporaryDatabase(
+    options.templateUrl ?? inject('templateDatabaseUrl'),
+  );
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'riffle-media-'));
   const config = parseConfig({
     DATABASE_URL: databaseUrl,

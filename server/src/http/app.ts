@@ -3,15 +3,28 @@ import { attachRouting } from 'express-zod-api';
 import helmet from 'helmet';
 
 import { CALLBACK_PATH } from '../auth/oauth/authorization';
+import { authenticateRequest } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { createMediaRouter } from '../media/routes';
 import { routing } from '../routing';
 import { handleExpressError, handleUnknownRoute } from './error-response';
+import { getServerContext } from './request-context';
 import { createRequestLogger } from './request-logger';
 import { ROUTING_CONFIG } from './routing-config';
 
 /** Paths whose JSON bodies hold a whole document or card file. */
-const LARGE_BODY_PATHS = ['/sources', '/card-files'];
+const LARGE_BODY_PATHS = [
+  '/sources',
+  '/sources/:id/regenerate',
+  '/card-files',
+  '/card-files/preview',
+];
+
+/** Runs before a large body is parsed, so that only a signed-in caller can cause that work. */
+const requireSession: RequestHandler = async (request, _response, next) => {
+  await authenticateRequest(getServerContext(request), request);
+  next();
+};
 
 /**
  * Without this header a phone's HTTP stack may store a response and reuse it by URL, also for the
@@ -29,7 +42,7 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
 
   app.use(createRequestLogger(context.logger), ...middleware, helmet(), disableCaching);
-  app.use(LARGE_BODY_PATHS, express.json({ limit: '16mb' }));
+  app.post(LARGE_BODY_PATHS, requireSession, express.json({ limit: '16mb' }));
   app.use(express.json({ limit: '1mb' }));
   app.use(CALLBACK_PATH, express.urlencoded());
   app.use(createMediaRouter(context));

@@ -28,6 +28,12 @@ it('answers an oversized body with 413', async () => {
   expect([response.status, response.body.code]).toEqual([413, 'too_large']);
 });
 
+it('answers a signed-out import with 401 before parsing its body', async () => {
+  const response = await server.api.post('/card-files').type('json').send('{"file":');
+
+  expect([response.status, response.body.code]).toEqual([401, 'unauthenticated']);
+});
+
 it('answers an unknown route with 404', async () => {
   const response = await user.api.get('/unknown');
 
