@@ -1,18 +1,14 @@
-import { unwrapResponse } from '@/services/api/client';
-
+import { createDeckWithCards } from './support/feed';
 import { expect, test } from './support/fixtures';
-import { createUser, type TestUser } from './support/users';
-
-async function createDeckWithCard({ api }: TestUser, title: string, prompt: string) {
-  const deck = await unwrapResponse(api.POST('/decks', { body: { title } }));
-  await api.POST('/cards', { body: { deckId: deck.id, type: 'flash', prompt, answer: 'Yes' } });
-}
+import { createUser } from './support/users';
 
 test('acceptance check 12: a deleted deck is gone from Library and from the feed', async ({
   openApp,
 }) => {
   const learner = await createUser();
-  await createDeckWithCard(learner, 'Cell Biology', 'Do plant cells have walls?');
+  await createDeckWithCards(learner, { title: 'Cell Biology' }, [
+    { type: 'flash', prompt: 'Do plant cells have walls?', answer: 'Yes' },
+  ]);
   const page = await openApp(learner);
   await expect(page.getByText('Do plant cells have walls?').first()).toBeVisible();
   await page.getByRole('tab', { name: 'Library' }).click();

@@ -27,10 +27,6 @@ async function submitSignOut() {
   await screen.findByText('Forgot password?');
 }
 
-function listBodies({ requests }, path) {
-  return requests.filter((request) => request.path === path).map(({ body }) => body);
-}
-
 function createFakeWithDeck() {
   const fake = createApiFake();
   fake.study.decks.push(buildSyncedDeck({ ownerId: fake.auth.user.id, title: 'Genetics' }));
@@ -86,7 +82,7 @@ describe('signing in', () => {
     await submitSignIn('maya@');
 
     expect(screen.getByText('Enter an address like name@example.com.')).toBeOnTheScreen();
-    expect(listBodies(fake, '/auth/login')).toEqual([]);
+    expect(fake.listBodies('/auth/login')).toEqual([]);
   });
 
   it('says that the password is wrong on 401', async () => {
@@ -117,7 +113,7 @@ describe('signing in', () => {
     await pressButton('Set password and sign in');
 
     expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
-    expect(listBodies(fake, '/auth/reset-password')).toEqual([
+    expect(fake.listBodies('/auth/reset-password')).toEqual([
       { email: 'maya@example.com', code: '12345678', password: 'correct horse' },
     ]);
   });
@@ -137,7 +133,7 @@ describe('platform sign-in', () => {
     await pressButton('Sign in with Google');
 
     expect(await screen.findByRole('tab', { name: 'Feed' })).toBeOnTheScreen();
-    expect(listBodies(fake, '/auth/oauth')).toEqual([
+    expect(fake.listBodies('/auth/oauth')).toEqual([
       { code: 'app-code', codeVerifier: expect.stringMatching(/^\w{128}$/) },
     ]);
   });
@@ -229,9 +225,21 @@ describe('the session', () => {
     expect(app.fake.study.logs).toHaveLength(1);
   });
 
-  it("shows a second account nothing of the first one's", async () => {
-    const app = await renderApp({ fake: createFakeWithDeck(), initialUrl: '/settings' });
+  it('gives a second account the default settings', async () => {
+    const app = await renderApp({ initialUrl: '/settings' });
     fireEvent(await screen.findByLabelText('Haptics'), 'valueChange', false);
+    await submitSignOut();
+    app.fake.auth.user = buildCurrentUser({ id: 'second-user' });
+
+    await submitSignIn();
+
+    await screen.findByRole('tab', { name: 'Feed' });
+    expect(useSettingsStore.getState().isHapticsEnabled).toBe(true);
+  });
+
+  it("shows a second account none of the first one's decks", async () => {
+    const app = await renderApp({ fake: createFakeWithDeck(), initialUrl: '/settings' });
+    await screen.findByText(/^Synced/);
     await submitSignOut();
     app.fake.auth.user = buildCurrentUser({ id: 'second-user' });
     app.fake.fail('post', '/reviews/sync', new FakeApiError(500, 'internal_error'));
@@ -241,7 +249,6 @@ describe('the session', () => {
     fireEvent.press(await screen.findByRole('tab', { name: 'Library' }));
     await advanceTime(1_000);
     expect(screen.queryByText('Genetics')).toBeNull();
-    expect(useSettingsStore.getState().isHapticsEnabled).toBe(true);
   });
 });
 

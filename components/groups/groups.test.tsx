@@ -23,10 +23,6 @@ function createGroupFake(overrides: Partial<Schemas['Group']> = {}): ApiFake {
   return fake;
 }
 
-function listRequestBodies(fake: ApiFake, path: string): unknown[] {
-  return fake.requests.filter((request) => request.path === path).map(({ body }) => body);
-}
-
 describe('Group', () => {
   it('lists a member with private progress without figures', async () => {
     await renderApp({ initialUrl: '/groups/group-1', fake: createGroupFake() });
@@ -55,7 +51,7 @@ describe('Group', () => {
 
     await pressButton(answer);
 
-    expect(listRequestBodies(fake, '/groups/group-1/decks')).toEqual(expectedBodies);
+    expect(fake.listBodies('/groups/group-1/decks')).toEqual(expectedBodies);
   });
 
   it('returns to the Friends tab after leaving', async () => {
@@ -84,7 +80,7 @@ describe('Group Settings', () => {
 
     await pressButton('Invite');
 
-    expect(listRequestBodies(fake, '/groups/group-1/invitations')).toEqual([{ handle: 'ann' }]);
+    expect(fake.listBodies('/groups/group-1/invitations')).toEqual([{ handle: 'ann' }]);
   });
 
   it('keeps an unknown handle in the field with the reason', async () => {

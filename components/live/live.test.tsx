@@ -42,9 +42,7 @@ async function openQuestion(question = QUESTION, now?: Date): Promise<ApiFake> {
 }
 
 function listCommands(fake: ApiFake, command: string): unknown[] {
-  return fake.requests
-    .filter(({ path }) => path === `/live-sessions/live-1/${command}`)
-    .map(({ body }) => body);
+  return fake.listBodies(`/live-sessions/live-1/${command}`);
 }
 
 describe('banner', () => {

@@ -249,9 +249,9 @@ describe('Friend Profile', () => {
 
     await pressButton('Copy Genetics');
 
-    const [first, second] = fake.requests.filter(({ path }) => path.endsWith('/copy'));
-    expect(second?.body).toEqual(first?.body);
-    expect(first?.body).toEqual({ copyId: expect.any(String) });
+    const [first, second] = fake.listBodies(`/decks/${geneticsDeck.id}/copy`);
+    expect(second).toEqual(first);
+    expect(first).toEqual({ copyId: expect.any(String) });
   });
 
   it("opens the user's own profile for their own id", async () => {

@@ -9,6 +9,7 @@ import {
   buildSyncedReviewState,
 } from '@/test/local-data';
 import { advanceTime, renderApp, type RenderedApp } from '@/test/render-app';
+import { pressButton } from '@/test/user-actions';
 
 const SUNDAY_EVENING = new Date(2027, 0, 10, 23, 59);
 
@@ -45,21 +46,30 @@ async function openProgress(fake = createFakeWithHistory()): Promise<RenderedApp
   return app;
 }
 
-it('shows the level, reviews, accuracy trend, weak spots and mastery', async () => {
+it.each([
+  ['the XP to the next level', '391 XP to level 3'],
+  ['the reviews of 30 days', '50'],
+  ['the accuracy', '80%'],
+  ['the accuracy trend', 'Up 10 points'],
+])('shows %s', async (_title, expectedText) => {
   await openProgress();
 
-  expect(screen.getByText('391 XP to level 3')).toBeOnTheScreen();
-  expect(screen.getByText('50')).toBeOnTheScreen();
-  expect(screen.getByText('80%')).toBeOnTheScreen();
-  expect(screen.getByText('Up 10 points')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Golgi apparatus: 40% correct')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Cell Biology: 50% mastered')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  ['a weak concept', 'Golgi apparatus: 40% correct'],
+  ["a deck's mastery", 'Cell Biology: 50% mastered'],
+])('shows %s', async (_title, expectedLabel) => {
+  await openProgress();
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
 });
 
 it("shows a day's figures when its bar is tapped", async () => {
   await openProgress();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Friday 8 January: 20 reviews' }));
+  await pressButton('Friday 8 January: 20 reviews');
 
   expect(screen.getByText('130 XP · 5 min')).toBeOnTheScreen();
 });
@@ -67,8 +77,8 @@ it("shows a day's figures when its bar is tapped", async () => {
 it('pages the calendar back to the first month of the history', async () => {
   await openProgress();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Previous month' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Previous month' }));
+  await pressButton('Previous month');
+  await pressButton('Previous month');
 
   expect(screen.getByLabelText('Friday 20 November: 10 reviews, streak day')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
@@ -126,7 +136,7 @@ it('offers Retry instead of zeros when the first sync fails', async () => {
 it('leads a new account to Import', async () => {
   const app = await openProgress(createApiFake());
 
-  fireEvent.press(screen.getByRole('button', { name: 'Add material' }));
+  await pressButton('Add material');
 
   expect(app.getPathname()).toBe('/import');
 });

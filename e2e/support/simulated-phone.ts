@@ -4,7 +4,8 @@ import { applyReview, type ReviewResult } from '@riffle/domain';
 
 import { createApiClient } from '@/services/api/client';
 import { readAchievements } from '@/services/database/achievements';
-import { readCards, readDeckCards } from '@/services/database/cards';
+import { readCardList } from '@/services/database/card-list';
+import { readCards } from '@/services/database/cards';
 import { openLocalDatabase } from '@/services/database/local-database';
 import { readUndoableLog, type ReviewLog } from '@/services/database/outbox';
 import { recordReview, undoReview } from '@/services/database/reviews';
@@ -14,6 +15,8 @@ import { runSync } from '@/services/sync/run-sync';
 import { openTestConnection } from '@/test/sqlite-connection';
 
 import { API_URL } from './environment';
+
+const MAX_CARD_COUNT = 1_000;
 
 export const NETWORK_FAULTS = ['lostRequest', 'lostResponse', 'repeated', 'delayed'] as const;
 export type NetworkFault = (typeof NETWORK_FAULTS)[number];
@@ -77,11 +80,21 @@ export async function createSimulatedPhone(token: string) {
     },
 
     readContent: (deckId: string) =>
-      database.read(async (connection) => ({
-        cards: await readDeckCards(connection, deckId),
-        dailySummaries: await readDailySummaries(connection),
-        streak: await readStreakRecord(connection),
-        achievements: await readAchievements(connection),
-      })),
+      database.read(async (connection) => {
+        const entries = await readCardList(
+          connection,
+          { deckId, status: 'all', searchText: '' },
+          MAX_CARD_COUNT,
+        );
+        return {
+          cards: await readCards(
+            connection,
+            entries.map(({ id }) => id),
+          ),
+          dailySummaries: await readDailySummaries(connection),
+          streak: await readStreakRecord(connection),
+          achievements: await readAchievements(connection),
+        };
+      }),
   };
 }

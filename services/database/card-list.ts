@@ -1,6 +1,6 @@
 import type { CardState } from '@riffle/domain';
 
-import type { SqliteConnection } from './sqlite-connection';
+import { readNumber, type SqliteConnection } from './sqlite-connection';
 
 export type CardStatusFilter = 'all' | 'suspended' | CardState;
 
@@ -72,13 +72,10 @@ export async function readCardList(
   return rows.map((row) => ({ ...row, isSuspended: row.isSuspended === 1 }));
 }
 
-export async function countSuspendedCards(
-  connection: SqliteConnection,
-  deckId: string,
-): Promise<number> {
-  const [row] = await connection.getAllAsync<{ cardCount: number }>(
-    'SELECT count(*) AS cardCount FROM review_states WHERE deck_id = ? AND is_suspended = 1',
+export function countSuspendedCards(connection: SqliteConnection, deckId: string): Promise<number> {
+  return readNumber(
+    connection,
+    'SELECT count(*) AS value FROM review_states WHERE deck_id = ? AND is_suspended = 1',
     [deckId],
   );
-  return row?.cardCount ?? 0;
 }

@@ -57,17 +57,6 @@ export async function readCards(
   return cardIds.flatMap((cardId) => cardsById.get(cardId) ?? []);
 }
 
-export async function readDeckCards(
-  connection: SqliteConnection,
-  deckId: string,
-): Promise<LocalCard[]> {
-  const rows = await connection.getAllAsync<CardRow>(
-    `${SELECT_CARDS} WHERE cards.deck_id = ? ORDER BY position, id`,
-    [deckId],
-  );
-  return rows.map(parseCardRow);
-}
-
 /** Inserts or updates content. The schedule of an existing card is left as it is. */
 export async function upsertCards(
   connection: SqliteConnection,

@@ -6,28 +6,29 @@ import { parseISO } from 'date-fns/parseISO';
 import type { DueForecastDay, OwnProgressData, WeakConcept } from '@/lib/progress-data';
 
 import { readDecks } from './decks';
-import type { SqliteConnection } from './sqlite-connection';
+import { IS_SCHEDULED, IS_WEAK } from './sql-fragments';
+import { readNumber, type SqliteConnection } from './sqlite-connection';
 import { readDailySummaries } from './totals';
 
 const MAX_WEAK_CONCEPT_COUNT = 5;
 
-const IS_IN_FEED = 'is_suspended = 0 AND deck_id NOT IN (SELECT id FROM decks WHERE is_paused)';
+const IS_DECK_ACTIVE = 'deck_id NOT IN (SELECT id FROM decks WHERE is_paused)';
 
 function getEndOfDate(date: LocalDate): number {
   return endOfDay(parseISO(date)).getTime();
 }
 
-async function countDueCards(
+function countDueCards(
   connection: SqliteConnection,
   after: number,
   until: number,
 ): Promise<number> {
-  const [row] = await connection.getAllAsync<{ dueCount: number }>(
-    `SELECT count(*) AS dueCount FROM review_states INDEXED BY review_states_due
-     WHERE state <> 'new' AND ${IS_IN_FEED} AND due_at > ? AND due_at <= ?`,
+  return readNumber(
+    connection,
+    `SELECT count(*) AS value FROM review_states INDEXED BY review_states_due
+     WHERE ${IS_SCHEDULED} AND ${IS_DECK_ACTIVE} AND due_at > ? AND due_at <= ?`,
     [after, until],
   );
-  return row?.dueCount ?? 0;
 }
 
 async function readDueForecast(
@@ -51,7 +52,7 @@ function readWeakConcepts(connection: SqliteConnection): Promise<WeakConcept[]> 
     `SELECT * FROM (
        SELECT deck_id AS deckId, concept, 1 - total(lapses) / max(total(reps), 1) AS accuracy
        FROM review_states INDEXED BY review_states_weak
-       WHERE state <> 'mastered' AND (lapses >= 2 OR last_result = 'again') AND ${IS_IN_FEED}
+       WHERE ${IS_WEAK} AND is_suspended = 0 AND ${IS_DECK_ACTIVE}
        GROUP BY deck_id, concept ORDER BY sum(lapses) DESC, accuracy LIMIT ?
      ) ORDER BY accuracy, concept`,
     [MAX_WEAK_CONCEPT_COUNT],

@@ -16,7 +16,7 @@ import { unlockAchievements } from './achievements';
 import type { ChangeTopic, LocalDatabase } from './local-database';
 import { insertLog, readUndoableLog, type ReviewLog } from './outbox';
 import { refreshReviewStates } from './review-states';
-import type { SqliteConnection } from './sqlite-connection';
+import { readNumber, type SqliteConnection } from './sqlite-connection';
 import { readDailySummary, readLifetimeTotals, refreshStreakRecord } from './totals';
 
 export interface ReviewOutcome {
@@ -54,15 +54,15 @@ async function normalizeLog(connection: SqliteConnection, log: ReviewLog): Promi
 }
 
 /** The count stops at the highest target, so its cost does not grow with the library. */
-export async function countMasteredCards(connection: SqliteConnection): Promise<number> {
-  const [row] = await connection.getAllAsync<{ cardCount: number }>(
-    `SELECT count(*) AS cardCount FROM (
+export function countMasteredCards(connection: SqliteConnection): Promise<number> {
+  return readNumber(
+    connection,
+    `SELECT count(*) AS value FROM (
        SELECT 1 FROM review_states
        WHERE deck_id IN (SELECT id FROM decks) AND state = 'mastered' LIMIT ?
      )`,
     [ACHIEVEMENT_RULES.mastered_500.target],
   );
-  return row?.cardCount ?? 0;
 }
 
 async function readMasteryStatistics(

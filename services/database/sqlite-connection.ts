@@ -24,3 +24,13 @@ export async function runTransaction<Result>(
     throw error;
   }
 }
+
+/** Runs a query that selects one row with a single column named `value`. */
+export async function readNumber(
+  connection: SqliteConnection,
+  sql: string,
+  parameters: SqliteValue[],
+): Promise<number> {
+  const [row] = await connection.getAllAsync<{ value: number | null }>(sql, parameters);
+  return row?.value ?? 0;
+}

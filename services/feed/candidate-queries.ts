@@ -5,9 +5,8 @@ import {
   type ReviewedCard,
 } from '@riffle/domain';
 
-import type { SqliteConnection } from '@/services/database/sqlite-connection';
-
-import { IS_NEW, IS_SCHEDULED, IS_WEAK, JSON_LIST, readNumber } from './feed-scope';
+import { IS_NEW, IS_SCHEDULED, IS_WEAK, JSON_LIST } from '@/services/database/sql-fragments';
+import { readNumber, type SqliteConnection } from '@/services/database/sqlite-connection';
 
 /** More than the largest retry gap, so that every pending retry is among these cards. */
 const RECENT_CARD_COUNT = 10;

@@ -16,14 +16,6 @@ export interface FeedDeck {
   color: DeckColor;
 }
 
-/** SQL conditions on `review_states`. They must equal the conditions of its partial indexes. */
-export const IS_SCHEDULED = "state <> 'new' AND is_suspended = 0";
-export const IS_NEW = "state = 'new' AND is_suspended = 0";
-export const IS_WEAK = "state <> 'mastered' AND (lapses >= 2 OR last_result = 'again')";
-
-/** Expands one parameter, a JSON array, into the right-hand side of `IN`. */
-export const JSON_LIST = '(SELECT value FROM json_each(?))';
-
 export function readScopeDecks(
   connection: SqliteConnection,
   { deckId }: Pick<FeedScope, 'deckId'>,
@@ -38,14 +30,4 @@ export function readScopeDecks(
 
 export function serializeDeckIds(decks: readonly FeedDeck[]): string {
   return JSON.stringify(decks.map((deck) => deck.id));
-}
-
-/** Runs a query that selects one row with a single column named `value`. */
-export async function readNumber(
-  connection: SqliteConnection,
-  sql: string,
-  parameters: (string | number)[],
-): Promise<number> {
-  const [row] = await connection.getAllAsync<{ value: number | null }>(sql, parameters);
-  return row?.value ?? 0;
 }

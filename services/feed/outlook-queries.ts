@@ -1,18 +1,11 @@
 import { MAX_COUNTED_DUE_CARDS } from '@riffle/domain';
 import { millisecondsInHour } from 'date-fns/constants';
 
-import type { SqliteConnection } from '@/services/database/sqlite-connection';
+import { IS_NEW, IS_SCHEDULED, JSON_LIST } from '@/services/database/sql-fragments';
+import { readNumber, type SqliteConnection } from '@/services/database/sqlite-connection';
 
 import { AHEAD_ROWS, WEAK_ROWS } from './candidate-queries';
-import {
-  IS_NEW,
-  IS_SCHEDULED,
-  JSON_LIST,
-  readNumber,
-  readScopeDecks,
-  serializeDeckIds,
-  type FeedScope,
-} from './feed-scope';
+import { readScopeDecks, serializeDeckIds, type FeedScope } from './feed-scope';
 
 /** What the caught-up page offers and announces. */
 export interface FeedOutlook {

@@ -34,6 +34,8 @@ export interface FakeServer {
   connectivity: Connectivity;
   /** Every request that arrived, oldest first. */
   requests: { method: string; path: string; body: unknown }[];
+  /** Returns the bodies of the requests to `path`, oldest first. */
+  listBodies(path: string): unknown[];
   /** Adds a route. A later route for the same method and path replaces an earlier one. */
   on<Method extends HttpMethod, Path extends PathWith<Method>>(
     method: Method,
@@ -90,6 +92,8 @@ export function createFakeServer(): FakeServer {
 
   return {
     requests,
+    listBodies: (path) =>
+      requests.filter((request) => request.path === path).map(({ body }) => body),
     on: addRoute,
     fail: (method, path, error) => addRoute(method, path, () => Promise.reject(error)),
     setOnline(nextIsOnline) {
