@@ -16,7 +16,11 @@ it('names a note without a heading after its first words', () => {
 });
 
 it('names a file without its extension', () => {
-  expect(suggestFileTitle('chapter_4.pdf')).toBe('chapter 4');
+  expect(suggestFileTitle('chapter_4.pdf')).toBe('Chapter 4');
+});
+
+it('keeps the spelling of a file name that starts with a mixed-case word', () => {
+  expect(suggestFileTitle('mRNA.pdf')).toBe('mRNA');
 });
 
 it('does not cut an emoji in half', () => {

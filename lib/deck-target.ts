@@ -34,8 +34,8 @@ export function suggestNoteTitle(text: string): string {
 }
 
 export function suggestFileTitle(fileName: string): string {
-  return (
-    truncateTitle(fileName.replace(/(?!^)\.\w+$/, '').replaceAll('_', ' ')) ||
-    truncateTitle(fileName)
-  );
+  const words = fileName.replace(/(?!^)\.\w+$/, '').replaceAll('_', ' ');
+  // A first word such as "mRNA" keeps its spelling.
+  const title = words.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+  return truncateTitle(title) || truncateTitle(fileName);
 }

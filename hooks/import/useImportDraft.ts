@@ -19,8 +19,9 @@ export function useImportDraft<Draft>(
   const [draft, setDraft] = useState<Draft>();
 
   useEffect(() => {
+    // The read can wait behind a sync. Input that arrives meanwhile takes precedence.
     void readImportDraft<Draft>(database, kind).then((storedDraft) =>
-      setDraft(storedDraft ?? emptyDraft),
+      setDraft((enteredDraft) => enteredDraft ?? storedDraft ?? emptyDraft),
     );
   }, [database, kind, emptyDraft]);
 

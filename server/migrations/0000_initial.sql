@@ -359,6 +359,7 @@ CREATE TABLE "sources" (
 	"deck_id" uuid NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"has_own_deck" boolean DEFAULT false NOT NULL,
+	"first_card_position" integer DEFAULT 1 NOT NULL,
 	"kind" text NOT NULL,
 	"name" text NOT NULL,
 	"url" text,

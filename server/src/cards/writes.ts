@@ -11,8 +11,8 @@ import { cards, cardTombstones, type CardRow } from './tables';
 const INSERT_BATCH_SIZE = 1_000;
 
 export type NewCard = CardContent &
-  Partial<Pick<CardRow, 'id' | 'sourceId' | 'excerpt' | 'pageNumber' | 'seconds'>>;
-type CardChanges = Partial<Omit<NewCard, 'id'> & Pick<CardRow, 'isEdited'>>;
+  Partial<Pick<CardRow, 'id' | 'sourceId' | 'excerpt' | 'pageNumber' | 'seconds' | 'position'>>;
+type CardChanges = Partial<Omit<NewCard, 'id' | 'position'> & Pick<CardRow, 'isEdited'>>;
 
 /**
  * Returns the first of `versionCount` new versions of a deck. The deck's row stays locked until
@@ -31,6 +31,17 @@ async function reserveVersions(
     .returning({ version: decks.version });
   if (!deck) throw new ApiError('not_found', `Deck ${deckId} does not exist`);
   return deck.version - versionCount + 1;
+}
+
+/** Returns the first of `positionCount` positions at the end of a deck, for cards that come later. */
+export function reservePositions(
+  transaction: Transaction,
+  deckId: string,
+  positionCount: number,
+  now: Date,
+): Promise<number> {
+  // An appended card takes its version as its position, so it cannot take one of these.
+  return reserveVersions(transaction, deckId, positionCount, now);
 }
 
 async function addToCardCount(
@@ -54,11 +65,11 @@ const queryInsertCards = defineNamedQuery<
       explanation, concept, excerpt, page_number, seconds, position, version, created_at)
     SELECT coalesce(id, gen_random_uuid()), ${sql.placeholder('deckId')}, "sourceId", type, prompt,
       options, "correctIndex", answer, explanation, concept, excerpt, "pageNumber", seconds,
-      version, version, ${sql.placeholder('now')}
+      coalesce(position, version), version, ${sql.placeholder('now')}
     FROM ROWS FROM (json_to_recordset(${sql.placeholder('cardsJson')}) AS (
         id uuid, "sourceId" uuid, type text, prompt text, options text[], "correctIndex" integer,
         answer text, explanation text, concept text, excerpt text, "pageNumber" integer,
-        seconds integer)) WITH ORDINALITY,
+        seconds integer, position integer)) WITH ORDINALITY,
       LATERAL (SELECT ${sql.placeholder('firstVersion')}::integer + ordinality - 1 AS version) AS versions
     ON CONFLICT DO NOTHING
     RETURNING id`,
@@ -71,7 +82,7 @@ function serializeCards(newCards: NewCard[]): string {
   );
 }
 
-/** Appends cards to a deck. A card whose `id` exists is skipped. */
+/** Appends cards to a deck, unless they have a reserved `position`. An existing `id` is skipped. */
 export async function insertCards(
   transaction: Transaction,
   deckId: string,

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_PDF_PAGE_COUNT } from '@riffle/domain';
+import { MAX_GENERATED_CARD_COUNT, MAX_PDF_PAGE_COUNT } from '@riffle/domain';
 import { eq } from 'drizzle-orm';
 
 import { requireOwnedDeck } from '../access/decks';
 import { requireOwnedSource } from '../access/sources';
+import { reservePositions } from '../cards/writes';
 import type { ServerContext } from '../context';
 import type { Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
@@ -89,7 +90,13 @@ export function createSource(
     const material = await resolveMaterial(transaction, ownerId, input);
     const deckId = await resolveDeckId(transaction, ownerId, input, now);
     const hasOwnDeck = input.deckId === undefined;
-    const values = { ...material, id, kind, name, ownerId, deckId, hasOwnDeck };
+    const firstCardPosition = await reservePositions(
+      transaction,
+      deckId,
+      MAX_GENERATED_CARD_COUNT,
+      now,
+    );
+    const values = { ...material, id, kind, name, ownerId, deckId, hasOwnDeck, firstCardPosition };
     const source = getOnlyRow(
       await transaction
         .insert(sources)

@@ -1,4 +1,4 @@
-import { desc, eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, inArray, type SQL, sql } from 'drizzle-orm';
 
 import { cards } from '../cards/tables';
 import type { Queryable, Transaction } from '../database/client';
@@ -33,7 +33,7 @@ export async function findSourceSummaries(
     })
     .from(sources)
     .where(condition)
-    .orderBy(desc(sources.createdAt), sources.id);
+    .orderBy(sources.createdAt, sources.firstCardPosition, sources.id);
   return rows.map(({ source, cardCount, receivedByteCount }) => {
     const uploadProgress = {
       unit: 'bytes',

@@ -5,14 +5,14 @@ import { MAX_GENERATED_CARD_COUNT } from '@riffle/domain';
 import { and, eq, inArray } from 'drizzle-orm';
 
 import { type CardRow, cards } from '../cards/tables';
-import { deleteCards, insertCards, updateCard } from '../cards/writes';
+import { deleteCards, insertCards, type NewCard, updateCard } from '../cards/writes';
 import type { Transaction } from '../database/client';
 import { getConceptKey } from '../generation/concept-key';
 import type { GeneratedCard, Locator } from '../generation/types';
 import { generatedConcepts, type SourceRow } from './tables';
 
 export type LocatedCard = GeneratedCard & Locator;
-type Source = Pick<SourceRow, 'id' | 'deckId'>;
+type Source = Pick<SourceRow, 'id' | 'deckId' | 'firstCardPosition'>;
 
 /** Maps each concept that the source has produced to its card, or to null if the user deleted it. */
 async function findEarlierCards(
@@ -46,11 +46,11 @@ async function removeCards(
 async function addCards(
   transaction: Transaction,
   source: Source,
-  locatedCards: LocatedCard[],
+  additions: NewCard[],
   now: Date,
 ): Promise<void> {
-  if (locatedCards.length === 0) return;
-  const newCards = locatedCards.map((card) => ({ ...card, id: randomUUID(), sourceId: source.id }));
+  if (additions.length === 0) return;
+  const newCards = additions.map((card) => ({ ...card, id: randomUUID(), sourceId: source.id }));
   await insertCards(transaction, source.deckId, newCards, now);
   await transaction.insert(generatedConcepts).values(
     newCards.map(({ id, sourceId, concept }) => {
@@ -88,5 +88,9 @@ export async function saveGeneratedCards(
     .filter(([conceptKey]) => !earlierCards.has(conceptKey))
     .map(([, card]) => card)
     .slice(0, Math.max(0, MAX_GENERATED_CARD_COUNT - keptCount));
-  await addCards(transaction, source, additions, now);
+  const isFirstGeneration = earlierCards.size === 0;
+  const newCards = isFirstGeneration
+    ? additions.map((card, index) => ({ ...card, position: source.firstCardPosition + index }))
+    : additions;
+  await addCards(transaction, source, newCards, now);
 }

@@ -41,6 +41,8 @@ export const sources = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     /** The deck was made for this source, and goes with it while it is empty. */
     hasOwnDeck: boolean().notNull().default(false),
+    /** Starts the positions reserved for the first cards, since jobs finish in any order. */
+    firstCardPosition: integer().notNull().default(1),
     kind: text({ enum: SOURCE_KINDS }).notNull(),
     name: text().notNull(),
     url: text(),
