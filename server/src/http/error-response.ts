@@ -48,11 +48,11 @@ export function handleUnknownRoute(request: Request): never {
   throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
 }
 
-/** Express recognises an error handler by its four parameters. */
 export function handleExpressError(
   error: unknown,
   request: Request,
   response: Response,
+  // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express requires 4 parameters
   _next: NextFunction,
 ): void {
   if (!response.headersSent) return sendError(error, request, response);

@@ -92,7 +92,7 @@ export function buildRequest(
   const query: Input = {};
   const bodyFields = { ...input };
   for (const { name, in: location } of parameters) {
-    delete bodyFields[name];
+    bodyFields[name] = undefined;
     if (location === 'query') query[name] = input[name];
     if (location === 'header') headers[name] = encodeText(input[name]);
   }
