@@ -1,18 +1,42 @@
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 10_000;
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
-/** A database or a transaction. */
-export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+export type QueryBuilder = Omit<NodePgDatabase, 'transaction'>;
 
-function createQueryBuilder(client: pg.Pool | pg.PoolClient): NodePgDatabase {
+/** A database or a transaction. */
+export interface Queryable extends QueryBuilder {
+  $client: pg.Pool | pg.PoolClient;
+  /** Inside a transaction, `runTransaction` becomes part of it. */
+  transaction<Result>(
+    runTransaction: (transaction: Transaction) => Promise<Result>,
+    options?: PgTransactionConfig,
+  ): Promise<Result>;
+}
+
+export interface Database extends Queryable {
+  $client: pg.Pool;
+}
+
+export interface Transaction extends Queryable {
+  $client: pg.PoolClient;
+}
+
+export function createQueryBuilder(client: pg.Pool | pg.PoolClient | pg.Client): NodePgDatabase {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+function createTransaction(builder: QueryBuilder, client: pg.PoolClient): Transaction {
+  const transaction: Transaction = Object.assign(builder, {
+    $client: client,
+    transaction: <Result>(runNested: (nested: Transaction) => Promise<Result>) =>
+      runNested(transaction),
+  });
+  return transaction;
 }
 
 /**
@@ -26,7 +50,10 @@ function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
     const builder = builders.get(client) ?? createQueryBuilder(client);
     builders.set(client, builder);
     try {
-      return await builder.transaction(runTransaction, options);
+      return await builder.transaction(
+        (transactionBuilder) => runTransaction(createTransaction(transactionBuilder, client)),
+        options,
+      );
     } finally {
       client.release();
     }

@@ -1,8 +1,7 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 import type { ServerContext } from '../context';
-import type { Queryable } from '../database/client';
+import { createQueryBuilder, type QueryBuilder } from '../database/client';
 import { assignEventIds, createEventReader, DELIVERY_BATCH_SIZE } from './event-log';
 import { DISCONNECT_CHANNEL, EVENT_CHANNEL } from './publish';
 import { startRepeatingTask, type RepeatingTask } from './repeating-task';
@@ -14,7 +13,7 @@ const DATABASE_TIMEOUT_MS = 10_000;
 
 interface LogConnection {
   client: pg.Client;
-  database: Queryable;
+  database: QueryBuilder;
   readEvents: ReturnType<typeof createEventReader>;
 }
 
@@ -40,7 +39,7 @@ export function startDispatcher(
       if (channel === DISCONNECT_CHANNEL) registry.disconnect(payload);
       else task.trigger();
     });
-    const database = drizzle({ client, casing: 'snake_case' });
+    const database = createQueryBuilder(client);
     return { client, database, readEvents: createEventReader(database) };
   }
 

@@ -2,7 +2,7 @@ import { and, gt, lt, lte, max, min, sql } from 'drizzle-orm';
 
 import { audienceMembers } from '../access/realtime';
 import { sessions } from '../auth/tables';
-import type { Queryable } from '../database/client';
+import type { QueryBuilder } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { realtimeEvents } from './tables';
 
@@ -29,7 +29,7 @@ const eventColumns = {
  * Numbers the committed events that have no id yet. An id from a sequence would not do: a
  * transaction that commits late would add an event below ids that clients have already passed.
  */
-export async function assignEventIds(database: Queryable): Promise<void> {
+export async function assignEventIds(database: QueryBuilder): Promise<void> {
   // Without bound parameters, both statements run in one round trip and one transaction.
   await database.execute(sql`
     SELECT pg_advisory_xact_lock(${sql.raw(String(EVENT_ID_LOCK_KEY))});
@@ -43,7 +43,7 @@ export async function assignEventIds(database: Queryable): Promise<void> {
 }
 
 export async function getEventIdRange(
-  database: Queryable,
+  database: QueryBuilder,
 ): Promise<{ firstId: number; lastId: number }> {
   const { firstId, lastId } = getOnlyRow(
     await database
@@ -55,7 +55,7 @@ export async function getEventIdRange(
 
 /** Returns a function that reads the next batch of events after `afterId`, with recipients. */
 export function createEventReader(
-  database: Queryable,
+  database: QueryBuilder,
 ): (afterId: number) => Promise<AddressedEvent[]> {
   const eventStatement = database
     .select({ ...eventColumns, audienceId: realtimeEvents.audienceId })
@@ -96,7 +96,7 @@ export function createEventReader(
  * refetch instead: the events are pruned or too many, or `afterId` was never assigned.
  */
 export async function listMissedEvents(
-  database: Queryable,
+  database: QueryBuilder,
   userId: string,
   { afterId, throughId }: { afterId: number; throughId: number },
 ): Promise<LoggedEvent[] | null> {
@@ -120,7 +120,7 @@ export async function listMissedEvents(
 }
 
 /** Deletes the oldest events, up to `cutoff`. The newest always stays: ids continue from it. */
-export async function pruneEvents(database: Queryable, cutoff: Date): Promise<void> {
+export async function pruneEvents(database: QueryBuilder, cutoff: Date): Promise<void> {
   const { lastId } = await getEventIdRange(database);
   const firstRecentId = database
     .select({ id: min(realtimeEvents.id) })

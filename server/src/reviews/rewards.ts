@@ -32,7 +32,7 @@ const queryQualifyingDays = defineNamedQuery<
   { date: LocalDate; reviewCount: number }
 >(
   'read_qualifying_days',
-  sql`SELECT date, review_count AS "reviewCount" FROM daily_summaries
+  sql`SELECT date::text, review_count AS "reviewCount" FROM daily_summaries
     WHERE user_id = ${sql.placeholder('userId')} AND review_count >= ${STREAK_REVIEW_COUNT}`,
 );
 
