@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Panel, PressableScale, Text } from '@/components/ui';
-import { colors, sourceKindColors, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, sourceKindColors, spacing } from '@/constants/theme';
 
 interface Props {
   kind: SourceKind;
@@ -24,7 +24,9 @@ export function SourceTile({ kind, onPress }: Props): ReactElement {
       <Panel tint={sourceKindColors[kind]} style={styles.panel}>
         <Icon name={kind} size={36} color={sourceKindColors[kind]} />
         <View style={styles.text}>
-          <Text variant="heading">{title}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+            {title}
+          </Text>
           <Text variant="caption" color={colors.textSecondary}>
             {hint}
           </Text>

@@ -6,7 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, IconButton, IconTile, Panel, Text } from '@/components/ui';
-import { colors, deckColors, sizes, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, deckColors, sizes, spacing } from '@/constants/theme';
 import { useActiveLiveSessions } from '@/hooks/live/useActiveLiveSessions';
 import { markLiveSessionSeen, useRealtimeStore } from '@/hooks/realtime/useRealtimeStore';
 import { useAccount } from '@/hooks/useAccount';
@@ -34,10 +34,15 @@ function LiveBanner({ session }: { session: LiveSessionSummary }): ReactElement 
     <Panel tint={color} style={styles.banner}>
       <IconTile icon="live" color={color} size={40} isRound />
       <View accessible role="alert" aria-live="polite" style={styles.text}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('live.banner.title', { groupName: session.groupName })}
         </Text>
-        <Text variant="caption" color={colors.textSecondary} numberOfLines={1}>
+        <Text
+          variant="caption"
+          color={colors.textSecondary}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {session.deckTitle}
         </Text>
       </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Flame, Icon, IconTile, PressableScale, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useShareLink } from '@/hooks/people/useShareLink';
 import type { Schemas } from '@/services/api/types';
@@ -51,7 +51,12 @@ function FriendTile({ person, progress }: Friend): ReactElement {
         <PersonAvatar person={person} size={FRIEND_AVATAR_SIZE} ringProgress={reviewCount / goal} />
         {progress?.isStudyingNow && <View style={styles.studyingDot} />}
       </View>
-      <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
+      <Text
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.name}
+      >
         {name}
       </Text>
       <FriendStreak progress={progress} />
@@ -66,7 +71,9 @@ function InviteTile(): ReactElement {
   return (
     <PressableScale onPress={() => shareProfile(user)} style={styles.tile}>
       <IconTile icon="personAdd" color={colors.textPrimary} size={FRIEND_AVATAR_SIZE} isRound />
-      <Text variant="captionStrong">{t('people.invite')}</Text>
+      <Text variant="captionStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {t('people.invite')}
+      </Text>
     </PressableScale>
   );
 }

@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel, SectionHeader, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { selectFeaturedAchievements } from '@/lib/achievement-order';
 import type { Schemas } from '@/services/api/types';
 
 import { AchievementIcon } from './AchievementIcon';
-
-/** Four titles share a line. The full list, one tap away, scales without a limit. */
-const MAX_TITLE_SCALE = 1.3;
 
 function AchievementTile({ achievement }: { achievement: Schemas['Achievement'] }): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +24,7 @@ function AchievementTile({ achievement }: { achievement: Schemas['Achievement'] 
         variant="micro"
         color={colors.textSecondary}
         align="center"
-        maxFontSizeMultiplier={MAX_TITLE_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {title}
       </Text>

@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Panel, SectionHeader, Text } from '@/components/ui';
+import { Panel, SectionHeader, Text, useIsLargeText } from '@/components/ui';
 import { cardStateColors, colors, radii, spacing } from '@/constants/theme';
 
 export function CardStatesPanel({ counts }: { counts: CardStateCounts }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
 
   return (
     <Panel style={styles.panel}>
@@ -28,7 +29,13 @@ export function CardStatesPanel({ counts }: { counts: CardStateCounts }): ReactE
           const name = t(`progress.cards.${state}`);
           const label = t('progress.cards.countLabel', { state: name, count: counts[state] });
           return (
-            <View key={state} accessible role="img" aria-label={label}>
+            <View
+              key={state}
+              accessible
+              role="img"
+              aria-label={label}
+              style={isLargeText && styles.wideState}
+            >
               <Text variant="subheading">{counts[state].toLocaleString()}</Text>
               <View style={styles.stateName}>
                 <View style={[styles.dot, { backgroundColor: cardStateColors[state] }]} />
@@ -56,6 +63,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginTop: spacing.xs,
   },
+  wideState: { minWidth: '48%' },
   stateName: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 7, height: 7, borderRadius: radii.pill },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Panel, SectionHeader, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import type { DueForecastDay } from '@/lib/progress-data';
 
 import { formatCalendarDate } from './format-progress';
@@ -28,12 +28,16 @@ function ForecastBar({ day, maxCount }: { day: DueForecastDay; maxCount: number 
       <Text
         variant="microStrong"
         color={dueCount > 0 ? colors.textPrimary : colors.textSecondary}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {dueCount.toLocaleString()}
       </Text>
       <View style={[styles.bar, { height, backgroundColor }]} />
-      <Text variant="micro" color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="micro"
+        color={colors.textSecondary}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {formatCalendarDate(date, 'EEE')}
       </Text>
     </View>

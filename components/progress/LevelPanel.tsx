@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Flame, Panel, ProgressRing, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 
 export function LevelPanel({ summary }: { summary: ProgressSummary }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function LevelPanel({ summary }: { summary: ProgressSummary }): ReactElem
     <Panel tint={colors.accent} style={styles.panel}>
       <View aria-hidden>
         <ProgressRing progress={fraction} size={64} strokeWidth={6}>
-          <Text variant="heading" maxFontSizeMultiplier={1.3}>
+          <Text variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {level}
           </Text>
         </ProgressRing>
@@ -33,7 +33,7 @@ export function LevelPanel({ summary }: { summary: ProgressSummary }): ReactElem
         style={styles.streak}
       >
         <Flame size={26} color={count > 0 ? colors.accent : colors.textDisabled} />
-        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('progress.level.streak', { count })}
         </Text>
       </View>

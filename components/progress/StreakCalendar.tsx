@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { addCalendarMonths, getCalendarMonth, listCalendarWeeks } from '@/lib/calendar-grid';
 
 import { CalendarWeek } from './CalendarWeek';
@@ -34,7 +34,13 @@ export function StreakCalendar({ dailySummaries, today }: Props): ReactElement {
           isDisabled={month <= firstMonth}
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
-        <Text variant="heading" role="heading" align="center" style={styles.cell}>
+        <Text
+          variant="heading"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          role="heading"
+          align="center"
+          style={styles.cell}
+        >
           {formatCalendarDate(`${month}-01`, 'MMMM yyyy')}
         </Text>
         <IconButton

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Panel, ProgressBar, SectionHeader, Text } from '@/components/ui';
+import { Button, Panel, ProgressBar, SectionHeader, Text, useIsLargeText } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { WeakConcept } from '@/lib/progress-data';
 
@@ -11,14 +11,24 @@ import { formatAccuracy, toPercent } from './format-progress';
 
 function WeakConceptRow({ concept, accuracy }: WeakConcept): ReactElement {
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   const label = t('progress.weakSpots.conceptLabel', { concept, percent: toPercent(accuracy) });
 
   return (
-    <View accessible role="img" aria-label={label} style={styles.row}>
-      <Text numberOfLines={2} isUserContent style={styles.concept}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.row, isStacked && styles.stackedRow]}
+    >
+      <Text
+        numberOfLines={2}
+        isUserContent
+        style={isStacked ? styles.stackedConcept : styles.concept}
+      >
         {concept}
       </Text>
-      <View aria-hidden style={styles.bar}>
+      <View aria-hidden style={isStacked ? styles.stackedBar : styles.bar}>
         <ProgressBar progress={accuracy} color={colors.danger} />
       </View>
       <Text variant="caption" color={colors.textSecondary} align="right" style={styles.percent}>
@@ -61,4 +71,7 @@ const styles = StyleSheet.create({
   concept: { flex: 1 },
   bar: { width: '28%', flexShrink: 1 },
   percent: { minWidth: 34 },
+  stackedRow: { flexWrap: 'wrap', rowGap: 0 },
+  stackedConcept: { width: '100%' },
+  stackedBar: { flex: 1 },
 });

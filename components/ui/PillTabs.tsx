@@ -19,6 +19,9 @@ interface SlidingSelectorProps<Value extends string> extends SelectionProps<Valu
   optionRole: 'tab' | 'radio';
 }
 
+/** The window width that the four tabs need at a font scale of 1. */
+const UNSCALED_WINDOW_WIDTH = 340;
+
 function SelectionHighlight({ x, width }: LayoutRectangle): ReactElement {
   const animatedStyle = useAnimatedStyle(() => ({
     width: withSpring(width, motion.spring),
@@ -27,7 +30,7 @@ function SelectionHighlight({ x, width }: LayoutRectangle): ReactElement {
   return <Animated.View style={[styles.highlight, animatedStyle]} />;
 }
 
-/** Labels never wrap or shrink: when large text makes them too wide, the row scrolls. */
+/** Labels grow with the system's text only as far as the window has room. Longer ones scroll. */
 function SlidingSelector<Value extends string>({
   options,
   value,
@@ -35,7 +38,9 @@ function SlidingSelector<Value extends string>({
   optionRole,
 }: SlidingSelectorProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().width < sizes.compactWindowWidth;
+  const { width } = useWindowDimensions();
+  const isCompact = width < sizes.compactWindowWidth;
+  const maxFontScale = Math.max(1, width / UNSCALED_WINDOW_WIDTH);
   const [layouts, setLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = layouts[value];
   // An option can move without resizing, so all are remeasured when the labels change.
@@ -65,6 +70,8 @@ function SlidingSelector<Value extends string>({
                 aria-label={count > 0 ? t('common.labelWithNewCount', { label, count }) : label}
                 aria-selected={optionRole === 'tab' ? isSelected : undefined}
                 aria-checked={optionRole === 'radio' ? isSelected : undefined}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={label}
                 onPress={() => onChange(optionValue)}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setLayouts((current) => ({ ...current, [optionValue]: layout }))
@@ -76,7 +83,7 @@ function SlidingSelector<Value extends string>({
                     variant="captionStrong"
                     color={isSelected && selectedLayout ? colors.onPrimary : colors.textSecondary}
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.5}
+                    maxFontSizeMultiplier={maxFontScale}
                     style={isCompact ? styles.compactLabel : styles.label}
                   >
                     {label}

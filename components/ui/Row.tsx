@@ -76,10 +76,14 @@ export function Row({
       {hasChevron && !isLargeText && <Icon name="chevronRight" color={colors.textSecondary} />}
     </>
   );
-  const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
+  const contentStyle = [
+    styles.content,
+    Boolean(trailing) && styles.contentBeforeTrailing,
+    isLargeText && styles.wideContent,
+  ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
       {onPress ? (
         <Pressable
           role={isSelected === undefined ? 'button' : 'radio'}
@@ -95,7 +99,9 @@ export function Row({
           {content}
         </View>
       )}
-      {Boolean(trailing) && <View style={styles.trailing}>{trailing}</View>}
+      {Boolean(trailing) && (
+        <View style={[styles.trailing, isLargeText && styles.wrappingTrailing]}>{trailing}</View>
+      )}
     </View>
   );
 }
@@ -115,11 +121,15 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.55 },
   text: { flex: 1, gap: 1 },
   value: { maxWidth: '50%' },
-  stackedValue: { alignItems: 'flex-start' },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingRight: spacing.lg,
   },
+  // With large text, a wide `trailing` control moves below the title instead of narrowing it.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideContent: { minWidth: '75%' },
+  wrappingTrailing: { paddingBottom: spacing.md },
+  stackedValue: { alignItems: 'flex-start' },
 });

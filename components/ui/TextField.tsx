@@ -10,6 +10,9 @@ import type { IconName } from './icon-symbols';
 import { IconButton } from './IconButton';
 import { getDirectionStyle, Text } from './Text';
 
+/** A single line cannot wrap, so larger text would hide the end of a placeholder or an address. */
+const MAX_SINGLE_LINE_FONT_SCALE = 1.5;
+
 export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Shows `label` as the placeholder instead of above the field. */
@@ -59,6 +62,7 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.info}
           keyboardAppearance="dark"
+          maxFontSizeMultiplier={inputProps.multiline ? undefined : MAX_SINGLE_LINE_FONT_SCALE}
           secureTextEntry={secureTextEntry && !isRevealed}
           {...inputProps}
           onFocus={(event) => {

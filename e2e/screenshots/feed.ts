@@ -12,7 +12,7 @@ import {
   uploadLogs,
 } from '../support/feed';
 import { expect, test } from '../support/fixtures';
-import { createUser, type TestUser } from '../support/users';
+import { createUser, signInUser, type TestUser } from '../support/users';
 
 const GOLGI_CARD = buildChoiceCard(
   'Which organelle sorts and packages proteins before they leave the cell?',
@@ -187,6 +187,26 @@ test('milestones and the end of the feed', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Stop studying ahead' }).click();
   await pressPageButton(page, 'Practice weak spots');
   await captureScreen(page, 'weak-spots');
+});
+
+test('caught up, behind a friend', async ({ openApp }) => {
+  const maya = await createUser({ displayName: 'Maya' });
+  const jonas = await createUser({ displayName: 'Jonas' });
+  await createHistory(maya, 3, 12);
+  await createHistory(jonas, 3, 16);
+  await maya.api.POST('/follows', { body: { followeeId: jonas.user.id } });
+  await jonas.api.POST('/follows', { body: { followeeId: maya.user.id } });
+  const page = await openApp(maya);
+
+  await pressPageButton(page, 'Not now');
+  await expect(getCurrentPage(page)).toContainText('ahead of you');
+  await captureScreen(page, 'caught-up-friend');
+});
+
+test('the demo account', async ({ openApp }) => {
+  const page = await openApp(await signInUser('maya@example.com', 'riffle-demo'));
+  await expect(page.getByText(/\d+ left today/)).toBeVisible();
+  await captureScreen(page, 'demo');
 });
 
 test('an achievement and the pace offer', async ({ openApp }) => {

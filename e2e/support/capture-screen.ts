@@ -28,6 +28,9 @@ const LAYOUT_DURATION_MS = 150;
 /** Rules about the structure of a web page, which a phone app does not have. */
 const WEB_PAGE_RULES = ['aria-hidden-focus', 'scrollable-region-focusable', 'link-in-text-block'];
 
+/** react-native-web removes the role of a modal while another one covers it. */
+const COVERED_MODAL_SELECTOR = '[aria-modal]:not([role])';
+
 function getSelectedViewportNames(): string[] {
   const selection = process.env.VIEWPORTS ?? 'phone';
   return selection === 'all' ? Object.keys(VIEWPORTS) : selection.split(',');
@@ -46,6 +49,7 @@ async function reportAccessibilityViolations(page: Page, screenName: string) {
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa'])
     .disableRules(WEB_PAGE_RULES)
+    .exclude(COVERED_MODAL_SELECTOR)
     .setLegacyMode()
     .analyze();
   for (const { id, nodes } of violations) {

@@ -8,6 +8,9 @@ export { expect } from '@playwright/test';
 /** Opens the app at `path` on a phone of its own: signed in as `testUser`, or signed out. */
 type OpenApp = (testUser: TestUser | null, path?: string) => Promise<Page>;
 
+/** Chromium logs each failed request and socket, which the app handles itself. */
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
 function buildStorageEntries(testUser: TestUser | null): { name: string; value: string }[] {
   const apiEntry = { name: 'preview.apiUrl', value: API_URL };
   if (!testUser) return [apiEntry];
@@ -22,8 +25,7 @@ function reportConsoleProblems(page: Page): void {
   page.on('pageerror', (error) => console.warn(`  page error: ${error.stack}`));
   page.on('console', (message) => {
     const isProblem = ['warning', 'error'].includes(message.type());
-    // Chromium logs each refused request, which the app handles itself.
-    if (isProblem && !message.text().startsWith('Failed to load resource')) {
+    if (isProblem && !NETWORK_LOG_PATTERN.test(message.text())) {
       console.warn(`  console ${message.type()}: ${message.text()}`);
     }
   });

@@ -50,12 +50,8 @@ export function AnswerFeedback({ page, answer, isCurrent }: Props): ReactElement
 
   return (
     <Animated.View entering={FadeIn} style={styles.feedback}>
-      <View style={styles.row}>
-        <Text
-          variant="heading"
-          color={isCorrect ? colors.success : colors.textPrimary}
-          style={styles.fill}
-        >
+      <View style={[styles.row, styles.verdict]}>
+        <Text variant="heading" color={isCorrect ? colors.success : colors.textPrimary}>
           {getVerdict(answer, t)}
         </Text>
         <Tag
@@ -107,6 +103,7 @@ export function AnswerFeedback({ page, answer, isCurrent }: Props): ReactElement
 const styles = StyleSheet.create({
   feedback: { gap: 10, paddingTop: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  verdict: { flexWrap: 'wrap', justifyContent: 'space-between' },
   lastRow: { minHeight: sizes.touchTarget, marginTop: -spacing.sm, marginBottom: -spacing.sm },
   fill: { flex: 1 },
   override: { alignSelf: 'flex-start' },

@@ -6,9 +6,9 @@ import {
 } from '@riffle/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { PressableScale, Text } from '@/components/ui';
+import { PressableScale, Text, useIsLargeText } from '@/components/ui';
 import { colors, radii, spacing, withOpacity } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useServices } from '@/hooks/useServices';
@@ -26,14 +26,12 @@ const GRADE_COLORS: Record<ReviewResult, string> = {
   good: colors.success,
   easy: colors.info,
 };
-/** Above this text scale the four buttons wrap into two rows. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.3;
 
 export function GradeButtons({ reviewState, onGrade }: Props): ReactElement {
   const { t } = useTranslation();
   const { reviewPace } = useCurrentUser();
   const now = useServices().clock.now();
-  const isSingleRow = useWindowDimensions().fontScale <= MAX_SINGLE_ROW_FONT_SCALE;
+  const isSingleRow = !useIsLargeText();
   const intervals = previewIntervals(reviewState, {
     now: now.getTime(),
     utcOffsetMinutes: getUtcOffsetMinutes(now),

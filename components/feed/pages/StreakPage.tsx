@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCalendarDate } from '@/components/progress/format-progress';
 import { Flame, Icon, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { useQualifyingDates } from '@/hooks/feed/useQualifyingDates';
 import { useToday } from '@/hooks/sync/useToday';
 
@@ -46,7 +46,11 @@ function StreakWeek(): ReactElement {
             accessibilityLabel={hasQualified ? t('feed.streakPage.studiedDay', { day }) : day}
             style={styles.day}
           >
-            <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={1.3}>
+            <Text
+              variant="caption"
+              color={colors.textSecondary}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {day[0]}
             </Text>
             <View style={[styles.marker, hasQualified && qualifiedStyle]}>
