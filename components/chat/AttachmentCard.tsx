@@ -20,7 +20,7 @@ export function AttachmentCard({ icon, color, title, subtitle, action }: Props):
       <View style={styles.heading}>
         <IconTile icon={icon} color={color ?? colors.textSecondary} />
         <View style={styles.text}>
-          <Text variant="bodyStrong" numberOfLines={3} isUserContent>
+          <Text variant="bodyStrong" isUserContent>
             {title}
           </Text>
           <Text variant="caption" color={colors.textSecondary}>

@@ -67,6 +67,8 @@ export async function captureScreen(page: Page, screenName: string): Promise<voi
     if (!viewport) throw new Error(`VIEWPORTS names the unknown viewport "${viewportName}"`);
     await applyViewport(page, viewport);
     await page.waitForTimeout(ANIMATION_DURATION_MS);
+    // The larger text can mount more elements, such as a card's scroll button.
+    await zoomText(page, viewport.fontScale);
     await page.screenshot({
       path: path.join(REPOSITORY_ROOT, 'screenshots', viewportName, fileName),
     });

@@ -23,7 +23,7 @@ export const importMessages = {
     newDeck: 'A new deck',
     sheetTitle: 'Add to a deck',
     nameLabel: 'New deck',
-    namePlaceholder: 'Name it, or leave that to Riffle',
+    namePlaceholder: 'Name (optional)',
     useNewDeck: 'Use a new deck',
     yourDecks: 'Your decks',
   },

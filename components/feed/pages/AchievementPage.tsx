@@ -28,7 +28,7 @@ export function AchievementPage({
       emblem={<AchievementBadge icon={icon} color={color} size={badgeSize} isUnlocked />}
       headline={
         <>
-          <Text variant="label" color={color}>
+          <Text variant="label" color={color} align="center">
             {t('feed.achievementPage.label')}
           </Text>
           <Text variant="title" align="center">
