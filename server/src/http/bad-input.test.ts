@@ -41,15 +41,15 @@ async function sendRequest({ path, headers, ...request }, sender = user): Promis
 }
 
 /** Sends each mutation of a valid request, and describes those that the server fails on. */
-async function listFailingMutations(operation, arrange): Promise<string[]> {
+async function listFailingMutations(operation, arrangeRequest): Promise<string[]> {
   const failures = [];
-  let request = await arrange();
+  let request = await arrangeRequest();
   for (const mutation of listMutations(getInputSchema(operation), request.input)) {
     const input = applyMutation(request.input, mutation);
     const status = await sendRequest(buildRequest(operation, input), request.sender);
     if (status >= 500) failures.push(describeMutation(request.input, mutation));
     // An accepted request may have used up what was arranged, such as a code or a question.
-    if (status < 400) request = await arrange();
+    if (status < 400) request = await arrangeRequest();
   }
   return failures;
 }
@@ -58,7 +58,7 @@ const cases = OPERATIONS.flatMap((operation) =>
   [validRequests[operation.operationId] ?? (() => ({}))].flat().map((arrangeFields) => ({
     ...operation,
     operation,
-    async arrange() {
+    async arrangeRequest() {
       const { sender, ...fields } = await arrangeFields();
       return { sender, input: { ...getPathParameters(operation, account), ...fields } };
     },
@@ -68,8 +68,8 @@ const cases = OPERATIONS.flatMap((operation) =>
 describe('routes', () => {
   it.each(cases.filter(({ operationId }) => operationId in validRequests))(
     '$operationId accepts the request that is mutated',
-    async ({ operation, arrange }) => {
-      const { input, sender } = await arrange();
+    async ({ operation, arrangeRequest }) => {
+      const { input, sender } = await arrangeRequest();
 
       expect(await sendRequest(buildRequest(operation, input), sender)).toBeLessThan(400);
     },
@@ -77,8 +77,8 @@ describe('routes', () => {
 
   it.each(cases.filter(({ parameters, requestBody }) => parameters ?? requestBody))(
     '$operationId does not fail on any bad value',
-    async ({ operation, arrange }) => {
-      expect(await listFailingMutations(operation, arrange)).toEqual([]);
+    async ({ operation, arrangeRequest }) => {
+      expect(await listFailingMutations(operation, arrangeRequest)).toEqual([]);
     },
   );
 
@@ -92,8 +92,8 @@ describe('routes', () => {
   // These run last, because an accepted value can break a later read.
   it.each(cases.filter(({ method }) => method === 'GET'))(
     '$operationId still succeeds afterwards',
-    async ({ operation, arrange }) => {
-      const { input } = await arrange();
+    async ({ operation, arrangeRequest }) => {
+      const { input } = await arrangeRequest();
 
       expect(await sendRequest(buildRequest(operation, input))).toBeLessThan(400);
     },

@@ -71,7 +71,7 @@ export async function defineValidRequests(
   const choiceCard = buildCardContent({ type: 'mcq', options: ['A', 'B'], correctIndex: 0 });
   const cardFile = { file: { text: 'Basalt\tIgneous' } };
   const note = { kind: 'note', text: SAMPLE_NOTE, deckTitle: 'Geology' };
-  const message = (): Input => ({ id: randomUUID(), conversationId: ids.conversation });
+  const buildMessage = (): Input => ({ id: randomUUID(), conversationId: ids.conversation });
   const createName = (): string => `user_${randomBytes(5).toString('hex')}`;
   const createPasswordUser = (): Promise<TestUser> => createTestUser(server, { passwordHash });
 
@@ -160,8 +160,8 @@ export async function defineValidRequests(
     },
     searchPeople: () => ({ query: 'user' }),
     sendMessage: [
-      () => ({ ...message(), kind: 'text', text: 'Hello' }),
-      () => ({ ...message(), kind: 'deckShare', deckId: ids.sharedDeck }),
+      () => ({ ...buildMessage(), kind: 'text', text: 'Hello' }),
+      () => ({ ...buildMessage(), kind: 'deckShare', deckId: ids.sharedDeck }),
     ],
     setAvatar: async () => ({ sender: friend, mediaKey: await uploadFile(friend, image) }),
     setCardSuspension: () => ({ isSuspended: true }),
