@@ -38,7 +38,7 @@ const PREDICATE_START = compilePattern(
 /** A negated, hedged or additive claim holds for many subjects. */
 const WEAK_CLAIM = compilePattern(`
   not | no | never | cannot | may | might | would | could | should | also | too | some | sometimes
-  | ^ (can | thus | became) | had (#PAST | had | been) | likewise | far more | several | another | then | still | now | we | you | our | your | us | (#BE | be) #ADVERB? #ADJECTIVE $`);
+  | ^ (can | thus | became) | had (#PAST | had | been) | (has | have) #PAST to #NUMBER | example | examples | likewise | far more | several | another | then | still | now | we | you | our | your | us | (#BE | be) #ADVERB? #ADJECTIVE $`);
 
 /** Rates how surely the words around a term single it out, from about -0.5 to 0.1. */
 function rateContext(tokens: Token[]): number {
@@ -97,6 +97,8 @@ function createStatement(
     countMentions(term, material) <= MAX_MINOR_MENTION_COUNT
       ? askAboutAction(subject, predicate)
       : null;
+  const isPassingMention =
+    term.article === 'the' && term.category === 'common' && countMentions(term, material) === 1;
   const verb = predicate.find(({ tag }) => tag !== 'ADVERB');
   const isPlural = term.isPlural || verb?.tag === 'VERB' || verb?.word === 'are';
   return {
@@ -109,7 +111,7 @@ function createStatement(
     confidence:
       STATEMENT_CONFIDENCE +
       rateContext(predicate) +
-      (characterization ? CHARACTERIZATION_BONUS : 0),
+      (characterization && !isPassingMention ? CHARACTERIZATION_BONUS : 0),
     rule: 'statement',
   };
 }

@@ -1,5 +1,5 @@
 import { isIllustration } from '../grammar/context-dependence';
-import { type Captures, compilePattern, hasMatch } from '../grammar/token-pattern';
+import { type Captures, compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
 import { isContentWord, isNarrative, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { measureOverlap } from '../text/stems';
@@ -17,13 +17,22 @@ const EMPTY_DEFINITION = compilePattern(
   '^ the ((#NOUN | #PLURAL) $ | #ADJECTIVE (name | term) for)',
 );
 const SHORT_CLASS = compilePattern('^ #ARTICLE MODIFIER? HEAD $');
+const FINAL_CONDITION = compilePattern('at (?<determiner> that) #NOUN $');
 const FULL_NAME = compilePattern('^ the #NAME{2,} $');
 const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
+
+/** In a definition, "the speed at that moment" means the speed at a given moment. */
+function generalizeCondition(definition: Token[]): Token[] {
+  const determiner = matchFirst(FINAL_CONDITION, definition)?.determiner?.[0];
+  return definition.map((token) =>
+    token === determiner ? { ...token, text: 'a given', word: 'a', tag: 'ARTICLE' } : token,
+  );
+}
 
 /** Joins the parts of a definition, and turns "this flow of ..." into "the flow of ...". */
 function joinDefinition({ definition = [], continuation = [] }: Captures): Token[] {
   const tokens = [
-    ...definition,
+    ...generalizeCondition(definition),
     ...continuation.map((token, index) =>
       token.word === 'which' && index === 0 ? { ...token, text: 'that' } : token,
     ),
@@ -91,7 +100,9 @@ export const readDefinition: ReadMatch = (match) => {
   // The verb shows the number better than the ending does: "physics is", "stomata are".
   const verb = pattern.construction === 'equated' ? captures.verb?.[0]?.word : undefined;
   const isPlural = verb ? verb === 'are' || verb === 'were' : term.isPlural;
-  const fact = createDefinition({ ...term, isPlural }, content, { qualifier, isPast });
+  // "What are X?" would not fit a definition in the singular.
+  const article = isPlural && /^an?$/.test(content[0]?.word ?? '') ? null : term.article;
+  const fact = createDefinition({ ...term, isPlural, article }, content, { qualifier, isPast });
   // "a gas called argon" names the term without saying much about it.
   return pattern.name === 'noun called' && fact.precision === 'loose' ? null : { fact, content };
 };

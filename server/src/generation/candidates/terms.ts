@@ -70,7 +70,7 @@ export function removeClassifier(phrase: Token[]): Token[] {
 /** Creates the term of a pattern that captures `term`, and optionally `article` and `alias`. */
 export function readCapturedTerm(
   { term = [], article, alias, definition }: Captures,
-  { sentence }: Clause,
+  { sentence, tokens: clauseTokens }: Clause,
 ): Term | null {
   // Of "tiny **villi**" or "the aged Henry Clay", only the end is the term.
   const boldStart = term.findIndex((_, index) =>
@@ -85,10 +85,11 @@ export function readCapturedTerm(
     tokens.every(isDefinableNoun);
   if (!isTermLike(tokens) && !isDefinedNoun) return null;
 
-  const result = createTerm(
-    tokens,
-    tokens.length === term.length ? (article?.[0]?.word ?? '') : null,
-  );
+  // After "its" or a dropped word, the source does not show which article the term takes.
+  const previous = clauseTokens[clauseTokens.findIndex((token) => token === tokens[0]) - 1];
+  const showsArticle =
+    tokens.length === term.length && !hasTag(previous, 'POSSESSIVE', 'DEMONSTRATIVE');
+  const result = createTerm(tokens, showsArticle ? (article?.[0]?.word ?? '') : null);
   return alias ? { ...result, aliases: [...result.aliases, renderTokens(alias)] } : result;
 }
 

@@ -49,9 +49,10 @@ export function fitsClue(option: PoolTerm, answer: PoolTerm): boolean {
 export function mayBeCorrect(option: PoolTerm, answer: PoolTerm, material: Material): boolean {
   const [optionTerm, answerTerm] = [option, answer].map(({ key }) => material.keyTerms.get(key));
   const isSibling = answerTerm?.siblingKeys.has(option.key) ?? false;
-  // A definition singles out its term. Another claim may also hold for a term of the same sentence.
+  // A claim, or the definition of a class, may also hold for a term that the source names beside it.
   const isRelated =
-    /^(?:statement|which does)$/.test(answer.rule) &&
+    (/^(?:statement|which does)$/.test(answer.rule) ||
+      (answer.genus !== '' && answer.key.endsWith(answer.genus))) &&
     answerTerm?.offsets.some((offset) => optionTerm?.offsets.includes(offset));
   return (
     isSynonym(option, answer, material) ||

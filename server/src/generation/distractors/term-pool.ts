@@ -76,7 +76,8 @@ export function collectTermPool(candidates: RankedCandidate[], material: Materia
   for (const candidate of candidates) {
     const isTaught =
       candidate.score >= MIN_SCORE || (pool.size < MIN_POOL_SIZE && candidate.rule !== 'mention');
-    const poolTerm = isTaught && createPoolTerm(candidate, material);
+    const isPlainKeyword = candidate.rule === 'keyword' && !candidate.concept.includes(' ');
+    const poolTerm = (isTaught || isPlainKeyword) && createPoolTerm(candidate, material);
     if (!poolTerm) continue;
     const { genus = '' } = pool.get(poolTerm.key) ?? {};
     pool.set(poolTerm.key, {

@@ -2,20 +2,40 @@ import { compilePattern, matchAll, matchFirst } from './token-pattern';
 import { isFiniteVerb } from './tokens';
 import type { Token } from './types';
 
-const CLAUSE_BOUNDARY = compilePattern(`
-  (?<boundary> ; (and | or)? | (: | —) (?= (it | they | these | this) FINITE)
-  | ,? (whereas | while) (?= PHRASE OF_PHRASE{0,2} #ADVERB? FINITE)
-  | , (and | but) (?= PHRASE OF_PHRASE{0,2} #ADVERB? FINITE | the ((?! #RELATIVE) WORD){1,8} #BE | #PRONOUN | #DEMONSTRATIVE))`);
+const SUBJECT_AND_VERB = 'PHRASE OF_PHRASE{0,2} #ADVERB? FINITE';
+
+const WRITTEN_BOUNDARIES = [
+  '; (and | or)?',
+  '(: | —) (?= (it | they | these | this) FINITE)',
+  `,? (whereas | while) (?= ${SUBJECT_AND_VERB})`,
+  `, (and | but) (?= ${SUBJECT_AND_VERB} | the ((?! #RELATIVE) WORD){1,8} #BE | #PRONOUN | #DEMONSTRATIVE)`,
+];
 
 /** A transcript has no commas where one thought ends and the next begins. */
-const SPOKEN_BOUNDARY = compilePattern(`
-  (?<boundary> ,? (and | but | so | well | then | because | 'cause)+ ,? (?= #PRONOUN | this | that is | PHRASE #ADVERB? (#BE | #AUXILIARY | #PRESENT))
-  | and (?= the HEAD (we | you | they))
-  | (?<= FINITE ANY+) (?<! MODIFIER | DETERMINER | #PREPOSITION | #LINK | #RELATIVE | #SUBORDINATOR | #CONJUNCTION | FINITE)
-    (and | so)? (?= #ARTICLE? TERM (#BE #ARTICLE | (happens | occurs) when | means | refers to))
-  | (?<= #BE #NOUN) (?= #NOUN #BE) | so (?= if | when)
-  | ; | — | (?<! as | #BE) (well | ok | okay) ,?
-  | (?<= HEAD | #ADJECTIVE) (?<! the HEAD | ^ #SUBORDINATOR ANY*) ,? (?= (there | they) #BE | that is (CALLED | what) | (it | this) FINITE | (you | we | i) WORD)) (?= (?<next> ANY))`);
+const SPOKEN_BOUNDARIES = [
+  // "prices rise and so wages are ..."
+  `,? (and | but | so | well | then | because | 'cause)+ ,?
+    (?= #PRONOUN | this | that is | PHRASE #ADVERB? (#BE | #AUXILIARY | #PRESENT))`,
+  'and (?= the HEAD (we | you | they)) | so (?= if | when)',
+  // "there are two causes | inflation happens when ..."
+  `(?<= FINITE ANY+)
+    (?<! MODIFIER | DETERMINER | #PREPOSITION | #LINK | #RELATIVE | #SUBORDINATOR | #CONJUNCTION | FINITE)
+    (and | so)? (?= #ARTICLE? TERM (#BE #ARTICLE | (happens | occurs) when | means | refers to))`,
+  // "the opposite is deflation | deflation is ..."
+  '(?<= #BE #NOUN) (?= #NOUN #BE)',
+  '; | — | (?<! as | #BE) (well | ok | okay) ,?',
+  // "it means high prices | we saw that ..."
+  `(?<= HEAD | #ADJECTIVE) (?<! the HEAD | ^ #SUBORDINATOR ANY*) ,?
+    (?= (there | they) #BE | that is (CALLED | what) | (it | this) FINITE | (you | we | i) WORD)`,
+];
+
+/** A boundary may have no tokens; `next` then gives its position. */
+function compileBoundaries(boundaries: string[]): RegExp {
+  return compilePattern(`(?<boundary> ${boundaries.join(' | ')}) (?= (?<next> ANY))`);
+}
+
+const WRITTEN_BOUNDARY = compileBoundaries(WRITTEN_BOUNDARIES);
+const SPOKEN_BOUNDARY = compileBoundaries(SPOKEN_BOUNDARIES);
 
 const LEADING_CONTRAST = compilePattern(`
   ^ (?<conjunction> while | whereas) (?<first> PHRASE #ADVERB? FINITE WORD+) (?<comma> ,)
@@ -59,7 +79,7 @@ export function splitClauses(sentence: Token[], isSpeech: boolean): ClauseTokens
   let start = 0;
   let isContrast = false;
   for (const { boundary = [], next = [] } of matchAll(
-    isSpeech ? SPOKEN_BOUNDARY : CLAUSE_BOUNDARY,
+    isSpeech ? SPOKEN_BOUNDARY : WRITTEN_BOUNDARY,
     tokens,
   )) {
     const end = tokens.findIndex((token) => token === (boundary[0] ?? next[0]));

@@ -69,3 +69,12 @@ export function measureWordUsage(sentences: Token[][]): WordUsage {
   }
   return usage;
 }
+
+export function isUsedAsNoun(token: Token, { nounCounts, verbCounts }: WordUsage): boolean {
+  const key = getPhraseKey(token);
+  return (nounCounts.get(key) ?? 0) > (verbCounts.get(key) ?? 0);
+}
+
+export function countPhrase({ phraseCounts }: WordUsage, ...tokens: (Token | undefined)[]): number {
+  return phraseCounts.get(getPhraseKey(...tokens)) ?? 0;
+}

@@ -287,6 +287,15 @@ describe('sentence patterns', () => {
     ]);
   });
 
+  it('generalizes a condition that points to an earlier sentence', () => {
+    const sentence =
+      'The most salt that water dissolves at that temperature is called the solubility.';
+
+    expect(listQuestions(sentence, 'is called')[0]?.[2]).toBe(
+      'The most salt that water dissolves at a given temperature.',
+    );
+  });
+
   it('removes a figure reference from a definition', () => {
     const sentence =
       'A delta is a fan of sediment at the mouth of a river, as shown in Figure 3.1.';

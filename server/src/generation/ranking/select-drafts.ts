@@ -23,8 +23,9 @@ interface SelectionOptions {
 type WriteVariants = (candidate: RankedCandidate) => CardContent[];
 
 const GOOD_SCORE = 1;
-/** Fair candidates fill a deck to 8 cards for 2,000 characters, and 24 for 20,000. */
 const FAIR_SCORE = 0.95;
+/** Fair candidates fill a deck to 8 cards for 2,000 characters, and to 24 for 20,000. */
+const FAIR_CARD_DENSITY = 1 / 6;
 
 /** A sentence yields a further card only for a term that it clearly defines. */
 const MIN_SHARING_CONFIDENCE = 0.6;
@@ -32,7 +33,7 @@ const MIN_SHARING_CONFIDENCE = 0.6;
 const SECTION_COUNT = 10;
 const SECTION_SHARE = MAX_GENERATED_CARD_COUNT / SECTION_COUNT;
 /** What each card beyond its section's share subtracts from the score of the section's next card. */
-const CROWDING_PENALTY = 0.05;
+const CROWDING_PENALTY = 0.03;
 
 function isRedundant(
   candidate: RankedCandidate,
@@ -56,7 +57,9 @@ function getSection({ passage }: RankedCandidate, textLength: number): number {
 function getMaxDraftCount(score: number, textLength: number): number {
   if (score >= GOOD_SCORE) return Infinity;
   const expectedCount =
-    score >= FAIR_SCORE ? Math.min(Math.sqrt(textLength) / 6, MAX_GENERATED_CARD_COUNT) : 0;
+    score >= FAIR_SCORE
+      ? Math.min(Math.sqrt(textLength) * FAIR_CARD_DENSITY, MAX_GENERATED_CARD_COUNT)
+      : 0;
   return Math.max(expectedCount, MIN_GENERATED_CARD_COUNT);
 }
 
