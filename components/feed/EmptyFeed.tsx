@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ImportList } from '@/components/import/ImportList';
 import {
   Button,
   CardsIllustration,
@@ -17,6 +18,8 @@ import {
 import { colors, sourceKindColors, spacing } from '@/constants/theme';
 import { openTab } from '@/hooks/feed/open-tab';
 import { useFeedContext } from '@/hooks/feed/useFeedContext';
+import { usePendingImports } from '@/hooks/import/usePendingImports';
+import { useSourceList } from '@/hooks/import/useSourceList';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { getErrorMessage } from '@/i18n/error-message';
@@ -26,30 +29,47 @@ import { FeedSkeleton } from './FeedSkeleton';
 
 const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.27;
 
+function SourceKindButtons(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.sourceKinds}>
+      {SOURCE_KINDS.map((kind) => (
+        <PressableScale
+          key={kind}
+          accessibilityLabel={t(`feed.empty.sourceKinds.${kind}`)}
+          onPress={() => router.push({ pathname: '/import', params: { kind } })}
+        >
+          <IconTile icon={kind} color={sourceKindColors[kind]} />
+        </PressableScale>
+      ))}
+    </View>
+  );
+}
+
+/** Asks for the first material, or shows the imports that have not yielded cards yet. */
 function FirstMaterialPrompt(): ReactElement {
   const { t } = useTranslation();
   const illustrationWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
+  const pendingImports = usePendingImports().data ?? [];
+  const sources = useSourceList().data ?? [];
+  const isImporting = pendingImports.length + sources.length > 0;
   return (
     <View style={styles.screen}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <CardsIllustration icon="add" width={illustrationWidth} />
         <Text variant="title" role="heading" align="center" style={styles.title}>
-          {t('feed.empty.title')}
+          {t(isImporting ? 'feed.empty.importingTitle' : 'feed.empty.title')}
         </Text>
         <Text variant="option" color={colors.textSecondary} align="center" style={styles.message}>
-          {t('feed.empty.message')}
+          {t(isImporting ? 'feed.empty.importingMessage' : 'feed.empty.message')}
         </Text>
-        <View style={styles.sourceKinds}>
-          {SOURCE_KINDS.map((kind) => (
-            <PressableScale
-              key={kind}
-              accessibilityLabel={t(`feed.empty.sourceKinds.${kind}`)}
-              onPress={() => router.push({ pathname: '/import', params: { kind } })}
-            >
-              <IconTile icon={kind} color={sourceKindColors[kind]} />
-            </PressableScale>
-          ))}
-        </View>
+        {isImporting ? (
+          <View style={styles.imports}>
+            <ImportList />
+          </View>
+        ) : (
+          <SourceKindButtons />
+        )}
       </ScrollView>
       <Button label={t('feed.empty.action')} icon="add" onPress={() => router.push('/import')} />
     </View>
@@ -110,5 +130,6 @@ const styles = StyleSheet.create({
   },
   title: { maxWidth: 260 },
   message: { maxWidth: 340 },
+  imports: { alignSelf: 'stretch', marginTop: spacing.sm },
   sourceKinds: { flexDirection: 'row', gap: 10, marginTop: spacing.sm },
 });

@@ -43,6 +43,26 @@ describe('note', () => {
     expect(await screen.findByText('12 cards are ready. +50 XP')).toBeOnTheScreen();
   });
 
+  it('shows a running job in the empty feed', async () => {
+    await renderApp({ initialUrl: '/import/note' });
+    await submitNote('Cells divide.');
+
+    await pressButton('Back to the feed');
+
+    expect(await screen.findByText('Almost there')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Cells divide/ })).toBeOnTheScreen();
+  });
+
+  it('keeps text that is entered before the stored draft has loaded', async () => {
+    await renderApp({ initialUrl: '/import' });
+    fireEvent.press(await screen.findByRole('button', { name: /^Write a note/ }));
+
+    fireEvent.changeText(screen.getByLabelText('Your note'), 'Cells divide.');
+    await advanceTime(300);
+
+    expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Cells divide.');
+  });
+
   it('keeps the draft of a rejected note across a restart', async () => {
     const app = await renderApp({ initialUrl: '/import/note' });
     app.fake.fail('post', '/sources', new FakeApiError(422, 'not_enough_content'));

@@ -8,6 +8,7 @@ import { Podium, type PodiumEntry } from '@/components/groups/Podium';
 import {
   Button,
   Panel,
+  RequestError,
   Row,
   RowGroup,
   Screen,
@@ -17,6 +18,7 @@ import {
   useGoBack,
 } from '@/components/ui';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useSubscribeToDeck } from '@/hooks/groups/useSubscribeToDeck';
 import { useLibraryDecks } from '@/hooks/library/useLibraryDecks';
 import { useAccount } from '@/hooks/useAccount';
 import type { Schemas } from '@/services/api/types';
@@ -107,11 +109,34 @@ function Standings({ session }: Props): ReactElement {
   );
 }
 
+/** A member who does not study the deck yet subscribes to it, which keeps the session's answers. */
+function StudyDeckButton({ deckId }: { deckId: string }): ReactElement {
+  const { t } = useTranslation();
+  const isInLibrary = useLibraryDecks().data?.some((deck) => deck.id === deckId) ?? false;
+  const subscription = useSubscribeToDeck();
+
+  function studyDeck(): void {
+    const openFeed = (): void => router.replace(`/study?deckId=${deckId}`);
+    if (isInLibrary) openFeed();
+    else subscription.mutate(deckId, { onSuccess: openFeed });
+  }
+
+  return (
+    <>
+      <RequestError error={subscription.error} />
+      <Button
+        label={t(isInLibrary ? 'live.results.studyDeck' : 'live.results.addAndStudyDeck')}
+        variant="secondary"
+        isBusy={subscription.isPending}
+        onPress={studyDeck}
+      />
+    </>
+  );
+}
+
 export function LiveResults({ session }: Props): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  const { deckId } = session;
-  const isInLibrary = useLibraryDecks().data?.some((deck) => deck.id === deckId) ?? false;
 
   return (
     <Screen
@@ -122,14 +147,8 @@ export function LiveResults({ session }: Props): ReactElement {
       <WinnerPanel session={session} />
       {session.scores.length > 0 && <SectionHeader title={t('live.results.standings')} />}
       <Standings session={session} />
+      <StudyDeckButton deckId={session.deckId} />
       <MissedCards session={session} />
-      <Button
-        label={t(isInLibrary ? 'live.results.studyDeck' : 'live.results.openDeck')}
-        variant="secondary"
-        onPress={() =>
-          router.replace(isInLibrary ? `/study?deckId=${deckId}` : `/shared-decks/${deckId}`)
-        }
-      />
     </Screen>
   );
 }

@@ -209,3 +209,14 @@ it('shows the winner and the missed cards at the end', async () => {
   expect(await screen.findByText('Jonas wins')).toBeOnTheScreen();
   expect(await screen.findByText('You answered: Cytosol')).toBeOnTheScreen();
 });
+
+it("adds the session's deck to the feed of a member who does not study it yet", async () => {
+  const fake = createLiveFake({ state: 'ended' });
+  fake.on('put', '/decks/{id}/subscription', () => undefined);
+  const app = await renderApp({ fake, initialUrl: LIVE_URL });
+
+  await pressButton('Add to my feed and study');
+
+  expect(fake.listBodies('/decks/deck-1/subscription')).toHaveLength(1);
+  expect(app.getPathname()).toBe('/study');
+});

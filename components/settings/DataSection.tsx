@@ -14,8 +14,9 @@ import { IconRow } from './IconRow';
 import { SettingsSection } from './SettingsSection';
 
 function describeSyncStatus(t: TFunction, status: SyncStatus, now: Date): string {
-  const { error, unsentReviewCount: count, lastSyncedAt } = status;
+  const { error, unsentReviewCount: count, rejectedReviewCount, lastSyncedAt } = status;
   if (count > 0) return t('settings.sync.unsent', { count });
+  if (rejectedReviewCount > 0) return t('settings.sync.rejected', { count: rejectedReviewCount });
   if (error) return getErrorMessage(error);
   if (lastSyncedAt === null) return t('settings.sync.never');
   return t('settings.sync.lastSynced', { time: formatRelative(lastSyncedAt, now) });

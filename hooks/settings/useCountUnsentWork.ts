@@ -16,10 +16,12 @@ export function useCountUnsentWork(): UseMutationResult<UnsentWork, Error, void>
   return useMutation({
     async mutationFn() {
       await sync.flushOutbox();
-      return database.read(async (connection) => ({
-        reviewCount: (await readSyncState(connection)).unsentReviewCount,
-        importCount: (await readPendingImports(connection)).length,
-      }));
+      const { unsentReviewCount, rejectedReviewCount } = await database.read(readSyncState);
+      const pendingImports = await database.read(readPendingImports);
+      return {
+        reviewCount: unsentReviewCount + rejectedReviewCount,
+        importCount: pendingImports.length,
+      };
     },
   });
 }

@@ -10,6 +10,7 @@ export interface SyncStatus extends SyncActivity {
   /** False until this phone has pulled the account once; empty tables then mean nothing yet. */
   isInitialSyncComplete: boolean;
   unsentReviewCount: number;
+  rejectedReviewCount: number;
   lastSyncedAt: number | null;
 }
 
@@ -26,6 +27,7 @@ export function useSyncStatus(): SyncStatus {
     ...activity,
     isInitialSyncComplete: lastSyncedAt !== null,
     unsentReviewCount: data?.unsentReviewCount ?? 0,
+    rejectedReviewCount: data?.rejectedReviewCount ?? 0,
     lastSyncedAt,
   };
 }

@@ -36,6 +36,8 @@ export const feedMessages = {
       audio: 'Record a lecture',
       note: 'Write a note',
     },
+    importingTitle: 'Almost there',
+    importingMessage: 'Your first cards show up here as soon as your material is ready.',
     pausedTitle: 'Everything is on pause',
     pausedMessage: 'Resume a deck or a suspended card and it will show up here again.',
     pausedAction: 'Open library',

@@ -53,7 +53,7 @@ export const liveMessages = {
     missedCards: 'Cards to review',
     ownAnswer: 'You answered: {{text}}',
     studyDeck: 'Study this deck',
-    openDeck: 'Open this deck',
+    addAndStudyDeck: 'Add to my feed and study',
   },
   leave: {
     title: 'Leave the session?',

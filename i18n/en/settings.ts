@@ -23,6 +23,8 @@ export const settingsMessages = {
     never: 'Not synced yet',
     unsent_one: '{{count}} answer waiting to sync',
     unsent_other: '{{count}} answers waiting to sync',
+    rejected_one: "{{count}} answer wasn't accepted. Riffle tries again when it next starts.",
+    rejected_other: "{{count}} answers weren't accepted. Riffle tries again when it next starts.",
   },
   export: { title: 'Export my data', description: 'Decks, answers and messages in one file' },
   about: {

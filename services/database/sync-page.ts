@@ -29,6 +29,8 @@ export interface SyncState {
   /** The end of the last pull that reached its final page. */
   lastSyncedAt: number | null;
   unsentReviewCount: number;
+  /** Logs that the server refused. They are uploaded again at the next launch. */
+  rejectedReviewCount: number;
 }
 
 const DELETE_CARDS = 'DELETE FROM cards WHERE id IN (SELECT value FROM json_each(?))';
@@ -114,7 +116,8 @@ export function applySyncPage(
 export async function readSyncState(connection: SqliteConnection): Promise<SyncState> {
   const [state] = await connection.getAllAsync<SyncState>(
     `SELECT cursor, last_synced_at AS lastSyncedAt,
-       (SELECT count(*) FROM outbox WHERE status <> 'rejected') AS unsentReviewCount
+       (SELECT count(*) FROM outbox WHERE status <> 'rejected') AS unsentReviewCount,
+       (SELECT count(*) FROM outbox WHERE status = 'rejected') AS rejectedReviewCount
      FROM sync_state`,
     [],
   );

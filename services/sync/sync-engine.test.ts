@@ -44,6 +44,7 @@ async function createPhone() {
     ...{ fake, network, sendRequest, database, engine, startEngine, answerCards },
     listUploadedIds: () => fake.study.logs.map(({ id }) => id),
     readXp: async () => (await database.read(readLifetimeTotals)).totalXp,
+    readRejectedCount: async () => (await database.read(readSyncState)).rejectedReviewCount,
     readUnsentCount: async () => (await database.read(readSyncState)).unsentReviewCount,
   };
 }
@@ -172,6 +173,7 @@ describe('failures', () => {
     expect(phone.listUploadedIds()).toHaveLength(11);
     expect(phone.listUploadedIds()).not.toContain('log-2');
     expect(await phone.readUnsentCount()).toBe(0);
+    expect(await phone.readRejectedCount()).toBe(1);
   });
 
   it('offers a refused log again at the next launch', async () => {
