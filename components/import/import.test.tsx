@@ -1,24 +1,19 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createApiFake, FakeApiError } from '@/test/api-fake';
 import { buildSource } from '@/test/api-fake/import';
 import { createTestFiles, createTestPickers, createTestRecorder } from '@/test/capture-services';
 import { advanceTime, renderApp } from '@/test/render-app';
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime(300);
-}
+import { pressButton, typeInto } from '@/test/user-actions';
 
 async function submitNote(text) {
-  fireEvent.changeText(screen.getByLabelText('Your note'), text);
+  await typeInto('Your note', text);
   await pressButton('Make cards');
 }
 
 function listSourceRequests(fake) {
-  return fake.requests
-    .filter(({ method, path }) => method === 'post' && path === '/sources')
-    .map(({ body }) => body);
+  // The list of sources is read from the same path, without a body.
+  return fake.listBodies('/sources').filter(Boolean);
 }
 
 describe('note', () => {
@@ -57,7 +52,7 @@ describe('note', () => {
     await renderApp({ initialUrl: '/import' });
     fireEvent.press(await screen.findByRole('button', { name: /^Write a note/ }));
 
-    fireEvent.changeText(screen.getByLabelText('Your note'), 'Cells divide.');
+    await typeInto('Your note', 'Cells divide.');
     await advanceTime(300);
 
     expect(screen.getByLabelText('Your note')).toHaveDisplayValue('Cells divide.');
@@ -158,7 +153,7 @@ describe('recording', () => {
   it('keeps a recording that was finished offline', async () => {
     const app = await renderApp({ initialUrl: '/import/record' });
     await pressButton('Start recording');
-    app.fake.setOnline(false);
+    act(() => app.fake.setOnline(false));
     await pressButton('Finish and make cards');
 
     await app.restart('/library');
@@ -183,7 +178,7 @@ it('makes cards from a transcript that is pasted for a video without captions', 
   );
   await renderApp({ initialUrl: '/sources/video-1', fake });
   await pressButton('Paste the transcript');
-  fireEvent.changeText(screen.getByLabelText('Text'), 'Today: mitosis.');
+  await typeInto('Text', 'Today: mitosis.');
 
   await pressButton('Make cards');
 
