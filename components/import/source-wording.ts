@@ -39,8 +39,12 @@ function describeLength({ unit, total }: SourceProgress): string {
     : i18n.t('import.minuteCount', { count: convertToMinutes(total) });
 }
 
-export function describeFailure({ failureCode }: Source): { title: string; message: string } {
-  const key = `import.failures.${failureCode ?? 'processing_failed'}` as const;
+export function describeFailure({ kind, failureCode }: Source): { title: string; message: string } {
+  // A recording usually yields too few cards because of recognition errors, not its content.
+  const key =
+    kind === 'audio' && failureCode === 'generation_failed'
+      ? 'import.failures.recording_generation_failed'
+      : (`import.failures.${failureCode ?? 'processing_failed'}` as const);
   return { title: i18n.t(`${key}.title`), message: i18n.t(`${key}.message`) };
 }
 

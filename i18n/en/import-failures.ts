@@ -9,6 +9,11 @@ export const importFailureMessages = {
     message:
       "Riffle couldn't write five good questions from this. Add more text, such as definitions or explanations.",
   },
+  recording_generation_failed: {
+    title: 'Riffle caught too few facts',
+    message:
+      "It couldn't write five good questions from what it heard, and may have misheard words. Correct the text, or add your notes to it.",
+  },
   generator_unavailable: {
     title: "Questions can't be written right now",
     message: 'Your material is safe. Try again in a few minutes.',
