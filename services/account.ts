@@ -5,7 +5,8 @@ import { createQueryClient } from './api/query-client';
 import { type LocalDatabase, openLocalDatabase } from './database/local-database';
 import type { Services } from './services';
 import { startSyncEngine, type SyncEngine } from './sync/sync-engine';
-import type { PendingImport } from './uploads/pending-imports';
+import { readPendingImports } from './uploads/pending-imports';
+import { readPhotoDraftPaths } from './uploads/photo-draft';
 
 /** Everything that belongs to the signed-in user. Nothing in it is shared between accounts. */
 export interface Account {
@@ -49,15 +50,19 @@ export async function openAccount(
   return { userId, token, api, database, queryClient, sync, close: closeAccount };
 }
 
-/** Closes the account and removes its database and the files of `pendingImports` from the phone. */
+/** Returns the paths of the account's photos and recordings that are not uploaded yet. */
+export async function readAccountFilePaths({ database }: Account): Promise<string[]> {
+  const pendingFiles = (await database.read(readPendingImports)).flatMap(({ files }) => files);
+  return [...pendingFiles.map(({ path }) => path), ...(await readPhotoDraftPaths(database))];
+}
+
+/** Closes the account and removes its database and `filePaths` from the phone. */
 export async function eraseAccount(
   { files, sqlite }: Services,
   account: Account,
-  pendingImports: PendingImport[],
+  filePaths: string[],
 ): Promise<void> {
   await account.close();
   await sqlite.delete(getDatabaseFileName(account.userId));
-  for (const { path } of pendingImports.flatMap((pendingImport) => pendingImport.files)) {
-    files.deleteFile(path);
-  }
+  for (const path of filePaths) files.deleteFile(path);
 }

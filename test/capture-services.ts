@@ -13,7 +13,7 @@ export function createTestFiles(
 ): Files {
   const deletedPaths = new Set<string>();
   return {
-    storeFile: async (uri) => uri,
+    storeFile: async (uri) => `copies/${uri}`,
     getUri: (path) => path,
     getByteCount: (path) => (deletedPaths.has(path) ? 0 : byteCount),
     readBytes: async (_path, offset, length) =>
@@ -22,7 +22,12 @@ export function createTestFiles(
     readBase64: async () => '',
     uploadFile: async ({ uri }) => ({
       status: 200,
-      body: JSON.stringify({ mediaKey: `media-${uri}`, kind: 'image', byteCount, pdf: null }),
+      body: JSON.stringify({
+        mediaKey: `media-${uri.split('/').at(-1)}`,
+        kind: 'image',
+        byteCount,
+        pdf: null,
+      }),
     }),
     shareText: jest.fn(async () => undefined),
     ...overrides,

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, useOfflineBanner } from '@/components/ui';
 import { useCreateSources } from '@/hooks/import/useCreateSources';
 import { useDeckChoice } from '@/hooks/import/useDeckChoice';
-import { useImportDraft } from '@/hooks/import/useImportDraft';
+import { useNoteDraft } from '@/hooks/import/useNoteDraft';
 import { resolveDeckTarget, suggestNoteTitle } from '@/lib/deck-target';
 
 import { openCreatedSources } from './import-paths';
@@ -15,7 +15,7 @@ import { PasteButton } from './PasteButton';
 
 export function NoteImportScreen(): ReactElement {
   const { t } = useTranslation();
-  const [text = '', setText] = useImportDraft<string>('note', '');
+  const [text, setText] = useNoteDraft();
   const [deckChoice, setDeckChoice] = useDeckChoice();
   const creation = useCreateSources();
   const excessLength = text.length - MAX_NOTE_LENGTH;

@@ -1,13 +1,11 @@
 import { MAX_PHOTO_PAGE_COUNT } from '@riffle/domain';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
+import { readPhotoDraft, writePhotoDraft } from '@/services/uploads/photo-draft';
 import { appendPhotoPages, type PhotoPage } from '@/services/uploads/photo-pages';
-
-import { useImportDraft } from './useImportDraft';
-
-const NO_PAGES: PhotoPage[] = [];
 
 export interface PhotoPages {
   pages: PhotoPage[];
@@ -23,14 +21,21 @@ export interface PhotoPages {
 
 /** The draft of a photo import and the actions that add pages to it. */
 export function usePhotoPages(): PhotoPages {
-  const { pickers, images } = useServices();
-  const [draft, setPages] = useImportDraft('photo', NO_PAGES);
+  const { pickers, images, files } = useServices();
+  const { database } = useAccount();
+  const draft = useQuery({
+    queryKey: ['photoDraft'],
+    queryFn: () => readPhotoDraft(files, database),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const pages = draft ?? NO_PAGES;
+  const pages = draft.data ?? [];
 
   const edit = useMutation({
-    mutationFn: (getNextPages: () => Promise<PhotoPage[]>) => getNextPages(),
-    onSuccess: setPages,
+    mutationFn: async (getNextPages: () => Promise<PhotoPage[]>) =>
+      writePhotoDraft(files, database, await getNextPages()),
+    onSuccess: () => draft.refetch(),
   });
 
   async function getPagesAfterCamera(replacedIndex?: number): Promise<PhotoPage[]> {
@@ -54,12 +59,12 @@ export function usePhotoPages(): PhotoPages {
 
   return {
     pages,
-    isLoading: draft === undefined || edit.isPending,
+    isLoading: draft.isPending || edit.isPending,
     hasFailed: edit.isError,
     isCameraDenied,
     dismissCameraDenial: () => setIsCameraDenied(false),
     takePhoto: (replacedIndex) => edit.mutate(() => getPagesAfterCamera(replacedIndex)),
     pickPhotos: () => edit.mutate(getPagesAfterLibrary),
-    setPages,
+    setPages: (nextPages) => edit.mutate(async () => nextPages),
   };
 }

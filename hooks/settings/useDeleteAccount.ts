@@ -4,9 +4,8 @@ import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { endSession } from '@/hooks/auth/useSessionStore';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
-import { eraseAccount } from '@/services/account';
+import { eraseAccount, readAccountFilePaths } from '@/services/account';
 import { requestGrant } from '@/services/session/request-grant';
-import { readPendingImports } from '@/services/uploads/pending-imports';
 
 import { useSettingsStore } from './useSettingsStore';
 
@@ -25,11 +24,11 @@ export function useDeleteAccount(): UseMutationResult<void, Error, { password?: 
       if (grant === null) return;
 
       // Read first: the socket can end the session and close the database before the response.
-      const pendingImports = await account.database.read(readPendingImports);
+      const filePaths = await readAccountFilePaths(account);
       await account.api.DELETE('/me', { body: { password, grant } });
       await endSession(services.tokenStorage, 'accountDeleted');
       useSettingsStore.persist.clearStorage();
-      await eraseAccount(services, account, pendingImports);
+      await eraseAccount(services, account, filePaths);
     },
   });
 }

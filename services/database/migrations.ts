@@ -106,7 +106,7 @@ const INITIAL_SCHEMA = `
     log_id TEXT REFERENCES outbox (id) ON DELETE CASCADE
   ) WITHOUT ROWID;
 
-  -- Each value is JSON: see PendingImport and useImportDraft.
+  -- Each value is JSON: see PendingImport and import-drafts.ts.
   CREATE TABLE pending_imports (id TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
   CREATE TABLE import_drafts (kind TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
 

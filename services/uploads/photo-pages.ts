@@ -10,6 +10,8 @@ import type { PendingFile } from './pending-imports';
 export interface PhotoPage {
   image: LocalImage;
   crop: CropRect;
+  /** The stored copy of `image`. A new or rotated photo has none until the draft is written. */
+  draftPath?: string;
 }
 
 // Both functions handle one photo at a time, since each decoded photo takes about 50 MB.
