@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { readAchievements } from '@/services/database/achievements';
-import { readDeckCards } from '@/services/database/cards';
+import { readCards } from '@/services/database/cards';
 import { readDecks } from '@/services/database/decks';
 import { readImportDraft } from '@/services/database/import-drafts';
 import { openLocalDatabase, type LocalDatabase } from '@/services/database/local-database';
@@ -54,7 +54,9 @@ describe('a database file of version 1, once migrated', () => {
   });
 
   it('keeps the cards', async () => {
-    const cards = await database.read((connection) => readDeckCards(connection, 'deck-1'));
+    const cards = await database.read((connection) =>
+      readCards(connection, ['card-1', 'card-2', 'card-3']),
+    );
 
     expect(cards).toMatchObject([
       { id: 'card-1', options: ['Cytosol', 'Nucleolus'], correctIndex: 1, pageNumber: 12 },
