@@ -24,6 +24,7 @@ import { useSyncNow } from '@/hooks/sync/useSyncNow';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import { getErrorMessage } from '@/i18n/error-message';
 import { isApiError } from '@/lib/api-error';
+import { isSourceRunning } from '@/lib/sources';
 
 import { FeedSkeleton } from './FeedSkeleton';
 
@@ -52,7 +53,9 @@ function FirstMaterialPrompt(): ReactElement {
   const illustrationWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
   const pendingImports = usePendingImports().data ?? [];
   const sources = useSourceList().data ?? [];
-  const isImporting = pendingImports.length + sources.length > 0;
+  const hasImports = pendingImports.length + sources.length > 0;
+  const isImporting =
+    pendingImports.some(({ failure }) => !failure) || sources.some(isSourceRunning);
   return (
     <View style={styles.screen}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
@@ -63,7 +66,7 @@ function FirstMaterialPrompt(): ReactElement {
         <Text variant="option" color={colors.textSecondary} align="center" style={styles.message}>
           {t(isImporting ? 'feed.empty.importingMessage' : 'feed.empty.message')}
         </Text>
-        {isImporting ? (
+        {hasImports ? (
           <View style={styles.imports}>
             <ImportList />
           </View>

@@ -12,7 +12,7 @@ export const importFailureMessages = {
   recording_generation_failed: {
     title: 'Riffle caught too few facts',
     message:
-      "It couldn't write five good questions from what it heard, and may have misheard words. Correct the text, or add your notes to it.",
+      "It couldn't write five good questions from what it heard, and may have misheard words. Correct the text or add your notes.",
   },
   generator_unavailable: {
     title: "Questions can't be written right now",

@@ -70,10 +70,11 @@ export const cardFileRoutes: Routing = {
     handler: async ({ input, ctx }) => {
       await consumeRateLimit(ctx, 'import', ctx.userId);
       const file = await readCardFileInThread(ctx, input);
-      const newCards = file.cards.map((card, index) => ({
-        ...card,
-        id: createNameBasedUuid(String(index), input.id),
-      }));
+      // The ids repeat on a retry, and ascend like those that insertCards assigns.
+      const cardIds = file.cards
+        .map((_, index) => createNameBasedUuid(String(index), input.id))
+        .sort();
+      const newCards = file.cards.map((card, index) => ({ ...card, id: cardIds[index] }));
       if (newCards.length === 0) throw new ApiError('no_cards_found', 'file has no complete row');
 
       return ctx.database.transaction(async (transaction) => {

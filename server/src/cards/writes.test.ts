@@ -31,6 +31,13 @@ it('numbers cards in order across batches', async () => {
   ]);
 });
 
+it('assigns ids that ascend with the position', async () => {
+  const storedCards = await insertIntoNewDeck(Array.from({ length: 20 }, () => buildCardContent()));
+
+  const cardIds = storedCards.map(({ id }) => id);
+  expect(cardIds).toEqual(cardIds.toSorted());
+});
+
 it('stores an unpaired surrogate as the replacement character', async () => {
   const storedCards = await insertIntoNewDeck([buildCardContent({ prompt: 'Cut \ud83d' })]);
 

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { CardContent } from '@riffle/domain';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
@@ -63,7 +65,7 @@ const queryInsertCards = defineNamedQuery<
   'insert_cards',
   sql`INSERT INTO ${cards} (id, deck_id, source_id, type, prompt, options, correct_index, answer,
       explanation, concept, excerpt, page_number, seconds, position, version, created_at)
-    SELECT coalesce(id, gen_random_uuid()), ${sql.placeholder('deckId')}, "sourceId", type, prompt,
+    SELECT id, ${sql.placeholder('deckId')}, "sourceId", type, prompt,
       options, "correctIndex", answer, explanation, concept, excerpt, "pageNumber", seconds,
       coalesce(position, version), version, ${sql.placeholder('now')}
     FROM ROWS FROM (json_to_recordset(${sql.placeholder('cardsJson')}) AS (
@@ -82,6 +84,15 @@ function serializeCards(newCards: NewCard[]): string {
   );
 }
 
+/**
+ * Gives cards without an id ascending ones. A sync page then fills a narrow range of the phone's
+ * indexes; with unordered ids, each page of a large deck rewrites most of their leaves.
+ */
+function assignIds(newCards: NewCard[]): NewCard[] {
+  const ids = newCards.map(() => randomUUID()).sort();
+  return newCards.map((card, index) => ({ ...card, id: card.id ?? ids[index] }));
+}
+
 /** Appends cards to a deck, unless they have a reserved `position`. An existing `id` is skipped. */
 export async function insertCards(
   transaction: Transaction,
@@ -90,9 +101,10 @@ export async function insertCards(
   now: Date,
 ): Promise<void> {
   const firstVersion = await reserveVersions(transaction, deckId, newCards.length, now);
+  const rows = assignIds(newCards);
   let insertedCount = 0;
-  for (let start = 0; start < newCards.length; start += INSERT_BATCH_SIZE) {
-    const cardsJson = serializeCards(newCards.slice(start, start + INSERT_BATCH_SIZE));
+  for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
+    const cardsJson = serializeCards(rows.slice(start, start + INSERT_BATCH_SIZE));
     const values = { deckId, firstVersion: firstVersion + start, now, cardsJson };
     insertedCount += (await queryInsertCards(transaction, values)).length;
   }
