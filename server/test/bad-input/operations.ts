@@ -87,7 +87,7 @@ function encodeBody(contentType: string, fields: Input): string | Uint8Array<Arr
 export function buildRequest(
   { method, path, parameters = [], requestBody }: Operation,
   input: Input,
-): { path: string; method: string; headers: Record<string, string>; body?: BodyInit } {
+): { path: string; method: string; headers: Record<string, string>; body?: RequestInit['body'] } {
   const headers: Record<string, string> = {};
   const query: Input = {};
   const bodyFields = { ...input };
