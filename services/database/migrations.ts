@@ -91,7 +91,7 @@ const INITIAL_SCHEMA = `
     xp INTEGER NOT NULL
   ) WITHOUT ROWID;
 
-  -- Every total that the app shows is a sum over this view.
+  -- A date's totals are the sums of its rows in this view.
   CREATE VIEW daily_contributions AS
     SELECT date, review_count, correct_count, new_card_count, study_ms, xp
     FROM synced_daily_summaries
@@ -125,6 +125,10 @@ const INITIAL_SCHEMA = `
     last_study_date TEXT
   );
   INSERT INTO streak_record VALUES (0, 0, NULL);
+
+  -- The sums over synced_daily_summaries, for the same reason.
+  CREATE TABLE synced_totals (xp INTEGER NOT NULL, review_count INTEGER NOT NULL);
+  INSERT INTO synced_totals VALUES (0, 0);
 
   CREATE TABLE sync_state (cursor TEXT, last_synced_at INTEGER);
   INSERT INTO sync_state DEFAULT VALUES;

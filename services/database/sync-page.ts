@@ -6,7 +6,7 @@ import { replaceDecks, type SyncedDeck } from './decks';
 import type { LocalDatabase } from './local-database';
 import { refreshReviewStates, type StoredReviewState } from './review-states';
 import type { SqliteConnection } from './sqlite-connection';
-import { refreshStreakRecord } from './totals';
+import { refreshStreakRecord, refreshSyncedTotals } from './totals';
 
 export type SyncedReviewState = StoredReviewState & { cardId: string };
 
@@ -91,7 +91,10 @@ export function applySyncPage(
     }
 
     if (await runBulk(DELETE_LOGS, acknowledgedLogs)) markChanged('totals');
-    if (await runBulk(UPSERT_DAILY_SUMMARIES, page.dailySummaries)) markChanged('totals');
+    if (await runBulk(UPSERT_DAILY_SUMMARIES, page.dailySummaries)) {
+      await refreshSyncedTotals(connection);
+      markChanged('totals');
+    }
     if (acknowledgedLogs.length + page.dailySummaries.length > 0)
       await refreshStreakRecord(connection);
     if (await runBulk(UPSERT_ACHIEVEMENTS, page.achievements)) markChanged('totals');

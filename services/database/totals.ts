@@ -49,10 +49,23 @@ export async function readDailySummary(
 
 export async function readLifetimeTotals(connection: SqliteConnection): Promise<LifetimeTotals> {
   const [totals] = await connection.getAllAsync<LifetimeTotals>(
-    'SELECT total(xp) AS totalXp, total(review_count) AS totalReviewCount FROM daily_contributions',
+    `SELECT sum(xp) AS totalXp, sum(review_count) AS totalReviewCount FROM (
+       SELECT xp, review_count FROM synced_totals
+       UNION ALL
+       SELECT xp, 1 FROM outbox WHERE status <> 'rejected'
+     )`,
     [],
   );
   return totals ?? { totalXp: 0, totalReviewCount: 0 };
+}
+
+/** Call it in every transaction that changes `synced_daily_summaries`. */
+export async function refreshSyncedTotals(connection: SqliteConnection): Promise<void> {
+  await connection.runAsync(
+    `UPDATE synced_totals SET (xp, review_count) =
+       (SELECT total(xp), total(review_count) FROM synced_daily_summaries)`,
+    [],
+  );
 }
 
 /** Call it in every transaction that can make a date start or stop qualifying. */

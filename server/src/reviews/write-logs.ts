@@ -19,7 +19,7 @@ export interface WriteResult {
   reviewCount: number;
   /** True when a date reached the number of reviews that counts for the streak. */
   hasNewQualifyingDate: boolean;
-  /** The count from before the batch; 0 when no log of the batch is of a mastered card. */
+  /** The count from before the batch; 0 when the batch cannot earn an achievement for mastery. */
   previousMasteredCount: number;
   unlockedCodes: AchievementCode[];
 }
@@ -95,8 +95,9 @@ const queryWriteLogs = defineNamedQuery<{ userId: string; logs: string }, WriteR
   )
   SELECT added.review_count AS "addedLogCount", added.xp AS "addedXp", account.xp,
     account.review_count AS "reviewCount",
-    CASE WHEN EXISTS (SELECT FROM batch WHERE state = 'mastered')
-      THEN ${buildMasteredCardCount(userId)} ELSE 0 END AS "previousMasteredCount",
+    CASE WHEN EXISTS (SELECT FROM batch WHERE state = 'mastered') AND NOT EXISTS (
+      SELECT FROM user_achievements WHERE user_id = ${userId} AND code = 'mastered_500'
+    ) THEN ${buildMasteredCardCount(userId)} ELSE 0 END AS "previousMasteredCount",
     EXISTS (
       SELECT FROM days
       WHERE previous_count < ${STREAK_REVIEW_COUNT} AND review_count >= ${STREAK_REVIEW_COUNT}
