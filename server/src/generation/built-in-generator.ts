@@ -10,17 +10,17 @@ import { createConceptKeyResolver } from './text/abbreviations';
 import type { GenerateCards, GeneratedCard, GenerationRequest } from './types';
 
 /** In speech, a sentence with a lower score is narration, and no card is better than its card. */
-const MIN_SPEECH_SCORE = -0.1;
+const MIN_SPEECH_SCORE = -0.3;
 
 function generateCards({ kind, text, attempt }: GenerationRequest): GeneratedCard[] {
-  // The retry accepts several cards from one sentence, and clozes that lack distractors.
+  // The retry accepts several cards from one sentence.
   const isRetry = attempt > 1;
   const material = analyzeDocument(parseDocument(text, kind), createConceptKeyResolver(text));
   const candidates = rankCandidates(findCandidates(material), material);
   const termPool = collectTermPool(candidates, material);
   const drafts = selectDrafts(
     candidates,
-    (candidate) => writeVariants(candidate, termPool, material, isRetry),
+    (candidate, allowsFallback) => writeVariants(candidate, termPool, material, allowsFallback),
     {
       textLength: text.length,
       minScore: material.isSpeech ? MIN_SPEECH_SCORE : -Infinity,

@@ -26,6 +26,12 @@ function ratePrecision(term: Term, phrase: Token[]): Definition['precision'] {
   return specificity >= DISTINCTIVE_SPECIFICITY[kind] ? 'distinctive' : 'loose';
 }
 
+/** A passing remark such as "a disease of the tropics" may fit other terms, so it needs options. */
+export function limitPrecision(fact: Definition): Definition {
+  const isIndefinite = /^an? /.test(fact.definition);
+  return isIndefinite && fact.precision === 'unique' ? { ...fact, precision: 'distinctive' } : fact;
+}
+
 export function createDefinition(
   term: Term,
   phrase: Token[],

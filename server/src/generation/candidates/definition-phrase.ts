@@ -17,12 +17,14 @@ const MIN_MARKED_SPECIFICITY = 0.75;
 /** Where a defining phrase ends and a comment on it begins. */
 const COMMENT_START = compilePattern(`
   ^ (?<phrase> ANY{2,}?)
-  ( — | : | ; | including (?= WORD{1,2} , WORD{1,2} ,) | and (remember | note) | , because | ,? (although | whereas) | ,? and (, #GERUND | #ADVERB? #BE | (it | they | he | she) FINITE | WORD{1,3} (refers | means) | here)
-  | (?<! (#RELATIVE | #SUBORDINATOR) ANY*) and #ARTICLE? MODIFIER* #NOUN #PRESENT
+  ( — | : | ; | so the | including (?= WORD{1,2} , WORD{1,2} ,) | and (remember | note) | , because | ,? (although | whereas) | ,? and (, #GERUND | #ADVERB? #BE | (it | they | he | she) FINITE | WORD{1,3} (refers | means) | here)
+  | (?<! (#RELATIVE | #SUBORDINATOR) ANY*) and (#ARTICLE | #POSSESSIVE)? MODIFIER* #NOUN #PRESENT
+  | (?<! (#RELATIVE | #SUBORDINATOR | #PAST | #GERUND) ANY*) and #PAST (to | #ARTICLE)
   | (?<! , WORD{1,3}) , and ((?! #RELATIVE | #SUBORDINATOR) ANY){1,10} (#BE | #AUXILIARY | #PRESENT | (?<= #NAME | #NUMBER | #PRONOUN) #PAST)
   | , (such as | like | including | which | but | so | as | while | where | with | for (example | instance)
-      | e.g. | i.e. | similar to | each | that is | #ADVERB (#PREPOSITION | #PAST | #GERUND) | #GERUND (?! , | and | or)
-      | and (#AUXILIARY | #PRONOUN | #DEMONSTRATIVE | so) | #BE | #AUXILIARY) )`);
+      | e.g. | i.e. | similar to | each | that is | (?<! #ADJECTIVE ,) #ADVERB (#PREPOSITION | #PAST | #GERUND)
+      | #GERUND (?! , | and | or)
+      | and (#AUXILIARY | #PRONOUN | #DEMONSTRATIVE | so | while) | #BE | #AUXILIARY) )`);
 
 const DASH_INSERTION = compilePattern(
   '^ (?<before> (WORD | ,)+) — (WORD | ,)+ — (?<after> WORD ANY*)',
@@ -30,7 +32,7 @@ const DASH_INSERTION = compilePattern(
 
 /** The phrase was cut after a function word, or inside a relative clause that has no verb yet. */
 const INCOMPLETE_END = compilePattern(`
-  (#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of | (who | that | which) #PAST) $
+  (#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of | (who | that | which) #PAST | (#ARTICLE | of | for | with) #ADJECTIVE | that #VERB) $
   | (?<= FINITE | in) (that | which) (#PAST | (?! FINITE) WORD){2,} (?<= HEAD) (?<! HEAD #PAST WORD*) $`);
 
 /** A noun phrase that runs into a main verb is a clause. */
@@ -45,12 +47,12 @@ const CONTACT_CLAUSE = compilePattern(
 
 /** "X is a consequence of Y" relates X to something without saying what X is. */
 const RELATIONAL_NOUNS = createWordSet(`
-  advantage aspect attempt basis beginning case cause challenge concern consequence constituent
-  example exception factor feature focus generalization goal issue key matter opposite problem
+  advantage aspect attempt basis beginning case cause challenge characteristic concern consequence constituent
+  example exception fact factor feature focus generalization goal issue key matter opposite problem
   part question reason restatement result reverse sign step violation subject success thing time topic`);
 
 const JUDGING_WORDS = createWordSet(`
-  also another characteristic critical less major many more no not one second significant third very vital`);
+  also another characteristic critical less major many more much no not one second several significant third very vital`);
 
 /** "the last part of ...", "the only gas that ..." */
 const UNIQUE_MEMBER = compilePattern(`
@@ -59,7 +61,9 @@ const UNIQUE_MEMBER = compilePattern(`
 /** After a comma, these sum up the whole clause: "He resigned, a move that ...". */
 const SUMMARIZING_NOUNS = createWordSet(`
   act action argument change claim continuation decision development effort event fact feat gesture
-  idea line move outcome policy position practice situation stance view`);
+  idea label line move name outcome phrase policy position practice situation stance term view word`);
+
+const PAST_OUTCOME = compilePattern('^ (a | an) COMPOUND that? #ADVERB? #PAST (?! by | in)');
 
 /** Removes an insertion between two dashes, and the comment that follows a phrase. */
 export function removeComment(tokens: Token[]): Token[] {
@@ -102,9 +106,14 @@ export function extractDefinition(
   return isUsable ? phrase : null;
 }
 
-export function isSummary(phrase: Token[]): boolean {
+/** Whether an apposition sums up the clause instead of explaining `term`. */
+export function isSummary(phrase: Token[], term: Term): boolean {
+  const head = phrase[findHeadIndex(phrase)]?.word ?? '';
+  const isPlainPhrase =
+    term.category === 'common' && term.text.includes(' ') && !term.text.endsWith(head);
   return (
-    SUMMARIZING_NOUNS.has(phrase[findHeadIndex(phrase)]?.word ?? '') && phrase[0]?.word !== 'the'
+    (SUMMARIZING_NOUNS.has(head) && phrase[0]?.word !== 'the') ||
+    (isPlainPhrase && hasMatch(PAST_OUTCOME, phrase))
   );
 }
 

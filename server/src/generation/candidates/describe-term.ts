@@ -20,7 +20,9 @@ const SHORT_ITEM_LIST = /^(?:[\w-]+(?: [\w-]+){0,2}, ){2,}[\w .-]{1,30}$/;
 const NOUN_PHRASE_START = compilePattern(
   '^ (#ARTICLE | PHRASE ,? (#RELATIVE | #PREPOSITION | #LINK | #PAST)) (?<! #GERUND ANY*)',
 );
-const VERB_AFTER_PHRASE = compilePattern('^ PHRASE OF_PHRASE* #ADVERB? (#PRESENT | #VERB) (?! ,)');
+const VERB_AFTER_PHRASE = compilePattern(
+  '^ PHRASE OF_PHRASE* (#ADVERB? (#PRESENT | #VERB) (?! ,) | , #RELATIVE WORD+ , FINITE)',
+);
 /** A second verb shows that the first word was a plural noun: "forces that attract". */
 const PREDICATE_START = compilePattern(
   '^ #ADVERB? (#PRESENT | #BE | #AUXILIARY) (?! of | vs. | #PUNCTUATION | #BE | #AUXILIARY | #VERB | that | which)',

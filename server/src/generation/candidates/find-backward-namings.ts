@@ -8,6 +8,7 @@ import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { joinPassages } from '../structure/split-sentences';
+import { containsPhrase } from '../text/contains-phrase';
 import { measureOverlap } from '../text/stems';
 import { formatSentence } from '../text/words';
 import { NAMED_TERM } from '../patterns/fragments';
@@ -18,12 +19,13 @@ import type { Candidate, Fact, Material } from './types';
 const MIN_SPECIFICITY = 2.5;
 const MAX_ANSWER_LENGTH = 280;
 
-const OTHER_DEFINITION = compilePattern('^ #ARTICLE? TERM #BE the');
+const OTHER_DEFINITION = compilePattern('^ #ARTICLE? TERM #BE the | ^ the WORD+ #BE that');
 
 const BACKWARD_NAMING = compilePattern(`
-  ^ ( (?<subject> (this | these) ((kind | type) of)? (#ADJECTIVE? HEAD)? | that) (?<verb> #BE) #ADVERB* (CALLED | what (we | #PLURAL) call)
-    | (?<noun> (this | these) PHRASE) , (which (#BE | became | came to be))? #ADVERB* CALLED
-    | (we | #PLURAL) #ADVERB? (call | refer to) (this | these | that | them) (things | PHRASE OF_PHRASE* (?= as | #ARTICLE))? as?)
+  ^ ( (?<subject> this ((kind | type) of)? (#ADJECTIVE? HEAD)? | that) (?<verb> #BE) #ADVERB* (CALLED | what (we | #PLURAL) call)
+    | (?<noun> this PHRASE) , (which (#BE | became | came to be))? #ADVERB* CALLED
+    | (we | #PLURAL) #ADVERB? (call | refer to) (this | that) (PHRASE OF_PHRASE* (?= as | #ARTICLE))? as?
+      (?! (?<= this) #NOUN HEAD{2}))
   ${NAMED_TERM} (?= $ | #PUNCTUATION | and FINITE | #SUBORDINATOR)`);
 
 /** Finds a term that names what the previous clause described: "This process is called osmosis." */
@@ -45,12 +47,13 @@ export function findBackwardNamings(clause: Clause, { text }: Material): Candida
   )
     return [];
 
-  const verb =
-    renderTokens(captures.verb ?? []) || (captures.noun?.[0]?.word === 'these' ? 'are' : 'is');
+  const verb = renderTokens(captures.verb ?? []) || 'is';
   const subject = renderTokens(captures.subject ?? captures.noun ?? []).replace(
     /^(?:that)?$/,
     'this',
   );
+  // "This movement" names the movement that the clause mentions, and not what the clause says.
+  if (subject !== 'this' && containsPhrase(description, subject.replace(/^this /, ''))) return [];
   const facts: Fact[] = [];
   if (isSelfContained(previous.tokens)) {
     facts.push({

@@ -2,6 +2,7 @@ import { isSelfContained } from '../grammar/context-dependence';
 import { compilePattern, matchFirst } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
+import { containsPhrase } from '../text/contains-phrase';
 import { measureOverlap } from '../text/stems';
 import { formatSentence } from '../text/words';
 import { isTermLike } from './terms';
@@ -28,6 +29,8 @@ export function findContrast(
     `${renderTokens(previous.tokens)}, whereas ${renderTokens(tokens)}`,
   );
   if (firstName === secondName || answer.length > MAX_ANSWER_LENGTH) return [];
+  // A concession picks up a noun of its first clause: "While ads annoy voters, voters watch them".
+  if (containsPhrase(renderTokens(previous.tokens), renderTokens(second.term))) return [];
   // Figures belong to a worked example.
   if ([...previous.tokens, ...tokens].some(({ text }) => /^\$?\d/.test(text))) return [];
   if (!isSelfContained([...previous.tokens, ...tokens])) return [];

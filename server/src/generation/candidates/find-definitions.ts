@@ -9,6 +9,7 @@ import { DESCRIPTION_PATTERNS } from '../patterns/description-patterns';
 import { NAMING_PATTERNS } from '../patterns/naming-patterns';
 import { RELATION_PATTERNS } from '../patterns/relation-patterns';
 
+import { isMisattached } from './attachment';
 import { createCloze } from './cloze';
 import { removeComment } from './definition-phrase';
 import { findSynonym } from './find-synonym';
@@ -19,15 +20,26 @@ import { readCapturedTerm } from './terms';
 import type { Candidate, Material } from './types';
 
 const MIN_SPECIFICITY = 2;
+/** "Players earn a bonus called a ..." could end in many names. */
+const MIN_NAMING_SPECIFICITY = 3.25;
+const MAX_DESCRIPTION_TOKEN_COUNT = 30;
 /** "When one firm buys another, it is called ...": a condition needs few words. */
 const MIN_CONDITION_SPECIFICITY = 1;
 
 const NAMING_VERB = /^(?:call|called|known|referred|termed)$/;
+const SINGULAR_VERB = compilePattern('^ #ADVERB? (#PRESENT | is)');
+const PLURAL_VERB = compilePattern('^ #ADVERB? (#VERB | are)');
 const OBJECT_PRONOUN = compilePattern('(it | them) ($ | #PREPOSITION | #PUNCTUATION)');
 
 const readDescription: ReadMatch = ({ captures, term }) => {
   const { article = [], term: subject = [], description, predicate = [] } = captures;
-  const content = removeComment(description ?? predicate);
+  // The second half of a description often holds the point of it.
+  const content =
+    description && description.length <= MAX_DESCRIPTION_TOKEN_COUNT
+      ? description
+      : removeComment(description ?? predicate);
+  // After "rods, cones and nerve, which detect ...", the verb shows that the subject is the list.
+  if (hasMatch(term.isPlural ? SINGULAR_VERB : PLURAL_VERB, predicate)) return null;
   // The term is the antecedent of a possessive, but not of an object: "refused to support it".
   const antecedent = description || hasMatch(OBJECT_PRONOUN, content) ? [] : subject;
   if (
@@ -52,7 +64,7 @@ const readNaming: ReadMatch = ({ pattern, captures, term, clause }) => {
   const minSpecificity =
     content[0]?.tag === 'SUBORDINATOR' || pattern.construction === 'equated'
       ? MIN_CONDITION_SPECIFICITY
-      : MIN_SPECIFICITY;
+      : MIN_NAMING_SPECIFICITY;
   if (!cloze || measureSpecificity(content) < minSpecificity) return null;
   const isUnambiguous = pattern.construction === 'named';
   return { fact: { kind: 'cloze', term, ...cloze, isUnambiguous }, content };
@@ -85,7 +97,7 @@ export function findDefinitions(clause: Clause, material: Material): Candidate[]
       if (!term) return [];
       const match = { pattern, captures, term, clause };
       const reading = readMatch(match);
-      if (!reading) return [];
+      if (!reading || isMisattached(match, reading, material)) return [];
       const candidate = {
         concept: term.text,
         fact: reading.fact,

@@ -12,10 +12,12 @@ import { isBold, isMinorName } from './terms';
 import type { Candidate, Material, Term } from './types';
 
 const STATEMENT_CONFIDENCE = 0.48;
-const CLOZE_CONFIDENCE = 0.2;
+/** With the highest importance, a plain mention still only fills a small deck. */
+const CLOZE_CONFIDENCE = 0.03;
+const CIRCUMSTANCE_PENALTY = 0.35;
 const CHARACTERIZATION_BONUS = 0.2;
 const MAX_MINOR_MENTION_COUNT = 2;
-const NAME_CONFIDENCE = 0.45;
+const NAME_CONFIDENCE = 0.35;
 const MIN_NAME_CONTEXT_LENGTH = 10;
 const BOLD_CONFIDENCE = 0.7;
 
@@ -28,17 +30,24 @@ const SPOKEN_ASSERTION = compilePattern(`
   ^ (if | when)? PHRASE OF_PHRASE? #ADVERB? FINITE ((?! you | your | we | like | stuff | thing | things) ANY)+
   (?<= HEAD | #ADJECTIVE | #NUMBER | #PAST) $`);
 const NATIONALITY = /(?:ans|ese|ish)$/;
-const PRACTITIONERS = /(?:ists|ians|researchers|scholars)$/;
+const PRACTITIONERS = /(?:ists|ians|researchers|scholars|students)$/;
 
 /** A later verb shows that the first was a noun: "sodium channels in the axon open". */
 const PREDICATE_START = compilePattern(
-  '^ #ADVERB? FINITE (?! OF_PHRASE+ (#BE | #VERB | #PRESENT | #ADJECTIVE ,))',
+  '^ #ADVERB? FINITE (?! OF_PHRASE+ (#BE | #AUXILIARY | #VERB | #PRESENT | #ADJECTIVE ,))',
 );
 
 /** A negated, hedged or additive claim holds for many subjects. */
 const WEAK_CLAIM = compilePattern(`
   not | no | never | cannot | may | might | would | could | should | also | too | some | sometimes
-  | ^ (can | thus | became) | had (#PAST | had | been) | (has | have) #PAST to #NUMBER | example | examples | likewise | far more | several | another | then | still | now | we | you | our | your | us | (#BE | be) #ADVERB? #ADJECTIVE $`);
+  | ^ (can | thus | became) | had (#PAST | had | been) | (has | have) #PAST to #NUMBER | example | examples | likewise | far more | a (lot | number) of | many | later
+  | #NUMBER (types | kinds) of PHRASE $ | several | another | then | still | now | we | you | our | your | us | (#BE | be) #ADVERB? #ADJECTIVE $`);
+
+/** A state or a passive says what holds in the passage's setting, rather than what the term does. */
+const STATE = compilePattern('^ #ADVERB? (#BE | #AUXILIARY)');
+
+/** "What is a metal?" would ask for a definition, and "What is heated and, ...?" is cut short. */
+const UNASKABLE_PREDICATE = compilePattern('^ #BE #ADVERB? (a | an | one) | #CONJUNCTION ,');
 
 /** Rates how surely the words around a term single it out, from about -0.5 to 0.1. */
 function rateContext(tokens: Token[]): number {
@@ -57,7 +66,7 @@ function isListed({ tokens, start }: Mention, clauseTokens: Token[]): boolean {
   return (
     [previous, next].some((token) => hasTag(token, 'CONJUNCTION')) ||
     /^(?:as|like|including)$/.test(previous?.word ?? '') ||
-    previous?.tag === 'NUMBER' ||
+    hasTag(previous, 'NUMBER', 'GENITIVE') ||
     (previous?.word === ',' && next?.word === ',')
   );
 }
@@ -99,6 +108,8 @@ function createStatement(
       : null;
   const isPassingMention =
     term.article === 'the' && term.category === 'common' && countMentions(term, material) === 1;
+  const isCircumstantial =
+    !characterization && (isNarrative(predicate) || hasMatch(STATE, predicate));
   const verb = predicate.find(({ tag }) => tag !== 'ADVERB');
   const isPlural = term.isPlural || verb?.tag === 'VERB' || verb?.word === 'are';
   return {
@@ -110,7 +121,8 @@ function createStatement(
     },
     confidence:
       STATEMENT_CONFIDENCE +
-      rateContext(predicate) +
+      rateContext(predicate) -
+      (isCircumstantial ? CIRCUMSTANCE_PENALTY : 0) +
       (characterization && !isPassingMention ? CHARACTERIZATION_BONUS : 0),
     rule: 'statement',
   };
@@ -130,6 +142,7 @@ function createMentionCandidate(
   const end = start + tokens.length;
   const predicate = removeComment(shortClause.slice(end));
   const isSubject = start === (term.article ? 1 : 0) && hasMatch(PREDICATE_START, predicate);
+  if (isSubject && hasMatch(UNASKABLE_PREDICATE, predicate)) return null;
   const { fact, confidence, rule } = isSubject
     ? createStatement(term, shortClause.slice(0, end), predicate, material)
     : {
@@ -140,7 +153,7 @@ function createMentionCandidate(
         rule: 'mention',
       };
   const penalty =
-    (isActor(mention, shortClause) ? 0.2 : 0) + (isListed(mention, clause.tokens) ? 0.25 : 0);
+    (isActor(mention, shortClause) ? 0.35 : 0) + (isListed(mention, clause.tokens) ? 0.25 : 0);
   return {
     concept: term.text,
     fact,
@@ -152,7 +165,9 @@ function createMentionCandidate(
 
 /** Finds what a clause says about each of its terms, where no pattern shows a definition. */
 export function findStatements(clause: Clause, material: Material): Candidate[] {
-  const { tokens } = clause;
+  const { tokens, sentence } = clause;
+  // The point of the sentence follows it.
+  if (sentence.text.endsWith(':')) return [];
   if (
     material.isSpeech &&
     (tokens.length > MAX_SPOKEN_WORD_COUNT || !hasMatch(SPOKEN_ASSERTION, tokens))

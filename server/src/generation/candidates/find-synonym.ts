@@ -1,6 +1,7 @@
 import type { Captures } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
+import { getWordRarity } from '../text/word-rarity';
 import { createTerm, isTermLike } from './terms';
 import type { Candidate, Fact, Term } from './types';
 
@@ -20,7 +21,9 @@ export function findSynonym(
 ): Candidate[] {
   if (!alias || !isTermLike(alias)) return [];
   const synonym = createTerm(alias, '');
-  if (synonym.category === 'abbreviation') return [];
+  // In "the synapse, or gap", an everyday word explains the term without being a name for it.
+  const isEveryday = alias.length === 1 && getWordRarity(synonym.text.toLowerCase()) === 0;
+  if (synonym.category === 'abbreviation' || isEveryday) return [];
   const fact = createSynonymFact(synonym, renderTokens([...article, ...term]));
   return [{ concept: synonym.text, fact, confidence: 0.8, passage, rule: 'synonym' }];
 }

@@ -8,6 +8,7 @@ import type { Candidate, Material } from './types';
 const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
 const ANSWER_LABEL = /^(?:A|Answer)\s?\d*:\s*/i;
 const QUESTION_END = /[?？]$/;
+const COPULA = /\b(?:is|are|was|were|means?|refers?)\b/i;
 const MAX_ANSWER_LENGTH = 320;
 
 const MAX_CONCEPT_LENGTH = 100;
@@ -60,6 +61,21 @@ function composeAnswer(blocks: Block[]): { answer: string; lastBlock: Block | un
   return { answer, lastBlock };
 }
 
+/** In a book, the text under a question leads up to the answer instead of starting with it. */
+function isEssay(prompt: string, answer: string, lastBlock: Block, material: Material): boolean {
+  if (lastBlock.kind !== 'paragraph') return false;
+  const nextBlock = material.blocks[material.blocks.indexOf(lastBlock) + 1];
+  const isContinued =
+    !answer.includes(lastBlock.text) ||
+    (nextBlock?.kind === 'paragraph' && !QUESTION_END.test(nextBlock.text));
+  const opening = lastBlock.sentences[0]?.text ?? '';
+  const isDirectAnswer =
+    measureOverlap(prompt, opening) === 1 &&
+    (!COPULA.test(prompt) || COPULA.test(opening)) &&
+    !(material.isEnglish && hasOutsideReference(material.tokenize(opening)));
+  return isContinued && !isDirectAnswer;
+}
+
 export function isQuestionOrAnswerLine({ text }: Block): boolean {
   return QUESTION_LABEL.test(text) || ANSWER_LABEL.test(text);
 }
@@ -83,17 +99,12 @@ export function findWrittenQuestion(
   if (!isLabelled && hasOutsideReference(tokens)) return [];
   const mentions = findMentions(tokens);
   const subject = mentions.length === 1 && tokens.length <= 5 ? mentions[0]?.term.text : undefined;
-  // In a book, the text under a question leads up to the answer instead of starting with it.
-  const isEssay =
-    block.kind === 'heading' &&
-    lastBlock.kind === 'paragraph' &&
-    !answer.includes(lastBlock.text) &&
-    measureOverlap(prompt, answer) < 1;
+  if (!isLabelled && isEssay(prompt, answer, lastBlock, material)) return [];
   return [
     {
       concept: subject ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),
       fact: { kind: 'open-question', prompt, answer: answer.trim().replace(ANSWER_LABEL, '') },
-      confidence: isEssay ? 0.1 : 1.3,
+      confidence: 1.3,
       passage: joinPassages(material.text, block, lastBlock),
       rule: 'written question',
     },

@@ -1,10 +1,11 @@
 import { isIllustration } from '../grammar/context-dependence';
+import { isAbstractNoun } from '../grammar/general-vocabulary';
 import { type Captures, compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
 import { isContentWord, isNarrative, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
-import { measureOverlap } from '../text/stems';
+import { containsPhrase } from '../text/contains-phrase';
 import { getWordRarity } from '../text/word-rarity';
-import { createDefinition } from './create-definition';
+import { createDefinition, limitPrecision } from './create-definition';
 import { agreesInNumber, extractDefinition, isComment, isSummary } from './definition-phrase';
 import { createSynonymFact } from './find-synonym';
 import type { ReadMatch, TermMatch } from './term-match';
@@ -16,9 +17,17 @@ const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
 const EMPTY_DEFINITION = compilePattern(
   '^ the ((#NOUN | #PLURAL) $ | #ADJECTIVE (name | term) for)',
 );
+const TERM_FOR = compilePattern(
+  '^ #ARTICLE (term | name | word) (used? for | given to | referring to) (?<meaning> ANY+)',
+);
 const SHORT_CLASS = compilePattern('^ #ARTICLE MODIFIER? HEAD $');
 const FINAL_CONDITION = compilePattern('at (?<determiner> that) #NOUN $');
+const ORDINAL = /^(?:first|second|third|fourth)$/;
 const FULL_NAME = compilePattern('^ the #NAME{2,} $');
+/** A main verb in the present tense: the comma before the phrase ended an introduction. */
+const PRESENT_CLAUSE = compilePattern(
+  '^ ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | HEAD #ARTICLE) ANY)+ (?<= HEAD) #PRESENT',
+);
 const TERM_ONLY = compilePattern('^ #ARTICLE? TERM $');
 
 /** In a definition, "the speed at that moment" means the speed at a given moment. */
@@ -32,7 +41,7 @@ function generalizeCondition(definition: Token[]): Token[] {
 /** Joins the parts of a definition, and turns "this flow of ..." into "the flow of ...". */
 function joinDefinition({ definition = [], continuation = [] }: Captures): Token[] {
   const tokens = [
-    ...generalizeCondition(definition),
+    ...generalizeCondition(matchFirst(TERM_FOR, definition)?.meaning ?? definition),
     ...continuation.map((token, index) =>
       token.word === 'which' && index === 0 ? { ...token, text: 'that' } : token,
     ),
@@ -48,6 +57,7 @@ function isBackReference({ term = [], article, qualifier, verb = [] }: Captures)
   const isEveryday = term.every(({ word, tag }) => tag !== 'NAME' && getWordRarity(word) === 0);
   if (isEveryday && isNarrative(verb)) return true;
   if (article?.[0]?.word !== 'the') return false;
+  if (ORDINAL.test(term[0]?.text ?? '') && term.some(isAbstractNoun)) return true;
   return term.length === 1 ? isEveryday && !qualifier : /^[a-z]+ed$/.test(term[0]?.text ?? '');
 }
 
@@ -55,9 +65,9 @@ function isBackReference({ term = [], article, qualifier, verb = [] }: Captures)
 function isDoubtful({ pattern, captures, term, clause }: TermMatch, phrase: Token[]): boolean {
   const isApposed = pattern.construction === 'apposed';
   // "a prize for a race, or a fine for a race" lists alternatives.
-  const repeatsTerm = isApposed && measureOverlap(term.text, renderTokens(phrase)) === 1;
+  const repeatsTerm = isApposed && containsPhrase(renderTokens(phrase), term.text);
   // "Beavers were extinct in Europe", "The atom is linear": an adjective, tagged as a noun.
-  const lacksArticle = phrase[0]?.tag !== 'ARTICLE' && !isApposed;
+  const lacksArticle = phrase[0]?.tag !== 'ARTICLE' && phrase[0]?.word !== 'any' && !isApposed;
   const isAdjectival =
     lacksArticle && !term.isPlural && Boolean(term.article) && phrase[0]?.tag !== 'PRONOUN';
   return (
@@ -67,7 +77,10 @@ function isDoubtful({ pattern, captures, term, clause }: TermMatch, phrase: Toke
     repeatsTerm ||
     phrase.every((token) => token.tag === 'NAME' || !isContentWord(token)) ||
     isAdjectival ||
-    (isApposed && isSummary(phrase)) ||
+    (isApposed && hasMatch(PRESENT_CLAUSE, phrase)) ||
+    // A comma after a place usually ends a phrase that gives the setting.
+    (isApposed && term.category === 'place') ||
+    (isApposed && term.category === 'person' && phrase[0]?.word !== 'the') ||
     ((isApposed || (lacksArticle && term.isPlural)) && !agreesInNumber(phrase, term)) ||
     // "Iron is a metal" gives a class, and "the aim is the summit" another name.
     (hasMatch(SHORT_CLASS, phrase) && !isApposed) ||
@@ -81,6 +94,7 @@ export const readDefinition: ReadMatch = (match) => {
   const isExplicit = isMarked || pattern.construction === 'named';
   const content = extractDefinition(joinDefinition(captures), { isMarked });
   if (!content || hasMatch(EMPTY_DEFINITION, content)) return null;
+  if (pattern.construction === 'apposed' && isSummary(content, term)) return null;
   const isOtherName =
     pattern.name === 'noun called'
       ? hasMatch(FULL_NAME, content)
@@ -104,5 +118,6 @@ export const readDefinition: ReadMatch = (match) => {
   const article = isPlural && /^an?$/.test(content[0]?.word ?? '') ? null : term.article;
   const fact = createDefinition({ ...term, isPlural, article }, content, { qualifier, isPast });
   // "a gas called argon" names the term without saying much about it.
-  return pattern.name === 'noun called' && fact.precision === 'loose' ? null : { fact, content };
+  if (pattern.name === 'noun called' && fact.precision === 'loose') return null;
+  return { fact: pattern.construction === 'apposed' ? limitPrecision(fact) : fact, content };
 };

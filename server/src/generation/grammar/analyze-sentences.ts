@@ -18,6 +18,8 @@ const MAX_TOKEN_COUNT = 80;
 /** Tagging takes most of the time, so a long source is tagged in part. */
 const MAX_SENTENCE_COUNT = 1_000;
 const MAX_BOLD_TERM_WORD_COUNT = 3;
+/** How many earlier clauses of the paragraph are searched for a second possible antecedent. */
+const RIVAL_CLAUSE_COUNT = 4;
 const DEFINITION_CUE =
   /\b(?:called|known as|defined|refers? to|termed|(?:is|are) (?:an?|the))\b|: /;
 
@@ -82,7 +84,13 @@ function repairSentence(tokens: Token[], usage: WordUsage, boldTerms: string[] =
   return tokens;
 }
 
-/** Tags English sentences and splits them into clauses. */
+function listRecentTokens(clause: Clause | null, clauseCount: number): Token[] {
+  return clause && clauseCount > 0
+    ? [...listRecentTokens(clause.previous, clauseCount - 1), ...clause.tokens]
+    : [];
+}
+
+/** Creates a clause whose references to the previous clause are resolved, where that is safe. */
 function createClause(
   clauseTokens: ClauseTokens,
   sentence: Sentence,
@@ -92,7 +100,8 @@ function createClause(
   const clause = { ...clauseTokens, sentence, passage: sentence, previous };
   const tokens =
     previous &&
-    (resolvePronoun(clause.tokens, previous.tokens) ?? resolveNoun(clause.tokens, previous.tokens));
+    (resolvePronoun(clause.tokens, previous.tokens) ??
+      resolveNoun(clause.tokens, previous.tokens, listRecentTokens(previous, RIVAL_CLAUSE_COUNT)));
   return tokens
     ? { ...clause, tokens, passage: joinPassages(text, previous.passage, sentence) }
     : clause;

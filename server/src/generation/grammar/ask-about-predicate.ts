@@ -1,3 +1,4 @@
+import { getWordRarity } from '../text/word-rarity';
 import { invertClause } from './invert-clause';
 import { compilePattern, hasMatch, matchFirst } from './token-pattern';
 import { renderTokens } from './tokens';
@@ -10,7 +11,8 @@ const OBJECT_VERB = compilePattern(`
     | controls | control | secretes | secrete | protects | protect | (consists | consist) of
     | #BE (responsible for | (composed | made up?) of | used for | based on
       | (characterized | determined | driven | motivated | controlled | produced) by))
-  (?<object> (?! that | #POSSESSIVE | #PREPOSITION | #CONJUNCTION) (?! WORD* and (#VERB | #PRESENT)) ANY{2,})`);
+  (?<object> (?! that | #POSSESSIVE | #PREPOSITION | #CONJUNCTION | #QUANTIFIER | #PRONOUN | the HEAD $)
+    (?! WORD* and (#VERB | #PRESENT)) ANY{2,})`);
 
 /** Verbs that introduce the purpose of the subject. */
 const FUNCTION_VERB = compilePattern(`
@@ -25,7 +27,8 @@ const PROVISION_VERB = compilePattern(`
 
 const ACTION_VERB = compilePattern(`
   ^ #ADVERB? (?! becomes | become | happens | occurs | occur | remains | remain | seems | seem | includes
-    | include | means | depends | depend | lasts | needs | need | tend | tends | comes | come | takes | take)
+    | include | means | depends | depend | lasts | needs | need | requires | require | call
+    | tend | tends | comes | come | takes | take)
   (?<verb> #PRESENT | #VERB) (?! #PREPOSITION (?<! as) | #ADJECTIVE $) ANY{2}`);
 
 interface ReverseQuestion {
@@ -35,6 +38,8 @@ interface ReverseQuestion {
 
 /** Asks for the whole of a predicate that is an action: "What does the heart do?" */
 export function askAboutAction(subject: Token[], predicate: Token[]): ReverseQuestion | null {
+  // "What do the media do?" has many answers, whereas a technical term has few functions.
+  if (!subject.some(({ word, tag }) => tag !== 'NAME' && getWordRarity(word) > 1)) return null;
   const verb = matchFirst(ACTION_VERB, predicate)?.verb?.[0];
   if (!verb || (verb.tag === 'PRESENT' && subject.at(-1)?.tag === 'PLURAL')) return null;
   const [auxiliary, pronoun] = verb.tag === 'PRESENT' ? ['does', 'it'] : ['do', 'they'];
@@ -53,6 +58,7 @@ export function askAboutPredicate(subject: Token[], predicate: Token[]): Reverse
   if (
     subject[0]?.word === 'the' &&
     subject.length > 2 &&
+    /^\p{Lu}.*[^s]$|^\d/u.test(subject.at(-1)?.text ?? '') &&
     subject[1]?.tag === 'NAME' &&
     hasMatch(PROVISION_VERB, predicate)
   ) {

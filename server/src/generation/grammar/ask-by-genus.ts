@@ -6,8 +6,8 @@ import type { Token } from './types';
 /** A definition names a class, the genus, and then what sets the term apart within it. */
 const GENUS_AND_DIFFERENTIA = compilePattern(`
   ^ #ARTICLE? (?<genus> ((type | kind | form | branch) of)? COMPOUND)
-  ( (?<relative> that | which | who) (?<predicate> #ADVERB? FINITE (?! PHRASE FINITE | ANY* , or #ARTICLE | (?<= #BE) ANY* HEAD that) ANY+)
-  | (?<participle> #PAST (#PREPOSITION | when) ANY+) )`);
+  ( (?<relative> that | which | who) (?<predicate> #ADVERB? FINITE (?! PHRASE FINITE | ANY* , or (#ARTICLE | one) | (?<= #BE) ANY* HEAD that) ANY+)
+  | (?<participle> #PAST (#PREPOSITION | when) (?! ANY* (#NUMBER | #NAME) that) ANY+) )`);
 
 const DATED_PARTICIPLE = compilePattern(
   '^ #PAST (by #NAME | (in | after | during) (#NUMBER | the? #NAME))',

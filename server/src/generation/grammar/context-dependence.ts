@@ -13,7 +13,8 @@ const OUTSIDE_REFERENCE = compilePattern(`
   | (figure | table | chapter | section | example | slide | page | equation) #NUMBER
   | the (former | latter | following | above | figure | diagram | graph | table | picture)
   | (above | below | earlier | previously | again) ($ | #PUNCTUATION)
-  | ^ there #BE another | ^ (another | other | others | both | each of | similar | one #ADJECTIVE? #NOUN | the (other | same | two | second | third | remaining | residual | resulting))`);
+  | ^ there #BE another | ^ (another | other | others | both | each of | similar | a related | one of the #ADJECTIVE #BE
+    | one #ADJECTIVE? #NOUN | the (other | same | two | (second | third) (?! HEAD of the) | remaining | residual | resulting))`);
 
 /** A supposition, an illustration or a question, which asserts no general fact. */
 const NON_ASSERTION = compilePattern(`
@@ -30,7 +31,11 @@ const PRONOUN = compilePattern(`
 const BARE_DEFINITE = compilePattern(`
   the (?<noun> #NOUN | #PLURAL) (?! HEAD | #LINK | #RELATIVE | of | between | to | for | #GERUND)`);
 
+/** The noun of an opening phrase is not the antecedent of the subject: "In a vein, it may ...". */
+const PRONOUN_AFTER_OPENING = compilePattern('^ #PREPOSITION PHRASE , (it | they) (?! #BE)');
+
 export function hasUnresolvedPronoun(tokens: Token[]): boolean {
+  if (hasMatch(PRONOUN_AFTER_OPENING, tokens)) return true;
   return matchAll(PRONOUN, tokens).some((captures) => {
     const pronoun = captures.pronoun?.[0];
     const precedingTokens = tokens.slice(
@@ -44,7 +49,7 @@ export function hasUnresolvedPronoun(tokens: Token[]): boolean {
     return !precedingTokens.some((token) =>
       isPlural
         ? token.tag === 'PLURAL' ||
-          token.word === 'someone' ||
+          /^(?:someone|(?:person|individual)(?:['’]s)?)$/.test(token.word) ||
           (isNoun(token) && token.word.endsWith('s'))
         : isNoun(token) && !isAbstractNoun(token),
     );

@@ -1,4 +1,5 @@
-import { compilePattern, matchAll } from './token-pattern';
+import { type Captures, compilePattern, matchAll } from './token-pattern';
+import { renderTokens } from './tokens';
 import type { Token } from './types';
 
 const BARE_REFERENCE = compilePattern(`
@@ -14,21 +15,28 @@ function getHeadWord(term: Token[]): string | undefined {
   return (linkIndex > 0 ? term[linkIndex - 1] : term.at(-1))?.word;
 }
 
+function findTerms(tokens: Token[], head: Token): Captures[] {
+  return matchAll(LONG_TERM, tokens).filter(({ term = [] }) => getHeadWord(term) === head.word);
+}
+
 /**
  * Replaces "the act" with "the Stamp Act", or "these receptors" with "NMDA receptors", when the
- * previous clause has one such name for the noun.
+ * previous clause has such a name for the noun and `recentTokens` have no other.
  */
-export function resolveNoun(tokens: Token[], previousTokens: Token[]): Token[] | null {
+export function resolveNoun(
+  tokens: Token[],
+  previousTokens: Token[],
+  recentTokens: Token[],
+): Token[] | null {
   for (const { reference: [determiner, noun] = [] } of matchAll(BARE_REFERENCE, tokens)) {
     if (!determiner || !noun || tokens.some((token) => token !== noun && token.word === noun.word))
       continue;
-    const [antecedent, ...rivals] = matchAll(LONG_TERM, previousTokens).filter(
-      ({ term = [] }) => getHeadWord(term) === noun.word,
-    );
-    const { article = [], term = [] } = antecedent ?? {};
+    const { article = [], term = [] } = findTerms(previousTokens, noun)[0] ?? {};
     const isName = term.some(({ tag, word }) => tag === 'NAME' && word === noun.word);
     const isTechnical = determiner.word === 'these' && term[0]?.tag === 'NAME';
-    if (rivals.length > 0 || !(isName || isTechnical)) continue;
+    if (!isName && !isTechnical) continue;
+    const names = findTerms(recentTokens, noun).map((match) => renderTokens(match.term ?? []));
+    if (new Set(names).size > 1) continue;
     const phrase = [...article, ...term].map((token) => ({ ...token, prefix: ' ', suffix: '' }));
     return tokens.toSpliced(tokens.indexOf(determiner), 2, ...phrase);
   }

@@ -1,4 +1,4 @@
-import { compilePattern, matchAll, matchFirst } from './token-pattern';
+import { compilePattern, hasMatch, matchAll, matchFirst } from './token-pattern';
 import { isFiniteVerb } from './tokens';
 import type { Token } from './types';
 
@@ -47,7 +47,7 @@ const INTRODUCTION = compilePattern(`
     | in order to do (that | this) ,?
     | in (fact | response | general | short | addition | contrast | comparison | other words | turn | summary | essence) ,
     | (as a (result | consequence) | by contrast | on the other hand | of course | that is) ,
-    | (in contrast to | unlike | like) PHRASE ,
+    | (in contrast to | unlike | like) PHRASE , | #ADVERB CALLED WORD{1,6} ,
     | (to sum up | taken together | (simply | more) #ADVERB? put?) ,
     | (note | recall | remember | notice | (i | we) (think | know | say)) that | what (that | this) means is that?
     )+
@@ -55,7 +55,10 @@ const INTRODUCTION = compilePattern(`
 
 const INTERJECTION = compilePattern(`
   (?<interjection> , (however | therefore | then | though | in (contrast | turn | fact) | by contrast
-    | on the other hand | of course | according to WORD+) , | (?<= who | which) , like PHRASE ,)`);
+    | on the other hand | of course | according to WORD+) , | (?<= who | which | ^ WORD{1,3}) , like PHRASE ,)`);
+
+const NOUN_PHRASE_ITEM = compilePattern('^ #ARTICLE ((?! FINITE) WORD)+ ($ | #RELATIVE)');
+const MAX_SHORT_ITEM_LENGTH = 3;
 
 export interface ClauseTokens {
   tokens: Token[];
@@ -69,6 +72,15 @@ function moveLeadingContrast(tokens: Token[]): Token[] {
   return match
     ? [match.first, match.comma, match.conjunction, match.second].flatMap((part) => part ?? [])
     : tokens;
+}
+
+/** Whether the "and" between `clause` and `next` continues a list: "the cost, the risk, and the". */
+function endsInListItem(clause: Token[], next: Token | undefined): boolean {
+  const commaIndex = clause.findLastIndex(({ word }) => word === ',');
+  if (commaIndex < 0) return false;
+  const item = clause.slice(commaIndex + 1);
+  const isParallel = item[0]?.word === next?.word && hasMatch(NOUN_PHRASE_ITEM, item);
+  return item.length <= MAX_SHORT_ITEM_LENGTH || isParallel;
 }
 
 /** Splits a sentence into independent clauses, and removes the words that link them to others. */
@@ -85,7 +97,7 @@ export function splitClauses(sentence: Token[], isSpeech: boolean): ClauseTokens
     const end = tokens.findIndex((token) => token === (boundary[0] ?? next[0]));
     const clause = tokens.slice(start, end);
     const conjunction = boundary.at(-1)?.word ?? '';
-    const isListItem = conjunction === 'and' && clause.slice(-4).some(({ word }) => word === ',');
+    const isListItem = conjunction === 'and' && endsInListItem(clause, next[0]);
     const isCertain = isSpeech || boundary[0]?.word === ';';
     if (!isCertain && (isListItem || !clause.some(isFiniteVerb))) continue;
     clauses.push({ tokens: clause, isContrast });

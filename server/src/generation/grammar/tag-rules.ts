@@ -198,6 +198,12 @@ const VERB_RULES: TagRule[] = [
     tag: 'verb',
   },
   {
+    example: 'Some [offer] material incentives, which attract members.',
+    source: `^ (some | many | others) (?= #NOUN) ${DOUBTFUL_NOUN} (?= WORD) (?! WORD* FINITE)`,
+    conditions: [mayBeVerb],
+    tag: 'verb',
+  },
+  {
     example: 'Myelin [speeds] signals.',
     source: `^ (?! ANY* FINITE) ANY+? ${AGREEING} ${DOUBTFUL_NOUN} (?= ANY)`,
     conditions: [mayBeVerb],

@@ -2,11 +2,15 @@ import {
   COMMENTED_TERM,
   MODIFIED_PHRASE,
   NAMED_TERM,
+  NOT_LISTED,
   PHRASE_REST,
   SUBJECT,
   TERM,
 } from './fragments';
 import type { TermPattern } from './types';
+
+/** In "a protein in the blood called albumin", the name may belong to either noun. */
+const UNATTACHED = '(?<! HEAD #PREPOSITION | #LINK | at | in | on | MODIFIER | DETERMINER)';
 
 /** Each captures a `term` and its `definition`, which is a noun phrase. */
 export const DEFINITION_PATTERNS: TermPattern[] = [
@@ -21,8 +25,9 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'refers to',
     example: 'The term albedo refers to the share of sunlight that a surface reflects.',
-    source: `${SUBJECT} #ADVERB? ((refers | refer) to (?! ANY+ as #ARTICLE? TERM $) | means (?! that | PHRASE FINITE) | denotes
-      | is (#ARTICLE #ADJECTIVE? | another) (term | name | word)
+    source: `${SUBJECT} #ADVERB? (refers to (?! ANY+ as #ARTICLE? TERM $) | refer to (?! ANY+ (?<! such) as)
+      | means (?! that | PHRASE FINITE) | denotes
+      | is (#ARTICLE #ADJECTIVE? | another) (term | name | word | label)
         (for | given to | that refers to | used to describe))
       (?<definition> ANY+)`,
     construction: 'announced',
@@ -37,11 +42,29 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
     confidence: 1.15,
   },
   {
+    name: 'define as',
+    example: 'Ecologists define a niche as the role that a species plays in its habitat.',
+    source: `(?<! #SUBORDINATOR ANY*) (define | defines | defined) (the term)? ${TERM} as
+      (?<definition> (#ARTICLE | PHRASE) ANY+)`,
+    construction: 'announced',
+    confidence: 1.05,
+  },
+  {
+    name: 'they mean',
+    example: 'When sailors talk about draft, they mean the depth of a hull below the waterline.',
+    source: `^ (by | when (we | #PLURAL) (talk about | speak of | refer to)) ${TERM} ,? (we | they | #PLURAL) mean
+      (?<definition> #ARTICLE ANY+)`,
+    construction: 'announced',
+    confidence: 1.05,
+  },
+  {
     name: 'is called',
     example: 'The point on which a lever turns is called the fulcrum.',
-    source: `^ (?! #SUBORDINATOR | #PREPOSITION | where | that) (?<definition> (WORD | ,){3,}?)
+    source: `^ (?! #SUBORDINATOR | #PREPOSITION | where | that | those who #PAST)
+      (?<definition> (WORD | ,){3,}?)
       (?<! #RELATIVE | and | ,) ((?<verb> #BE) | became | came to be | can be) #ADVERB*
-      (CALLED | what we call) ${NAMED_TERM} (?! HEAD | FINITE | (and | ,) (#ARTICLE | #ADJECTIVE | HEAD))`,
+      (CALLED | what we call | (described | defined) as (?= TERM $)) ${NAMED_TERM}
+      (?! HEAD | FINITE | that | (and | ,) (#ARTICLE | #ADJECTIVE | HEAD))`,
     construction: 'named',
     confidence: 1.1,
   },
@@ -58,16 +81,16 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'noun called, with a relative clause',
     example: 'These roots form swellings called nodules that house nitrogen-fixing bacteria.',
-    source: `(?<definition> PHRASE (of PHRASE)?) ,? CALLED ${NAMED_TERM} ,?
-      (?<continuation> (that | which) FINITE ANY+ | #GERUND PHRASE)`,
+    source: `${UNATTACHED} (?<definition> PHRASE (of PHRASE)?) (, (?! ANY* , that))? CALLED ${NAMED_TERM} ,?
+      (?<continuation> (that | which) FINITE ${PHRASE_REST} | #GERUND PHRASE)`,
     construction: 'named',
     confidence: 0.95,
   },
   {
     name: 'noun called',
     example: 'This gas forms a thin layer of charged particles called the ionosphere.',
-    source: `((?<! #PREPOSITION | #LINK | MODIFIER | #ARTICLE) | (?= the #NAME{2}))
-      (?<definition> PHRASE ((of | between) PHRASE){0,2}) (, | —)? #ADVERB* CALLED ${NAMED_TERM}
+    source: `((?<! #PREPOSITION | #LINK | MODIFIER | #ARTICLE | , #PAST) | (?= the #NAME{2}))
+      (?= DETERMINER | WORD* #PLURAL) (?<definition> PHRASE ((of | between) (?! #ARTICLE) PHRASE)?) (, | —)? #ADVERB* CALLED ${NAMED_TERM}
       (?= $ | #PUNCTUATION | #SUBORDINATOR) (?! , (that | which | #GERUND | HEAD))`,
     construction: 'apposed',
     confidence: 0.7,
@@ -98,14 +121,15 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'which is',
     example: 'Bakers rely on gluten, which is a network of proteins that traps gas.',
-    source: `${COMMENTED_TERM} , which (?<verb> #BE) (?<definition> ${MODIFIED_PHRASE} ${PHRASE_REST})`,
+    source: `${COMMENTED_TERM} , which ((?<verb> #BE) | refers to)
+      (?<definition> ${MODIFIED_PHRASE} ${PHRASE_REST})`,
     construction: 'apposed',
     confidence: 0.85,
   },
   {
     name: 'apposition',
     example: 'Light then reaches the retina, the layer of cells that lines the back of the eye.',
-    source: `(^ | (?<= FINITE ANY*)) ${COMMENTED_TERM} ,
+    source: `(^ | (?<= FINITE ANY*)) ${COMMENTED_TERM} , ${NOT_LISTED}
       (?= #ARTICLE | MODIFIER* #PLURAL (that | who | with | used))
       (?<definition> ${MODIFIED_PHRASE} ${PHRASE_REST})`,
     construction: 'apposed',
@@ -114,7 +138,9 @@ export const DEFINITION_PATTERNS: TermPattern[] = [
   {
     name: 'apposition after a dash, a colon or "or"',
     example: 'Deserts suffer salinization—the build-up of salt in irrigated soil.',
-    source: `${COMMENTED_TERM} (— | : (?= #ARTICLE) | (?<! , ANY*) , (?= or (?! an? WORD+ #GERUND)) | , (?= that is)) (or | that is ,)?
+    source: `${COMMENTED_TERM} (— | (?<! of the WORD+) : (?= #ARTICLE | #PLURAL that) ${NOT_LISTED}
+        | , (?= that is)
+        | (?<! or ANY* | , WORD{1,5}) , (?= or (?! an? WORD+ #GERUND | WORD ,))) (or | that is ,)?
       (?<definition> (#ARTICLE WORD | (?<= , or) #GERUND WORD | (?! #GERUND) ${MODIFIED_PHRASE})
         ${PHRASE_REST})`,
     construction: 'apposed',

@@ -46,14 +46,15 @@ export const DESCRIPTION_PATTERNS: TermPattern[] = [
   {
     name: 'meaning',
     example: 'Many deserts show diurnal cooling, meaning that temperatures plunge after sunset.',
-    source: `${COMMENTED_TERM} , meaning that? (?<description> PHRASE FINITE ${PHRASE_REST})`,
+    source: `(?<! #BE #ARTICLE?) ${COMMENTED_TERM} , meaning that? (?<description> PHRASE FINITE ${PHRASE_REST})`,
     construction: 'apposed',
     confidence: 0.8,
   },
   {
     name: 'in which',
     example: 'Ponds can suffer eutrophication, in which excess nutrients feed a bloom of algae.',
-    source: `${COMMENTED_TERM} , (in which | during which | whereby | (?<! the WORD{1,4} ,) where (?! #PRONOUN)) (?<description> ANY{6,})`,
+    source: `${COMMENTED_TERM} , (in which | during which | whereby | (?<! the WORD{1,4} ,) where)
+      (?! case | #PRONOUN | ANY is the) (?<description> ANY{6,})`,
     construction: 'apposed',
     confidence: 0.62,
   },

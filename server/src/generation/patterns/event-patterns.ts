@@ -1,5 +1,6 @@
 import { createLiteralTerm, createTerm } from '../candidates/terms';
 import type { Fact } from '../candidates/types';
+import { isSubjectiveAdjective } from '../grammar/general-vocabulary';
 import { invertClause } from '../grammar/invert-clause';
 import type { Captures } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
@@ -15,16 +16,21 @@ const EVENT_VERB = `(${CREATION_VERB} | declared | invaded | began | ended | ele
   | carried out | defeated | surrendered | fell | won | broke out | took place | opened | attacked | captured
   | annexed | assassinated | collapsed | crossed | first)`;
 
+const PROVIDING_VERB = `(stating | declaring | promising | requiring | banning | prohibiting | granting
+  | providing | allowing | guaranteeing | outlawing | abolishing | authorizing)`;
+
 const PROPER_NAME = 'the #NUMBER? #NAME+ (#LINK (#NAME+ | #NUMBER))? (?! HEAD | #LINK)';
 const YEAR = /^(?:1\d|20)\d\d$/;
 
 /** The year may date such a word's phrase instead of the event: "ruled until her death in 1603". */
-const TIME_WORD = /^(?:until|since|before|after|when|that|which|who|where|\d{4})$/;
+const TIME_WORD = /^(?:to|until|since|before|after|when|that|which|who|where|\d{4})$/;
 
 function askForYear({ topic = [], year = [] }: Captures): Fact | null {
   const term = createLiteralTerm(renderTokens(year), 'year');
   const question = invertClause(topic);
   const isDated = YEAR.test(term.text) && !topic.some(({ word }) => TIME_WORD.test(word));
+  // "a new proposal" does not say which event is meant.
+  if (topic.some(isSubjectiveAdjective)) return null;
   return isDated && question && /^(?:did|was|were) /.test(question)
     ? { kind: 'term-question', term, prompt: `In what year ${question}?` }
     : null;
@@ -65,7 +71,7 @@ export const EVENT_PATTERNS: QuestionPattern[] = [
     example: 'Congress created the Federal Reserve to stabilize the banking system.',
     source: `(^ | (?<= ${CREATION_VERB})) (?<topic> ${PROPER_NAME})
       (#BE (designed | intended | ${CREATION_VERB}) | (?<= ${CREATION_VERB} the WORD+))
-      (in #NUMBER)? (in order)? (?<purpose> to (?= #VERB) WORD{3,})`,
+      (in #NUMBER)? (in order)? (?<purpose> to (?= #VERB) (?! WORD* but) WORD{3,})`,
     confidence: 0.85,
     createFact: ({ topic = [], purpose = [] }) => ({
       kind: 'open-question',
@@ -77,9 +83,7 @@ export const EVENT_PATTERNS: QuestionPattern[] = [
     name: 'provision',
     example: 'Parliament passed the Stamp Act, requiring colonists to pay a tax on printed paper.',
     source: `(?<topic> ${PROPER_NAME} | (?<= CALLED) #GENITIVE #NAME+) ,
-      (?<verb> stating | declaring | promising | requiring | banning | prohibiting | granting
-        | providing | allowing | guaranteeing | outlawing | abolishing | authorizing)
-      (?! WORD* and #GERUND) (?<provision> WORD{4,})`,
+      (?<verb> ${PROVIDING_VERB}) (?! WORD* and (#GERUND | ${PROVIDING_VERB})) (?<provision> WORD{4,})`,
     confidence: 0.8,
     createFact: ({ topic = [], verb = [], provision = [] }) => ({
       kind: 'open-question',

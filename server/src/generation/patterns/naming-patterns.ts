@@ -7,9 +7,9 @@ export const NAMING_PATTERNS: TermPattern[] = [
     name: 'called',
     example: 'Bees store nectar in a pouch called the crop before they return to the hive.',
     // As the only verb of its clause, "called" names nothing: "The referee called a foul".
-    source: `(?<! who | that | #PRONOUN | #AUXILIARY) 
+    source: `(?<! who | that | #PRONOUN | #AUXILIARY #ADVERB*)
       ((?<= FINITE ANY* | , | —) | (?= CALLED #ARTICLE? TERM FINITE)) CALLED
-      ${NAMED_TERM} (?! , #ARTICLE? (HEAD | #ADJECTIVE) , | and #ADJECTIVE $)`,
+      ${NAMED_TERM} (?! , #ARTICLE? (HEAD | #ADJECTIVE) , | and #ADJECTIVE $ | and the (HEAD | #ADJECTIVE) (?! WORD* FINITE))`,
     construction: 'named',
     confidence: 0.85,
   },
@@ -39,7 +39,7 @@ export const NAMING_PATTERNS: TermPattern[] = [
   {
     name: 'we say',
     example: 'When a solution can dissolve no more sugar, we say that it has reached saturation.',
-    source: `^ (when | if) ANY+ , ((we | #PLURAL) say WORD+? | WORD+ #BE said to (be | have)) ${TERM}
+    source: `^ (when | if) ANY+ , ((we | #PLURAL) (say WORD+? | call (it | this)) | WORD+ #BE said to (be | have)) ${TERM}
       (?= $ | (in | for) (that | the) HEAD $)`,
     construction: 'named',
     confidence: 0.8,
@@ -47,7 +47,7 @@ export const NAMING_PATTERNS: TermPattern[] = [
   {
     name: 'in a process',
     example: 'In photosynthesis, plants use sunlight to turn water and carbon dioxide into sugar.',
-    source: `^ (in | during | under) ${TERM} ,
+    source: `^ (in | during | under) (?! #PLURAL) ${TERM} ,
       (?= PHRASE OF_PHRASE? (#PRESENT | #VERB | is | are) | (?<= ^ under ANY+))`,
     construction: 'equated',
     confidence: 0.45,

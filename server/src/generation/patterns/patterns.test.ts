@@ -24,6 +24,8 @@ const EXPECTED_QUESTIONS = [
   ['defined as', 'pressure', 'What is pressure?', 'The force that acts on a unit of area.'],
   ['refers to', 'albedo', 'What is albedo?', 'The share of sunlight that a surface reflects.'],
   ['use the term', 'magma', 'What is magma?', 'Molten rock below the surface.'],
+  ['define as', 'niche', 'What is a niche?', 'The role that a species plays in its habitat.'],
+  ['they mean', 'draft', 'What is draft?', 'The depth of a hull below the waterline.'],
   ['is called', 'fulcrum', 'What is the fulcrum?', 'The point on which a lever turns.'],
   ['we call', 'halyard', 'What is a halyard?', 'The rope that raises a sail.'],
   [

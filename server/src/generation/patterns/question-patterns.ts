@@ -11,6 +11,9 @@ import type { Fact } from '../candidates/types';
 const COUNT = '(?<count> two | three | four | five | six | seven | #NUMBER)';
 const THEORY_NOUN = '(law | theory | hypothesis | principle | rule | model | theorem | doctrine)';
 const THEORY = `(the? MODIFIER{1,4} ${THEORY_NOUN} (of COMPOUND)? | the ${THEORY_NOUN} of COMPOUND)`;
+/** A hedged, negated or partial claim is about the case that the paragraph discusses. */
+const GENERAL_CLAIM = `(?! ((?! because | due) WORD)*
+  (may | might | could | would | had | have | has | not | also | some | many | example))`;
 const LIST = '(?<list> (?! #PAST | #ADVERB) WORD{1,7} (, WORD{1,7})* ,? (and | or) WORD{1,7}) $';
 
 function renderCapture(tokens: Token[] | undefined): string {
@@ -40,7 +43,7 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'occurs when',
     example: 'Condensation occurs when humid air cools below its dew point.',
-    source: `^ (?<topic> #ARTICLE? TERM) (occurs | occur | happens | happen | arises | arise | exists | results | takes place)
+    source: `^ (?<topic> #ARTICLE? TERM) (occurs | can? occur | happens | happen | arises | arise | exists | exist | results | result | takes place)
       (?<condition> (when | whenever | where) ANY{5,})`,
     confidence: 0.85,
     createFact: ({ condition }, clause) =>
@@ -53,22 +56,23 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'because',
     example: 'Sea ice floats on the ocean because frozen water is less dense than liquid water.',
-    source:
-      '^ (?! some | many | #ADVERB) (?<topic> ((?! that) WORD){4,}) (?<! not | only | mostly | partly | largely) ,? (?<cause> (because | due to) ANY{4,})',
+    source: `^ (?! #ADVERB) ${GENERAL_CLAIM} (?<topic> ((?! that) WORD){4,})
+      (?<! only | mostly | partly | largely) ,? (?<cause> (because | due to) ANY{4,})`,
     confidence: 0.6,
     createFact: ({ topic, cause }) => askAbout('Why', topic, renderCapture(cause)),
   },
   {
     name: 'leading because',
     example: 'Because warm air holds more moisture, tropical storms bring heavy rain.',
-    source: '^ (?<cause> because WORD{4,}) , (?<topic> WORD{4,}) $',
+    source: `^ (?<cause> because WORD{4,}) , ${GENERAL_CLAIM} (?<topic> WORD{4,}) $`,
     confidence: 0.6,
     createFact: ({ topic, cause }) => askAbout('Why', topic, renderCapture(cause)),
   },
   {
     name: 'caused by',
     example: 'Ocean tides are caused by the gravitational pull of the Moon.',
-    source: '^ (?<topic> PHRASE OF_PHRASE?) (is | are) #ADVERB? caused by (?<cause> ANY{2,})',
+    source:
+      '^ (?<topic> PHRASE OF_PHRASE?) (is | are) (?! not | never | rarely) #ADVERB? caused by (?<cause> ANY{2,})',
     confidence: 0.75,
     createFact: ({ topic, cause }) => ({
       kind: 'open-question',
@@ -90,7 +94,7 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'the three are',
     example: 'The three branches of government are the legislature, the executive and the courts.',
-    source: `^ the ${COUNT} (?<topic> PHRASE OF_PHRASE{0,2}) (?<verb> #BE) :? ${LIST}`,
+    source: `^ the ${COUNT} (?! HEAD #BE) (?<topic> PHRASE OF_PHRASE{0,2}) (?<verb> #BE) :? ${LIST}`,
     confidence: 1,
     createFact: ({ verb, count, topic, list }) => ({
       kind: 'open-question',
@@ -114,7 +118,7 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     name: 'function of',
     example: 'The main function of the xylem is to carry water from the roots to the leaves.',
     source: `^ (?<role> the #ADJECTIVE? (function | purpose | role | goal | job | aim) of) (?<topic> PHRASE)
-      (?<verb> #BE) (?<purpose> ANY{4,})`,
+      (?<verb> #BE) (?<purpose> ((?! , but) ANY){4,})`,
     confidence: 0.85,
     createFact: ({ role, topic, verb, purpose }) => ({
       kind: 'open-question',
@@ -137,7 +141,7 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'states that',
     example: 'Boyle’s law states that the pressure of a gas rises as its volume falls.',
-    source: `(?<topic> ${THEORY} | ^ (?! the HEAD FINITE) #ARTICLE? TERM (?= states | asserts | posits)) (,? (that | which))?
+    source: `(?<! a | an | one | another | MODIFIER) (?<topic> ${THEORY} | ^ (?! (the HEAD | #NAME) FINITE) #ARTICLE? TERM (?= states | asserts | posits)) (,? (that | which))?
       (states | says | holds | asserts | proposes | predicts | posits | suggests)
       (that | (?= PHRASE FINITE)) (?<claim> ANY{4,})`,
     confidence: 0.95,
@@ -153,7 +157,7 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'quantity',
     example: 'An adult human skeleton contains about 206 bones.',
-    source: `^ (in PHRASE ,)? (?<topic> PHRASE OF_PHRASE?) #ADVERB? (is | are | (has | have) (?! #PAST) | #PRESENT | #VERB) WORD{0,4}?
+    source: `^ (in PHRASE ,)? (?! #GENITIVE) (?<topic> PHRASE OF_PHRASE?) #ADVERB? (is | are | (has | have) (?! #PAST) | #PRESENT | #VERB) WORD{0,4}?
       (?<! #NUMBER ANY?) (?<amount> (?! one | two | three | four | five) #NUMBER) (?= HEAD | (?<= #NOUN ANY) $) (?! ANY* #NUMBER)`,
     confidence: 0.55,
     createFact: ({ amount = [] }, clause) => {

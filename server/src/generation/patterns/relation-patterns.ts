@@ -8,8 +8,9 @@ export const RELATION_PATTERNS: TermPattern[] = [
   {
     name: 'place, where',
     example: 'Blood flows to the alveoli, where carbon dioxide is exchanged for oxygen.',
-    source: `(?<article> the) (?<term> TERM) ,
-      (?<place> where) (?<claim> (?! #PRONOUN) WORD{3,}? (, WORD{1,2} ,? and WORD{1,2})?)
+    source: `(?<! on) (?<article> the) (?<term> TERM) ,
+      (?<place> where) (?= WORD* (is | are | #PRESENT | #VERB)) (?! WORD* #BE #ARTICLE)
+      (?<claim> (?! #PRONOUN) WORD{3,}? (, WORD{1,2} ,? and WORD{1,2})?)
       (?= $ | , | before | after)`,
     construction: 'apposed',
     confidence: 0.62,

@@ -65,8 +65,7 @@ function writeDefinitionQuestions(fact: FactOfKind<'definition'>): Question[] {
     answer: formatSentence(definition),
   };
   // Without its qualifier, the definition may not make sense: "the space that it occupies".
-  const needsQualifier = qualifier !== '' && /\b(?:it|its|they|their)\b/.test(definition);
-  const types = (needsQualifier ? [] : TYPES_BY_PRECISION[precision]).filter(
+  const types = (qualifier === '' ? TYPES_BY_PRECISION[precision] : []).filter(
     (type) => type !== 'short' || term.category !== 'person',
   );
   return [

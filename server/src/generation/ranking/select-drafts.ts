@@ -20,10 +20,12 @@ interface SelectionOptions {
   canShareSentence: boolean;
 }
 
-type WriteVariants = (candidate: RankedCandidate) => CardContent[];
+type WriteVariants = (candidate: RankedCandidate, allowsFallback: boolean) => CardContent[];
 
 const GOOD_SCORE = 1;
 const FAIR_SCORE = 0.95;
+/** Below this score, a self-graded cloze on an important term is the better way to fill a deck. */
+const WEAK_SCORE = 0.7;
 /** Fair candidates fill a deck to 8 cards for 2,000 characters, and to 24 for 20,000. */
 const FAIR_CARD_DENSITY = 1 / 6;
 
@@ -63,6 +65,20 @@ function getMaxDraftCount(score: number, textLength: number): number {
   return Math.max(expectedCount, MIN_GENERATED_CARD_COUNT);
 }
 
+/** Lists the candidates that are not weak, then all again as fillers, which may lack distractors. */
+function listAttempts(
+  candidates: RankedCandidate[],
+  minScore: number,
+): { candidate: RankedCandidate; isFiller: boolean }[] {
+  const eligible = candidates.filter(({ score }) => score >= minScore);
+  return [
+    ...eligible
+      .filter(({ score }) => score >= WEAK_SCORE)
+      .map((candidate) => ({ candidate, isFiller: false })),
+    ...eligible.map((candidate) => ({ candidate, isFiller: true })),
+  ];
+}
+
 /** Chooses the best drafts such that every part of the source is represented. */
 function spreadDrafts(drafts: Draft[], textLength: number): Draft[] {
   const cardCounts = new Array<number>(SECTION_COUNT).fill(0);
@@ -93,19 +109,18 @@ export function selectDrafts(
 ): Draft[] {
   const drafts: Draft[] = [];
   const draftCounts = new Map<number, number>();
-  for (const candidate of candidates) {
-    if (
-      candidate.score < minScore ||
-      drafts.length >= getMaxDraftCount(candidate.score, textLength)
-    )
-      break;
+  for (const { candidate, isFiller } of listAttempts(candidates, minScore)) {
+    const maxDraftCount = isFiller
+      ? MIN_GENERATED_CARD_COUNT
+      : getMaxDraftCount(candidate.score, textLength);
+    if (drafts.length >= maxDraftCount) break;
     const section = getSection(candidate, textLength);
     if (
       (draftCounts.get(section) ?? 0) >= MAX_GENERATED_CARD_COUNT ||
       isRedundant(candidate, drafts, canShareSentence)
     )
       continue;
-    const variants = writeVariants(candidate);
+    const variants = writeVariants(candidate, isFiller);
     if (variants.length === 0) continue;
     drafts.push({ candidate, variants });
     incrementCount(draftCounts, section);

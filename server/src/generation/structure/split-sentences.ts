@@ -4,7 +4,7 @@ import type { Passage } from './types';
 const SENTENCE_END = /[。！？]+[」』）]?\s*|[.!?।؟]["”’)*]{0,4}\s+(?!\p{Ll}(?!\p{Lu}))/gu;
 
 const ABBREVIATION_END =
-  /(?:(?:^|[\s(])\p{Lu}|\p{L}\.\p{L}|\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Gen|vs|Figs?|No|al|approx|ca|cf|bzw|Evtl)|\. )\.\s+$/u;
+  /(?:(?:^|[\s(])\p{Lu}|\p{L}\.\p{L}|\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Gen|vs?|Figs?|No|al|approx|ca|cf|bzw|Evtl)|\. )\.\s+$/u;
 
 function hasOpenParenthesis(text: string): boolean {
   const openIndex = text.lastIndexOf('(');
