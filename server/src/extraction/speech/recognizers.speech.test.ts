@@ -5,12 +5,26 @@ import { describe, expect, it } from 'vitest';
 
 import { startLoopbackSite } from '../../../test/loopback-site';
 import { buildSilentRecording, withSampleFile } from '../../../test/sample-files';
+import { generateBuiltInCards } from '../../generation/built-in-generator';
+import { generateValidCards } from '../../generation/generate-valid-cards';
 import { withTemporaryFile } from '../../storage/local-files';
+import { composeTranscript } from '../transcript/compose-transcript';
 import { createEndpointRecognizer } from './endpoint-recognizer';
 import { runProgram } from './programs';
 import { sphinxRecognizer } from './sphinx-recognizer';
 
 const SPEECH = "flite=voice=rms:text='the water in the river flows to the sea'";
+const LECTURE_SENTENCES = [
+  'Demand is the amount of a good that people want to buy at each price',
+  'Supply is the amount of a good that companies want to sell at each price',
+  'Inflation is a general rise in the level of prices over time',
+  'A recession is a period in which the economy produces less than before',
+  'Interest is the price that a bank charges for a loan',
+  'A monopoly is a market with only one seller',
+  'Profit is the money that a company keeps after paying all of its costs',
+  'Unemployment is the state of looking for work without finding any',
+  'Capital is the equipment that workers use to produce goods',
+];
 const site = await startLoopbackSite();
 
 /** Encodes the output of an ffmpeg source filter in the format that `fileName` implies. */
@@ -19,6 +33,18 @@ function synthesizeAudio(source: string, fileName: string, ...options: string[])
     await runProgram('ffmpeg', ['-f', 'lavfi', '-i', source, ...options, filePath]);
     return readFile(filePath);
   });
+}
+
+/** Speaks each sentence, followed by half a second of silence. */
+function synthesizeLecture(): Promise<Buffer> {
+  const sources = LECTURE_SENTENCES.map(
+    (text, index) => `flite=voice=rms:text='${text}',apad=pad_dur=0.5[s${index}];`,
+  );
+  const labels = LECTURE_SENTENCES.map((_, index) => `[s${index}]`);
+  return synthesizeAudio(
+    `${sources.join('')}${labels.join('')}concat=n=${labels.length}:v=0:a=1`,
+    'lecture.aac',
+  );
 }
 
 function splitRecording(recording: Buffer) {
@@ -35,7 +61,20 @@ describe('sphinxRecognizer', () => {
   it.each(['speech.aac', 'speech.m4a', 'speech.webm'])('transcribes %s', async (fileName) => {
     const { cues } = await transcribeRecording(await synthesizeAudio(SPEECH, fileName));
 
-    expect(cues.map((cue) => cue.text).join(' ')).toContain('the water in the river flows');
+    expect(cues.map((cue) => cue.text).join(' ')).toContain('The water in the river flows');
+  });
+
+  it('yields a transcript from which a clear lecture gets its cards', async () => {
+    const { cues } = await withSampleFile(await synthesizeLecture(), (filePath) =>
+      sphinxRecognizer.transcribeRecording(filePath, { startSeconds: 0, endSeconds: 60 }),
+    );
+
+    const cards = await generateValidCards(generateBuiltInCards, {
+      kind: 'audio',
+      text: composeTranscript(cues).text,
+    });
+
+    expect(cards.map((card) => card.concept.toLowerCase())).toContain('inflation');
   });
 
   it('times a later range from the start of the recording', async () => {

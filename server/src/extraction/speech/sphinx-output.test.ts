@@ -16,9 +16,17 @@ describe('parseSphinxOutput', () => {
     ].join('\n');
 
     expect(parseSphinxOutput(output, 0, RANGE).cues).toEqual([
-      { startSeconds: 0.5, endSeconds: 1, text: 'the ice' },
-      { startSeconds: 2, endSeconds: 2.5, text: 'melts' },
+      { startSeconds: 0.5, endSeconds: 1, text: 'The ice.' },
+      { startSeconds: 2, endSeconds: 2.5, text: 'Melts.' },
     ]);
+  });
+
+  it('continues a sentence over a short pause', () => {
+    const output = 'ice 0.000 0.500 0.90\nmelts 0.800 1.200 0.90';
+
+    const { cues } = parseSphinxOutput(output, 0, RANGE);
+
+    expect(cues.map((cue) => cue.text)).toEqual(['Ice', 'melts.']);
   });
 
   it('leaves the words of the overlap to the neighbouring range', () => {
@@ -26,7 +34,7 @@ describe('parseSphinxOutput', () => {
 
     const { cues } = parseSphinxOutput(output, 58, { startSeconds: 60, endSeconds: 120 });
 
-    expect(cues).toEqual([{ startSeconds: 60, endSeconds: 60.5, text: 'within' }]);
+    expect(cues).toEqual([{ startSeconds: 60, endSeconds: 60.5, text: 'Within.' }]);
   });
 
   it('rejects a range whose words are mostly doubtful', () => {
