@@ -1,10 +1,11 @@
-import { EndpointsFactory, ez, ResultHandler } from 'express-zod-api';
-import type { z } from 'zod';
+import { EndpointsFactory, ResultHandler } from 'express-zod-api';
+import { z } from 'zod';
 
 import { errorBodySchema } from './api-error';
 import { sendError } from './error-response';
 
-const contentSchema = ez.buffer();
+// With `ez.buffer()`, a JSON `mimeType` would log a schema warning at every start.
+const contentSchema = z.unknown().meta({ format: 'binary' });
 
 /** Builds endpoints that send the `content` buffer of their output as the response body. */
 export function createContentEndpoints(mimeType: string, cacheControl: string): EndpointsFactory {
@@ -14,8 +15,7 @@ export function createContentEndpoints(mimeType: string, cacheControl: string): 
       negative: { statusCode: 400, schema: errorBodySchema },
       handler: ({ error, output, request, response }) => {
         if (error) return sendError(error, request, response);
-        const content = output.content as z.output<typeof contentSchema>;
-        response.type(mimeType).set('Cache-Control', cacheControl).send(content);
+        response.type(mimeType).set('Cache-Control', cacheControl).end(output.content);
       },
     }),
   );
