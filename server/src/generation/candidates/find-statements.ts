@@ -14,7 +14,7 @@ import type { Candidate, Material, Term } from './types';
 const STATEMENT_CONFIDENCE = 0.48;
 /** With the highest importance, a plain mention still only fills a small deck. */
 const CLOZE_CONFIDENCE = 0.03;
-const CIRCUMSTANCE_PENALTY = 0.35;
+const CIRCUMSTANCE_PENALTY = 0.45;
 const CHARACTERIZATION_BONUS = 0.2;
 const MAX_MINOR_MENTION_COUNT = 2;
 const NAME_CONFIDENCE = 0.35;

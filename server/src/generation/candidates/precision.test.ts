@@ -11,7 +11,7 @@ describe('wrong attachment', () => {
     [
       'apposition',
       'a list item before a long last item',
-      'The signal passes to the thalamus, the outer layer of the cortex, and finally to the spinal cord.',
+      'Crude oil is pumped to the desalter, the lower chamber of the furnace, and finally to the tower.',
     ],
     [
       'apposition',
@@ -151,7 +151,7 @@ describe('claims that need their context', () => {
   });
 
   it('leaves a past action out of a deck that has enough definitions', async () => {
-    const text = `A glacier is a mass of ice that moves under its own weight. A moraine is a ridge of debris that a glacier deposits. A crevasse is a deep crack that opens in moving ice. A fjord is a valley that the sea has flooded. A cirque is a hollow that ice carves into a mountain. The Alpine Club sent forty surveyors to photograph glaciers across Switzerland and Austria.`;
+    const text = `A glacier is a mass of ice that moves under its own weight. A moraine is a ridge of debris that a glacier deposits. A crevasse is a deep crack that opens in moving ice. A fjord is a valley that the sea has flooded. A cirque is a hollow that ice carves into a mountain. The Alpine Club sent forty surveyors to photograph glaciers across Switzerland and Austria. We thank the Alpine Club. We thank the Polar Institute. We thank the Survey Office. We cite the Polar Institute. We cite the Survey Office.`;
 
     const cards = await generateBuiltInCards({ kind: 'note', text, attempt: 1 });
 
