@@ -3,11 +3,11 @@ import { WebSocket, type RawData } from 'ws';
 import { authenticateToken } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/api-error';
+import { parseJson } from '../parse-json';
 import { listMissedEvents } from './event-log';
 import {
   clientFrameSchema,
   CLOSE_CODE_BY_ERROR_CODE,
-  type ClientFrame,
   type ControlFrame,
   type SocketErrorCode,
 } from './schemas';
@@ -29,14 +29,6 @@ export interface ConnectionDependencies {
   context: ServerContext;
   registry: SubscriberRegistry;
   reportPresence: (liveSessionId: string, userId: string) => void;
-}
-
-function parseClientFrame(data: RawData): ClientFrame | undefined {
-  try {
-    return clientFrameSchema.parse(JSON.parse((data as Buffer).toString()));
-  } catch {
-    return undefined;
-  }
 }
 
 /** The protocol of one socket: authenticate, replay missed events, then follow the log. */
@@ -70,7 +62,7 @@ export class Connection {
   private handleMessage(data: RawData): void {
     this.countFrame();
     if (!this.isOpen) return;
-    const frame = parseClientFrame(data);
+    const frame = parseJson(clientFrameSchema, (data as Buffer).toString());
     if (!frame) {
       this.refuse('invalid_frame', 'Expected JSON that matches the ClientFrame schema');
     } else if (frame.type === 'authenticate' && this.state === 'new') {

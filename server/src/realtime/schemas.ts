@@ -24,8 +24,6 @@ export const clientFrameSchema = z
   ])
   .meta({ id: 'ClientFrame' });
 
-export type ClientFrame = z.output<typeof clientFrameSchema>;
-
 export const CLOSE_CODE_BY_ERROR_CODE = {
   invalid_frame: 4400,
   unauthenticated: 4401,

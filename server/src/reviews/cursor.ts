@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { ApiError } from '../http/api-error';
+import { parseJson } from '../parse-json';
 
 const versionSchema = z.int32().nonnegative();
 
@@ -20,9 +21,8 @@ export function encodeCursor(cursor: SyncCursor): string {
 
 export function decodeCursor(text: string | null | undefined): SyncCursor {
   if (!text) return { userVersion: 0, achievementCount: 0, deckVersions: {} };
-  try {
-    return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url').toString()));
-  } catch {
+  const cursor = parseJson(cursorSchema, Buffer.from(text, 'base64url').toString());
+  if (!cursor)
     throw new ApiError('invalid_input', 'cursor: Expected the cursor of an earlier response');
-  }
+  return cursor;
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { parseJson } from '../../parse-json';
 import type { VideoTranscript } from '../types';
-import { fetchTrackCues, parseJson } from './responses';
+import { fetchTrackCues } from './responses';
 import type { FetchText } from './web-fetcher';
 
 const VIDEO_PATH_PATTERN = /^\/(?:w|videos\/(?:watch|embed))\/([\w-]+)\/?$/;

@@ -1,5 +1,3 @@
-import type { z } from 'zod';
-
 import { ExtractionError, type FailureCode } from '../extraction-error';
 import type { Cue } from '../types';
 import { parseCaptions } from './captions';
@@ -19,18 +17,6 @@ export function requireSuccess(response: WebResponse): WebResponse {
   if (status >= 200 && status < 300) return response;
   const code = FAILURE_CODE_BY_STATUS[status] ?? 'video_unreachable';
   throw new ExtractionError(code, `The site responded with status ${status}`);
-}
-
-/** Returns null when `text` is not JSON of the expected shape. */
-export function parseJson<Schema extends z.ZodType>(
-  schema: Schema,
-  text: string,
-): z.output<Schema> | null {
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch {
-    return null;
-  }
 }
 
 /** Prefers English, which the built-in generator analyses best, and otherwise the first track. */

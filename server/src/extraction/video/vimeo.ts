@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { parseJson } from '../../parse-json';
 import { ExtractionError } from '../extraction-error';
 import type { VideoTranscript } from '../types';
-import { fetchTrackCues, parseJson, requireSuccess } from './responses';
+import { fetchTrackCues, requireSuccess } from './responses';
 import type { FetchText } from './web-fetcher';
 
 const HOST_PATTERN = /(?:^|\.)vimeo\.com$/;

@@ -1,10 +1,11 @@
 import { DomUtils, parseDocument } from 'htmlparser2';
 import { z } from 'zod';
 
+import { parseJson } from '../../parse-json';
 import { ExtractionError } from '../extraction-error';
 import type { Cue, VideoTranscript } from '../types';
 import { cleanCues, decodeCueText } from './captions';
-import { parseJson, requireSuccess, selectTrack } from './responses';
+import { requireSuccess, selectTrack } from './responses';
 import type { FetchText } from './web-fetcher';
 
 export interface YouTubeClient {

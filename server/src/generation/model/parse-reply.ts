@@ -1,6 +1,7 @@
 import { CARD_TYPES, MAX_OPTION_COUNT } from '@riffle/domain';
 import { z } from 'zod';
 
+import { parseJson } from '../../parse-json';
 import { arrangeOptions } from '../distractors/arrange-options';
 import type { GeneratedCard } from '../types';
 
@@ -16,14 +17,6 @@ const replyCardSchema = z.object({
   explanation: z.string().nullable().default(null),
 });
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 /** Returns `excerpt` with the whitespace that it has in `material`: models join broken lines. */
 function restoreWhitespace(excerpt: string, material: string): string {
   const words = excerpt.split(/\s+/).map((word) => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'));
@@ -32,8 +25,8 @@ function restoreWhitespace(excerpt: string, material: string): string {
 
 /** Returns the well-formed cards of a model's reply about `material`; none for malformed JSON. */
 export function parseReply(content: string, material: string): GeneratedCard[] {
-  const reply = replySchema.safeParse(parseJson(content.replace(/^\s*<think>.*?<\/think>/s, '')));
-  return (reply.data?.cards ?? []).flatMap((replyCard) => {
+  const reply = parseJson(replySchema, content.replace(/^\s*<think>.*?<\/think>/s, ''));
+  return (reply?.cards ?? []).flatMap((replyCard) => {
     const result = replyCardSchema.safeParse(replyCard);
     if (!result.success) return [];
     const { distractors, excerpt, ...card } = result.data;
