@@ -11,6 +11,7 @@ import { createPopulatedAccount } from '../../test/populated-account';
 import { runAllTasks } from '../../test/source-factories';
 import { startTestServer } from '../../test/test-server';
 import { connectTestUser, openTestSocket } from '../../test/test-socket';
+import { createSession } from '../auth/sessions';
 import { sources } from '../sources/tables';
 
 const claims = { sub: 'sam', email: 'sam@example.com', name: 'Sam' };
@@ -145,9 +146,15 @@ describe('bodies', () => {
 });
 
 describe('socket frames', () => {
+  // The mutations run concurrently, and the server limits the socket count of one session.
+  async function connectInNewSession() {
+    const { database, getNow } = server.context;
+    return connectTestUser(server, { token: await createSession(database, user.id, getNow()) });
+  }
+
   it.each([
     [{ type: 'authenticate', token: user.token }, () => openTestSocket(server)],
-    [{ type: 'ping', liveSessionId: ids.liveSession }, () => connectTestUser(server, user)],
+    [{ type: 'ping', liveSessionId: ids.liveSession }, connectInNewSession],
   ])('$type is answered or refused for any bad value', async (validFrame, openSocket) => {
     const mutations = listMutations({ $ref: '#/components/schemas/ClientFrame' }, validFrame);
 
