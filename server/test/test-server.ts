@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import supertest from 'supertest';
-import { afterAll, afterEach, inject } from 'vitest';
+import { afterAll, beforeEach, inject } from 'vitest';
 
 import { dropDatabase } from '../dev/databases';
 import { createAdapters, type Adapters } from '../src/adapters';
@@ -19,7 +19,7 @@ export interface TestServer {
   url: string;
   /** Sends requests without a token. */
   api: ApiAgent;
-  /** Fixes the server's clock until the current test ends. */
+  /** Fixes the server's clock until the current test ends; outside a test, for the whole file. */
   setNow: (now: Date | string) => void;
 }
 
@@ -40,6 +40,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const config = parseConfig({
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY: mediaDirectory,
+    HOST: '127.0.0.1',
     PORT: '0',
     SERVER_ROLE: 'api',
     LOG_LEVEL: 'error',
@@ -53,10 +54,15 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     ...options.adapters,
   });
 
-  afterEach(() => {
-    fixedNow = undefined;
+  beforeEach(({ onTestFinished }) => {
+    const previousNow = fixedNow;
+    onTestFinished(() => {
+      fixedNow = previousNow;
+    });
   });
   afterAll(async () => {
+    // express-zod-api adds one listener per app and never removes it; test files share a process.
+    process.removeAllListeners('deprecation');
     await server.stop();
     await dropDatabase(databaseUrl);
     await rm(mediaDirectory, { recursive: true });

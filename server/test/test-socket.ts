@@ -64,15 +64,20 @@ export async function connectTestUser(
   return testSocket;
 }
 
-/** Waits until the socket has received each of its events that was committed before this call. */
+/**
+ * Waits until the socket has received each of its events that was committed before this call, by
+ * publishing a marker: a `refresh` without topics. Returns the marker's event id.
+ */
 export async function waitForDelivery(
   { context }: Pick<Server, 'context'>,
   user: TestUser,
   testSocket: TestSocket,
-): Promise<void> {
-  const refreshCount = testSocket.listFrames('refresh').length;
+): Promise<number> {
+  const listMarkers = (): Frame<'refresh'>[] =>
+    testSocket.listFrames('refresh').filter(({ topics }) => topics.length === 0);
+  const markerIndex = listMarkers().length;
   await publishRefresh(context.database, { userIds: [user.id] }, []);
-  await testSocket.waitForFrame('refresh', refreshCount);
+  return (await vi.waitUntil(() => listMarkers()[markerIndex], WAIT_OPTIONS)).id;
 }
 
 /** Starts another instance on the database of `server`. The caller stops it. */

@@ -1,5 +1,5 @@
 import { notInArray } from 'drizzle-orm';
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, describe, expect, it } from 'vitest';
 
 import { fakeContentProcessor } from '../../dev/fake-content-processor';
 import { startLocalIdentityProvider } from '../../dev/local-identity-provider';
@@ -67,6 +67,9 @@ const cases = OPERATIONS.flatMap((operation) =>
 );
 
 describe('routes', () => {
+  // Otherwise the next test that imports a source processes the backlog within its own timeout.
+  afterEach(() => runAllTasks(server));
+
   it.each(cases.filter(({ operationId }) => operationId in validRequests))(
     '$operationId accepts the request that is mutated',
     async ({ operation, arrangeRequest }) => {
@@ -84,8 +87,6 @@ describe('routes', () => {
   );
 
   it('the worker ends every source that was accepted', async () => {
-    await runAllTasks(server);
-
     const { database } = server.context;
     expect(await database.$count(sources, notInArray(sources.status, ['ready', 'failed']))).toBe(0);
   });

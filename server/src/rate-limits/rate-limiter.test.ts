@@ -14,8 +14,11 @@ import { consumeRateLimit } from './rate-limiter';
 const server = await startTestServer();
 const proxiedServer = await startTestServer({ environment: { TRUSTED_PROXY_COUNT: '1' } });
 
-function repeatAction(count, action) {
-  return Promise.all(Array.from({ length: count }, action));
+/** Runs in sequence: concurrent calls would wait for one row lock until the pool times out. */
+async function repeatAction(count, action) {
+  const results = [];
+  for (let index = 0; index < count; index++) results.push(await action());
+  return results;
 }
 
 function signIn({ api }, email, { password = 'incorrect', forwardedFor = '192.0.2.1' } = {}) {

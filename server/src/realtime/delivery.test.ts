@@ -22,9 +22,9 @@ const { database } = server.context;
 /** Connects, disconnects, and returns the id from which the user's app would resume. */
 async function getResumeId(user: TestUser): Promise<number> {
   const testSocket = await connectTestUser(server, user);
-  await waitForDelivery(server, user, testSocket);
+  const lastEventId = await waitForDelivery(server, user, testSocket);
   testSocket.socket.close();
-  return (await testSocket.waitForFrame('refresh')).id;
+  return lastEventId;
 }
 
 describe('delivery', () => {

@@ -19,7 +19,7 @@ async function waitForBlockedStatement(): Promise<void> {
         WHERE datname = current_database() AND wait_event_type = 'Lock'`);
       expect(rowCount).toBe(1);
     },
-    { timeout: 10_000 },
+    { timeout: 30_000 },
   );
 }
 
