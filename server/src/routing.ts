@@ -19,6 +19,8 @@ import { sourceRoutes } from './sources/routes';
 import { userRoutes } from './users/routes';
 
 export const routing: Routing = {
+  // Express tries the routes in order, and syncing is the most frequent request.
+  ...reviewRoutes,
   ...healthRoutes,
   ...aboutRoutes,
   ...authRoutes,
@@ -28,7 +30,6 @@ export const routing: Routing = {
   ...cardRoutes,
   ...mediaRoutes,
   ...sourceRoutes,
-  ...reviewRoutes,
   ...peopleRoutes,
   ...moderationRoutes,
   ...activityRoutes,

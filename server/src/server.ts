@@ -6,7 +6,8 @@ import type { ServerContext } from './context';
 import { connectDatabase } from './database/client';
 import { stopThreadPools } from './extraction/threads/thread-pools';
 import { createApp } from './http/app';
-import { startHttpServer } from './http/http-server';
+import { startHttpServer, type RunningHttpServer } from './http/http-server';
+import { createMessageClasses } from './http/message-classes';
 import { jobHandlers } from './jobs/job-handlers';
 import { startJobQueue } from './jobs/job-queue';
 import { startRealtimeServer } from './realtime/realtime-server';
@@ -16,6 +17,15 @@ export interface RunningServer {
   /** Undefined when `SERVER_ROLE` is `worker`. */
   port: number | undefined;
   stop: () => Promise<void>;
+}
+
+function startApi(
+  context: ServerContext,
+  middleware: RequestHandler[],
+): Promise<RunningHttpServer> {
+  const { PORT, HOST } = context.config;
+  const app = createApp(context, middleware);
+  return startHttpServer(app, PORT, { host: HOST, ...createMessageClasses(app) });
 }
 
 /** Starts the API, the worker or both. `middleware` runs before the API's own. */
@@ -32,10 +42,7 @@ export async function startServer(
     adapters.threadPools.generation.start();
     await jobs.startWorkers(context);
   }
-  const api =
-    config.SERVER_ROLE === 'worker'
-      ? undefined
-      : await startHttpServer(createApp(context, middleware), config.PORT, config.HOST);
+  const api = config.SERVER_ROLE === 'worker' ? undefined : await startApi(context, middleware);
   const realtime = api && (await startRealtimeServer(context, api.httpServer));
   context.logger.info({ role: config.SERVER_ROLE, port: api?.port }, 'Started');
 

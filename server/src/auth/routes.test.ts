@@ -67,6 +67,18 @@ describe('sessions', () => {
     expect(response.status).toBe(401);
   });
 
+  it('accepts a token for 180 days after its latest use', async () => {
+    server.setNow('2027-01-01T12:00Z');
+    const user = await createTestUser(server);
+    server.setNow('2027-01-03T12:00Z');
+    await user.api.get('/me');
+    server.setNow('2027-07-01T12:00Z');
+
+    const response = await user.api.get('/me');
+
+    expect(response.status).toBe(200);
+  });
+
   it('refuses a token that was unused for 180 days', async () => {
     server.setNow('2027-01-01T12:00Z');
     const user = await createTestUser(server);

@@ -1,6 +1,6 @@
 import type { IncomingMessage } from 'node:http';
 
-import { addDays, differenceInDays } from 'date-fns';
+import { addDays } from 'date-fns';
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
@@ -19,13 +19,18 @@ export interface AuthenticatedSession {
   sessionId: string;
 }
 
+const requestTime = sql`${sql.placeholder('now')}::timestamptz`;
+
+/** A session is renewed at most once a day, so that most requests only read it. */
 const querySession = defineNamedQuery<
   { tokenHash: string; now: Date },
-  { id: string; userId: string; expiresAt: string }
+  { id: string; userId: string; isRenewalDue: boolean }
 >(
   'find_session',
-  sql`SELECT id, user_id AS "userId", to_json(expires_at) AS "expiresAt" FROM ${sessions}
-    WHERE token_hash = ${sql.placeholder('tokenHash')} AND expires_at > ${sql.placeholder('now')}`,
+  sql`SELECT id, user_id AS "userId",
+      expires_at - ${requestTime} <= ${`${SESSION_LIFETIME_DAYS - 1} days`} AS "isRenewalDue"
+    FROM ${sessions}
+    WHERE token_hash = ${sql.placeholder('tokenHash')} AND expires_at > ${requestTime}`,
 );
 
 /** Returns the bearer token of the new session. */
@@ -69,8 +74,8 @@ export async function authenticateToken(
     throw new ApiError('unauthenticated', 'The bearer token is unknown or expired');
   }
 
-  const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
-  if (differenceInDays(expiresAt, session.expiresAt) >= 1) {
+  if (session.isRenewalDue) {
+    const expiresAt = addDays(now, SESSION_LIFETIME_DAYS);
     await database.update(sessions).set({ expiresAt }).where(eq(sessions.id, session.id));
   }
   return { userId: session.userId, sessionId: session.id };

@@ -6,6 +6,15 @@ import type { Queryable } from './client';
 
 const dialect = new PgDialect({ casing: 'snake_case' });
 
+/** Drizzle numbers every use of a value; this gives all uses of one value the same parameter. */
+function compileStatement(statement: SQL): { text: string; parameters: unknown[] } {
+  const { sql: text, params: uses } = dialect.sqlToQuery(statement);
+  const parameters = [...new Set(uses)];
+  const renumberUse = (_match: string, useNumber: string): string =>
+    `$${parameters.indexOf(uses[Number(useNumber) - 1]) + 1}`;
+  return { text: text.replace(/\$(\d+)/g, renumberUse), parameters };
+}
+
 /**
  * Compiles raw SQL once and returns a function that runs it as a prepared statement, also inside
  * a transaction. `Values` names the `sql.placeholder`s of `statement`. node-postgres parses the
@@ -15,9 +24,9 @@ export function defineNamedQuery<Values extends object, Row extends QueryResultR
   name: string,
   statement: SQL,
 ): (database: Queryable, values: Values) => Promise<Row[]> {
-  const { sql: text, params } = dialect.sqlToQuery(statement);
+  const { text, parameters } = compileStatement(statement);
   return async (database, values) => {
-    const parameters = fillPlaceholders(params, values as Record<string, unknown>);
-    return (await database.$client.query<Row>({ name, text, values: parameters })).rows;
+    const boundValues = fillPlaceholders(parameters, values as Record<string, unknown>);
+    return (await database.$client.query<Row>({ name, text }, boundValues)).rows;
   };
 }

@@ -45,8 +45,8 @@ export function createApp(context: ServerContext, middleware: RequestHandler[]):
   app.post(LARGE_BODY_PATHS, requireSession, express.json({ limit: '16mb' }));
   app.use(express.json({ limit: '1mb' }));
   app.use(CALLBACK_PATH, express.urlencoded());
-  app.use(createMediaRouter(context));
   attachRouting({ ...ROUTING_CONFIG, app, logger: context.logger }, routing);
+  app.use(createMediaRouter(context));
   app.use(handleUnknownRoute, handleExpressError);
   return app;
 }

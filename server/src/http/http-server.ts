@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener, type Server } from 'node:http';
+import { createServer, type RequestListener, type Server, type ServerOptions } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
-interface RunningHttpServer {
+export interface RunningHttpServer {
   httpServer: Server;
   port: number;
   stop: () => Promise<void>;
@@ -13,9 +13,9 @@ interface RunningHttpServer {
 export async function startHttpServer(
   listener: RequestListener,
   port: number,
-  host?: string,
+  { host, ...options }: ServerOptions & { host?: string } = {},
 ): Promise<RunningHttpServer> {
-  const httpServer = createServer(listener).listen(port, host);
+  const httpServer = createServer(options, listener).listen(port, host);
   await once(httpServer, 'listening');
 
   async function stopHttpServer(): Promise<void> {

@@ -5,13 +5,10 @@ import { normalizeLogs, type ReviewLog } from './review-log';
 import { updateMilestones } from './rewards';
 import { writeLogs, type WriteResult } from './write-logs';
 
-function isMasteredLog({ reviewState }: ReviewLog): boolean {
-  return reviewState.state === 'mastered';
-}
-
 function countRecoveredCards(logs: ReviewLog[]): number {
   return logs.filter(
-    (log) => isMasteredLog(log) && log.reviewState.lapses >= RECOVERED_CARD_LAPSE_COUNT,
+    ({ reviewState: { state, lapses } }) =>
+      state === 'mastered' && lapses >= RECOVERED_CARD_LAPSE_COUNT,
   ).length;
 }
 
@@ -20,7 +17,7 @@ function mayReachMilestone(written: WriteResult, logs: ReviewLog[]): boolean {
   const level = calculateLevel(written.xp);
   const upperBounds = {
     reviewCount: written.reviewCount,
-    masteredCardCount: written.previousMasteredCount + logs.filter(isMasteredLog).length,
+    masteredCardCount: written.masteredCardBound ?? Infinity,
     recoveredCardCount: countRecoveredCards(logs),
   };
   return (
@@ -33,7 +30,7 @@ function mayReachMilestone(written: WriteResult, logs: ReviewLog[]): boolean {
 /**
  * Stores reviews with all that they earn. A log whose id is already stored earns nothing more. A
  * log for a deleted or hidden card earns its XP but has no state. Milestones are dated at the
- * latest log.
+ * latest log. Returns the logs as `normalizeLogs` left them.
  *
  * It needs no surrounding transaction: if it fails between its two steps, the phone repeats the
  * batch, and a repeated batch always runs the second step.
@@ -43,18 +40,19 @@ export async function recordReviews(
   userId: string,
   uncheckedLogs: readonly ReviewLog[],
   now: Date,
-): Promise<void> {
+): Promise<ReviewLog[]> {
   const logs = normalizeLogs(uncheckedLogs, now.getTime());
   const latestLog = logs.at(-1);
-  if (!latestLog) return;
+  if (!latestLog) return logs;
 
   const written = await writeLogs(database, userId, logs);
   const isRepeatedBatch = written?.addedLogCount !== logs.length;
-  if (!isRepeatedBatch && !mayReachMilestone(written, logs)) return;
-
-  await database.transaction((transaction) =>
-    updateMilestones(transaction, userId, new Date(latestLog.at), {
-      recoveredCardCount: countRecoveredCards(logs),
-    }),
-  );
+  if (isRepeatedBatch || mayReachMilestone(written, logs)) {
+    await database.transaction((transaction) =>
+      updateMilestones(transaction, userId, new Date(latestLog.at), {
+        recoveredCardCount: countRecoveredCards(logs),
+      }),
+    );
+  }
+  return logs;
 }

@@ -226,6 +226,26 @@ describe('achievements', () => {
     expect(await listAchievementCodes(user)).toEqual(['first_deck', 'mastered_10']);
   });
 
+  it('unlocks 10 mastered cards when the last one arrives in a later upload', async () => {
+    const { user, deck, cardId } = await createTestLearner(server);
+    const cards = await Promise.all(Array.from({ length: 9 }, () => createTestCard(server, deck)));
+    const logs = cards.map(({ id }) => buildLogBody({ cardId: id, reviewState: MASTERED_STATE }));
+    await syncReviews(user, [...logs, buildLogBody()]);
+
+    await syncReviews(user, [buildLogBody({ cardId, reviewState: MASTERED_STATE })]);
+
+    expect(await listAchievementCodes(user)).toEqual(['first_deck', 'mastered_10']);
+  });
+
+  it('counts a mastered card once however often it is reviewed', async () => {
+    const { user, cardId } = await createTestLearner(server);
+    await syncReviews(user, [buildLogBody()]);
+
+    await syncReviews(user, buildLogBodies(10, { cardId, reviewState: MASTERED_STATE }));
+
+    expect(await listAchievementCodes(user)).toEqual(['first_deck']);
+  });
+
   it.each([
     ['ready', ['all_source_kinds', 'first_deck']],
     ['failed', ['first_deck']],

@@ -14,7 +14,11 @@ import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
 import { getDateInTimezone } from '../users/present-user';
 import { users } from '../users/tables';
-import { evaluateAchievements, readAchievementStatistics } from './achievements';
+import {
+  buildMasteredCardCount,
+  evaluateAchievements,
+  readAchievementStatistics,
+} from './achievements';
 import { activities, dailySummaries, deckXpAwards } from './tables';
 
 interface OwnedDeck {
@@ -36,16 +40,17 @@ const queryQualifyingDays = defineNamedQuery<
     WHERE user_id = ${sql.placeholder('userId')} AND review_count >= ${STREAK_REVIEW_COUNT}`,
 );
 
-/** Stores the streak, and writes an activity for each level up to `level` that has none yet. */
-const queryWriteStreakAndLevels = defineNamedQuery<
+/** Stores the streak and mastered count, and an activity for each level up to `level` without one. */
+const queryWriteMilestones = defineNamedQuery<
   StreakRecord & { userId: string; level: number; at: Date },
   never
 >(
-  'write_streak_and_levels',
+  'write_milestones',
   sql`WITH account AS (
     UPDATE users SET streak_days = ${sql.placeholder('streakDays')},
       longest_streak_days = ${sql.placeholder('longestStreakDays')},
-      last_study_date = ${sql.placeholder('lastStudyDate')}
+      last_study_date = ${sql.placeholder('lastStudyDate')},
+      mastered_card_bound = ${buildMasteredCardCount(users.id)}
     WHERE id = ${sql.placeholder('userId')} RETURNING id
   )
   INSERT INTO activities (user_id, kind, level, at)
@@ -70,7 +75,7 @@ export async function updateMilestones(
   // The streak is derived from the daily totals, so that a late upload repairs it.
   const streak = calculateStreakRecord(await queryQualifyingDays(transaction, { userId }));
   const level = calculateLevel(user.xp);
-  await queryWriteStreakAndLevels(transaction, { ...streak, userId, level, at });
+  await queryWriteMilestones(transaction, { ...streak, userId, level, at });
 
   const { unlockedCodes, ...storedStatistics } = await readAchievementStatistics(
     transaction,

@@ -6,7 +6,6 @@ import { idInputSchema } from '../http/schemas';
 import { decodeCursor } from './cursor';
 import { pullChanges } from './pull';
 import { recordReviews } from './record-reviews';
-import { normalizeLogs } from './review-log';
 import { suspensionSchema, syncInputSchema, syncPageSchema } from './schemas';
 import { setSuspension } from './suspensions';
 
@@ -16,11 +15,9 @@ export const reviewRoutes: Routing = {
     input: syncInputSchema,
     output: syncPageSchema,
     handler: async ({ input, ctx: { database, userId, getNow } }) => {
-      const now = getNow();
       const cursor = decodeCursor(input.cursor);
       const receivedLogs = input.logs.map((log) => ({ ...log, at: Date.parse(log.at) }));
-      const logs = normalizeLogs(receivedLogs, now.getTime());
-      await recordReviews(database, userId, logs, now);
+      const logs = await recordReviews(database, userId, receivedLogs, getNow());
       return pullChanges(database, userId, cursor, logs);
     },
   }),

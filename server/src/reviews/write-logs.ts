@@ -9,7 +9,6 @@ import { sql } from 'drizzle-orm';
 import { buildDeckVisibleCondition } from '../access/decks';
 import type { Queryable } from '../database/client';
 import { defineNamedQuery } from '../database/named-query';
-import { buildMasteredCardCount } from './achievements';
 import type { ReviewLog } from './review-log';
 
 export interface WriteResult {
@@ -19,8 +18,7 @@ export interface WriteResult {
   reviewCount: number;
   /** True when a date reached the number of reviews that counts for the streak. */
   hasNewQualifyingDate: boolean;
-  /** The count from before the batch; 0 when the batch cannot earn an achievement for mastery. */
-  previousMasteredCount: number;
+  masteredCardBound: number | null;
   unlockedCodes: AchievementCode[];
 }
 
@@ -54,12 +52,15 @@ const queryWriteLogs = defineNamedQuery<{ userId: string; logs: string }, WriteR
     ) AS deck_id
     FROM batch JOIN inserted USING (id)
   ), added AS (
-    SELECT count(*)::integer AS review_count, sum(xp)::integer AS xp FROM new_logs
+    SELECT count(*)::integer AS review_count, sum(xp)::integer AS xp,
+      count(*) FILTER (WHERE state = 'mastered') AS mastered_count
+    FROM new_logs
   ), account AS (
     UPDATE users SET sync_version = sync_version + 1, xp = users.xp + added.xp,
-      review_count = users.review_count + added.review_count
+      review_count = users.review_count + added.review_count,
+      mastered_card_bound = mastered_card_bound + added.mastered_count
     FROM added WHERE id = ${userId} AND added.review_count > 0
-    RETURNING sync_version AS version, users.xp, users.review_count
+    RETURNING sync_version AS version, users.xp, users.review_count, mastered_card_bound
   ), states AS (
     INSERT INTO review_states AS stored (user_id, card_id, deck_id, state, ease, interval_days,
       due_at, reps, lapses, last_result, last_reviewed_at, last_log_id, version)
@@ -94,10 +95,7 @@ const queryWriteLogs = defineNamedQuery<{ userId: string; logs: string }, WriteR
       review_count - (SELECT count(*) FROM new_logs WHERE date = stored.date) AS previous_count
   )
   SELECT added.review_count AS "addedLogCount", added.xp AS "addedXp", account.xp,
-    account.review_count AS "reviewCount",
-    CASE WHEN EXISTS (SELECT FROM batch WHERE state = 'mastered') AND NOT EXISTS (
-      SELECT FROM user_achievements WHERE user_id = ${userId} AND code = 'mastered_500'
-    ) THEN ${buildMasteredCardCount(userId)} ELSE 0 END AS "previousMasteredCount",
+    account.review_count AS "reviewCount", account.mastered_card_bound AS "masteredCardBound",
     EXISTS (
       SELECT FROM days
       WHERE previous_count < ${STREAK_REVIEW_COUNT} AND review_count >= ${STREAK_REVIEW_COUNT}

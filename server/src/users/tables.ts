@@ -26,6 +26,11 @@ export const users = pgTable(
     lastStudyDate: date(),
     longestStreakDays: integer().notNull().default(0),
     reviewCount: integer().notNull().default(0),
+    /**
+     * An upper bound of the mastered cards: the latest count plus the mastered logs since. It spares
+     * most uploads the count. Null until the first count.
+     */
+    masteredCardBound: integer(),
     /** Raised by every transaction that changes a review state, suspension or daily total. */
     syncVersion: integer().notNull().default(1),
     createdAt: createTimestampColumn().notNull().defaultNow(),
