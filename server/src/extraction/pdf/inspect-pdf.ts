@@ -1,8 +1,11 @@
+import { readFile } from 'node:fs/promises';
+
 import { MAX_PDF_PAGE_COUNT } from '@riffle/domain';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { removeBold } from '../document/line-text';
 import type { PdfChapter, PdfSummary } from '../types';
+import { enforceInflationLimit } from './inflation-limit';
 import { withPdfDocument } from './pdf-document';
 import { readPages } from './read-pdf';
 
@@ -79,7 +82,8 @@ function createChapters(starts: ChapterStart[], pageCount: number): PdfChapter[]
 }
 
 /** Returns the page count, and the chapters from the outline or else from the headings. */
-export function inspectPdf(filePath: string): Promise<PdfSummary> {
+export async function inspectPdf(filePath: string): Promise<PdfSummary> {
+  enforceInflationLimit(await readFile(filePath));
   return withPdfDocument({ filePath, maxImagePixelCount: 0 }, async (document) => {
     const pageCount = document.numPages;
     const outlineStarts = await findOutlineStarts(document);
