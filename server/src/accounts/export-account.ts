@@ -1,3 +1,6 @@
+import { open, writeFile } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+
 import { eq, getTableColumns, getTableName, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
@@ -5,8 +8,7 @@ import { reactions } from '../activities/tables';
 import { identities } from '../auth/tables';
 import { cards } from '../cards/tables';
 import { conversations, messages } from '../chat/tables';
-import type { Database, Queryable } from '../database/client';
-import { getOnlyRow } from '../database/rows';
+import type { Database, Queryable, Transaction } from '../database/client';
 import { decks } from '../decks/tables';
 import { deckSubscriptions, groupInvitations, groupMembers, groups } from '../groups/tables';
 import { liveAnswers, liveParticipants } from '../live/tables';
@@ -22,10 +24,14 @@ import {
   userAchievements,
 } from '../reviews/tables';
 import { sources } from '../sources/tables';
+import { withTemporaryFile } from '../storage/local-files';
 import { users } from '../users/tables';
 
 /** Credentials, other people's text, and a second copy of `extractedText`. */
 const OMITTED_COLUMNS = ['passwordHash', 'refreshToken', 'snapshot', 'segments'];
+const ROW_BATCH_SIZE = 1_000;
+/** A source's text can take megabytes. */
+const SOURCE_BATCH_SIZE = 10;
 
 type ExportedRows = [table: PgTable, condition: SQL | undefined];
 
@@ -70,30 +76,52 @@ function listExportedRows(database: Queryable, userId: string): ExportedRows[] {
 }
 
 /** PostgreSQL writes the JSON: mapping and serialising a long history would block the event loop. */
-async function selectRowsAsJson(
-  database: Queryable,
+async function* generateRowsJson(
+  transaction: Transaction,
   [table, condition]: ExportedRows,
-): Promise<string> {
+): AsyncGenerator<string> {
   const columns = Object.entries(getTableColumns(table))
     .filter(([columnName]) => !OMITTED_COLUMNS.includes(columnName))
     .map(([columnName, column]) => sql`${column} AS ${sql.identifier(columnName)}`);
-  const { rows } = await database.execute<{ json: string }>(sql`
-    SELECT coalesce(json_agg(item), '[]')::text AS json
+  await transaction.execute(sql`DECLARE exported_rows NO SCROLL CURSOR FOR
+    SELECT row_to_json(item)::text AS json
     FROM (SELECT ${sql.join(columns, sql`, `)} FROM ${table} WHERE ${condition}) AS item`);
-  return getOnlyRow(rows).json;
+
+  const batchSize = table === sources ? SOURCE_BATCH_SIZE : ROW_BATCH_SIZE;
+  const fetchStatement = sql.raw(`FETCH ${batchSize} FROM exported_rows`);
+  for (let separator = ''; ; separator = ',') {
+    const { rows } = await transaction.execute<{ json: string }>(fetchStatement);
+    if (rows.length === 0) break;
+    yield separator + rows.map((row) => row.json).join(',');
+  }
+  await transaction.execute(sql`CLOSE exported_rows`);
 }
 
-/** Returns the JSON text of `{ exportedAt, tables }`: the user's rows by table name, from one snapshot. */
-export function exportAccount(database: Database, userId: string, now: Date): Promise<string> {
-  return database.transaction(
-    async (transaction) => {
-      const tableEntries: string[] = [];
-      for (const exportedRows of listExportedRows(transaction, userId)) {
-        const rowsJson = await selectRowsAsJson(transaction, exportedRows);
-        tableEntries.push(`"${getTableName(exportedRows[0])}":${rowsJson}`);
-      }
-      return `{"exportedAt":"${now.toISOString()}","tables":{${tableEntries.join(',')}}}`;
-    },
-    { isolationLevel: 'repeatable read', accessMode: 'read only' },
-  );
+async function* generateExportJson(
+  transaction: Transaction,
+  userId: string,
+  now: Date,
+): AsyncGenerator<string> {
+  yield `{"exportedAt":"${now.toISOString()}","tables":{`;
+  for (const [index, exportedRows] of listExportedRows(transaction, userId).entries()) {
+    yield `${index > 0 ? ',' : ''}"${getTableName(exportedRows[0])}":[`;
+    yield* generateRowsJson(transaction, exportedRows);
+    yield ']';
+  }
+  yield '}}';
+}
+
+/**
+ * Streams the JSON text of `{ exportedAt, tables }`: the user's rows by table name, from one
+ * snapshot. It passes through a file, so that a slow download holds no database connection.
+ */
+export function exportAccount(database: Database, userId: string, now: Date): Promise<Readable> {
+  return withTemporaryFile('export.json', async (filePath) => {
+    await database.transaction(
+      (transaction) => writeFile(filePath, generateExportJson(transaction, userId, now)),
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
+    // An open file stays readable after its removal.
+    return (await open(filePath)).createReadStream();
+  });
 }

@@ -7,6 +7,7 @@ import { startLocalIdentityProvider } from '../../dev/local-identity-provider';
 import { createTestUser } from '../../test/factories';
 import { authorizeWithProvider } from '../../test/platform-sign-in';
 import { ACCOUNT_PASSWORD, createPopulatedAccount } from '../../test/populated-account';
+import { buildLogBodies, syncReviews } from '../../test/review-factories';
 import { listCards } from '../../test/source-factories';
 import { startTestServer } from '../../test/test-server';
 import { connectTestUser } from '../../test/test-socket';
@@ -117,6 +118,19 @@ describe('an account that has used every feature', () => {
 
   it("leaves a friend's copy of its deck when deleted", async () => {
     expect(await listCards(account.friend, copiedDeck.id)).toHaveLength(2);
+  });
+});
+
+describe('GET /me/export', () => {
+  it('holds each log of a long history once', async () => {
+    const user = await createTestUser(server);
+    const uploads = [500, 500, 1].map((logCount) => buildLogBodies(logCount));
+    for (const logs of uploads) await syncReviews(user, logs);
+
+    const { body } = await user.api.get('/me/export');
+
+    const listIds = (logs) => logs.map(({ id }) => id).sort();
+    expect(listIds(body.tables.review_logs)).toEqual(listIds(uploads.flat()));
   });
 });
 

@@ -1,5 +1,7 @@
+import { Readable } from 'node:stream';
+
 import { passwordSchema } from '@riffle/domain';
-import { ez, type Routing } from 'express-zod-api';
+import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 
 import { requireOwnGrant } from '../auth/oauth/identities';
@@ -18,12 +20,10 @@ export const accountRoutes: Routing = {
     .build({
       operationId: 'exportAccount',
       description: "A file with `exportedAt` and `tables`, the caller's rows by table name.",
-      output: z.object({ content: ez.buffer() }),
+      output: z.object({ content: z.instanceof(Readable) }),
       handler: async ({ ctx }) => {
         await consumeRateLimit(ctx, 'dataExport', ctx.userId);
-        return {
-          content: Buffer.from(await exportAccount(ctx.database, ctx.userId, ctx.getNow())),
-        };
+        return { content: await exportAccount(ctx.database, ctx.userId, ctx.getNow()) };
       },
     }),
 

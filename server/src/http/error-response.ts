@@ -44,6 +44,12 @@ export function sendError(error: unknown, request: Request, response: Response):
   response.status(STATUS_BY_ERROR_CODE[body.code]).json(body);
 }
 
+/** For an error that follows the first bytes of a response. */
+export function abortResponse(error: unknown, request: Request, response: Response): void {
+  getServerContext(request).logger.warn({ err: error, path: request.path }, 'Response failed');
+  if (!response.writableEnded) response.destroy();
+}
+
 export function handleUnknownRoute(request: Request): never {
   throw new ApiError('not_found', `No route matches ${request.method} ${request.path}`);
 }
@@ -55,8 +61,7 @@ export function handleExpressError(
   // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express requires 4 parameters
   _next: NextFunction,
 ): void {
-  if (!response.headersSent) return sendError(error, request, response);
   // Express's own handler would print the whole error, with a failed query's parameters.
-  getServerContext(request).logger.warn({ err: error, path: request.path }, 'Response failed');
-  if (!response.writableEnded) response.destroy();
+  if (response.headersSent) abortResponse(error, request, response);
+  else sendError(error, request, response);
 }
