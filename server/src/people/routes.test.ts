@@ -100,6 +100,10 @@ describe('GET /people', async () => {
     expect(handles.slice(2).sort()).toEqual(['ann_b', 'annab']);
   });
 
+  it('ignores the accents of a query', async () => {
+    expect(await listHandles(viewer, '/people', { query: 'Joánn' })).toEqual(['joann']);
+  });
+
   it('matches an underscore literally', async () => {
     expect(await listHandles(viewer, '/people', { query: 'ann_' })).toEqual(['ann_b']);
   });

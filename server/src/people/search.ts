@@ -14,7 +14,12 @@ export async function searchPeople(
   viewerId: string,
   query: string,
 ): Promise<RelatedPerson[]> {
-  const prefix = query.trim().toLowerCase().replace(/^@/, '');
+  // A handle has no diacritics, so "Zoë" is looked up as "zoe".
+  const prefix = query
+    .normalize('NFKD')
+    .trim()
+    .toLowerCase()
+    .replace(/^@|\p{Mark}/gu, '');
   if (!HANDLE_PREFIX_PATTERN.test(prefix)) return [];
 
   const columns = buildRelatedPersonColumns(viewerId);
