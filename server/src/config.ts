@@ -9,6 +9,7 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   SERVER_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   MEDIA_DIRECTORY: z.string().min(1).default('media'),
+  STORAGE_QUOTA_GB: z.coerce.number().positive().default(50),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   ...contentSettingsShape,
   ...accountSettings,

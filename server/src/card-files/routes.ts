@@ -4,6 +4,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 
 import { requireOwnedDeck } from '../access/decks';
+import { enforceCardQuota } from '../cards/card-quota';
 import { listCardContents } from '../cards/queries';
 import { insertCards } from '../cards/writes';
 import type { ServerContext } from '../context';
@@ -88,6 +89,7 @@ export const cardFileRoutes: Routing = {
                 now,
               );
         await insertCards(transaction, deck.id, newCards, now);
+        await enforceCardQuota(transaction, ctx.userId);
         return { deckId: deck.id, cardCount: newCards.length };
       });
     },

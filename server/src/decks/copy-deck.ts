@@ -1,3 +1,4 @@
+import { enforceCardQuota } from '../cards/card-quota';
 import { listCardContents } from '../cards/queries';
 import { insertCards } from '../cards/writes';
 import type { Transaction } from '../database/client';
@@ -18,5 +19,6 @@ export async function copyDeck(
 
   const originalCards = await listCardContents(transaction, original.id);
   await insertCards(transaction, deck.id, originalCards, now);
+  await enforceCardQuota(transaction, copy.ownerId);
   return { ...deck, cardCount: originalCards.length };
 }

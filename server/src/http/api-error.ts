@@ -46,6 +46,8 @@ export const STATUS_BY_ERROR_CODE = {
   too_many_invitations: 409,
   deck_audience_unconfirmed: 409,
   source_busy: 409,
+  storage_full: 409,
+  library_full: 409,
 
   message_id_taken: 409,
   live_deck_empty: 409,

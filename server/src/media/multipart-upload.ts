@@ -15,6 +15,7 @@ import { withTemporaryFile } from '../storage/local-files';
 import { inspectFile } from './inspect-file';
 import { insertMedia } from './queries';
 import { mediaSchema } from './schemas';
+import { requireStorageCapacity } from './storage-quota';
 import { media } from './tables';
 
 const MAX_FILE_BYTES = MAX_PDF_BYTES;
@@ -32,11 +33,16 @@ function toApiError(error: unknown): unknown {
   return isSystemError ? error : new ApiError('invalid_input', 'The multipart body is malformed');
 }
 
+/** Refuses by `Content-Length`, before the body is read. */
+async function checkDeclaredSize(request: Request, ownerId: string): Promise<void> {
+  const { database, config } = getServerContext(request);
+  const byteCount = Number(request.headers['content-length'] ?? 0);
+  if (byteCount > MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) throw createTooLargeError();
+  await requireStorageCapacity(database, config, { ownerId, byteCount });
+}
+
 /** Streams the request's `file` part to `filePath`. */
 async function receiveFile(request: Request, response: Response, filePath: string): Promise<void> {
-  if (Number(request.headers['content-length']) > MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) {
-    throw createTooLargeError();
-  }
   const storage = multer.diskStorage({
     destination: dirname(filePath),
     filename: (_request, _file, setName) => setName(null, basename(filePath)),
@@ -54,13 +60,14 @@ export async function handleMultipartUpload(request: Request, response: Response
   const context = getServerContext(request);
   const { userId } = await authenticateRequest(context, request);
   await consumeRateLimit(context, 'upload', userId);
+  await checkDeclaredSize(request, userId);
   const mediaKey = randomUUID();
 
   const file = await withTemporaryFile('upload', async (filePath) => {
     await receiveFile(request, response, filePath);
     const details = await inspectFile(context.threadPools, filePath);
     const createdAt = context.getNow();
-    await insertMedia(context.database, { ...details, mediaKey, ownerId: userId, createdAt });
+    await insertMedia(context, { ...details, mediaKey, ownerId: userId, createdAt });
     await context.storage.copyFromFs(filePath, mediaKey);
     return details;
   });

@@ -1,25 +1,23 @@
-import { and, eq, inArray, sum } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import { requireOwnedMedia } from '../access/media';
-import type { Queryable, Transaction } from '../database/client';
+import type { ServerContext } from '../context';
+import { acquireAdvisoryLock } from '../database/advisory-lock';
+import type { Transaction } from '../database/client';
 import { ApiError } from '../http/api-error';
+import { requireStorageCapacity } from './storage-quota';
 import { media, type MediaKind, type MediaRow } from './tables';
 
-const MAX_UNCLAIMED_BYTES = 1024 ** 3;
-
 /** Records an upload before its file is stored, so that no stored file lacks a row. */
-export async function insertMedia(
-  database: Queryable,
+export function insertMedia(
+  { database, config }: ServerContext,
   file: typeof media.$inferInsert & { ownerId: string },
 ): Promise<void> {
-  const [unclaimed] = await database
-    .select({ byteCount: sum(media.byteCount) })
-    .from(media)
-    .where(and(eq(media.ownerId, file.ownerId), eq(media.isClaimed, false)));
-  if (Number(unclaimed?.byteCount ?? 0) + file.byteCount > MAX_UNCLAIMED_BYTES) {
-    throw new ApiError('rate_limited', `Unused uploads exceed ${MAX_UNCLAIMED_BYTES} bytes`);
-  }
-  await database.insert(media).values(file);
+  return database.transaction(async (transaction) => {
+    await acquireAdvisoryLock(transaction, `media:${file.ownerId}`);
+    await requireStorageCapacity(transaction, config, file);
+    await transaction.insert(media).values(file);
+  });
 }
 
 /**

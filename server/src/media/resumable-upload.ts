@@ -107,7 +107,7 @@ function createTusServer(context: ServerContext): TusServer {
       const token = request.headers.get('authorization')?.split(' ')[1] ?? '';
       const { userId: ownerId } = await authenticateToken(context, token);
       const file = { mediaKey, ownerId, byteCount, contentType: 'application/octet-stream' };
-      await insertMedia(context.database, { ...file, kind: 'audio', createdAt: context.getNow() });
+      await insertMedia(context, { ...file, kind: 'audio', createdAt: context.getNow() });
       return {};
     },
     async onUploadFinish(_request, upload) {

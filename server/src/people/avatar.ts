@@ -38,7 +38,7 @@ export async function setAvatar(
   }
   const avatar = await encodeAvatar(await storage.getBytes(photoKey));
   const avatarKey = randomUUID();
-  await insertMedia(database, {
+  await insertMedia(context, {
     mediaKey: avatarKey,
     ownerId: userId,
     kind,

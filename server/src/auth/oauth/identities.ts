@@ -1,7 +1,8 @@
 import type { SignInProvider } from '@riffle/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Queryable, Transaction } from '../../database/client';
 import { getOnlyRow } from '../../database/rows';
 import { ApiError } from '../../http/api-error';
@@ -33,7 +34,7 @@ export async function findOrCreateProviderAccount(
 ): Promise<UserRow> {
   const { provider, issuer, subject, email, displayName, refreshToken } = identity;
   // Serializes two first sign-ins of one identity.
-  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext(${issuer + subject}))`);
+  await acquireAdvisoryLock(transaction, `identity:${issuer}:${subject}`);
 
   const userId = await refreshIdentity(transaction, identity);
   if (userId) return getUser(transaction, userId);

@@ -1,6 +1,7 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../../context';
+import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Transaction } from '../../database/client';
 import { WORKER_CONCURRENCY } from '../../extraction/threads/thread-pool';
 import type { Job } from '../../jobs/job';
@@ -40,10 +41,8 @@ const JOB_BY_STEP: Record<TaskStep, Job<TaskPayload>> = {
 };
 
 /** Serialises the changes to one user's sources and tasks until the transaction ends. */
-export async function lockUserSources(transaction: Transaction, ownerId: string): Promise<void> {
-  await transaction.execute(
-    sql`SELECT pg_advisory_xact_lock(hashtextextended(${`sources:${ownerId}`}, 0))`,
-  );
+export function lockUserSources(transaction: Transaction, ownerId: string): Promise<void> {
+  return acquireAdvisoryLock(transaction, `sources:${ownerId}`);
 }
 
 export async function addTasks(
