@@ -1,7 +1,11 @@
 import { sql } from 'drizzle-orm';
 
+import { conversations } from '../chat/tables';
+import type { Queryable } from '../database/client';
 import { groupMembers } from '../groups/tables';
+import { ApiError } from '../http/api-error';
 import { liveParticipants, liveSessions } from '../live/tables';
+import { realtimeEvents } from '../realtime/tables';
 import { users } from '../users/tables';
 import { conversationMembers } from './chat';
 
@@ -22,3 +26,17 @@ export const audienceMembers = sql`(
   JOIN ${groupMembers} AS member
     ON member.group_id = live.group_id AND member.user_id = participant.user_id
 ) AS audience`;
+
+/**
+ * Call for a group id that a client chose. All audiences share one id space, so the members would
+ * receive the events of another audience with that id, or replay those of a deleted one.
+ */
+export async function requireUnusedAudienceId(database: Queryable, id: string): Promise<void> {
+  const { rowCount } = await database.execute(sql`
+    SELECT FROM ${users} WHERE id = ${id}
+    UNION ALL SELECT FROM ${conversations} WHERE id = ${id}
+    UNION ALL SELECT FROM ${liveSessions} WHERE id = ${id}
+    UNION ALL SELECT FROM ${realtimeEvents} WHERE audience_id = ${id}
+    LIMIT 1`);
+  if (rowCount) throw new ApiError('forbidden', `id ${id} belongs to another resource`);
+}

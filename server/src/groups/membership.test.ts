@@ -2,8 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { createGroupChat, sendText } from '../../test/chat-factories';
 import { createTestUser, type TestUser } from '../../test/factories';
 import { createTestGroup } from '../../test/group-factories';
+import { createLobby } from '../../test/live-factories';
 import { startTestServer } from '../../test/test-server';
 import { blocks } from '../people/tables';
 import { leaveAllGroups } from './membership';
@@ -71,6 +73,26 @@ describe('POST /groups', () => {
     expect((await owner.api.get('/groups')).body.groups).toEqual([
       { ...body, memberCount: 1, deckCount: 0 },
     ]);
+  });
+
+  async function createDeletedConversation(): Promise<{ id: string }> {
+    const chat = await createGroupChat(server);
+    await sendText(chat, 'Members only');
+    await chat.sender.api.delete(`/groups/${chat.group.id}`).expect(204);
+    return { id: chat.conversationId };
+  }
+
+  it.each([
+    ['a user', () => createTestUser(server)],
+    ['a live session', () => createLobby(server)],
+    ['a deleted conversation whose events can be replayed', createDeletedConversation],
+  ])('refuses the id of %s', async (_description, createAudience) => {
+    const { id } = await createAudience();
+    const stranger = await createTestUser(server);
+
+    const response = await stranger.api.post('/groups').send({ id, name: 'Mine' });
+
+    expect(response.status).toBe(403);
   });
 
   it("does not return another user's group for its id", async () => {

@@ -1,6 +1,7 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { invitationVisibleCondition, requireGroupOwner } from '../access/groups';
+import { requireUnusedAudienceId } from '../access/realtime';
 import { createGroupConversation } from '../chat/conversations';
 import type { Queryable, Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
@@ -71,6 +72,7 @@ export async function createGroup(
   }
 
   const group = getOnlyRow(createdGroups);
+  await requireUnusedAudienceId(transaction, group.id);
   await transaction
     .insert(groupMembers)
     .values({ groupId: group.id, userId: ownerId, joinedAt: now });

@@ -182,6 +182,18 @@ describe('access', () => {
     expect(testSocket.listMessageTexts()).toEqual([]);
   });
 
+  it("sends nothing to a stranger who creates a group with a conversation's id", async () => {
+    const chat = await createDirectChat(server);
+    const stranger = await createTestUser(server);
+    const testSocket = await connectTestUser(server, stranger);
+    await stranger.api.post('/groups').send({ id: chat.conversationId, name: 'Mine' });
+
+    await sendText(chat, 'Private');
+
+    await waitForDelivery(server, stranger, testSocket);
+    expect(testSocket.listMessageTexts()).toEqual([]);
+  });
+
   it('replays no direct message from a blocked user', async () => {
     const chat = await createDirectChat(server);
     const lastEventId = await getResumeId(chat.recipient);
