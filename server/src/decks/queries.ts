@@ -51,5 +51,6 @@ export async function updateDeck(
 
 /** Foreign keys cascade to the deck's cards, sources and review states. */
 export async function deleteDeck(transaction: Transaction, deckId: string): Promise<void> {
+  await detachDeckFromAllGroups(transaction, deckId);
   await transaction.delete(decks).where(eq(decks.id, deckId));
 }

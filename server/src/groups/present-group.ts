@@ -1,3 +1,4 @@
+import { rankByWeeklyXp } from '@riffle/domain';
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { buildMemberFiguresVisibleCondition, invitationVisibleCondition } from '../access/groups';
@@ -21,13 +22,11 @@ interface ViewerContext {
 
 /** Sorts by weekly XP. Ties keep their order, and members without figures come last. */
 function rankMembers(members: Omit<Group['members'][number], 'rank'>[]): Group['members'] {
-  const sortedMembers = [...members].sort(
-    (first, second) => (second.weeklyXp ?? -1) - (first.weeklyXp ?? -1),
-  );
-  return sortedMembers.map((member) => {
-    const firstTiedIndex = sortedMembers.findIndex(({ weeklyXp }) => weeklyXp === member.weeklyXp);
-    return { ...member, rank: member.weeklyXp ? firstTiedIndex + 1 : null };
-  });
+  const entries = members.map((member) => ({ member, weeklyXp: member.weeklyXp ?? -1 }));
+  return rankByWeeklyXp(entries).map(({ member, rank }) => ({
+    ...member,
+    rank: member.weeklyXp ? rank : null,
+  }));
 }
 
 async function readLeaderboard(

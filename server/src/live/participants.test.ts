@@ -125,6 +125,18 @@ describe('access', () => {
     expect(JSON.stringify(events)).not.toContain(live.deck.title);
   });
 
+  it('keeps no event with the title of a deleted deck', async () => {
+    const live = await createLobby(server);
+
+    await live.host.api.delete(`/decks/${live.deck.id}`).expect(204);
+
+    const events = await database
+      .select()
+      .from(realtimeEvents)
+      .where(eq(realtimeEvents.audienceId, live.group.id));
+    expect(JSON.stringify(events)).not.toContain(live.deck.title);
+  });
+
   it('deletes an active session when its deck is no longer shared', async () => {
     const live = await createLobby(server);
     await database.delete(groupDecks).where(eq(groupDecks.deckId, live.deck.id));

@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -41,7 +43,8 @@ async function removeMessage(transaction: Transaction, messageId: string): Promi
 }
 
 async function resetProfile(transaction: Transaction, userId: string): Promise<void> {
-  const handle = `user_${userId.replaceAll('-', '').slice(-12)}`;
+  // A predictable handle could be taken in advance, which would make the reset fail.
+  const handle = `user_${randomBytes(6).toString('hex')}`;
   await transaction
     .update(users)
     .set({ handle, displayName: handle, avatarKey: null })

@@ -10,7 +10,7 @@ import { locateExcerpt } from '../source-text';
 
 function getFailureCode(error: GenerationError, kind: SourceKind, text: string): FailureCode {
   if (error.code === 'model_unavailable') return 'generator_unavailable';
-  // PocketSphinx writes no punctuation. Its transcript lacks sound sentences rather than facts.
+  // A transcript without sentence ends fails for its recognition, not for a lack of facts.
   const isRawTranscript = kind === 'audio' && !/[.?!。]$/m.test(text);
   return isRawTranscript ? 'speech_unclear' : 'generation_failed';
 }
