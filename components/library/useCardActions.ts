@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirmation, useErrorToast, useToast } from '@/components/ui';
 import { useDeleteCard } from '@/hooks/library/useDeleteCard';
-import { useSuspendCard } from '@/hooks/sync/useSuspendCard';
+import { useSuspendCard } from '@/hooks/library/useSuspendCard';
 
 interface CardActions {
   confirmDeletion: (cardId: string, onDeleted?: () => void) => Promise<void>;

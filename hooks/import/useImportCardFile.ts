@@ -1,7 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import type { UseMutationResult } from '@tanstack/react-query';
 
-import { useSyncNow } from '@/hooks/sync/useSyncNow';
-import { useAccount } from '@/hooks/useAccount';
+import { useStudyDataMutation } from '@/hooks/library/useStudyDataMutation';
 import type { DeckTarget } from '@/lib/deck-target';
 import { unwrapResponse } from '@/services/api/client';
 import type { ResponseBody } from '@/services/api/types';
@@ -17,18 +16,10 @@ interface ImportOptions {
 export function useImportCardFile(
   file: CardFile,
 ): UseMutationResult<ResponseBody<'/card-files', 'post'>, Error, ImportOptions> {
-  const { api } = useAccount();
   const getRequestId = useRequestId();
-  const syncNow = useSyncNow();
-  return useMutation({
-    mutationFn: (options) => {
-      const body = {
-        ...options,
-        id: getRequestId({ ...options, fileId: file.id }),
-        file: file.content,
-      };
-      return unwrapResponse(api.POST('/card-files', { body }));
-    },
-    onSuccess: () => syncNow(),
+  return useStudyDataMutation((api, options: ImportOptions) => {
+    const id = getRequestId({ ...options, fileId: file.id });
+    const body = { ...options, id, file: file.content };
+    return unwrapResponse(api.POST('/card-files', { body }));
   });
 }
