@@ -60,6 +60,24 @@ describe('a request', () => {
   });
 });
 
+describe('the timeout', () => {
+  it.each([
+    [15, 'GET', '/decks/deck-1'],
+    [300, 'POST', '/card-files/preview'],
+    [300, 'POST', '/card-files'],
+    [300, 'GET', '/decks/deck-1/export'],
+    [300, 'GET', '/me/export'],
+  ])('is %i s for %s %s', async (expectedSeconds, method, path) => {
+    jest.useFakeTimers({ now: 0 });
+    const api = createClient((_url, { signal }) => waitForAbort(signal));
+    const pendingFailureTime = api.request(method, path).catch(() => Date.now());
+
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    expect(await pendingFailureTime).toBe(expectedSeconds * 1000);
+  });
+});
+
 describe('the wording of a failure', () => {
   it.each([
     [400, "That didn't work. Check what you entered."],

@@ -6,6 +6,10 @@ import type { paths } from './generated/schema';
 import { createResponseError } from './response-error';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** Enough for the largest card file, 14 MB as base64, at 400 kbit/s. */
+const FILE_REQUEST_TIMEOUT_MS = 300_000;
+/** The routes whose request or response holds a whole file. */
+const FILE_PATH_PATTERN = /\/(card-files|card-files\/preview|export)$/;
 const SESSION_REJECTED_CODE = 'unauthenticated';
 
 /** Every method rejects with an `ApiError` unless the server answers with a 2xx status. */
@@ -22,9 +26,11 @@ interface ApiClientOptions {
 
 /** Reads the whole response, so that the timeout also covers a body that stalls. */
 async function sendWithTimeout(request: Request, sendRequest: SendRequest): Promise<Response> {
+  const { pathname } = new URL(request.url);
+  const requestLine = `${request.method} ${pathname}`;
+  const timeoutMs = FILE_PATH_PATTERN.test(pathname) ? FILE_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   const timeoutController = new AbortController();
-  const timer = setTimeout(() => timeoutController.abort(), REQUEST_TIMEOUT_MS);
-  const requestLine = `${request.method} ${new URL(request.url).pathname}`;
+  const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
 
   try {
     const response = await sendRequest(request.url, {
@@ -37,7 +43,7 @@ async function sendWithTimeout(request: Request, sendRequest: SendRequest): Prom
     return new Response((await response.text()) || null, { status, headers });
   } catch (cause) {
     throw timeoutController.signal.aborted
-      ? new ApiError('timeout', `${requestLine} exceeded ${REQUEST_TIMEOUT_MS} ms`, { cause })
+      ? new ApiError('timeout', `${requestLine} exceeded ${timeoutMs} ms`, { cause })
       : new ApiError('offline', `${requestLine} did not reach the server`, { cause });
   } finally {
     clearTimeout(timer);
