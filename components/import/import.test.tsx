@@ -6,6 +6,8 @@ import { createTestFiles, createTestPickers, createTestRecorder } from '@/test/c
 import { advanceTime, renderApp } from '@/test/render-app';
 import { pressButton, typeInto } from '@/test/user-actions';
 
+const PDF_DOCUMENT = { uri: 'book', name: 'Book.pdf', byteCount: 1000 };
+
 async function submitNote(text) {
   await typeInto('Your note', text);
   await pressButton('Make cards');
@@ -83,7 +85,7 @@ describe('note', () => {
 describe('camera permission', () => {
   const pickers = createTestPickers({
     isCameraBlocked: async () => true,
-    pickDocument: async () => ({ uri: 'book', name: 'Book.pdf', byteCount: 1000 }),
+    pickDocument: async () => PDF_DOCUMENT,
   });
 
   it('acceptance check 9: a denied camera is explained, with a link to the settings', async () => {
@@ -115,6 +117,21 @@ describe('camera permission', () => {
     expect(listSourceRequests(fake)).toMatchObject([
       { kind: 'pdf', mediaKeys: ['key'], deckTitle: 'Book' },
     ]);
+  });
+});
+
+describe('PDF', () => {
+  it('says "You\'re offline" at once, although the system would wait for a connection', async () => {
+    const pickers = createTestPickers({ pickDocument: async () => PDF_DOCUMENT });
+    const files = createTestFiles({ uploadFile: () => new Promise(() => undefined) });
+    const { fake } = await renderApp({ initialUrl: '/import/pdf', services: { pickers, files } });
+    act(() => fake.setOnline(false));
+
+    await pressButton('Choose a PDF');
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    // The banner and the reason for the failure.
+    expect(screen.getAllByText("You're offline")).toHaveLength(2);
   });
 });
 

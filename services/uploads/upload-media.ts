@@ -1,3 +1,7 @@
+import { onlineManager } from '@tanstack/react-query';
+
+import { ApiError } from '@/lib/api-error';
+
 import type { Account } from '../account';
 import { createResponseError } from '../api/response-error';
 import type { Schemas } from '../api/types';
@@ -16,6 +20,10 @@ export async function uploadMedia(
   { token }: Pick<Account, 'token'>,
   { uri, mimeType, onProgress }: MediaUpload,
 ): Promise<Schemas['Media']> {
+  // iOS uploads in a background session, which waits for a connection instead of failing.
+  if (!onlineManager.isOnline()) {
+    throw new ApiError('offline', 'Upload not started: the phone has no connection');
+  }
   const { status, body } = await runWithStallTimeout((signal, resetTimeout) =>
     files.uploadFile({
       uri,
