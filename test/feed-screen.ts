@@ -39,12 +39,17 @@ export function getCurrentPage(): ReturnType<typeof within> {
   return within(screen.getByTestId('feed-current-page'));
 }
 
-export async function swipePager(direction: 'up' | 'down' = 'up'): Promise<void> {
+/** Plays the gesture, which starts the page's animation. */
+export function flingPager(direction: 'up' | 'down'): void {
   const sign = direction === 'up' ? -1 : 1;
   const release = { translationY: sign * 200, velocityY: sign * 1_000 };
   act(() =>
     fireGestureHandler(getByGestureTestId('rnrc-gesture-handler'), [{}, {}, release, release]),
   );
+}
+
+export async function swipePager(direction: 'up' | 'down' = 'up'): Promise<void> {
+  flingPager(direction);
   await advanceTime(PAGE_TURN_MS);
   // The carousel mounts an appended page on the following frames.
   await advanceTime(50);

@@ -37,7 +37,7 @@ function PageAtIndex({ index }: { index: number }): ReactElement | null {
     <View
       testID={isCurrent ? 'feed-current-page' : 'feed-adjacent-page'}
       aria-hidden={!isCurrent}
-      style={[styles.slot, !isCurrent && styles.inactive]}
+      style={styles.slot}
     >
       <PageContent key={page.key} page={page} isCurrent={isCurrent} />
     </View>
@@ -52,5 +52,4 @@ export const PageSlot = memo(PageAtIndex, (previous, next) => previous.index ===
 
 const styles = StyleSheet.create({
   slot: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
-  inactive: { pointerEvents: 'none' },
 });

@@ -1,10 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeNotifications } from '@/test/fake-notifications';
 import { buildChoiceCards, buildDueStates, FEED_NOW } from '@/test/feed-data';
-import { getCurrentPage, renderFeed, swipePager } from '@/test/feed-screen';
+import { flingPager, getCurrentPage, renderFeed, swipePager } from '@/test/feed-screen';
 import { buildDailySummary } from '@/test/local-data';
 import { advanceTime, renderApp, type RenderedApp } from '@/test/render-app';
 import { pressButton, typeInto } from '@/test/user-actions';
@@ -210,6 +210,35 @@ describe('answering', () => {
 
     expect(screen.getByText('מה זה?')).toHaveStyle({ writingDirection: 'rtl' });
     expect(screen.getByText('Right')).toHaveStyle({ writingDirection: 'ltr' });
+  });
+});
+
+describe('a tap while the next page is still settling', () => {
+  /** 200 ms after the release, the page has covered 99% of its distance but is not yet current. */
+  async function answerSettlingPage(): Promise<RenderedApp> {
+    const app = await renderFeed({ cards: buildChoiceCards(5) });
+    flingPager('up');
+    await advanceTime(200);
+    const options = { includeHiddenElements: true };
+    const [nextPage] = screen.getAllByTestId('feed-adjacent-page', options);
+    fireEvent.press(within(nextPage).getByLabelText('Right', options));
+    await advanceTime(0);
+    await advanceTime(250);
+    return app;
+  }
+
+  it('answers that page', async () => {
+    const app = await answerSettlingPage();
+
+    expect(await uploadLogs(app)).toMatchObject([{ cardId: 'c1', result: 'good' }]);
+  });
+
+  it('leaves the following card one swipe away', async () => {
+    await answerSettlingPage();
+
+    await swipePager();
+
+    expect(getCurrentPage().getByText('Prompt of c2')).toBeOnTheScreen();
   });
 });
 

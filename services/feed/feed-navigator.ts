@@ -74,6 +74,13 @@ export class FeedNavigator {
     while (pages.lastVisitedIndex < pages.currentIndex) this.visitNextPage();
   }
 
+  /** Does nothing when no upcoming page has `key`. */
+  moveToUpcomingPage(key: string): void {
+    const { pages } = this;
+    const upcomingIndex = pages.upcoming.findIndex((page) => page.key === key);
+    if (upcomingIndex >= 0) this.moveTo(pages.lastVisitedIndex + 1 + upcomingIndex);
+  }
+
   /** Recomputes the upcoming pages, and fills the current index if its page was removed. */
   async planPages(connection: SqliteConnection): Promise<void> {
     await this.planUpcomingPages(connection);

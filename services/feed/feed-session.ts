@@ -119,6 +119,8 @@ export class FeedSession {
   ): Promise<CardAnswer | null> {
     const { database, clock, createId } = this.options;
     return this.runOperation(async () => {
+      // A page looks settled, and is tapped, before the pager's animation ends with `showPage`.
+      this.navigator.moveToUpcomingPage(key);
       const page = this.findCardPage(key);
       if (!page || page.answer) return null;
       const grade = await gradeResponse(database, page.card, response, msToAnswer);
