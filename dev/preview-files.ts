@@ -54,4 +54,6 @@ export const previewFiles: Files = {
     link.download = fileName;
     link.click();
   },
+  // A download leaves no copy in the preview.
+  deleteSharedFiles: () => undefined,
 };

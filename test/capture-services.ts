@@ -30,6 +30,7 @@ export function createTestFiles(
       }),
     }),
     shareText: jest.fn(async () => undefined),
+    deleteSharedFiles: jest.fn(),
     ...overrides,
   };
 }

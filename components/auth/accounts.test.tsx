@@ -301,6 +301,29 @@ describe('Settings', () => {
     });
   });
 
+  it('deletes exported files on signing out', async () => {
+    const { services } = await renderApp({ initialUrl: '/settings' });
+
+    await submitSignOut();
+
+    expect(services.files.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
+  it('drops an export that arrives after signing out', async () => {
+    const { fake, services } = await renderApp({ initialUrl: '/settings' });
+    fake.on('get', '/me/export', async () => {
+      await new Promise((resolve) => setTimeout(resolve, 60_000));
+      return { exportedAt: new Date().toISOString(), tables: {} };
+    });
+    await pressButton(/Export my data/);
+    await submitSignOut();
+
+    await advanceTime(60_000);
+
+    expect(fake.listBodies('/me/export')).toHaveLength(1);
+    expect(services.files.shareText).not.toHaveBeenCalled();
+  });
+
   it('warns before signing out with an unsent review', async () => {
     await renderWithUnsentReview();
 
@@ -344,6 +367,15 @@ describe('deleting the account', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(await app.services.tokenStorage.read()).toBeNull();
     expect(deleteFile).toHaveBeenCalledWith('uploads/page.jpg');
+  });
+
+  it('deletes exported files', async () => {
+    const { services } = await renderApp({ initialUrl: '/settings/delete-account' });
+
+    await submitDeletion();
+
+    await screen.findByText('Your account has been deleted.');
+    expect(services.files.deleteSharedFiles).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the session after a wrong password', async () => {

@@ -17,7 +17,7 @@ export function useOpenAccount(userId: string, token: string): Account | undefin
   const [result, setResult] = useState<OpenResult>({});
 
   useEffect(() => {
-    const onSessionRejected = (): void => void expireSession(services.tokenStorage, token);
+    const onSessionRejected = (): void => void expireSession(services, token);
     const pendingAccount = loadSettings(userId).then(() =>
       openAccount(services, { userId, token, onSessionRejected }),
     );

@@ -7,11 +7,12 @@ import { expireSession, useSessionStore } from './useSessionStore';
 
 /** Returns a client with the session's token. It also works before the account is open. */
 export function useSessionApi(): ApiClient {
-  const { apiUrl, fetch, tokenStorage } = useServices();
+  const services = useServices();
   const token = useSessionStore((state) => state.session?.token);
 
   return useMemo(() => {
-    const onSessionRejected = (): void => void expireSession(tokenStorage, token);
+    const { apiUrl, fetch } = services;
+    const onSessionRejected = (): void => void expireSession(services, token);
     return createApiClient({ apiUrl, fetch, token, onSessionRejected });
-  }, [apiUrl, fetch, token, tokenStorage]);
+  }, [services, token]);
 }

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 
 import type { CurrentUser } from '@/services/api/types';
 import type { TokenStorage } from '@/services/device/token-storage';
+import type { Services } from '@/services/services';
 import {
   clearSession,
   loadSession,
@@ -40,17 +41,21 @@ export async function startSession(tokenStorage: TokenStorage, session: Session)
 }
 
 export async function endSession(
-  tokenStorage: TokenStorage,
+  { files, tokenStorage }: Services,
   endReason: SessionEndReason,
 ): Promise<void> {
   useSessionStore.setState({ session: null, endReason });
   await clearSession(tokenStorage);
+  files.deleteSharedFiles();
+}
+
+export function isCurrentSessionToken(token: string | undefined): boolean {
+  return useSessionStore.getState().session?.token === token;
 }
 
 /** Ends the session only if it still uses `token`: a late response must not end the next one. */
-export async function expireSession(tokenStorage: TokenStorage, token?: string): Promise<void> {
-  if (useSessionStore.getState().session?.token !== token) return;
-  await endSession(tokenStorage, 'expired');
+export async function expireSession(services: Services, token?: string): Promise<void> {
+  if (isCurrentSessionToken(token)) await endSession(services, 'expired');
 }
 
 /** Ignores a `user` who is no longer signed in. */

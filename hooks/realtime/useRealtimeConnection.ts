@@ -13,9 +13,10 @@ import { synchronizeServerClock, useRealtimeStore } from './useRealtimeStore';
 /** Keeps the account's socket open and applies its events to the query cache. */
 export function useRealtimeConnection(): void {
   const account = useAccount();
-  const { apiUrl, clock, openSocket, tokenStorage } = useServices();
+  const services = useServices();
 
   useEffect(() => {
+    const { apiUrl, clock, openSocket } = services;
     const client = new RealtimeClient({
       url: getRealtimeUrl(apiUrl),
       token: account.token,
@@ -25,7 +26,7 @@ export function useRealtimeConnection(): void {
       onReset: () => invalidateTopics(account.queryClient),
       onStatusChange: (status) => useRealtimeStore.setState({ status }),
       onServerTime: (serverTime) => synchronizeServerClock(clock, serverTime),
-      onUnauthorized: () => void expireSession(tokenStorage, account.token),
+      onUnauthorized: () => void expireSession(services, account.token),
     });
     client.connect();
 
@@ -42,5 +43,5 @@ export function useRealtimeConnection(): void {
       client.disconnect();
       useRealtimeStore.setState(useRealtimeStore.getInitialState());
     };
-  }, [account, apiUrl, clock, openSocket, tokenStorage]);
+  }, [account, services]);
 }

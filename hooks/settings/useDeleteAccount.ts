@@ -26,7 +26,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, { password?: 
       // Read first: the socket can end the session and close the database before the response.
       const filePaths = await readAccountFilePaths(account);
       await account.api.DELETE('/me', { body: { password, grant } });
-      await endSession(services.tokenStorage, 'accountDeleted');
+      await endSession(services, 'accountDeleted');
       useSettingsStore.persist.clearStorage();
       await eraseAccount(services, account, filePaths);
     },

@@ -3,6 +3,13 @@ import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 const UPLOAD_DIRECTORY = 'uploads';
+const EXPORT_DIRECTORY = 'exports';
+
+export interface TextFile {
+  fileName: string;
+  mimeType: string;
+  text: string;
+}
 
 export interface MultipartUpload {
   uri: string;
@@ -28,8 +35,10 @@ export interface Files {
   readBase64(uri: string): Promise<string>;
   /** Sends the file as the multipart field `file`. Resolves for any HTTP status. */
   uploadFile(upload: MultipartUpload): Promise<{ status: number; body: string }>;
-  /** Opens the system's share sheet for a new text file. */
-  shareText(file: { fileName: string; mimeType: string; text: string }): Promise<void>;
+  /** Opens the system's share sheet. `file` stays in the cache: its recipient may read it later. */
+  shareText(file: TextFile): Promise<void>;
+  /** Deletes every file that `shareText` wrote. */
+  deleteSharedFiles(): void;
 }
 
 function getStoredFile(path: string): File {
@@ -72,9 +81,13 @@ export const deviceFiles: Files = {
       onProgress: ({ bytesSent }) => onProgress(bytesSent),
     }),
   async shareText({ fileName, mimeType, text }) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY, fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType });
+  },
+  deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
+    if (directory.exists) directory.delete();
   },
 };
