@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@riffle/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -91,8 +92,10 @@ export function LibraryScreen(): ReactElement {
   const deckListState = useDeckListState(useLibraryDecks());
   const decks = deckListState.data ?? [];
   const [searchText, setSearchText] = useState('');
-  const searchTerm = useDebouncedText(searchText).trim().toLowerCase();
-  const matchingDecks = decks.filter((deck) => deck.title.toLowerCase().includes(searchTerm));
+  const searchTerm = normalizeSearchText(useDebouncedText(searchText));
+  const matchingDecks = decks.filter((deck) =>
+    normalizeSearchText(deck.title).includes(searchTerm),
+  );
 
   const header = (
     <View style={styles.header}>

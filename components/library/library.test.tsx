@@ -53,6 +53,18 @@ describe('Library', () => {
     expect(screen.queryByText('What is cytosol?')).toBeNull();
   });
 
+  it('finds a deck by its title without the accents', async () => {
+    const fake = createFilledFake();
+    fake.study.decks.push(buildSyncedDeck({ id: 'deck-2', title: 'Économie' }));
+    await openScreen('/library', fake);
+
+    await typeInto('Search decks and cards', 'economie');
+
+    await advanceTime(1_000);
+    expect(screen.getByText('Économie')).toBeOnTheScreen();
+    expect(screen.queryByText('Cell Biology')).toBeNull();
+  });
+
   it('does not claim to be empty before the first sync', async () => {
     const fake = createFilledFake();
     fake.setOnline(false);

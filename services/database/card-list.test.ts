@@ -3,13 +3,20 @@ import {
   buildSyncedDeck,
   buildSyncedReviewState,
   openSeededDatabase,
+  seedLocalDatabase,
 } from '@/test/local-data';
 
 import { readCardList, type CardListFilter } from './card-list';
+import type { SyncedCard } from './cards';
+import type { LocalDatabase } from './local-database';
 
-async function listCardIds(filter: Partial<CardListFilter>, limit = 10): Promise<string[]> {
-  const database = await openSeededDatabase({
-    decks: [buildSyncedDeck(), buildSyncedDeck({ id: 'deck-2' })],
+const decks = [buildSyncedDeck(), buildSyncedDeck({ id: 'deck-2' })];
+
+let database: LocalDatabase;
+
+beforeEach(async () => {
+  database = await openSeededDatabase({
+    decks,
     cards: [
       buildSyncedCard({ id: 'cell', position: 3, prompt: 'Клетка', answer: 'Cell' }),
       buildSyncedCard({ id: 'school', position: 2, prompt: 'École', answer: 'School' }),
@@ -19,6 +26,13 @@ async function listCardIds(filter: Partial<CardListFilter>, limit = 10): Promise
     reviewStates: [buildSyncedReviewState({ cardId: 'school', state: 'mastered' })],
     suspensions: [{ cardId: 'cell', isSuspended: true }],
   });
+});
+
+function storeCard(overrides: Partial<SyncedCard>): Promise<void> {
+  return seedLocalDatabase(database, { decks, cards: [buildSyncedCard(overrides)] });
+}
+
+async function listCardIds(filter: Partial<CardListFilter>, limit = 10): Promise<string[]> {
   const cards = await database.read((connection) =>
     readCardList(connection, { status: 'all', searchText: '', ...filter }, limit),
   );
@@ -47,6 +61,39 @@ describe('readCardList', () => {
     ['éCOLE', 'school'],
   ])('ignores the case of %s', async (searchText, expectedId) => {
     expect(await listCardIds({ searchText })).toEqual([expectedId]);
+  });
+
+  it.each([
+    ['cafe', 'Un café'],
+    ['CAFÉ', 'Un cafe'],
+    ['caf\u00e9s', 'Deux cafe\u0301s'],
+    ['lodz', 'ŁÓDŹ'],
+    ['STRASSE', 'Die Straße'],
+    ['ΟΔΟΣ', 'οδόστρωμα'],
+    ['שלום', 'שָׁלוֹם'],
+    ['ohm’s', "Ohm's law"],
+  ])('finds %s in %s', async (searchText, prompt) => {
+    await storeCard({ id: 'match', prompt });
+
+    expect(await listCardIds({ searchText })).toEqual(['match']);
+  });
+
+  it('distinguishes marks that make another word', async () => {
+    await storeCard({ prompt: 'がき' });
+
+    expect(await listCardIds({ searchText: 'かき' })).toEqual([]);
+  });
+
+  it('no longer finds the text that an edit replaced', async () => {
+    await storeCard({ id: 'school', position: 2, prompt: 'Schule' });
+
+    expect(await listCardIds({ searchText: 'ecole' })).toEqual([]);
+  });
+
+  it('lists a moved card once, at its new position', async () => {
+    await storeCard({ id: 'array', position: 4 });
+
+    expect(await listCardIds({ deckId: 'deck-1' })).toEqual(['school', 'cell', 'array']);
   });
 
   it.each(['*', '?', '[0]', '%'])('matches %s literally', async (searchText) => {

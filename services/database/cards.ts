@@ -1,5 +1,6 @@
 import type { CardContent, ReviewState, SourceKind } from '@riffle/domain';
 
+import { storeSearchTexts } from './card-search';
 import type { SqliteConnection } from './sqlite-connection';
 
 /** A card as the server sends it. The source fields are null unless the user owns the deck. */
@@ -86,4 +87,5 @@ export async function upsertCards(
      ON CONFLICT DO UPDATE SET concept = excluded.concept, position = excluded.position`,
     [cardsJson],
   );
+  await storeSearchTexts(connection, cards);
 }

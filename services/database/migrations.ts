@@ -1,4 +1,7 @@
+import { storeSearchTexts, type SearchableCard } from './card-search';
 import { runTransaction, type SqliteConnection } from './sqlite-connection';
+
+type Migration = string | ((connection: SqliteConnection) => Promise<void>);
 
 // Timestamps are epoch milliseconds and dates are local `YYYY-MM-DD` dates.
 const INITIAL_SCHEMA = `
@@ -134,12 +137,30 @@ const INITIAL_SCHEMA = `
   INSERT INTO sync_state DEFAULT VALUES;
 `;
 
+async function addCardSearch(connection: SqliteConnection): Promise<void> {
+  await connection.execAsync(`
+    -- One row for every card, stored in list order, so that a search is one sequential scan.
+    CREATE TABLE card_search (
+      deck_id TEXT NOT NULL,
+      position INTEGER NOT NULL,
+      card_id TEXT NOT NULL UNIQUE REFERENCES cards ON DELETE CASCADE,
+      search_text TEXT NOT NULL,
+      PRIMARY KEY (deck_id, position, card_id)
+    ) WITHOUT ROWID`);
+  const cards = await connection.getAllAsync<SearchableCard>(
+    `SELECT id, cards.deck_id AS deckId, position, prompt, answer, cards.concept
+     FROM cards JOIN review_states ON card_id = id`,
+    [],
+  );
+  await storeSearchTexts(connection, cards);
+}
+
 /** Append only. `PRAGMA user_version` is the number of entries that have been applied. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [INITIAL_SCHEMA, addCardSearch];
 
 export async function applyMigrations(
   connection: SqliteConnection,
-  migrations: readonly string[] = MIGRATIONS,
+  migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const appliedCount = row?.user_version ?? 0;
@@ -148,8 +169,10 @@ export async function applyMigrations(
   }
   for (const [index, migration] of migrations.entries()) {
     if (index < appliedCount) continue;
-    await runTransaction(connection, () =>
-      connection.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`),
-    );
+    await runTransaction(connection, async () => {
+      if (typeof migration === 'string') await connection.execAsync(migration);
+      else await migration(connection);
+      await connection.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }

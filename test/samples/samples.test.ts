@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { readAchievements } from '@/services/database/achievements';
+import { readCardList } from '@/services/database/card-list';
 import { readCards } from '@/services/database/cards';
 import { readDecks } from '@/services/database/decks';
 import { readImportDraft } from '@/services/database/import-drafts';
@@ -63,6 +64,14 @@ describe('a database file of version 1, once migrated', () => {
       { id: 'card-2', answer: 'Answer of card-2' },
       { id: 'card-3', isSuspended: true },
     ]);
+  });
+
+  it('finds its cards by their text', async () => {
+    const filter = { status: 'all', searchText: 'ANSWER OF CARD-2' } as const;
+
+    const cards = await database.read((connection) => readCardList(connection, filter, 10));
+
+    expect(cards).toMatchObject([{ id: 'card-2' }]);
   });
 
   it('uploads the unsent review', async () => {

@@ -1,12 +1,7 @@
-const QUOTE_PATTERN = /["`´‘’‚‛“”„‟«»]/g;
-const DASH_PATTERN = /[−‐‑–]/g;
+import { normalizeTypography } from './text-normalization';
+
 const FINAL_PUNCTUATION = new Set('.,;:!?…。！？؟ ');
 const LEADING_ARTICLE_PATTERN = /^(?:an?|the) /;
-/** Marks of other scripts, such as Thai tones and Japanese dakuten, distinguish words. */
-const OPTIONAL_MARK_PATTERN =
-  /([\p{Script=Latin}\p{Script=Greek}\p{Script=Hebrew}\p{Script=Arabic}])\p{M}+/gu;
-/** Letters that Unicode does not decompose into a base letter and a mark. */
-const BASE_LETTERS: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ı: 'i', ß: 'ss', ς: 'σ' };
 /** Captures the prefix, integer digits, fraction digits and suffix of a word with one number. */
 const NUMBER_WORD_PATTERN = /^\+?(\D*?)(?=\.?\d)([1-9]\d{0,2}(?:,\d{3})+|\d*)(?:\.(\d+))?(\D*)$/;
 const ROMAN_NUMERAL_PATTERN = /^(?=.)m{0,3}(c[md]|d?c{0,3})(x[cl]|l?x{0,3})(i[xv]|v?i{0,3})$/;
@@ -31,24 +26,11 @@ function normalizeNumber(word: string): string {
 
 /** Removes the differences that never matter: case, spacing, article, quotes and number format. */
 export function normalizeAnswer(answer: string): string {
-  const text = answer
-    .normalize('NFC')
-    .toLowerCase()
-    .replace(QUOTE_PATTERN, "'")
-    .replace(DASH_PATTERN, '-')
-    .replace(/\s+/g, ' ')
-    .trim();
-  return removeFinalPunctuation(text)
+  return removeFinalPunctuation(normalizeTypography(answer))
     .replace(LEADING_ARTICLE_PATTERN, '')
     .split(' ')
     .map(normalizeNumber)
     .join(' ');
-}
-
-/** Removes the diacritics of Latin, Greek, Hebrew and Arabic letters from lowercase `text`. */
-export function removeOptionalDiacritics(text: string): string {
-  const unmarkedText = text.normalize('NFD').replace(OPTIONAL_MARK_PATTERN, '$1').normalize('NFC');
-  return [...unmarkedText].map((character) => BASE_LETTERS[character] ?? character).join('');
 }
 
 /** Returns the value of a lowercase Roman numeral, or null when `word` is not one. */

@@ -1,8 +1,5 @@
-import {
-  normalizeAnswer,
-  parseRomanNumeral,
-  removeOptionalDiacritics,
-} from './answer-normalization';
+import { normalizeAnswer, parseRomanNumeral } from './answer-normalization';
+import { removeOptionalDiacritics } from './text-normalization';
 
 /** `close` is correct, and the app shows the expected spelling. */
 export type TypedAnswerMatch = 'exact' | 'close' | 'wrong';
