@@ -155,8 +155,12 @@ async function addCardSearch(connection: SqliteConnection): Promise<void> {
   await storeSearchTexts(connection, cards);
 }
 
+// Each value is JSON: see SyncedMilestone.
+const ADD_PENDING_MILESTONES =
+  'CREATE TABLE pending_milestones (sequence INTEGER PRIMARY KEY, value TEXT NOT NULL)';
+
 /** Append only. `PRAGMA user_version` is the number of entries that have been applied. */
-const MIGRATIONS = [INITIAL_SCHEMA, addCardSearch];
+const MIGRATIONS = [INITIAL_SCHEMA, addCardSearch, ADD_PENDING_MILESTONES];
 
 export async function applyMigrations(
   connection: SqliteConnection,

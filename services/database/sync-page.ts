@@ -4,6 +4,7 @@ import type { UnlockedAchievement } from './achievements';
 import { upsertCards, type SyncedCard } from './cards';
 import { replaceDecks, type SyncedDeck } from './decks';
 import type { LocalDatabase } from './local-database';
+import { addPendingMilestones, readReachedMilestones } from './pending-milestones';
 import { refreshReviewStates, type StoredReviewState } from './review-states';
 import type { SqliteConnection } from './sqlite-connection';
 import { refreshStreakRecord, refreshSyncedTotals } from './totals';
@@ -82,6 +83,8 @@ export function applySyncPage(
   return database.write(async (connection, markChanged) => {
     const runBulk = (sql: string, rows: readonly unknown[]): Promise<boolean> =>
       runBulkStatement(connection, sql, rows);
+    const isFirstPull = (await readSyncState(connection)).lastSyncedAt === null;
+    const previousMilestones = await readReachedMilestones(connection);
 
     if (await replaceDecks(connection, page.decks)) markChanged('decks');
     if (await runBulk(DELETE_CARDS, page.deletedCardIds)) markChanged('cards');
@@ -98,6 +101,7 @@ export function applySyncPage(
     if (acknowledgedLogs.length + page.dailySummaries.length > 0)
       await refreshStreakRecord(connection);
     if (await runBulk(UPSERT_ACHIEVEMENTS, page.achievements)) markChanged('totals');
+    if (!isFirstPull) await addPendingMilestones(connection, previousMilestones);
 
     await runBulk(UPDATE_SYNCED_STATES, page.reviewStates);
     const affectedCardIds = new Set([

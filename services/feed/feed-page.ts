@@ -1,6 +1,7 @@
-import type { AchievementCode, FeedCard, ReviewResult, ReviewState } from '@riffle/domain';
+import type { FeedCard, ReviewResult, ReviewState } from '@riffle/domain';
 
 import type { LocalCard } from '@/services/database/cards';
+import type { SyncedMilestone } from '@/services/database/pending-milestones';
 
 import type { FeedDeck } from './feed-scope';
 
@@ -48,12 +49,9 @@ export interface SummaryPage {
   key: string;
 }
 
-/** A page that the review `logId` inserted into the feed. Undoing that review removes it. */
-export type MilestonePage = { key: string; logId: string } & (
-  | { kind: 'streak'; streakDays: number }
-  | { kind: 'level'; level: number }
-  | { kind: 'achievement'; code: AchievementCode }
-  | { kind: 'paceOffer' }
+/** Undoing the review `logId` removes the page. It is null for a milestone that a sync brought. */
+export type MilestonePage = { key: string; logId: string | null } & (
+  SyncedMilestone | { kind: 'streak'; streakDays: number } | { kind: 'paceOffer' }
 );
 
 export type FeedPage = CardPage | SummaryPage | MilestonePage;

@@ -5,12 +5,13 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { readCards } from '@/services/database/cards';
 import type { LocalDatabase } from '@/services/database/local-database';
-import type { SyncPage } from '@/services/database/sync-page';
+import { applySyncPage, type SyncPage } from '@/services/database/sync-page';
 import { buildChoiceCards, buildDueStates, FEED_NOW } from '@/test/feed-data';
 import {
   buildDailySummary,
   buildSyncedCard,
   buildSyncedDeck,
+  buildSyncPage,
   openSeededDatabase,
   seedLocalDatabase,
 } from '@/test/local-data';
@@ -285,6 +286,74 @@ describe('answers', () => {
     await submitResponse(WRONG);
 
     expect(listPageNames()).toBe('c0 paceOffer summary c0');
+  });
+});
+
+describe('milestones from a sync', () => {
+  function buildXpPage(xp: number): Partial<SyncPage> {
+    return {
+      cards: buildChoiceCards(2),
+      dailySummaries: [buildDailySummary('2027-05-12', { xp })],
+    };
+  }
+
+  it("inserts the level that a generated deck's XP reached after the current card", async () => {
+    await openFeed(buildXpPage(80));
+
+    await seedLocalDatabase(database, buildXpPage(130));
+    await session.refresh();
+
+    expect(getState().pages[1]).toMatchObject({ kind: 'level', level: 1 });
+  });
+
+  it('keeps the level for a feed that opens later', async () => {
+    database = await openSeededDatabase(buildXpPage(80));
+    await seedLocalDatabase(database, buildXpPage(130));
+
+    await startSession();
+
+    expect(listPageNames()).toBe('c0 level c1 summary');
+  });
+
+  it('inserts the level into one feed only', async () => {
+    database = await openSeededDatabase(buildXpPage(80));
+    await seedLocalDatabase(database, buildXpPage(130));
+    await startSession();
+
+    await startSession();
+
+    expect(listPageNames()).toBe('c0 c1 summary');
+  });
+
+  it('inserts an achievement that the server unlocked', async () => {
+    await openFeed(buildXpPage(0));
+
+    await seedLocalDatabase(database, {
+      achievements: [{ code: 'first_friend', unlockedAt: now }],
+    });
+    await session.refresh();
+
+    expect(listPageNames()).toBe('c0 achievement c1 summary');
+  });
+
+  it('does not repeat the level of an answer when the server acknowledges it', async () => {
+    await openFeed(buildXpPage(90));
+    const answer = await submitResponse(CORRECT);
+
+    const acknowledgedLogs = [{ id: answer.logId, cardId: 'c0' }];
+    await applySyncPage(database, buildSyncPage(buildXpPage(100)), acknowledgedLogs, now);
+    await session.refresh();
+
+    expect(getState().pages.filter(({ kind }) => kind === 'level')).toHaveLength(1);
+  });
+
+  it("inserts nothing for the history in a new phone's first pull", async () => {
+    database = await openSeededDatabase({ ...buildXpPage(100), hasMore: true });
+    await seedLocalDatabase(database, buildXpPage(900));
+
+    await startSession();
+
+    expect(listPageNames()).toBe('c0 c1 summary');
   });
 });
 

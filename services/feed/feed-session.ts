@@ -9,6 +9,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { getUtcOffsetMinutes } from '@/lib/device-date';
 import type { LocalDatabase } from '@/services/database/local-database';
+import { takePendingMilestones } from '@/services/database/pending-milestones';
 import {
   isReviewUndoable,
   recordReview,
@@ -237,6 +238,18 @@ export class FeedSession {
     navigator.milestones = [...navigator.milestones, navigator.factory.createPaceOfferPage(logId)];
   }
 
+  private async insertPendingMilestones(): Promise<void> {
+    const { navigator } = this;
+    const milestones = await takePendingMilestones(this.options.database);
+    if (milestones.length === 0) return;
+    // Filling the current page first keeps the feed opening on a card.
+    await this.planPages();
+    navigator.milestones = [
+      ...navigator.milestones,
+      ...milestones.map((milestone) => navigator.factory.createSyncedMilestonePage(milestone)),
+    ];
+  }
+
   private findCardPage(key: string): CardPage | undefined {
     const page = this.navigator.pages.visited.find((candidate) => candidate.key === key);
     return page?.kind === 'card' ? page : undefined;
@@ -254,18 +267,23 @@ export class FeedSession {
     return database.read((connection) => this.navigator.reload(connection, clock.now()));
   }
 
+  private planPages(): Promise<void> {
+    return this.options.database.read((connection) => this.navigator.planPages(connection));
+  }
+
   /** Never rejects: a failure becomes the `failed` status. */
   private runReload(onReloaded: () => void): Promise<void> {
     return this.runOperation(async () => {
       await this.reload();
       onReloaded();
+      await this.insertPendingMilestones();
     }).catch(() => this.store.setState({ status: 'failed' }));
   }
 
   private runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
     const completion = this.lastOperation.then(async () => {
       const result = await operation();
-      await this.options.database.read((connection) => this.navigator.planPages(connection));
+      await this.planPages();
       this.publishState();
       return result;
     });

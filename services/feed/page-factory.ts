@@ -1,6 +1,7 @@
 import { shuffleOptionIndexes, type FeedCard, type RandomSource } from '@riffle/domain';
 
 import type { LocalCard } from '@/services/database/cards';
+import type { SyncedMilestone } from '@/services/database/pending-milestones';
 import type { ReviewOutcome } from '@/services/database/reviews';
 
 import type { CardPage, MilestonePage, SummaryPage } from './feed-page';
@@ -69,6 +70,10 @@ export class PageFactory {
       pages.push({ kind: 'achievement', key: this.createKey(), logId, code });
     }
     return pages;
+  }
+
+  createSyncedMilestonePage(milestone: SyncedMilestone): MilestonePage {
+    return { ...milestone, key: this.createKey(), logId: null };
   }
 
   createPaceOfferPage(logId: string): MilestonePage {
