@@ -1,3 +1,6 @@
+// Workers inherit it. It equals the time zone that test/setup-screen-tests.ts reports to the app.
+process.env.TZ = 'UTC';
+
 const testPathIgnorePatterns = ['/node_modules/', '<rootDir>/server/', '<rootDir>/e2e/'];
 const modulePathIgnorePatterns = ['<rootDir>/server/', '<rootDir>/dev/dist/'];
 

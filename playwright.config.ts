@@ -30,6 +30,7 @@ export default defineConfig({
     isMobile: true,
     locale: 'en-US',
     screenshot: 'only-on-failure',
+    timezoneId: 'UTC',
     viewport: { width: 390, height: 844 },
     launchOptions: {
       executablePath: findChromium(),

@@ -8,6 +8,8 @@ test('a new user creates an account, picks a handle and reaches the empty feed',
   const page = await openApp(null);
 
   await page.getByRole('button', { name: 'Create account' }).click();
+  // The sign-in screen has fields of the same names.
+  await expect(page.getByText('Create your account')).toBeVisible();
   await page.getByRole('textbox', { name: 'E-mail' }).fill(`${handle}@example.com`);
   await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
   await page.getByRole('button', { name: 'Create account' }).click();

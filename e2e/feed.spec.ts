@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import { unwrapResponse } from '@/services/api/client';
 
@@ -28,13 +28,18 @@ async function countServerReviews({ api }: TestUser): Promise<number> {
   return dailySummaries.reduce((count, summary) => count + summary.reviewCount, 0);
 }
 
-async function dragSlowly(page: Page, fromY: number, toY: number): Promise<void> {
-  await page.mouse.move(195, fromY);
+async function dragUpSlowly(target: Locator, distance: number): Promise<void> {
+  const page = target.page();
+  await target.hover();
+  const box = await target.boundingBox();
+  if (!box) throw new Error('target has no bounding box');
+  const x = box.x + box.width / 2;
+  const endY = box.y + box.height / 2 - distance;
   await page.mouse.down();
-  await page.mouse.move(195, toY, { steps: 10 });
+  await page.mouse.move(x, endY, { steps: 10 });
   // Resting before the release brings its velocity to zero.
   await page.waitForTimeout(400);
-  await page.mouse.move(195, toY);
+  await page.mouse.move(x, endY);
   await page.mouse.up();
 }
 
@@ -48,6 +53,8 @@ test('acceptance check 8: five reviews made offline reach the server on reconnec
 
   for (const nextPrompt of PROMPTS.slice(1)) {
     await pressPageButton(page, 'Right');
+    // The answer removes the other option, and a browser drops a touch whose target is removed.
+    await expect(getCurrentPage(page).getByTestId('card-option')).toHaveCount(1);
     await swipeToPage(page, nextPrompt);
   }
   await expect(page.getByText('5 unsent')).toBeVisible();
@@ -63,7 +70,7 @@ test('a slow drag from an option turns the page without answering', async ({ ope
   const page = await openApp(await createUserWithCards());
   await expect(getCurrentPage(page)).toContainText('Question 1');
 
-  await dragSlowly(page, 700, 440);
+  await dragUpSlowly(getCurrentPage(page).getByTestId('card-option').last(), 260);
 
   await expect(getCurrentPage(page)).toContainText('Question 2');
   await expect(page.getByText('0/10 today')).toBeVisible();

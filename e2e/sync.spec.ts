@@ -15,6 +15,8 @@ import {
 import { createUser, type TestUser } from './support/users';
 
 const CARD_COUNT = 3;
+/** Reviews are dated from midnight, so that the time of the run does not decide their days. */
+const TODAY = getLocalDate(Date.now(), 0);
 const XP_BY_RESULT = { again: 3, hard: 10, good: 10, easy: 10 };
 
 /** A new deck of `user`, and two phones that have pulled it. */
@@ -34,6 +36,10 @@ type Scenario = Awaited<ReturnType<typeof createTwoPhones>>;
 
 async function syncInOrder(...phones: SimulatedPhone[]): Promise<void> {
   for (const phone of phones) await phone.syncNow();
+}
+
+function getMidnight(daysAgo: number): number {
+  return Date.parse(TODAY) - daysAgo * millisecondsInDay;
 }
 
 function getAccount({ api }: TestUser) {
@@ -76,7 +82,7 @@ test('a review and an edit that the server received later both survive', async (
 
 test("one phone's new cards count towards the other's daily limit", async () => {
   const { deckId, cardIds, phoneA, phoneB } = await createTwoPhones(await createUser());
-  const noonYesterday = Date.parse(getLocalDate(Date.now(), 0)) - 12 * millisecondsInHour;
+  const noonYesterday = getMidnight(1) + 12 * millisecondsInHour;
   for (const cardId of cardIds) await phoneA.answerCard(cardId, 'good', noonYesterday);
 
   await syncInOrder(phoneA, phoneB);
@@ -100,8 +106,6 @@ test('a later Again wins on both phones over a clock that is a year ahead', asyn
 
 test("yesterday's late upload repairs the streak on both phones and the server", async () => {
   const { user, cardId, phoneA, phoneB } = await createTwoPhones(await createUser());
-  const today = getLocalDate(Date.now(), 0);
-  const getMidnight = (daysAgo: number) => Date.parse(today) - daysAgo * millisecondsInDay;
   for (const daysAgo of [7, 6, 5, 4, 3, 2])
     await answerTenTimes(phoneA, cardId, getMidnight(daysAgo));
   await syncInOrder(phoneA, phoneB);
@@ -111,7 +115,7 @@ test("yesterday's late upload repairs the streak on both phones and the server",
   await syncInOrder(phoneB, phoneA, phoneB);
 
   const readTotals = ({ database }: SimulatedPhone) =>
-    database.read((connection) => readStudyTotals(connection, today));
+    database.read((connection) => readStudyTotals(connection, TODAY));
   const results = [await readTotals(phoneA), await readTotals(phoneB), await getAccount(user)];
   expect(results.map(({ streakDays }) => streakDays)).toEqual([8, 8, 8]);
 });
@@ -146,7 +150,6 @@ type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 /** Returns the logs that were recorded and not undone. */
 async function runSteps(scenario: Scenario, steps: Step[]): Promise<ReviewLog[]> {
   const { api } = scenario.user;
-  const startTime = Date.now();
   const deletedCardIds = new Set<string>();
   let logs: ReviewLog[] = [];
 
@@ -160,7 +163,7 @@ async function runSteps(scenario: Scenario, steps: Step[]): Promise<ReviewLog[]>
         const log = await phone.answerCard(
           id,
           result,
-          startTime - minutesAgo * millisecondsInMinute,
+          getMidnight(0) - minutesAgo * millisecondsInMinute,
         );
         if (log) logs.push(log);
         break;

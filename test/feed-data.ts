@@ -5,7 +5,7 @@ import type { SyncedReviewState } from '@/services/database/sync-page';
 
 import { buildSyncedCard, buildSyncedReviewState } from './local-data';
 
-/** A Wednesday morning in the time zone of the test run. */
+/** A Wednesday morning. */
 export const FEED_NOW = new Date('2027-05-12T09:00').getTime();
 
 /** Choice cards `c0`, `c1`, ... in source order, each with its own concept. */

@@ -3,34 +3,32 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { createApiFake } from './api-fake';
 import type { FakeStudyData } from './api-fake/study';
-import { FEED_NOW } from './feed-data';
 import { buildSyncedDeck } from './local-data';
 import { advanceTime, renderApp, type RenderedApp } from './render-app';
 
 // expo-router's test library mocks Reanimated, and the carousel does not page on that mock.
 jest.dontMock('react-native-reanimated');
 
-const PAGER_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };
 const PAGE_TURN_MS = 400;
 
 type RenderOptions = Omit<NonNullable<Parameters<typeof renderApp>[0]>, 'fake'>;
 
 /** Gives the pager the size that a phone would measure. */
-async function layOutPager(): Promise<void> {
+export async function layOutPager(height = 600): Promise<void> {
   fireEvent(await screen.findByTestId('feed-pager'), 'layout', {
-    nativeEvent: { layout: PAGER_LAYOUT },
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height } },
   });
   await advanceTime(50);
 }
 
-/** Opens the app at `FEED_NOW` on an account that owns `deck-1` and has `study` on the server. */
+/** Opens the app on an account that owns `deck-1` and has `study` on the server. */
 export async function renderFeed(
   study: Partial<FakeStudyData>,
   options: RenderOptions = {},
 ): Promise<RenderedApp> {
   const fake = createApiFake();
   Object.assign(fake.study, { decks: [buildSyncedDeck({ ownerId: fake.auth.user.id })] }, study);
-  const app = await renderApp({ now: FEED_NOW, ...options, fake });
+  const app = await renderApp({ ...options, fake });
   await layOutPager();
   return app;
 }

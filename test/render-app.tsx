@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { saveSession } from '@/services/session/session-storage';
 
 import { type ApiFake, createApiFake } from './api-fake';
+import { FEED_NOW } from './feed-data';
 import { createTestServices } from './test-services';
 
 const STARTUP_STEP_COUNT = 5;
@@ -18,7 +19,7 @@ interface RenderAppOptions {
   services?: Partial<Services>;
   /** Signed in as `fake.auth.user` unless false. */
   isSignedIn?: boolean;
-  /** The phone's time at launch. */
+  /** The phone's time at launch; by default `FEED_NOW`, never the machine's time. */
   now?: Date | number;
 }
 
@@ -47,9 +48,9 @@ async function launchApp(services: Services, initialUrl: string): Promise<() => 
 
 /** Renders the real routes on fake timers, over in-memory SQLite and the API fake. */
 export async function renderApp(options: RenderAppOptions = {}): Promise<RenderedApp> {
-  const { initialUrl = '/', fake = createApiFake(), isSignedIn = true } = options;
+  const { initialUrl = '/', fake = createApiFake(), isSignedIn = true, now = FEED_NOW } = options;
   const services = { ...createTestServices(fake), ...options.services };
-  jest.useFakeTimers({ now: options.now ?? jest.getRealSystemTime() });
+  jest.useFakeTimers({ now });
   if (isSignedIn) {
     await saveSession(services.tokenStorage, { token: 'test-token', user: fake.auth.user });
   }

@@ -1,4 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createSeededRandom } from '@riffle/domain';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 import { resetStores } from './resettable-zustand';
@@ -26,6 +28,10 @@ jest.mock('expo-localization', () => ({
 configure({ asyncUtilTimeout: 5_000 });
 
 beforeEach(async () => {
+  // Option order and the socket's reconnection delay depend on it.
+  jest.spyOn(Math, 'random').mockImplementation(createSeededRandom(1));
+  focusManager.setFocused(true);
+  onlineManager.setOnline(true);
   resetStores();
   await AsyncStorage.clear();
 });
