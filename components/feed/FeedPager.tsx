@@ -21,6 +21,7 @@ import { useFeedContext, useFeedState } from '@/hooks/feed/useFeedContext';
 import { DragPastEndContext } from './card/CardScrollView';
 import { FeedFooter } from './FeedFooter';
 import { PageSlot } from './PageSlot';
+import { usePageHeight } from './usePageHeight';
 import { PAGE_TIMING, usePagerGesture } from './usePagerGesture';
 
 /** Mounts the current page and two on each side. */
@@ -34,13 +35,20 @@ function renderSlot({ index }: CarouselRenderItemInfo<number>): ReactElement {
 interface PagerCarouselProps {
   pageHeight: number;
   carouselRef: RefObject<CarouselRef | null>;
+  onTurnStart: () => void;
+  onTurnEnd: () => void;
 }
 
 /**
  * The carousel's items are bare indexes, and each slot looks up its own page. An answer or a
  * reordered queue therefore changes no prop here, and nothing moves under the user's finger.
  */
-const PagerCarousel = memo(function PagerCarousel({ pageHeight, carouselRef }: PagerCarouselProps) {
+const PagerCarousel = memo(function PagerCarousel({
+  pageHeight,
+  carouselRef,
+  onTurnStart,
+  onTurnEnd,
+}: PagerCarouselProps) {
   const { session } = useFeedContext();
   const showError = useErrorToast();
   const slotCount = useFeedState((state) => state.firstIndex + state.pages.length);
@@ -52,10 +60,15 @@ const PagerCarousel = memo(function PagerCarousel({ pageHeight, carouselRef }: P
     (index: number) => {
       const { firstIndex } = session.store.getState();
       if (index < firstIndex) carouselRef.current?.scrollTo({ index: firstIndex });
-      else session.showPage(index).catch(showError);
+      else void session.showPage(index).catch(showError).then(onTurnEnd);
     },
-    [carouselRef, session, showError],
+    [carouselRef, onTurnEnd, session, showError],
   );
+
+  const startTurn = useCallback(() => {
+    onTurnStart();
+    Keyboard.dismiss();
+  }, [onTurnStart]);
 
   const configurePanGesture = usePagerGesture({
     scrollOffset,
@@ -77,7 +90,7 @@ const PagerCarousel = memo(function PagerCarousel({ pageHeight, carouselRef }: P
       scrollOffsetValue={scrollOffset}
       renderItem={renderSlot}
       onConfigurePanGesture={configurePanGesture}
-      onScrollStart={Keyboard.dismiss}
+      onScrollStart={startTurn}
       onSnapToItem={showPage}
       style={[styles.carousel, { height: pageHeight }]}
     />
@@ -86,21 +99,21 @@ const PagerCarousel = memo(function PagerCarousel({ pageHeight, carouselRef }: P
 
 export function FeedPager(): ReactElement {
   const carouselRef = useRef<CarouselRef>(null);
-  const [pageHeight, setPageHeight] = useState(0);
+  const { pageHeight, handleLayout, lockHeight, unlockHeight } = usePageHeight();
   const showNextPage = useCallback(() => carouselRef.current?.next(), []);
 
   return (
     <View style={styles.pager}>
-      <View
-        testID="feed-pager"
-        style={styles.pager}
-        onLayout={({ nativeEvent: { layout } }) => {
-          // A hidden screen can report a height of 0.
-          if (layout.height > 0) setPageHeight(Math.round(layout.height));
-        }}
-      >
+      <View testID="feed-pager" style={styles.pager} onLayout={handleLayout}>
         <DragPastEndContext value={showNextPage}>
-          {pageHeight > 0 && <PagerCarousel pageHeight={pageHeight} carouselRef={carouselRef} />}
+          {pageHeight > 0 && (
+            <PagerCarousel
+              pageHeight={pageHeight}
+              carouselRef={carouselRef}
+              onTurnStart={lockHeight}
+              onTurnEnd={unlockHeight}
+            />
+          )}
         </DragPastEndContext>
       </View>
       <FeedFooter onNext={showNextPage} onPrevious={() => carouselRef.current?.prev()} />

@@ -4,7 +4,13 @@ import { AccessibilityInfo } from 'react-native';
 
 import { createFakeNotifications } from '@/test/fake-notifications';
 import { buildChoiceCards, buildDueStates, FEED_NOW } from '@/test/feed-data';
-import { flingPager, getCurrentPage, renderFeed, swipePager } from '@/test/feed-screen';
+import {
+  flingPager,
+  getCurrentPage,
+  layOutPager,
+  renderFeed,
+  swipePager,
+} from '@/test/feed-screen';
 import { buildDailySummary } from '@/test/local-data';
 import { advanceTime, renderApp, type RenderedApp } from '@/test/render-app';
 import { pressButton, typeInto } from '@/test/user-actions';
@@ -14,7 +20,6 @@ const THREE_DAY_STREAK = ['2027-05-09', '2027-05-10', '2027-05-11'].map((date) =
 );
 const STREAK_ACHIEVEMENTS = [{ code: 'streak_3' as const, unlockedAt: 0 }];
 
-beforeEach(() => focusManager.setFocused(true));
 afterEach(() => jest.restoreAllMocks());
 
 async function setForeground(isInForeground: boolean): Promise<void> {
@@ -33,6 +38,10 @@ async function answerCards(cardCount: number): Promise<void> {
     await pressButton('Right');
     await swipePager();
   }
+}
+
+async function skipCards(cardCount: number): Promise<void> {
+  for (let index = 0; index < cardCount; index += 1) await swipePager();
 }
 
 async function typeAnswer(text: string): Promise<void> {
@@ -242,6 +251,19 @@ describe('a tap while the next page is still settling', () => {
   });
 });
 
+it('completes a page turn during which a banner resizes the pager', async () => {
+  await renderFeed({ cards: buildChoiceCards(10) });
+  await skipCards(5);
+  flingPager('up');
+  await advanceTime(100);
+
+  await layOutPager(520);
+
+  await advanceTime(400);
+  await advanceTime(50);
+  expect(getCurrentPage().getByText('Prompt of c6')).toBeOnTheScreen();
+});
+
 describe('overflowing text', () => {
   async function dragText(fromOffset: number, toOffset: number): Promise<void> {
     const scrollView = getCurrentPage().getByTestId('card-scroll-view');
@@ -324,7 +346,7 @@ describe('rendering cost', () => {
   it('mounts 5 pages in the middle of a long feed', async () => {
     await renderFeed({ cards: buildChoiceCards(10) });
 
-    for (let index = 0; index < 4; index += 1) await swipePager();
+    await skipCards(4);
 
     const pages = screen.getAllByTestId(/^feed-(current|adjacent)-page$/, {
       includeHiddenElements: true,
