@@ -1,13 +1,11 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRef } from 'react';
 
-import { useSyncNow } from '@/hooks/sync/useSyncNow';
+import { useStudyDataMutation } from '@/hooks/library/useStudyDataMutation';
 import { useAccount } from '@/hooks/useAccount';
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
-
-import { useRefreshPeople } from './useRefreshPeople';
 
 interface CopyCallbacks {
   onCopied: (copy: Schemas['Deck']) => void;
@@ -23,8 +21,6 @@ interface DeckCopy {
 
 export function useCopyDeck(deckId: string, { onCopied, onError }: CopyCallbacks): DeckCopy {
   const { api } = useAccount();
-  const syncNow = useSyncNow();
-  const refreshPeople = useRefreshPeople();
   // A retry after a lost response sends the same id, and so makes no second copy.
   const pendingCopyId = useRef<string>(undefined);
 
@@ -33,25 +29,17 @@ export function useCopyDeck(deckId: string, { onCopied, onError }: CopyCallbacks
     queryFn: () => unwrapResponse(api.GET('/decks')),
     select: ({ decks }) => decks.find((deck) => deck.copiedFromDeckId === deckId)?.id,
   });
-  const mutation = useMutation({
-    mutationFn() {
-      pendingCopyId.current ??= randomUUID();
-      const body = { copyId: pendingCopyId.current };
-      return unwrapResponse(
-        api.POST('/decks/{id}/copy', { params: { path: { id: deckId } }, body }),
-      );
-    },
-    async onSuccess(copy) {
-      pendingCopyId.current = undefined;
-      await Promise.all([syncNow(), refreshPeople()]);
-      onCopied(copy);
-    },
-    onError,
+  const mutation = useStudyDataMutation(async () => {
+    pendingCopyId.current ??= randomUUID();
+    const request = { params: { path: { id: deckId } }, body: { copyId: pendingCopyId.current } };
+    const copy = await unwrapResponse(api.POST('/decks/{id}/copy', request));
+    pendingCopyId.current = undefined;
+    return copy;
   });
 
   return {
     ownCopyId: ownCopy.data,
     isCopying: mutation.isPending,
-    copyDeck: () => mutation.mutate(),
+    copyDeck: () => void mutation.mutateAsync().then(onCopied, onError),
   };
 }

@@ -1,6 +1,7 @@
 import type { CardContent, ReviewState, SourceKind } from '@riffle/domain';
 
 import { storeSearchTexts } from './card-search';
+import { JSON_LIST } from './sql-fragments';
 import type { SqliteConnection } from './sqlite-connection';
 
 /** A card as the server sends it. The source fields are null unless the user owns the deck. */
@@ -50,10 +51,9 @@ export async function readCards(
   connection: SqliteConnection,
   cardIds: readonly string[],
 ): Promise<LocalCard[]> {
-  const rows = await connection.getAllAsync<CardRow>(
-    `${SELECT_CARDS} WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(cardIds)],
-  );
+  const rows = await connection.getAllAsync<CardRow>(`${SELECT_CARDS} WHERE id IN ${JSON_LIST}`, [
+    JSON.stringify(cardIds),
+  ]);
   const cardsById = new Map(rows.map((row) => [row.id, parseCardRow(row)]));
   return cardIds.flatMap((cardId) => cardsById.get(cardId) ?? []);
 }

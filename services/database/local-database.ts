@@ -1,3 +1,5 @@
+import { createTaskQueue } from '@/lib/task-queue';
+
 import { applyMigrations } from './migrations';
 import { runTransaction, type SqliteConnection } from './sqlite-connection';
 
@@ -58,13 +60,7 @@ export async function openLocalDatabase(connection: SqliteConnection): Promise<L
   await applyMigrations(connection);
 
   const subscriptions = new Set<Subscription>();
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = Promise.allSettled([result]);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   function notifySubscribers(changedTopics: readonly ChangeTopic[]): void {
     for (const { topics, listener } of [...subscriptions]) {

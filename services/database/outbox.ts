@@ -2,6 +2,7 @@ import { summarizeReview, type ReviewResult, type ReviewState } from '@riffle/do
 
 import type { LocalDatabase } from './local-database';
 import { refreshReviewStates, type StoredReviewState } from './review-states';
+import { JSON_LIST } from './sql-fragments';
 import type { SqliteConnection } from './sqlite-connection';
 import { refreshStreakRecord } from './totals';
 
@@ -69,7 +70,7 @@ export function startUpload(
     );
     const { changes } = await connection.runAsync(
       `UPDATE outbox SET status = 'sent'
-       WHERE status = 'pending' AND id IN (SELECT value FROM json_each(?))`,
+       WHERE status = 'pending' AND id IN ${JSON_LIST}`,
       [JSON.stringify(rows.map(({ id }) => id))],
     );
     if (changes > 0) markChanged('outbox');

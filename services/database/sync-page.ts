@@ -6,6 +6,7 @@ import { replaceDecks, type SyncedDeck } from './decks';
 import type { LocalDatabase } from './local-database';
 import { addPendingMilestones, readReachedMilestones } from './pending-milestones';
 import { refreshReviewStates, type StoredReviewState } from './review-states';
+import { JSON_LIST } from './sql-fragments';
 import type { SqliteConnection } from './sqlite-connection';
 import { refreshStreakRecord, refreshSyncedTotals } from './totals';
 
@@ -34,7 +35,7 @@ export interface SyncState {
   rejectedReviewCount: number;
 }
 
-const DELETE_CARDS = 'DELETE FROM cards WHERE id IN (SELECT value FROM json_each(?))';
+const DELETE_CARDS = `DELETE FROM cards WHERE id IN ${JSON_LIST}`;
 
 const DELETE_LOGS = "DELETE FROM outbox WHERE id IN (SELECT value ->> 'id' FROM json_each(?))";
 

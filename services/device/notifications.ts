@@ -1,6 +1,7 @@
 import * as ExpoNotifications from 'expo-notifications';
 
 import { i18n } from '@/i18n';
+import { createTaskQueue } from '@/lib/task-queue';
 
 /** `denied` means that only the system settings can grant it. */
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
@@ -55,7 +56,7 @@ async function replaceSchedule(notifications: readonly LocalNotification[]): Pro
 
 /** Sets no notification handler, so a reminder is not shown while the app is in the foreground. */
 export function createDeviceNotifications(): Notifications {
-  let lastReplacement: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createTaskQueue();
 
   return {
     getPermission: async () => parsePermission(await ExpoNotifications.getPermissionsAsync()),
@@ -63,12 +64,8 @@ export function createDeviceNotifications(): Notifications {
       await createChannel();
       return parsePermission(await ExpoNotifications.requestPermissionsAsync());
     },
-    replaceSchedule(notifications) {
-      // Two interleaved replacements would leave duplicates.
-      const replacement = lastReplacement.then(() => replaceSchedule(notifications));
-      lastReplacement = Promise.allSettled([replacement]);
-      return replacement;
-    },
+    // Two interleaved replacements would leave duplicates.
+    replaceSchedule: (notifications) => enqueueTask(() => replaceSchedule(notifications)),
     subscribeToTaps(listener) {
       const subscription = ExpoNotifications.addNotificationResponseReceivedListener(listener);
       return () => subscription.remove();

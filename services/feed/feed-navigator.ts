@@ -89,6 +89,10 @@ export class FeedNavigator {
     await this.planUpcomingPages(connection);
   }
 
+  addMilestones(milestones: readonly MilestonePage[]): void {
+    this.milestones = [...this.milestones, ...milestones];
+  }
+
   removeMilestones(logId: string): void {
     this.milestones = this.milestones.filter((page) => page.logId !== logId);
     this.pages.removePages((page) => 'logId' in page && page.logId === logId);

@@ -8,6 +8,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 
 import { getUtcOffsetMinutes } from '@/lib/device-date';
+import { createTaskQueue } from '@/lib/task-queue';
 import type { LocalDatabase } from '@/services/database/local-database';
 import { takePendingMilestones } from '@/services/database/pending-milestones';
 import {
@@ -61,7 +62,7 @@ export class FeedSession {
 
   private readonly navigator: FeedNavigator;
   private undoableLogId: string | null = null;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createTaskQueue();
 
   constructor(private readonly options: FeedSessionOptions) {
     this.navigator = new FeedNavigator(options.scope, options.random);
@@ -168,14 +169,13 @@ export class FeedSession {
   }
 
   /** Withdraws Undo once the upload of the latest log has started. */
-  async updateUndoAvailability(): Promise<void> {
-    await this.lastOperation;
-    const logId = this.undoableLogId;
-    if (logId === null) return;
-    const isUndoable = await isReviewUndoable(this.options.database, logId);
-    if (isUndoable || this.undoableLogId !== logId) return;
-    this.undoableLogId = null;
-    this.store.setState({ undoableLogId: null });
+  updateUndoAvailability(): Promise<void> {
+    return this.enqueueTask(async () => {
+      const logId = this.undoableLogId;
+      if (logId === null || (await isReviewUndoable(this.options.database, logId))) return;
+      this.undoableLogId = null;
+      this.store.setState({ undoableLogId: null });
+    });
   }
 
   private async commitAnswer(page: CardPage, graded: GradedResponse): Promise<CardAnswer | null> {
@@ -214,10 +214,7 @@ export class FeedSession {
     navigator.pages.replacePage({ ...page, answer });
     navigator.removeUnansweredPages(page.card.id);
     navigator.removeMilestones(logId);
-    navigator.milestones = [
-      ...navigator.milestones,
-      ...navigator.factory.createMilestonePages(logId, outcome),
-    ];
+    navigator.addMilestones(navigator.factory.createMilestonePages(logId, outcome));
     if (result === 'again') await this.scheduleRetry(page, answer);
     return answer;
   }
@@ -235,7 +232,7 @@ export class FeedSession {
       countLearningCards(connection, MAX_COUNTED_LEARNING_CARDS),
     );
     if (!shouldOfferRelaxedPace(reviewPace, learningCardCount)) return;
-    navigator.milestones = [...navigator.milestones, navigator.factory.createPaceOfferPage(logId)];
+    navigator.addMilestones([navigator.factory.createPaceOfferPage(logId)]);
   }
 
   private async insertPendingMilestones(): Promise<void> {
@@ -244,10 +241,7 @@ export class FeedSession {
     if (milestones.length === 0) return;
     // Filling the current page first keeps the feed opening on a card.
     await this.planPages();
-    navigator.milestones = [
-      ...navigator.milestones,
-      ...milestones.map((milestone) => navigator.factory.createSyncedMilestonePage(milestone)),
-    ];
+    navigator.addMilestones(navigator.factory.createSyncedMilestonePages(milestones));
   }
 
   private findCardPage(key: string): CardPage | undefined {
@@ -281,15 +275,12 @@ export class FeedSession {
   }
 
   private runOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const completion = this.lastOperation.then(async () => {
+    return this.enqueueTask(async () => {
       const result = await operation();
       await this.planPages();
       this.publishState();
       return result;
     });
-    // The caller receives the rejection through `completion`; later operations must still run.
-    this.lastOperation = completion.catch(() => undefined);
-    return completion;
   }
 
   private publishState(): void {

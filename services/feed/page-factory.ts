@@ -72,8 +72,8 @@ export class PageFactory {
     return pages;
   }
 
-  createSyncedMilestonePage(milestone: SyncedMilestone): MilestonePage {
-    return { ...milestone, key: this.createKey(), logId: null };
+  createSyncedMilestonePages(milestones: readonly SyncedMilestone[]): MilestonePage[] {
+    return milestones.map((milestone) => ({ ...milestone, key: this.createKey(), logId: null }));
   }
 
   createPaceOfferPage(logId: string): MilestonePage {

@@ -5,7 +5,7 @@ import type { Schemas } from '../api/types';
 import type { ReviewLog } from '../database/outbox';
 import type { SyncPage } from '../database/sync-page';
 
-function toLogBody({ at, reviewState, ...log }: ReviewLog): Schemas['ReviewLog'] {
+function serializeLog({ at, reviewState, ...log }: ReviewLog): Schemas['ReviewLog'] {
   const { state, ease, intervalDays, reps, lapses } = reviewState;
   return {
     ...log,
@@ -36,7 +36,7 @@ export async function requestSyncPage(
   logs: readonly ReviewLog[],
   cursor: string | null,
 ): Promise<SyncPage> {
-  const body = { logs: logs.map(toLogBody), cursor };
+  const body = { logs: logs.map(serializeLog), cursor };
   return parseSyncPage(await unwrapResponse(api.POST('/reviews/sync', { body })));
 }
 
