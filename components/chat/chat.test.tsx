@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Schemas } from '@/services/api/types';
 import { type ApiFake, createApiFake, FakeApiError } from '@/test/api-fake';
 import { buildConversation, buildMessage } from '@/test/api-fake/chat';
+import { buildSyncedDeck } from '@/test/local-data';
 import { advanceTime, renderApp } from '@/test/render-app';
 import { pressButton, typeInto } from '@/test/user-actions';
 
@@ -148,6 +149,22 @@ describe('conversation', () => {
     expect(await screen.findByText("You're not in this chat.")).toBeOnTheScreen();
     expect(screen.queryByText('Did you get through chapter 4?')).not.toBeOnTheScreen();
   });
+});
+
+it('retries a failed deck share with the same message id', async () => {
+  const fake = createChatFake([], { kind: 'group', groupId: 'group-1', groupName: 'Crew' });
+  fake.study.decks.push(buildSyncedDeck({ ownerId: fake.auth.user.id, visibility: 'public' }));
+  fake.fail('post', '/messages', new FakeApiError(504, 'gateway_timeout'));
+  await renderApp({ fake, initialUrl: '/decks/deck-1' });
+  await pressButton('Deck options');
+  await pressButton('Send in a chat');
+  await pressButton('Send to Crew');
+  await advanceTime(10);
+
+  await pressButton('Send to Crew');
+
+  const [firstBody, secondBody] = fake.listBodies('/messages');
+  expect(secondBody.id).toBe(firstBody.id);
 });
 
 describe('connection', () => {

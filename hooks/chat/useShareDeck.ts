@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 
 import { useAccount } from '@/hooks/useAccount';
+import { useRequestId } from '@/hooks/useRequestId';
 import { unwrapResponse } from '@/services/api/client';
 import { cacheMessage } from '@/services/realtime/query-cache';
 
@@ -11,6 +11,7 @@ export type ShareRecipient = { conversationId: string } | { userId: string };
 export function useShareDeck(deckId: string): UseMutationResult<void, Error, ShareRecipient> {
   const account = useAccount();
   const { api } = account;
+  const getRequestId = useRequestId();
 
   async function getConversationId(recipient: ShareRecipient): Promise<string> {
     if ('conversationId' in recipient) return recipient.conversationId;
@@ -20,7 +21,8 @@ export function useShareDeck(deckId: string): UseMutationResult<void, Error, Sha
   return useMutation({
     async mutationFn(recipient) {
       const conversationId = await getConversationId(recipient);
-      const body = { id: randomUUID(), conversationId, kind: 'deckShare', deckId } as const;
+      const message = { conversationId, kind: 'deckShare', deckId } as const;
+      const body = { ...message, id: getRequestId(message) };
       cacheMessage(account, await unwrapResponse(api.POST('/messages', { body })));
     },
   });

@@ -1,11 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useAccount } from '@/hooks/useAccount';
+import { useRequestId } from '@/hooks/useRequestId';
 import type { DeckTarget } from '@/lib/deck-target';
 import { unwrapResponse } from '@/services/api/client';
 import type { RequestBody, Schemas } from '@/services/api/types';
 
-import { useRequestId } from './useRequestId';
 import { useTrackSource } from './useTrackSource';
 
 /** The body of `POST /sources`; its id and deck are filled in here. */

@@ -1,12 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useStudyDataMutation } from '@/hooks/library/useStudyDataMutation';
+import { useRequestId } from '@/hooks/useRequestId';
 import type { DeckTarget } from '@/lib/deck-target';
 import { unwrapResponse } from '@/services/api/client';
 import type { ResponseBody } from '@/services/api/types';
 
 import type { CardFile, ChosenLayout } from './useCardFilePreview';
-import { useRequestId } from './useRequestId';
 
 interface ImportOptions {
   layout: ChosenLayout;
