@@ -1,6 +1,7 @@
 const PAGER_SELECTOR = '[data-testid="feed-pager"]';
 const PAGE_SELECTOR = '[data-testid="feed-current-page"]';
 const DRAG_STEP_COUNT = 8;
+const DRAG_STEP_MS = 16;
 const DRAG_HEIGHT_FRACTION = 0.7;
 /** A wheel event this soon after the previous one belongs to the same gesture. */
 const WHEEL_GESTURE_GAP_MS = 150;
@@ -24,11 +25,15 @@ async function swipePager(direction: PagingDirection): Promise<void> {
   const startY = bounds.top + (bounds.height - distance) / 2;
   // Starting above the card's scroll view keeps overflowing text from taking the drag.
   const target = document.elementFromPoint(clientX, startY)?.closest(PAGE_SELECTOR);
+  const startTime = performance.now();
 
   function dispatchPointerEvent(type: string, step: number): void {
     const clientY = startY + (distance * step) / DRAG_STEP_COUNT;
     const pointer = { pointerId: MOUSE_POINTER_ID, pointerType: 'mouse', buttons: 1 };
-    target?.dispatchEvent(new PointerEvent(type, { ...pointer, bubbles: true, clientX, clientY }));
+    const event = new PointerEvent(type, { ...pointer, bubbles: true, clientX, clientY });
+    // With uneven frame times, the estimated release velocity can point backwards.
+    Object.defineProperty(event, 'timeStamp', { value: startTime + step * DRAG_STEP_MS });
+    target?.dispatchEvent(event);
   }
 
   dispatchPointerEvent('pointerdown', 0);
