@@ -1,10 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { createFakeNotifications } from '@/test/fake-notifications';
 import { buildChoiceCards, buildDueStates, FEED_NOW } from '@/test/feed-data';
-import { getCurrentPage, renderFeed, swipePager } from '@/test/feed-screen';
+import {
+  flingPager,
+  getCurrentPage,
+  layOutPager,
+  renderFeed,
+  swipePager,
+} from '@/test/feed-screen';
 import { buildDailySummary } from '@/test/local-data';
 import { advanceTime, renderApp, type RenderedApp } from '@/test/render-app';
 import { pressButton, typeInto } from '@/test/user-actions';
@@ -14,7 +20,6 @@ const THREE_DAY_STREAK = ['2027-05-09', '2027-05-10', '2027-05-11'].map((date) =
 );
 const STREAK_ACHIEVEMENTS = [{ code: 'streak_3' as const, unlockedAt: 0 }];
 
-beforeEach(() => focusManager.setFocused(true));
 afterEach(() => jest.restoreAllMocks());
 
 async function setForeground(isInForeground: boolean): Promise<void> {
@@ -33,6 +38,10 @@ async function answerCards(cardCount: number): Promise<void> {
     await pressButton('Right');
     await swipePager();
   }
+}
+
+async function skipCards(cardCount: number): Promise<void> {
+  for (let index = 0; index < cardCount; index += 1) await swipePager();
 }
 
 async function typeAnswer(text: string): Promise<void> {
@@ -213,6 +222,48 @@ describe('answering', () => {
   });
 });
 
+describe('a tap while the next page is still settling', () => {
+  /** 200 ms after the release, the page has covered 99% of its distance but is not yet current. */
+  async function answerSettlingPage(): Promise<RenderedApp> {
+    const app = await renderFeed({ cards: buildChoiceCards(5) });
+    flingPager('up');
+    await advanceTime(200);
+    const options = { includeHiddenElements: true };
+    const [nextPage] = screen.getAllByTestId('feed-adjacent-page', options);
+    fireEvent.press(within(nextPage).getByLabelText('Right', options));
+    await advanceTime(0);
+    await advanceTime(250);
+    return app;
+  }
+
+  it('answers that page', async () => {
+    const app = await answerSettlingPage();
+
+    expect(await uploadLogs(app)).toMatchObject([{ cardId: 'c1', result: 'good' }]);
+  });
+
+  it('leaves the following card one swipe away', async () => {
+    await answerSettlingPage();
+
+    await swipePager();
+
+    expect(getCurrentPage().getByText('Prompt of c2')).toBeOnTheScreen();
+  });
+});
+
+it('completes a page turn during which a banner resizes the pager', async () => {
+  await renderFeed({ cards: buildChoiceCards(10) });
+  await skipCards(5);
+  flingPager('up');
+  await advanceTime(100);
+
+  await layOutPager(520);
+
+  await advanceTime(400);
+  await advanceTime(50);
+  expect(getCurrentPage().getByText('Prompt of c6')).toBeOnTheScreen();
+});
+
 describe('overflowing text', () => {
   async function dragText(fromOffset: number, toOffset: number): Promise<void> {
     const scrollView = getCurrentPage().getByTestId('card-scroll-view');
@@ -295,7 +346,7 @@ describe('rendering cost', () => {
   it('mounts 5 pages in the middle of a long feed', async () => {
     await renderFeed({ cards: buildChoiceCards(10) });
 
-    for (let index = 0; index < 4; index += 1) await swipePager();
+    await skipCards(4);
 
     const pages = screen.getAllByTestId(/^feed-(current|adjacent)-page$/, {
       includeHiddenElements: true,
