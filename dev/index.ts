@@ -4,7 +4,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import { registerApp } from '@/register-app';
-import { createDeviceServices } from '@/services/device/create-device-services';
+import type * as DeviceServicesModule from '@/services/device/create-device-services';
 
 import { addFeedPagingInput } from './feed-paging-input';
 import { renderPhoneFrame, shouldRenderPhoneFrame } from './phone-frame';
@@ -16,7 +16,14 @@ function getDevApiUrl(hostname: string): string {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_DEV_API_PORT}`;
 }
 
+/** Loaded on a phone only: it imports expo-notifications, which adds a push listener on import. */
+function loadDeviceServicesModule(): typeof DeviceServicesModule {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- registerApp must run synchronously
+  return require('@/services/device/create-device-services');
+}
+
 if (Platform.OS !== 'web') {
+  const { createDeviceServices } = loadDeviceServicesModule();
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
   registerApp(createDeviceServices(getDevApiUrl(hostname)));
 } else if (shouldRenderPhoneFrame()) {

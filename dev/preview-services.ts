@@ -1,4 +1,9 @@
-import { createDeviceServices } from '@/services/device/create-device-services';
+import { deviceClipboard } from '@/services/device/clipboard';
+import { deviceClock } from '@/services/device/clock';
+import { createDeviceConnectivity } from '@/services/device/connectivity';
+import { deviceImages } from '@/services/device/images';
+import { deviceSqlite } from '@/services/device/sqlite';
+import { openDeviceSocket } from '@/services/device/web-socket';
 import type { Services } from '@/services/services';
 
 import { createPreviewAuthBrowser } from './preview-auth-browser';
@@ -29,7 +34,15 @@ const previewScreenReader: Services['screenReader'] = { subscribe: () => () => u
 /** The phone's services, with a stand-in for each one that a browser lacks. */
 export function createPreviewServices(apiUrl: string): Services {
   return {
-    ...createDeviceServices(apiUrl),
+    apiUrl,
+    clipboard: deviceClipboard,
+    clock: deviceClock,
+    connectivity: createDeviceConnectivity(apiUrl),
+    fetch: (url, init) => fetch(url, init),
+    images: deviceImages,
+    openSocket: openDeviceSocket,
+    sqlite: deviceSqlite,
+
     authBrowser: createPreviewAuthBrowser(),
     files: previewFiles,
     notifications: previewNotifications,

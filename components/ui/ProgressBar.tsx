@@ -34,7 +34,6 @@ export function ProgressBar({
         borderWidth={0}
         borderRadius={height / 2}
         animated={!isMotionReduced}
-        useNativeDriver
       />
     </View>
   );
