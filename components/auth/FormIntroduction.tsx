@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type IconName, IconTile, ScreenTitle } from '@/components/ui';
@@ -9,17 +9,23 @@ interface Props {
   color: string;
   title: string;
   subtitle: string;
+  /** Follows the subtitle. */
+  children?: ReactNode;
 }
 
-export function FormIntroduction({ icon, color, title, subtitle }: Props): ReactElement {
+export function FormIntroduction({ icon, color, title, subtitle, children }: Props): ReactElement {
   return (
     <View style={styles.introduction}>
       <IconTile icon={icon} color={color} size={56} />
-      <ScreenTitle title={title} subtitle={subtitle} />
+      <View style={styles.text}>
+        <ScreenTitle title={title} subtitle={subtitle} />
+        {children}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   introduction: { gap: spacing.lg, paddingVertical: spacing.md },
+  text: { gap: spacing.sm },
 });

@@ -10,8 +10,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Screen, TextButton, useErrorToast, useToast } from '@/components/ui';
-import { deckColors } from '@/constants/theme';
+import { Identifier, Screen, TextButton, useErrorToast, useToast } from '@/components/ui';
+import { deckColors, MAX_COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useRequestResetCode } from '@/hooks/auth/useRequestResetCode';
 import { useResetPassword } from '@/hooks/auth/useResetPassword';
 
@@ -70,8 +70,12 @@ export function ResetPasswordScreen({ email }: { email: string }): ReactElement 
         icon="mail"
         color={deckColors.blue}
         title={t('auth.resetPassword.title')}
-        subtitle={t('auth.resetPassword.subtitle', { email, minutes: RESET_CODE_LIFETIME_MINUTES })}
-      />
+        subtitle={t('auth.resetPassword.subtitle', { minutes: RESET_CODE_LIFETIME_MINUTES })}
+      >
+        <Identifier variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          {email}
+        </Identifier>
+      </FormIntroduction>
       <FormField
         control={control}
         name="code"

@@ -20,7 +20,7 @@ function HandleRow({
   return (
     <Row
       title={person.displayName}
-      subtitle={`@${person.handle}`}
+      identifier={`@${person.handle}`}
       leading={<PersonAvatar person={person} />}
       trailing={action}
     />

@@ -17,17 +17,18 @@ interface Props {
 export function PersonRow({ person, mutualFriendCount = 0 }: Props): ReactElement {
   const { t } = useTranslation();
   const { userId } = useAccount();
-  const details: string[] = [t('people.handle', { handle: person.handle })];
-  if (person.isFollower && !person.isFollowing) {
-    details.push(t('people.follow.followsYou'));
-  } else if (mutualFriendCount > 0) {
-    details.push(t('people.follow.mutualFriends', { count: mutualFriendCount }));
+
+  function describeRelation(): string | null {
+    if (person.isFollower && !person.isFollowing) return t('people.follow.followsYou');
+    if (mutualFriendCount === 0) return null;
+    return t('people.follow.mutualFriends', { count: mutualFriendCount });
   }
 
   return (
     <Row
       title={person.displayName}
-      subtitle={details.join('\n')}
+      identifier={t('people.handle', { handle: person.handle })}
+      subtitle={describeRelation()}
       leading={<PersonAvatar person={person} />}
       trailing={person.id !== userId && <FollowButton person={person} />}
       onPress={() => router.push(`/people/${person.id}`)}

@@ -40,7 +40,7 @@ function BlockedPersonRow({ person }: { person: Schemas['Person'] }): ReactEleme
     <Row
       leading={<PersonAvatar person={person} />}
       title={name}
-      subtitle={`@${person.handle}`}
+      identifier={`@${person.handle}`}
       trailing={
         <Button
           label={t('settings.blockedPeople.unblock')}

@@ -25,7 +25,8 @@ function ProfileRow(): ReactElement {
         leading={<PersonAvatar person={user} size={52} />}
         title={user.displayName}
         titleVariant="subheading"
-        subtitle={signInMethod === 'password' ? email : t(`settings.signInMethods.${signInMethod}`)}
+        identifier={signInMethod === 'password' ? email : null}
+        subtitle={signInMethod !== 'password' && t(`settings.signInMethods.${signInMethod}`)}
         onPress={() => router.push('/profile/edit')}
       />
     </RowGroup>

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, sizes, spacing } from '@/constants/theme';
 
 import { Icon } from './Icon';
+import { Identifier } from './Identifier';
 import { Text, type TextVariant } from './Text';
 import { useIsLargeText } from './useIsLargeText';
 
@@ -11,6 +12,8 @@ const MAX_LINE_COUNT = 3;
 
 interface Props {
   title: ReactNode;
+  /** An e-mail address or a handle, shown on one line below the title. */
+  identifier?: string | null;
   subtitle?: ReactNode;
   titleColor?: string;
   titleVariant?: TextVariant;
@@ -27,6 +30,7 @@ interface Props {
 
 export function Row({
   title,
+  identifier,
   subtitle,
   titleColor,
   titleVariant = typeof title === 'string' ? 'bodyStrong' : 'body',
@@ -59,6 +63,11 @@ export function Row({
         <Text variant={titleVariant} color={titleColor} numberOfLines={numberOfLines} isUserContent>
           {title}
         </Text>
+        {Boolean(identifier) && (
+          <Identifier variant="caption" color={colors.textSecondary}>
+            {identifier}
+          </Identifier>
+        )}
         {Boolean(subtitle) && (
           <Text
             variant="caption"

@@ -15,6 +15,7 @@ export { Icon } from './Icon';
 export type { IconName } from './icon-symbols';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
+export { Identifier } from './Identifier';
 export { Panel } from './Panel';
 export { PillTabs, SegmentedControl } from './PillTabs';
 export { PressableScale } from './PressableScale';

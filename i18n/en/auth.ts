@@ -43,9 +43,9 @@ export const authMessages = {
     submit: 'Send code',
   },
   resetPassword: {
-    title: 'Check your e-mail',
+    title: 'Check your inbox',
     subtitle:
-      'If {{email}} has an account, a code is on its way. It works for {{minutes}} minutes.',
+      'If this address has an account, a code is on its way. It works for {{minutes}} minutes.',
     code: 'Code',
     codeError: 'Enter the {{length}} digits from the e-mail.',
     submit: 'Set password and sign in',
