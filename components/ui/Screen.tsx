@@ -1,11 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing, withOpacity } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 
+import { FooterFade } from './FooterFade';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -24,9 +24,6 @@ interface Props extends ScreenHeaderProps {
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
-
-/** Softens the edge where the content scrolls under the footer. */
-const FADE_COLORS = [withOpacity(colors.background, 0), colors.background] as const;
 
 export function Screen({
   banner,
@@ -72,7 +69,7 @@ export function Screen({
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={[styles.footer, { paddingBottom: bottomPadding }]}
             >
-              {isScrollable && <LinearGradient colors={FADE_COLORS} style={styles.fade} />}
+              {isScrollable && <FooterFade color={colors.background} />}
               {footer}
             </View>
           </KeyboardStickyView>
@@ -93,13 +90,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     backgroundColor: colors.background,
-  },
-  fade: {
-    position: 'absolute',
-    top: -spacing.md,
-    left: 0,
-    right: 0,
-    height: spacing.md,
-    pointerEvents: 'none',
   },
 });

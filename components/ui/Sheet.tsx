@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, motion, radii, sizes, spacing } from '@/constants/theme';
 
+import { FooterFade } from './FooterFade';
 import { Overlay, Scrim } from './Overlay';
 import { Text } from './Text';
 
@@ -33,6 +34,7 @@ const SLIDE_TIMING = { duration: motion.transitionMilliseconds, easing: Easing.o
 function SheetSurface({ isVisible, onClose, title, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
   const windowHeight = useWindowDimensions().height;
   const openFraction = useSharedValue(0);
   const dragDistance = useSharedValue(0);
@@ -59,16 +61,7 @@ function SheetSurface({ isVisible, onClose, title, footer, children }: Props): R
         <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
           <Scrim label={t('common.dismiss')} onPress={onClose} />
         </Animated.View>
-        <Animated.View
-          style={[
-            styles.sheet,
-            {
-              marginTop: insets.top + spacing.xxl,
-              paddingBottom: Math.max(insets.bottom, spacing.lg),
-            },
-            slideStyle,
-          ]}
-        >
+        <Animated.View style={[styles.sheet, { marginTop: insets.top + spacing.xxl }, slideStyle]}>
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false} style={styles.header}>
               <View style={styles.handle} />
@@ -82,11 +75,16 @@ function SheetSurface({ isVisible, onClose, title, footer, children }: Props): R
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             {children}
           </ScrollView>
-          {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+          {Boolean(footer) && (
+            <View style={[styles.footer, bottomPadding]}>
+              <FooterFade color={colors.surface} />
+              {footer}
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -143,6 +141,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.textDisabled,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
 });

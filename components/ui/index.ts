@@ -10,6 +10,7 @@ export { EmptyState, ErrorState } from './EmptyState';
 export { FieldError } from './FieldError';
 export { FittedTitle } from './FittedTitle';
 export { Flame } from './Flame';
+export { FooterFade } from './FooterFade';
 export { Glow } from './Glow';
 export { Icon } from './Icon';
 export type { IconName } from './icon-symbols';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { IconButton } from '@/components/ui';
-import { colors, radii, shadows, spacing } from '@/constants/theme';
+import { FooterFade, Icon, PressableScale } from '@/components/ui';
+import { colors, sizes, spacing } from '@/constants/theme';
 
 /** Called for an upward drag that starts when the text is already scrolled to its end. */
 export const DragPastEndContext = createContext<(() => void) | null>(null);
@@ -17,6 +17,7 @@ interface Props {
 
 /** Content that overflows by no more than this hides only its bottom padding. */
 const OVERFLOW_TOLERANCE = spacing.md;
+const OVERFLOW_BAR_HEIGHT = 24;
 
 function isScrolledToEnd({
   contentOffset,
@@ -85,13 +86,16 @@ export function CardScrollView({ shouldShowEnd = false, children }: Props): Reac
         {children}
       </ScrollView>
       {hasMoreBelow && (
-        <View aria-hidden style={styles.moreButton}>
-          <IconButton
-            icon="arrowDown"
-            size={32}
+        <View aria-hidden style={styles.overflowBar}>
+          <FooterFade color={colors.surface} height={spacing.xl} />
+          <PressableScale
             accessibilityLabel={t('feed.card.scrollDown')}
+            hitSlop={{ top: sizes.touchTarget - OVERFLOW_BAR_HEIGHT }}
             onPress={scrollOneScreen}
-          />
+            style={styles.scrollButton}
+          >
+            <Icon name="chevronDown" size={OVERFLOW_BAR_HEIGHT} />
+          </PressableScale>
         </View>
       )}
     </View>
@@ -107,13 +111,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.xl,
   },
-  moreButton: {
+  overflowBar: {
     position: 'absolute',
-    bottom: spacing.md,
-    right: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.textDisabled,
-    borderRadius: radii.pill,
-    boxShadow: shadows.floating,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    backgroundColor: colors.surface,
   },
+  scrollButton: { paddingHorizontal: spacing.xl },
 });
