@@ -13,10 +13,11 @@ import {
   Screen,
   ScreenTitle,
   Skeleton,
+  SkeletonChart,
   SkeletonRows,
   TextButton,
 } from '@/components/ui';
-import { colors, deckColors, radii } from '@/constants/theme';
+import { colors, deckColors } from '@/constants/theme';
 import { useGroup, type Group } from '@/hooks/groups/useGroup';
 import { useAccount } from '@/hooks/useAccount';
 import { isRefusal } from '@/lib/api-error';
@@ -31,7 +32,7 @@ function GroupSkeleton(): ReactElement {
   return (
     <>
       <Skeleton width="55%" height={52} />
-      <Skeleton height={246} radius={radii.panel} />
+      <SkeletonChart height={246} />
       <SkeletonRows rowCount={1} />
       <SkeletonRows rowCount={2} />
     </>

@@ -1,8 +1,8 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Skeleton } from '@/components/ui';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { SkeletonPanel } from '@/components/ui';
+import { sizes, spacing } from '@/constants/theme';
 import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
 
 import { DeckTile } from './DeckTile';
@@ -41,7 +41,7 @@ export function DeckGridSkeleton(): ReactElement {
   return (
     <TileGrid>
       {Array.from({ length: 4 }, (_, index) => (
-        <Skeleton key={index} height={166} radius={radii.panel} />
+        <SkeletonPanel key={index} height={166} />
       ))}
     </TileGrid>
   );

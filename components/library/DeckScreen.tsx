@@ -7,7 +7,7 @@ import {
   IconButton,
   QueryContent,
   Screen,
-  Skeleton,
+  SkeletonPanel,
   SkeletonRows,
   useOfflineBanner,
 } from '@/components/ui';
@@ -26,7 +26,7 @@ import { useDeckRemoval } from './useDeckRemoval';
 function DeckSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={180} radius={radii.card} />
+      <SkeletonPanel height={180} radius={radii.card} />
       <SkeletonRows rowCount={4} />
     </>
   );

@@ -2,7 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState, QueryContent, Screen, Skeleton, SkeletonRows } from '@/components/ui';
+import { ErrorState, QueryContent, Screen, SkeletonPanel, SkeletonRows } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { useLiveSession } from '@/hooks/live/useLiveSession';
 import { useParticipation } from '@/hooks/live/useParticipation';
@@ -59,7 +59,7 @@ export function LiveSessionScreen({ liveSessionId }: { liveSessionId: string }):
 
   const skeleton = (
     <>
-      <Skeleton height={240} radius={radii.card} />
+      <SkeletonPanel height={240} radius={radii.card} />
       <SkeletonRows rowCount={3} />
     </>
   );

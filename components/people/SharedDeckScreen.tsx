@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, QueryContent, Skeleton, SkeletonRows } from '@/components/ui';
+import { EmptyState, QueryContent, SkeletonPanel, SkeletonRows } from '@/components/ui';
 import { deckColors, radii } from '@/constants/theme';
 import { useSharedCards } from '@/hooks/people/useSharedCards';
 import { useSharedDeck } from '@/hooks/people/useSharedDeck';
@@ -61,7 +61,7 @@ export function SharedDeckScreen({ deckId }: { deckId: string }): ReactElement {
         query={query}
         skeleton={
           <>
-            <Skeleton height={248} radius={radii.card} />
+            <SkeletonPanel height={248} radius={radii.card} />
             <SkeletonRows />
           </>
         }

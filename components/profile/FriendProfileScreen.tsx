@@ -3,7 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile, QueryContent, Row, RowGroup, Screen, Skeleton } from '@/components/ui';
+import {
+  IconTile,
+  QueryContent,
+  Row,
+  RowGroup,
+  Screen,
+  Skeleton,
+  SkeletonChart,
+  SkeletonRows,
+} from '@/components/ui';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useProfile } from '@/hooks/people/useProfile';
 import { useProfileDecks } from '@/hooks/people/useProfileDecks';
@@ -27,7 +36,8 @@ function ProfileSkeleton(): ReactElement {
       </View>
       <Skeleton height={sizes.control} />
       <Skeleton height={78} radius={radii.panel} />
-      <Skeleton height={164} radius={radii.panel} />
+      <SkeletonChart height={164} />
+      <SkeletonRows rowCount={2} />
     </>
   );
 }

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCalendarDate } from '@/components/progress/format-progress';
-import { getAvatarColor, Panel, Skeleton, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { getAvatarColor, Panel, SkeletonChart, Text } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
 import { useOwnWeekDays } from '@/hooks/people/useOwnWeekDays';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import type { Schemas } from '@/services/api/types';
@@ -30,7 +30,7 @@ export function WeekComparison({ person, weekDays }: Props): ReactElement {
   const { t } = useTranslation();
   const ownWeekDays = useOwnWeekDays();
   const { isInitialSyncComplete } = useSyncStatus();
-  if (!isInitialSyncComplete) return <Skeleton height={168} radius={radii.panel} />;
+  if (!isInitialSyncComplete) return <SkeletonChart height={168} />;
 
   const name = person.displayName;
   const color = getAvatarColor(person.id);

@@ -2,8 +2,7 @@ import { countCards, summarizeProgress } from '@riffle/domain';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
-import { QueryContent, Screen, Skeleton } from '@/components/ui';
-import { radii } from '@/constants/theme';
+import { QueryContent, Screen, SkeletonChart, SkeletonRows } from '@/components/ui';
 import { useOwnProgress } from '@/hooks/progress/useOwnProgress';
 import { useSyncNow } from '@/hooks/sync/useSyncNow';
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
@@ -20,7 +19,16 @@ import { StreakPanel } from './StreakPanel';
 import { SyncNotice } from './SyncNotice';
 import { WeakSpotsPanel } from './WeakSpotsPanel';
 
-const SKELETON_HEIGHTS = [96, 248, 128, 156];
+function ProgressSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonRows rowCount={1} />
+      <SkeletonChart height={248} />
+      <SkeletonRows rowCount={2} />
+      <SkeletonChart height={156} />
+    </>
+  );
+}
 
 function OwnProgress({ data }: { data: OwnProgressData }): ReactElement {
   const { dailySummaries, today } = data;
@@ -57,9 +65,7 @@ export function ProgressScreen(): ReactElement {
     <Screen isTab onRefresh={syncNow}>
       <QueryContent
         query={isInitialSyncComplete ? progress : initialSync}
-        skeleton={SKELETON_HEIGHTS.map((height) => (
-          <Skeleton key={height} height={height} radius={radii.panel} />
-        ))}
+        skeleton={<ProgressSkeleton />}
       >
         {(data) => <OwnProgress data={data} />}
       </QueryContent>

@@ -36,11 +36,16 @@ function IllustratedCard({ color, transform }: { color: string; transform: strin
 interface Props {
   icon?: IconName;
   width?: number;
+  /** Colours the front card and turns the other two grey, for a failure. */
+  alertColor?: string;
 }
 
 /** Three fanned cards, with `icon` on the front one. */
-export function CardsIllustration({ icon = 'bolt', width = 280 }: Props): ReactElement {
+export function CardsIllustration({ icon = 'bolt', width = 280, alertColor }: Props): ReactElement {
   const scale = width / VIEW_BOX.width;
+  const [leftColor, frontColor, rightColor] = alertColor
+    ? [colors.border, alertColor, colors.border]
+    : [deckColors.violet, deckColors.mint, deckColors.blue];
   return (
     <View aria-hidden style={styles.illustration}>
       <Svg
@@ -48,8 +53,8 @@ export function CardsIllustration({ icon = 'bolt', width = 280 }: Props): ReactE
         height={VIEW_BOX.height * scale}
         viewBox={`0 0 ${VIEW_BOX.width} ${VIEW_BOX.height}`}
       >
-        <IllustratedCard color={deckColors.violet} transform="translate(22 15) rotate(-15 62 84)" />
-        <IllustratedCard color={deckColors.blue} transform="translate(134 13) rotate(14 62 84)" />
+        <IllustratedCard color={leftColor} transform="translate(22 15) rotate(-15 62 84)" />
+        <IllustratedCard color={rightColor} transform="translate(134 13) rotate(14 62 84)" />
         {SHADOW_SPREADS.map((spread) => (
           <Rect
             key={spread}
@@ -62,7 +67,7 @@ export function CardsIllustration({ icon = 'bolt', width = 280 }: Props): ReactE
             opacity={0.04}
           />
         ))}
-        <IllustratedCard color={deckColors.mint} transform="translate(78 0)" />
+        <IllustratedCard color={frontColor} transform="translate(78 0)" />
       </Svg>
       <View style={[styles.icon, { left: 92 * scale, top: 15 * scale }]}>
         <Icon name={icon} size={Math.round(44 * scale)} color={colors.onPrimary} />

@@ -7,11 +7,15 @@ import { colors, spacing } from '@/constants/theme';
 import { Button } from './Button';
 import { CardsIllustration } from './CardsIllustration';
 import type { IconName } from './icon-symbols';
-import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
+
+const COMPACT_ILLUSTRATION_WIDTH = 112;
+const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.26;
 
 interface StateLayoutProps {
-  picture: ReactNode;
+  icon?: IconName;
+  alertColor?: string;
   title: string;
   message?: string;
   isCompact?: boolean;
@@ -19,15 +23,18 @@ interface StateLayoutProps {
 }
 
 function StateLayout({
-  picture,
+  icon = 'add',
+  alertColor,
   title,
   message,
   isCompact = false,
   children,
 }: StateLayoutProps): ReactElement {
+  const fullWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
+  const width = useIsLargeText() || isCompact ? COMPACT_ILLUSTRATION_WIDTH : fullWidth;
   return (
     <View style={styles.state}>
-      {picture}
+      <CardsIllustration icon={icon} width={width} alertColor={alertColor} />
       <View style={styles.text}>
         <Text variant={isCompact ? 'subheading' : 'heading'} role="heading" align="center">
           {title}
@@ -43,28 +50,22 @@ function StateLayout({
   );
 }
 
-interface EmptyStateProps extends Omit<StateLayoutProps, 'picture'> {
-  icon?: IconName;
+interface EmptyStateProps extends Omit<StateLayoutProps, 'alertColor'> {
   actionLabel?: string;
   actionIcon?: IconName;
   onAction?: () => void;
 }
 
-const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.26;
-
 /** With `isCompact`, the state of one section rather than of the screen. */
 export function EmptyState({
-  icon = 'add',
   actionLabel,
   actionIcon,
   onAction,
   children,
   ...layoutProps
 }: EmptyStateProps): ReactElement {
-  const fullWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
-  const width = layoutProps.isCompact ? 112 : fullWidth;
   return (
-    <StateLayout {...layoutProps} picture={<CardsIllustration icon={icon} width={width} />}>
+    <StateLayout {...layoutProps}>
       {children}
       {actionLabel !== undefined && onAction && (
         <Button
@@ -78,6 +79,11 @@ export function EmptyState({
     </StateLayout>
   );
 }
+
+const ALERT_COLORS: Partial<Record<IconName, string>> = {
+  error: colors.danger,
+  offline: colors.warning,
+};
 
 interface ErrorStateProps {
   title?: string;
@@ -95,10 +101,10 @@ export function ErrorState({
   isRetrying,
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  const color = icon === 'error' ? colors.danger : colors.textSecondary;
   return (
     <StateLayout
-      picture={<IconTile icon={icon} color={color} size={84} isRound />}
+      icon={icon}
+      alertColor={ALERT_COLORS[icon] ?? colors.textSecondary}
       title={title ?? t('common.failure.title')}
       message={message}
     >
@@ -106,7 +112,6 @@ export function ErrorState({
         <Button
           label={t('common.retry')}
           icon="refresh"
-          variant="secondary"
           isBusy={isRetrying}
           onPress={onRetry}
           style={styles.action}

@@ -15,6 +15,7 @@ import Animated, {
 
 import { colors, radii, spacing } from '@/constants/theme';
 
+import { Panel } from './Panel';
 import { RowGroup } from './RowGroup';
 
 interface Props {
@@ -37,6 +38,47 @@ export function Skeleton({ width, height, radius = radii.control, style }: Props
   );
 }
 
+function SkeletonLines(): ReactElement {
+  return (
+    <>
+      <Skeleton width="62%" height={14} />
+      <Skeleton width="38%" height={12} />
+    </>
+  );
+}
+
+/** A panel with an icon tile at its top and two lines of text at its bottom. */
+export function SkeletonPanel({
+  height,
+  radius,
+}: {
+  height: number;
+  radius?: number;
+}): ReactElement {
+  return (
+    <Panel radius={radius} style={[styles.panel, { height }]}>
+      <Skeleton width={44} height={44} style={styles.panelTile} />
+      <SkeletonLines />
+    </Panel>
+  );
+}
+
+const BAR_HEIGHTS = ['45%', '70%', '55%', '90%', '65%', '100%', '80%'] as const;
+
+/** A panel with two lines of text above a bar chart. */
+export function SkeletonChart({ height }: { height: number }): ReactElement {
+  return (
+    <Panel style={[styles.panel, { height }]}>
+      <SkeletonLines />
+      <View style={styles.bars}>
+        {BAR_HEIGHTS.map((barHeight) => (
+          <Skeleton key={barHeight} height={barHeight} radius={spacing.sm} style={styles.bar} />
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
 export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   return (
     <RowGroup>
@@ -44,8 +86,7 @@ export function SkeletonRows({ rowCount = 3 }: { rowCount?: number }): ReactElem
         <View key={index} style={styles.row}>
           <Skeleton width={44} height={44} />
           <View style={styles.lines}>
-            <Skeleton width="62%" height={14} />
-            <Skeleton width="38%" height={12} />
+            <SkeletonLines />
           </View>
         </View>
       ))}
@@ -63,4 +104,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   lines: { flex: 1, gap: spacing.sm },
+  panel: { gap: spacing.sm },
+  panelTile: { marginBottom: 'auto' },
+  bars: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  bar: { flex: 1 },
 });

@@ -31,7 +31,7 @@ export { ScreenTitle } from './ScreenTitle';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';
 export { Sheet } from './Sheet';
-export { Skeleton, SkeletonRows } from './Skeleton';
+export { Skeleton, SkeletonChart, SkeletonPanel, SkeletonRows } from './Skeleton';
 export { Spinner } from './Spinner';
 export { StatRow } from './StatRow';
 export { OfflinePill, StatusPill } from './StatusPill';

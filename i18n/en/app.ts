@@ -26,7 +26,7 @@ export const appMessages = {
     invalid: "That didn't work. Check what you entered.",
     tooLarge: "That's too large to send.",
     rateLimited: "That's a lot at once. Try again in a moment.",
-    server: 'Something went wrong on our side. Try again.',
+    server: 'Something went wrong on our side. Try\u00A0again.',
     unknown: 'Something went wrong. Try again.',
   },
   retryInSeconds_one: "That's a lot at once. Try again in {{count}} second.",

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryContent, Screen, Skeleton, SkeletonRows } from '@/components/ui';
-import { radii } from '@/constants/theme';
+import { QueryContent, Screen, SkeletonPanel, SkeletonRows } from '@/components/ui';
 import { useImportStore } from '@/hooks/import/useImportStore';
 import { usePendingImports } from '@/hooks/import/usePendingImports';
 import { useSource, type SourceDetail } from '@/hooks/import/useSource';
@@ -18,7 +17,7 @@ const POLL_INTERVAL_MS = 400;
 
 const skeleton = (
   <>
-    <Skeleton height={160} radius={radii.panel} />
+    <SkeletonPanel height={160} />
     <SkeletonRows rowCount={4} />
   </>
 );
