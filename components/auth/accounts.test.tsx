@@ -227,7 +227,7 @@ describe('the session', () => {
 
   it('gives a second account the default settings', async () => {
     const app = await renderApp({ initialUrl: '/settings' });
-    fireEvent(await screen.findByLabelText('Haptics'), 'valueChange', false);
+    fireEvent.press(await screen.findByRole('switch', { name: 'Haptics', checked: true }));
     await submitSignOut();
     app.fake.auth.user = buildCurrentUser({ id: 'second-user' });
 
@@ -272,7 +272,7 @@ describe('Settings', () => {
   it('keeps haptics off after a restart', async () => {
     const app = await renderApp({ initialUrl: '/settings' });
 
-    fireEvent(await screen.findByLabelText('Haptics'), 'valueChange', false);
+    fireEvent.press(await screen.findByRole('switch', { name: 'Haptics', checked: true }));
 
     await app.restart();
     expect(useSettingsStore.getState().isHapticsEnabled).toBe(false);

@@ -334,7 +334,7 @@ describe('reminders', () => {
     const services = { notifications: createFakeNotifications('denied') };
     await renderApp({ initialUrl: '/settings/reminders', services });
 
-    fireEvent(screen.getByLabelText('Study reminders'), 'valueChange', true);
+    fireEvent.press(screen.getByRole('switch', { name: 'Study reminders', checked: false }));
 
     expect(await screen.findByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
   });

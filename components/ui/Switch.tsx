@@ -1,7 +1,21 @@
 import type { ReactElement } from 'react';
-import { Switch as PaperSwitch } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  interpolateColor,
+  useAnimatedStyle,
+  useDerivedValue,
+  withSpring,
+} from 'react-native-reanimated';
 
-import { colors } from '@/constants/theme';
+import { colors, motion, radii, sizes, spacing } from '@/constants/theme';
+
+import { PressableScale } from './PressableScale';
+
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = spacing.xs;
+const TRACK_COLORS = [colors.textDisabled, colors.success];
+const THUMB_COLORS = [colors.textPrimary, colors.onPrimary];
 
 interface Props {
   value: boolean;
@@ -10,6 +24,44 @@ interface Props {
   isDisabled?: boolean;
 }
 
-export function Switch({ isDisabled = false, ...switchProps }: Props): ReactElement {
-  return <PaperSwitch {...switchProps} disabled={isDisabled} color={colors.success} />;
+export function Switch({
+  value,
+  onValueChange,
+  accessibilityLabel,
+  isDisabled = false,
+}: Props): ReactElement {
+  const onFraction = useDerivedValue(() => withSpring(value ? 1 : 0, motion.spring));
+  const trackStyle = useAnimatedStyle(() => ({
+    backgroundColor: interpolateColor(onFraction.get(), [0, 1], TRACK_COLORS),
+  }));
+  const thumbStyle = useAnimatedStyle(() => ({
+    backgroundColor: interpolateColor(onFraction.get(), [0, 1], THUMB_COLORS),
+    transform: [{ translateX: onFraction.get() * THUMB_TRAVEL }],
+  }));
+
+  return (
+    <PressableScale
+      accessibilityRole="switch"
+      accessibilityLabel={accessibilityLabel}
+      aria-checked={value}
+      disabled={isDisabled}
+      onPress={() => onValueChange(!value)}
+      style={[styles.target, isDisabled && styles.disabled]}
+    >
+      <Animated.View style={[styles.track, trackStyle]}>
+        <Animated.View style={[styles.thumb, thumbStyle]} />
+      </Animated.View>
+    </PressableScale>
+  );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  disabled: { opacity: 0.35 },
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.pill,
+  },
+  thumb: { width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.pill },
+});
