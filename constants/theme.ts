@@ -67,6 +67,8 @@ export const sizes = {
   option: 56,
   /** Below this window width, layouts switch to their compact form. */
   compactWindowWidth: 360,
+  /** The width limit of short forms and sheets. */
+  maxFormWidth: 520,
   maxContentWidth: 720,
 } as const;
 

@@ -33,6 +33,7 @@ export function ChooseHandleScreen(): ReactElement {
 
   return (
     <Screen
+      isNarrow
       footer={
         <Button
           label={t('auth.handle.submit')}

@@ -28,6 +28,7 @@ export function CreateAccountScreen({ initialEmail }: { initialEmail: string }):
 
   return (
     <Screen
+      isNarrow
       navigation="back"
       footer={
         <SubmitFooter

@@ -31,6 +31,7 @@ export function ForgotPasswordScreen({ initialEmail }: { initialEmail: string })
 
   return (
     <Screen
+      isNarrow
       navigation="back"
       footer={
         <SubmitFooter

@@ -57,6 +57,7 @@ export function ResetPasswordScreen({ email }: { email: string }): ReactElement 
 
   return (
     <Screen
+      isNarrow
       navigation="back"
       footer={
         <SubmitFooter

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { CardsIllustration, Text } from '@/components/ui';
+import { CardsIllustration, Text, useIsLargeText } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 
 /** What the name, the form and the provider buttons need; the illustration gets the rest. */
@@ -13,7 +13,8 @@ const MAX_ILLUSTRATION_WIDTH = 290;
 export function SignInHero(): ReactElement {
   const { t } = useTranslation();
   const availableWidth = useWindowDimensions().height - RESERVED_HEIGHT;
-  const width = Math.min(Math.max(availableWidth, MIN_ILLUSTRATION_WIDTH), MAX_ILLUSTRATION_WIDTH);
+  const maxWidth = useIsLargeText() ? MIN_ILLUSTRATION_WIDTH : MAX_ILLUSTRATION_WIDTH;
+  const width = Math.min(Math.max(availableWidth, MIN_ILLUSTRATION_WIDTH), maxWidth);
 
   return (
     <View style={styles.hero}>
@@ -31,6 +32,7 @@ export function SignInHero(): ReactElement {
 const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
+    maxHeight: 440,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

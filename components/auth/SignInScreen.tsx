@@ -36,7 +36,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
+    <Screen isNarrow keyboardClearance={KEYBOARD_CLEARANCE} contentStyle={styles.content}>
       <SignInHero />
       <SessionEndNotice />
       <EmailField
@@ -75,6 +75,7 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -76,8 +76,13 @@ export function Podium({ entries }: { entries: readonly PodiumEntry[] }): ReactE
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  step: { flex: 1, alignItems: 'center' },
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  step: { flex: 1, maxWidth: 136, alignItems: 'center' },
   name: { maxWidth: '100%', marginTop: spacing.xs },
   vacancy: {
     alignItems: 'center',

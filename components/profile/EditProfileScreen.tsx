@@ -45,6 +45,7 @@ export function EditProfileScreen(): ReactElement {
 
   return (
     <Screen
+      isNarrow
       navigation="back"
       title={t('profile.edit.title')}
       contentStyle={styles.content}

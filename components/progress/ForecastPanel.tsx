@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.md },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   column: { flex: 1, alignItems: 'center', gap: 6 },
-  bar: { alignSelf: 'stretch', borderRadius: spacing.sm },
+  bar: { width: '100%', maxWidth: 48, borderRadius: spacing.sm },
 });

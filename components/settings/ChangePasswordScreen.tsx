@@ -39,6 +39,7 @@ export function ChangePasswordScreen(): ReactElement {
 
   return (
     <Screen
+      isNarrow
       navigation="back"
       footer={
         <SubmitFooter

@@ -47,6 +47,7 @@ export function DeleteAccountScreen(): ReactElement {
 
   return (
     <Screen
+      isNarrow
       navigation="back"
       footer={
         <SubmitFooter

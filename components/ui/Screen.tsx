@@ -19,6 +19,8 @@ interface Props extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** A tab screen lies below the tab bar, which handles the top inset. */
   isTab?: boolean;
+  /** Limits a short form to `sizes.maxFormWidth`. */
+  isNarrow?: boolean;
   /** Height kept clear below the focused field, for a button that scrolls with it. */
   keyboardClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
@@ -31,6 +33,7 @@ export function Screen({
   onRefresh,
   isScrollable = true,
   isTab = false,
+  isNarrow = false,
   keyboardClearance = spacing.xxl,
   contentStyle,
   children,
@@ -45,7 +48,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingTop: isTab ? 0 : insets.top }]}>
-      <View style={styles.column}>
+      <View style={[styles.column, isNarrow && styles.narrowColumn]}>
         {hasHeader && <ScreenHeader {...headerProps} />}
         {Boolean(banner) && <View style={styles.banner}>{banner}</View>}
         {isScrollable ? (
@@ -82,6 +85,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth },
+  narrowColumn: { maxWidth: sizes.maxFormWidth },
   banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   fixedContent: { flex: 1 },

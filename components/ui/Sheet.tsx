@@ -123,7 +123,7 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: sizes.maxContentWidth,
+    maxWidth: sizes.maxFormWidth,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
     backgroundColor: colors.surface,

@@ -46,5 +46,7 @@ export { useDiscardGuard, useDraftClosing } from './useDiscardGuard';
 export { useErrorToast } from './useErrorToast';
 export { useGoBack } from './useGoBack';
 export { useIsLargeText } from './useIsLargeText';
+export { useIsLargeWindow } from './useIsLargeWindow';
+export { useIsShortWindow } from './useIsShortWindow';
 export { useOfflineBanner } from './useOfflineBanner';
 export { useRefreshControl } from './useRefreshControl';

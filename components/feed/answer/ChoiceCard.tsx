@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 
+import { useIsLargeWindow } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { CardPage } from '@/services/feed/feed-page';
 
@@ -29,14 +30,15 @@ export function ChoiceCard({
   onRespond,
 }: StudyCardProps): ReactElement {
   const { card, optionOrder, answer } = page;
-  // After a wrong answer the prompt moves up to make room for two options and the feedback.
-  const isMissed = answer?.result === 'again';
+  const isLargeWindow = useIsLargeWindow();
+  // After a wrong answer on a phone, the prompt moves up to make room for two options and feedback.
+  const isPromptAtTop = answer?.result === 'again' && !isLargeWindow;
   return (
     <CardFrame color={color} header={header}>
       <CardScrollView>
         <PageFocusTarget
           isCurrent={isCurrent}
-          style={isMissed ? styles.missedPrompt : styles.prompt}
+          style={isPromptAtTop ? styles.missedPrompt : styles.prompt}
         >
           <CardPrompt
             text={card.prompt}
@@ -45,7 +47,7 @@ export function ChoiceCard({
             clozeAnswer={answer ? card.answer : undefined}
           />
         </PageFocusTarget>
-        <View style={[styles.options, isMissed && styles.missedOptions]}>
+        <View style={[styles.options, isPromptAtTop && styles.missedOptions]}>
           {optionOrder.map((optionIndex, displayIndex) => {
             const status = getOptionStatus(page, optionIndex);
             return (

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Glow, Panel } from '@/components/ui';
-import { radii } from '@/constants/theme';
+import { Glow, Panel, useIsLargeWindow } from '@/components/ui';
+import { radii, spacing } from '@/constants/theme';
 
 interface Props {
   /** Tints the card from its top edge. */
@@ -15,8 +15,13 @@ interface Props {
 
 /** The surface of a study card. It fills its parent; wrap the content in `CardScrollView`. */
 export function CardFrame({ color, glowColor, header, children }: Props): ReactElement {
+  const isLargeWindow = useIsLargeWindow();
   return (
-    <Panel tint={color} radius={radii.card} style={styles.frame}>
+    <Panel
+      tint={color}
+      radius={radii.card}
+      style={[styles.frame, isLargeWindow && styles.largeFrame]}
+    >
       {glowColor !== undefined && <Glow color={glowColor} />}
       {header}
       {children}
@@ -26,4 +31,5 @@ export function CardFrame({ color, glowColor, header, children }: Props): ReactE
 
 const styles = StyleSheet.create({
   frame: { flex: 1, padding: 0 },
+  largeFrame: { padding: spacing.xl },
 });

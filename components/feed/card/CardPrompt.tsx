@@ -3,10 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Text } from '@/components/ui';
+import { Text, useIsLargeWindow, useIsShortWindow } from '@/components/ui';
 import { sizes } from '@/constants/theme';
-
-import { useIsShortWindow } from './useIsShortWindow';
 
 interface Props {
   text: string;
@@ -20,6 +18,7 @@ interface Props {
 
 const MAX_LARGE_TEXT_LENGTH = 110;
 const MAX_MEDIUM_TEXT_LENGTH = 220;
+const LARGE_WINDOW_VARIANTS = { prompt: 'hero', heading: 'title', subheading: 'heading' } as const;
 
 function selectVariant(
   textLength: number,
@@ -41,10 +40,11 @@ export function CardPrompt({
   const heightFactor = useIsShortWindow() ? 2 : 1;
   const widthFactor = width < sizes.compactWindowWidth ? 2 : 1;
   // The same text takes a larger share of a small window, and grows in both directions with the font.
-  const variant = selectVariant(
+  const phoneVariant = selectVariant(
     text.length * heightFactor * widthFactor * fontScale ** 2,
     isCompact,
   );
+  const variant = useIsLargeWindow() ? LARGE_WINDOW_VARIANTS[phoneVariant] : phoneVariant;
   const [firstPart, ...laterParts] = text.split(CLOZE_BLANK);
 
   return (

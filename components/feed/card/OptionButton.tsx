@@ -2,10 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Icon, PressableScale, Text } from '@/components/ui';
+import { Icon, PressableScale, Text, useIsLargeWindow, useIsShortWindow } from '@/components/ui';
 import { colors, radii, sizes, spacing, withOpacity } from '@/constants/theme';
-
-import { useIsShortWindow } from './useIsShortWindow';
 
 export type OptionStatus = 'idle' | 'selected' | 'correct' | 'wrong' | 'dimmed';
 
@@ -24,6 +22,7 @@ const OPTION_LETTERS = 'ABCDE';
 export function OptionButton({ index, text, status, onPress, trailing }: Props): ReactElement {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
+  const isLargeWindow = useIsLargeWindow();
   const isSelected = status === 'selected';
   const textColor = status === 'dimmed' ? colors.textSecondary : colors.textPrimary;
   const labels: Partial<Record<OptionStatus, string>> = {
@@ -38,7 +37,12 @@ export function OptionButton({ index, text, status, onPress, trailing }: Props):
       accessibilityState={{ selected: isSelected }}
       disabled={!onPress}
       onPress={onPress}
-      style={[styles.option, isShortWindow && styles.compact, styles[status]]}
+      style={[
+        styles.option,
+        isShortWindow && styles.compact,
+        isLargeWindow && styles.large,
+        styles[status],
+      ]}
     >
       {index !== undefined && (
         <Text
@@ -78,6 +82,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   compact: { minHeight: sizes.tabs },
+  large: { minHeight: 72, paddingHorizontal: spacing.xxl },
   idle: { backgroundColor: colors.overlay },
   selected: { backgroundColor: colors.primary },
   correct: { backgroundColor: withOpacity(colors.success, 0.12), borderColor: colors.success },
