@@ -1,7 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type IconName, IconTile, ScreenTitle } from '@/components/ui';
+import {
+  IconTile,
+  ScreenTitle,
+  useIsLargeText,
+  useIsShortWindow,
+  type IconName,
+} from '@/components/ui';
 import { spacing } from '@/constants/theme';
 
 interface Props {
@@ -14,9 +20,11 @@ interface Props {
 }
 
 export function FormIntroduction({ icon, color, title, subtitle, children }: Props): ReactElement {
+  const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.introduction}>
-      <IconTile icon={icon} color={color} size={56} />
+      {!isShortWindow && !isLargeText && <IconTile icon={icon} color={color} size={56} />}
       <View style={styles.text}>
         <ScreenTitle title={title} subtitle={subtitle} />
         {children}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Panel, PressableScale, Text } from '@/components/ui';
+import { Icon, Panel, PressableScale, Text, useIsShortWindow } from '@/components/ui';
 import { colors, MAX_COMPACT_FONT_SCALE, sourceKindColors, spacing } from '@/constants/theme';
 
 interface Props {
@@ -13,6 +13,7 @@ interface Props {
 
 export function SourceTile({ kind, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const title = t(`import.kinds.${kind}.title`);
   const hint = t(`import.kinds.${kind}.hint`);
   return (
@@ -21,10 +22,16 @@ export function SourceTile({ kind, onPress }: Props): ReactElement {
       onPress={() => onPress(kind)}
       style={styles.tile}
     >
-      <Panel tint={sourceKindColors[kind]} style={styles.panel}>
-        <Icon name={kind} size={36} color={sourceKindColors[kind]} />
+      <Panel
+        tint={sourceKindColors[kind]}
+        style={[styles.panel, isShortWindow && styles.compactPanel]}
+      >
+        <Icon name={kind} size={isShortWindow ? 28 : 36} color={sourceKindColors[kind]} />
         <View style={styles.text}>
-          <Text variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text
+            variant={isShortWindow ? 'subheading' : 'heading'}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
           <Text variant="caption" color={colors.textSecondary}>
@@ -39,5 +46,6 @@ export function SourceTile({ kind, onPress }: Props): ReactElement {
 const styles = StyleSheet.create({
   tile: { flex: 1 },
   panel: { flexGrow: 1, minHeight: 156, justifyContent: 'space-between' },
+  compactPanel: { minHeight: 0, padding: spacing.md },
   text: { gap: 2, marginTop: spacing.md },
 });

@@ -72,11 +72,16 @@ export function DeckIconPicker({
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, paddingTop: spacing.xs },
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
-  cell: { width: '16.66%', alignItems: 'center' },
-  swatch: {
-    width: sizes.touchTarget,
+  swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  cell: {
+    width: '16.66%',
     height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  swatch: {
+    width: 40,
+    height: 40,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: 14,

@@ -6,7 +6,15 @@ import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { ConnectionPill } from '@/components/chat/ConnectionPill';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { FittedTitle, IconTile, Panel, Screen, SectionHeader, Text } from '@/components/ui';
+import {
+  FittedTitle,
+  IconTile,
+  Panel,
+  Screen,
+  SectionHeader,
+  Text,
+  useIsShortWindow,
+} from '@/components/ui';
 import { colors, deckColors, radii, spacing } from '@/constants/theme';
 import { useAccount } from '@/hooks/useAccount';
 import type { Schemas } from '@/services/api/types';
@@ -17,6 +25,7 @@ import { getParticipantName, listPresentPeople } from './live-people';
 export function LiveLobby({ session }: { session: Schemas['LiveSession'] }): ReactElement {
   const { t } = useTranslation();
   const { userId } = useAccount();
+  const isShortWindow = useIsShortWindow();
   const color = deckColors[session.deckColor];
   const people = listPresentPeople(session);
   const cardCount = t('common.cardCount', { count: session.questionCount });
@@ -28,8 +37,12 @@ export function LiveLobby({ session }: { session: Schemas['LiveSession'] }): Rea
       footer={<AdvanceControl session={session} label={t('live.lobby.start')} />}
     >
       <ConnectionPill />
-      <Panel tint={color} radius={radii.card} style={styles.deck}>
-        <IconTile icon={session.deckIcon} color={color} size={72} />
+      <Panel
+        tint={color}
+        radius={radii.card}
+        style={[styles.deck, isShortWindow && styles.compactDeck]}
+      >
+        <IconTile icon={session.deckIcon} color={color} size={isShortWindow ? 44 : 72} />
         <View style={styles.titles}>
           <FittedTitle variant="title" role="heading" align="center">
             {session.deckTitle}
@@ -74,6 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xxl,
     paddingVertical: spacing.xxxl,
   },
+  compactDeck: { gap: spacing.sm, paddingVertical: spacing.lg },
   titles: { alignSelf: 'stretch', gap: spacing.xs },
   people: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
   person: { width: 72, alignItems: 'center' },

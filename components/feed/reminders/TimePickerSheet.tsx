@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import {
   Button,
@@ -35,6 +35,7 @@ function HourGrid({
   onChange: (hour: number) => void;
 }): ReactElement {
   const width = useIsLargeText() ? '33.33%' : '16.66%';
+  const isCompact = useWindowDimensions().width < sizes.compactWindowWidth;
   return (
     <View role="radiogroup" style={styles.grid}>
       {HOURS.map((hour) => (
@@ -46,7 +47,7 @@ function HourGrid({
           style={[styles.hour, { width }, hour === value && styles.selectedHour]}
         >
           <Text
-            variant="captionStrong"
+            variant={isCompact ? 'microStrong' : 'captionStrong'}
             color={hour === value ? colors.onPrimary : colors.textSecondary}
             align="center"
           >

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Tag, Text } from '@/components/ui';
+import { Tag, Text, useIsShortWindow } from '@/components/ui';
 import { colors, radii, sourceKindColors, spacing } from '@/constants/theme';
 import { formatTimecode } from '@/lib/format-media';
 
 const MIN_BAR_HEIGHT = 6;
-const MAX_BAR_HEIGHT = 104;
+const WAVEFORM_SIZE = { height: 104, marginVertical: spacing.lg };
+const COMPACT_WAVEFORM_SIZE = { height: 64, marginVertical: spacing.xs };
 
 const STATE_APPEARANCES = {
   idle: { icon: 'audio', color: sourceKindColors.audio },
@@ -25,6 +26,7 @@ interface Props {
 
 export function RecordingDisplay({ state, durationMs, levels, hint }: Props): ReactElement {
   const { t } = useTranslation();
+  const waveformSize = useIsShortWindow() ? COMPACT_WAVEFORM_SIZE : WAVEFORM_SIZE;
   return (
     <View style={styles.display}>
       <View aria-live="polite">
@@ -36,14 +38,14 @@ export function RecordingDisplay({ state, durationMs, levels, hint }: Props): Re
       <Text color={colors.textSecondary}>
         {t('import.record.limit', { limit: formatTimecode(MAX_RECORDING_SECONDS) })}
       </Text>
-      <View aria-hidden style={styles.waveform}>
+      <View aria-hidden style={[styles.waveform, waveformSize]}>
         {levels.map((level, index) => (
           <View
             key={index}
             style={[
               styles.bar,
               {
-                height: Math.max(MIN_BAR_HEIGHT, level * MAX_BAR_HEIGHT),
+                height: Math.max(MIN_BAR_HEIGHT, level * waveformSize.height),
                 opacity: 0.2 + (0.8 * index) / levels.length,
               },
             ]}
@@ -63,8 +65,6 @@ const styles = StyleSheet.create({
   waveform: {
     width: '100%',
     maxWidth: 360,
-    height: MAX_BAR_HEIGHT,
-    marginVertical: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen, useOfflineBanner } from '@/components/ui';
+import { Button, EmptyState, Screen, useIsShortWindow, useOfflineBanner } from '@/components/ui';
 
 import { JobSteps, type JobStepsProps } from './JobSteps';
 
@@ -13,6 +13,7 @@ interface Props extends JobStepsProps {
 
 export function JobProgressView({ name, action, ...steps }: Props): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   return (
     <Screen
       navigation="close"
@@ -29,12 +30,14 @@ export function JobProgressView({ name, action, ...steps }: Props): ReactElement
     >
       {steps.currentStep === null ? (
         <EmptyState
+          isCompact={isShortWindow}
           icon="offline"
           title={t('import.job.waiting')}
           message={t('import.job.waitingMessage')}
         />
       ) : (
         <EmptyState
+          isCompact={isShortWindow}
           icon="sparkles"
           title={t(`import.job.headings.${steps.currentStep}`)}
           message={t('import.job.canLeave')}
