@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, type IconName, IconTile, Panel, Text } from '@/components/ui';
+import { Button, IconTile, Panel, Text, useIsLargeText, type IconName } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 
 interface Props {
@@ -15,10 +15,11 @@ interface Props {
 
 /** The bubble of a deck share or a live session note. */
 export function AttachmentCard({ icon, color, title, subtitle, action }: Props): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Panel tint={color} style={styles.card}>
       <View style={styles.heading}>
-        <IconTile icon={icon} color={color ?? colors.textSecondary} />
+        {!isLargeText && <IconTile icon={icon} color={color ?? colors.textSecondary} />}
         <View style={styles.text}>
           <Text variant="bodyStrong" isUserContent>
             {title}

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MessageButton } from '@/components/chat/MessageButton';
 import { FollowButton } from '@/components/people/FollowButton';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { FittedTitle, Text } from '@/components/ui';
+import { FittedTitle, Text, useIsLargeText } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
 
@@ -34,14 +34,15 @@ function StatusLine({ profile, progress }: Props): ReactElement | null {
 
 export function FriendHeader({ profile, progress }: Props): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { handle } = profile;
   const level = progress && calculateLevelProgress(sumStudyTotals(progress.dailySummaries).xp);
 
   return (
     <>
-      <View style={styles.identity}>
+      <View style={isLargeText ? styles.stackedIdentity : styles.identity}>
         <PersonAvatar person={profile} size={88} ringProgress={level?.fraction} />
-        <View style={styles.text}>
+        <View style={!isLargeText && styles.text}>
           <FittedTitle variant="title" role="heading" numberOfLines={3}>
             {profile.displayName}
           </FittedTitle>
@@ -66,6 +67,7 @@ export function FriendHeader({ profile, progress }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  stackedIdentity: { gap: spacing.sm },
   text: { flex: 1 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   button: { flexGrow: 1, minWidth: '45%' },

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Panel, Text } from '@/components/ui';
+import { Panel, Text, useIsLargeText } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 
 import { AccuracyTrend } from './AccuracyTrend';
@@ -13,6 +13,7 @@ import { ReviewsChart } from './ReviewsChart';
 /** The figures above the chart are those of the 30 days, or of the selected day. */
 export function ReviewsPanel({ summary }: { summary: ProgressSummary }): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
   const day = summary.recentDays.find(({ date }) => date === selectedDate);
   const hint = t(
@@ -21,8 +22,8 @@ export function ReviewsPanel({ summary }: { summary: ProgressSummary }): ReactEl
 
   return (
     <Panel style={styles.panel}>
-      <View aria-live="polite" style={styles.figures}>
-        <View accessible style={styles.reviews}>
+      <View aria-live="polite" style={[styles.figures, !isLargeText && styles.figureRow]}>
+        <View accessible style={[styles.figure, !isLargeText && styles.leadingFigure]}>
           <Text variant="label">
             {day ? formatCalendarDate(day.date, 'EEE d MMM') : t('progress.reviews.title')}
           </Text>
@@ -38,7 +39,7 @@ export function ReviewsPanel({ summary }: { summary: ProgressSummary }): ReactEl
               : hint}
           </Text>
         </View>
-        <View accessible style={styles.accuracy}>
+        <View accessible style={[styles.figure, !isLargeText && styles.trailingFigure]}>
           <Text variant="label">{t('progress.reviews.accuracy')}</Text>
           <Text variant="title">
             {formatAccuracy(day ? calculateAccuracy(day) : summary.accuracy)}
@@ -57,7 +58,9 @@ export function ReviewsPanel({ summary }: { summary: ProgressSummary }): ReactEl
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.md },
-  figures: { flexDirection: 'row', gap: spacing.sm },
-  reviews: { flex: 1, gap: 2 },
-  accuracy: { maxWidth: '50%', alignItems: 'flex-end', gap: 2 },
+  figures: { gap: spacing.sm },
+  figureRow: { flexDirection: 'row' },
+  figure: { gap: 2 },
+  leadingFigure: { flex: 1 },
+  trailingFigure: { maxWidth: '50%', alignItems: 'flex-end' },
 });

@@ -8,6 +8,7 @@ import type { IconName } from './icon-symbols';
 import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
+import { useIsLargeText } from './useIsLargeText';
 
 const VARIANT_COLORS = {
   primary: { background: colors.primary, content: colors.onPrimary },
@@ -22,6 +23,7 @@ interface Props {
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;
   size?: 'regular' | 'small';
+  /** Omitted with large text, where the label needs the width. */
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -41,6 +43,7 @@ export function Button({
   style,
 }: Props): ReactElement {
   const { background, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
+  const isLargeText = useIsLargeText();
   const isSmall = size === 'small';
   return (
     <PressableScale
@@ -53,7 +56,7 @@ export function Button({
     >
       {/* The label keeps its space while busy, so that the button does not change width. */}
       <View style={[styles.content, isBusy && styles.hidden]}>
-        {icon && <Icon name={icon} size={isSmall ? 16 : 20} color={content} />}
+        {icon && !isLargeText && <Icon name={icon} size={isSmall ? 16 : 20} color={content} />}
         <Text
           variant={isSmall ? 'captionStrong' : 'bodyStrong'}
           color={content}
@@ -80,7 +83,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  small: { minHeight: SMALL_HEIGHT, borderRadius: radii.pill, paddingHorizontal: 14 },
+  small: {
+    minHeight: SMALL_HEIGHT,
+    borderRadius: radii.pill,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
+  },
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, maxWidth: '100%' },
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { colors } from '@/constants/theme';
+import { colors, typography } from '@/constants/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message?: string | null }): ReactElement | null {
+  const { fontScale } = useWindowDimensions();
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>
-      <Icon name="error" size={18} color={colors.danger} />
+      <Icon name="error" size={typography.caption.lineHeight * fontScale} color={colors.danger} />
       <Text variant="caption" color={colors.danger} style={styles.message}>
         {message}
       </Text>

@@ -139,6 +139,6 @@ const styles = StyleSheet.create({
   // With large text, a wide `trailing` control moves below the title instead of narrowing it.
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wideContent: { minWidth: '75%' },
-  wrappingTrailing: { paddingBottom: spacing.md },
+  wrappingTrailing: { paddingVertical: spacing.sm },
   stackedValue: { alignItems: 'flex-start' },
 });

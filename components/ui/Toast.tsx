@@ -9,6 +9,7 @@ import { colors, motion, radii, shadows, sizes, spacing } from '@/constants/them
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ToastContent {
   message: string;
@@ -21,7 +22,7 @@ const TONES = {
   success: { icon: 'checkCircle', color: colors.success },
   error: { icon: 'error', color: colors.danger },
 } as const;
-/** Keeps the toast above a screen's footer button. */
+/** Keeps the toast above a screen's footer button, whose height can double with large text. */
 const FOOTER_CLEARANCE = sizes.control + spacing.md;
 
 interface Props {
@@ -32,7 +33,8 @@ interface Props {
 export function Toast({ content, onDismiss }: Props): ReactElement {
   const { message, tone, action } = content;
   const backgroundColor = tone ? TONES[tone].color : colors.textPrimary;
-  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.lg) + FOOTER_CLEARANCE;
+  const clearance = useIsLargeText() ? 2 * FOOTER_CLEARANCE : FOOTER_CLEARANCE;
+  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.lg) + clearance;
   const visibleFraction = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: visibleFraction.get(),
