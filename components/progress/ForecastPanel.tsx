@@ -62,7 +62,7 @@ export function ForecastPanel({ days, dueTodayCount }: Props): ReactElement {
         title={t('progress.forecast.title')}
         trailing={dueTodayCount > 0 && dueToday}
       />
-      {days.every((day) => day.dueCount === 0) && (
+      {dueTodayCount === 0 && days.every((day) => day.dueCount === 0) && (
         <Text color={colors.textSecondary}>{t('progress.forecast.empty')}</Text>
       )}
       <View style={styles.bars}>

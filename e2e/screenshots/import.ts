@@ -49,7 +49,7 @@ test('a note', async ({ openApp }) => {
 
   await pressButton(page, /^Cell Biology\s*\d+ cards/);
   await captureScreen(page, 'source');
-  await pressButton(page, 'Correct');
+  await pressButton(page, 'Edit');
   await captureScreen(page, 'source-text');
 });
 

@@ -44,7 +44,7 @@ export const chatMessages = {
     open: 'Open deck',
     unavailable: 'Shared deck',
     deleted: 'This deck has been deleted.',
-    private: '{{cardCount}} · Private',
+    private: '{{cardCount}}, private',
     emptyTitle: 'No decks to share',
     emptyMessage: 'Decks that you make in your Library appear here.',
     sendTo: 'Send to',

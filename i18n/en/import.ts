@@ -211,9 +211,9 @@ export const importMessages = {
     open: 'Open',
   },
   source: {
-    truncated: 'This is the beginning. Choose Correct to see all of it.',
+    truncated: 'This is the beginning. Choose Edit to see all of it.',
     text: 'What Riffle read',
-    correct: 'Correct',
+    edit: 'Edit',
     correctText: 'Correct the text',
     typeText: 'Type the text',
     pasteTranscript: 'Paste the transcript',

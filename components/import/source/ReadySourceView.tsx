@@ -60,7 +60,7 @@ export function ReadySourceView({ source }: { source: SourceDetail }): ReactElem
       )}
       <SectionHeader
         title={t('import.source.text')}
-        actionLabel={t('import.source.correct')}
+        actionLabel={t('import.source.edit')}
         onAction={() => router.push(`/sources/${id}/text`)}
       />
       <Panel>
