@@ -1,10 +1,10 @@
 import { calculateLevelProgress, STREAK_REVIEW_COUNT } from '@riffle/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Flame, ProgressBar, ProgressRing, Skeleton, Text } from '@/components/ui';
-import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useStudyTotals } from '@/hooks/sync/useStudyTotals';
 
 const RING_SIZE = 38;
@@ -72,8 +72,10 @@ function LevelStatus({ totalXp }: { totalXp: number }): ReactElement {
 
 export function FeedHeader(): ReactElement {
   const { data: totals } = useStudyTotals();
+  const { width, fontScale } = useWindowDimensions();
+  const gap = width / fontScale < sizes.compactWindowWidth ? spacing.md : spacing.xxl;
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { gap }]}>
       {totals ? (
         <>
           <StreakStatus streakDays={totals.streakDays} reviewCount={totals.today.reviewCount} />
@@ -90,7 +92,6 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.xl,
   },
   streak: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

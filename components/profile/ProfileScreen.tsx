@@ -8,6 +8,7 @@ import { PersonAvatar } from '@/components/people/PersonAvatar';
 import {
   Button,
   IconButton,
+  Identifier,
   Panel,
   QueryContent,
   Screen,
@@ -45,9 +46,9 @@ function Identity({ levelFraction }: { levelFraction: number }): ReactElement {
         <Text variant="title" role="heading" align="center">
           {user.displayName}
         </Text>
-        <Text color={colors.textSecondary} align="center">
+        <Identifier color={colors.textSecondary} align="center">
           {t('people.handle', { handle: user.handle ?? '' })}
-        </Text>
+        </Identifier>
       </View>
       <FollowCounts profile={useProfile(user.id).data} />
       <View style={styles.buttons}>

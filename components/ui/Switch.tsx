@@ -21,15 +21,9 @@ interface Props {
   value: boolean;
   onValueChange: (value: boolean) => void;
   accessibilityLabel: string;
-  isDisabled?: boolean;
 }
 
-export function Switch({
-  value,
-  onValueChange,
-  accessibilityLabel,
-  isDisabled = false,
-}: Props): ReactElement {
+export function Switch({ value, onValueChange, accessibilityLabel }: Props): ReactElement {
   const onFraction = useDerivedValue(() => withSpring(value ? 1 : 0, motion.spring));
   const trackStyle = useAnimatedStyle(() => ({
     backgroundColor: interpolateColor(onFraction.get(), [0, 1], TRACK_COLORS),
@@ -44,9 +38,8 @@ export function Switch({
       accessibilityRole="switch"
       accessibilityLabel={accessibilityLabel}
       aria-checked={value}
-      disabled={isDisabled}
       onPress={() => onValueChange(!value)}
-      style={[styles.target, isDisabled && styles.disabled]}
+      style={styles.target}
     >
       <Animated.View style={[styles.track, trackStyle]}>
         <Animated.View style={[styles.thumb, thumbStyle]} />
@@ -57,7 +50,6 @@ export function Switch({
 
 const styles = StyleSheet.create({
   target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
-  disabled: { opacity: 0.35 },
   track: {
     width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
     padding: TRACK_PADDING,
