@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 interface ReactFiber {
   return: ReactFiber | null;
+  alternate: ReactFiber | null;
   stateNode: unknown;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
 }
@@ -22,8 +23,12 @@ export async function zoomText(page: Page, fontScale: number): Promise<void> {
   await page.evaluate((scale) => {
     const selector = 'div[dir]:not(:has(div)), h1[dir], input, textarea';
     for (const element of document.querySelectorAll<HTMLElement>(selector)) {
-      const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
-      let fiber = (fiberEntry?.[1] as ReactFiber | undefined)?.return;
+      const [mountedFiber, currentProps] = ['__reactFiber', '__reactProps'].map(
+        (prefix) => Object.entries(element).find(([key]) => key.startsWith(prefix))?.[1],
+      ) as [ReactFiber | undefined, unknown];
+      // After every second render, the mounted fiber holds the previous props.
+      const isCurrent = mountedFiber?.memoizedProps === currentProps;
+      let fiber = (isCurrent ? mountedFiber : mountedFiber?.alternate)?.return;
       let zoom = scale;
       for (; fiber && !(fiber.stateNode instanceof Element); fiber = fiber.return) {
         const { allowFontScaling = true, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
