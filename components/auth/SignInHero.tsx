@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     maxHeight: 440,
+    marginTop: 'auto',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

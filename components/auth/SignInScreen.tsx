@@ -36,7 +36,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen isNarrow keyboardClearance={KEYBOARD_CLEARANCE} contentStyle={styles.content}>
+    <Screen isNarrow keyboardClearance={KEYBOARD_CLEARANCE}>
       <SignInHero />
       <SessionEndNotice />
       <EmailField
@@ -75,7 +75,6 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { MessageButton } from '@/components/chat/MessageButton';
 import { FollowButton } from '@/components/people/FollowButton';
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { FittedTitle, Text, useIsLargeText } from '@/components/ui';
+import { FittedTitle, Identifier, Text, useIsLargeText } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
 
@@ -46,11 +46,11 @@ export function FriendHeader({ profile, progress }: Props): ReactElement {
           <FittedTitle variant="title" role="heading" numberOfLines={3}>
             {profile.displayName}
           </FittedTitle>
-          <Text color={colors.textSecondary}>
+          <Identifier color={colors.textSecondary}>
             {level
               ? t('profile.handleAndLevel', { handle, level: level.level })
               : t('people.handle', { handle })}
-          </Text>
+          </Identifier>
           <StatusLine profile={profile} progress={progress} />
           <FollowCounts profile={profile} />
         </View>

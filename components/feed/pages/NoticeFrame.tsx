@@ -1,7 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, ProgressRing, Text, type IconName } from '@/components/ui';
+import {
+  Icon,
+  ProgressRing,
+  Text,
+  useIsLargeText,
+  useIsShortWindow,
+  type IconName,
+} from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 
 import { CardFrame } from '../card/CardFrame';
@@ -20,6 +27,7 @@ interface Props {
 }
 
 const RING_SCALE = 0.82;
+const LARGE_TEXT_RING_SCALE = 0.42;
 
 export function NoticeFrame({
   icon,
@@ -29,16 +37,18 @@ export function NoticeFrame({
   isCurrent,
   children,
 }: Props): ReactElement {
-  const ringSize = useEmblemSize() * RING_SCALE;
+  const ringScale = useIsLargeText() ? LARGE_TEXT_RING_SCALE : RING_SCALE;
+  const ringSize = useEmblemSize() * ringScale;
+  const isShortWindow = useIsShortWindow();
   return (
     <CardFrame color={color}>
       <CardScrollView>
-        <View style={styles.center}>
+        <View style={[styles.center, isShortWindow && styles.compactCenter]}>
           <ProgressRing progress={1} color={color} size={ringSize} strokeWidth={ringSize / 14}>
             <Icon name={icon} size={ringSize / 2} color={color} />
           </ProgressRing>
-          <PageFocusTarget isCurrent={isCurrent} style={styles.text}>
-            <Text variant="title" role="heading" align="center">
+          <PageFocusTarget isCurrent={isCurrent} style={!isShortWindow && styles.text}>
+            <Text variant={isShortWindow ? 'heading' : 'title'} role="heading" align="center">
               {title}
             </Text>
             {message !== '' && (
@@ -62,6 +72,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingTop: spacing.md,
   },
+  compactCenter: { gap: spacing.sm, paddingTop: 0 },
   text: { gap: spacing.sm },
   bottom: { gap: 10 },
 });
