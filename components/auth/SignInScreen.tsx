@@ -36,7 +36,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <Screen keyboardClearance={KEYBOARD_CLEARANCE}>
+    <Screen isNarrow keyboardClearance={KEYBOARD_CLEARANCE}>
       <SignInHero />
       <SessionEndNotice />
       <EmailField

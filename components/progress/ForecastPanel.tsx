@@ -62,7 +62,7 @@ export function ForecastPanel({ days, dueTodayCount }: Props): ReactElement {
         title={t('progress.forecast.title')}
         trailing={dueTodayCount > 0 && dueToday}
       />
-      {days.every((day) => day.dueCount === 0) && (
+      {dueTodayCount === 0 && days.every((day) => day.dueCount === 0) && (
         <Text color={colors.textSecondary}>{t('progress.forecast.empty')}</Text>
       )}
       <View style={styles.bars}>
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   panel: { gap: spacing.md },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   column: { flex: 1, alignItems: 'center', gap: 6 },
-  bar: { alignSelf: 'stretch', borderRadius: spacing.sm },
+  bar: { width: '100%', maxWidth: 48, borderRadius: spacing.sm },
 });

@@ -1,11 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, sizes, spacing, withOpacity } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 
+import { FooterFade } from './FooterFade';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -19,14 +19,13 @@ interface Props extends ScreenHeaderProps {
   isScrollable?: boolean;
   /** A tab screen lies below the tab bar, which handles the top inset. */
   isTab?: boolean;
+  /** Limits a short form to `sizes.maxFormWidth`. */
+  isNarrow?: boolean;
   /** Height kept clear below the focused field, for a button that scrolls with it. */
   keyboardClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
-
-/** Softens the edge where the content scrolls under the footer. */
-const FADE_COLORS = [withOpacity(colors.background, 0), colors.background] as const;
 
 export function Screen({
   banner,
@@ -34,6 +33,7 @@ export function Screen({
   onRefresh,
   isScrollable = true,
   isTab = false,
+  isNarrow = false,
   keyboardClearance = spacing.xxl,
   contentStyle,
   children,
@@ -48,7 +48,7 @@ export function Screen({
 
   return (
     <View style={[styles.screen, { paddingTop: isTab ? 0 : insets.top }]}>
-      <View style={styles.column}>
+      <View style={[styles.column, isNarrow && styles.narrowColumn]}>
         {hasHeader && <ScreenHeader {...headerProps} />}
         {Boolean(banner) && <View style={styles.banner}>{banner}</View>}
         {isScrollable ? (
@@ -72,7 +72,7 @@ export function Screen({
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={[styles.footer, { paddingBottom: bottomPadding }]}
             >
-              {isScrollable && <LinearGradient colors={FADE_COLORS} style={styles.fade} />}
+              {isScrollable && <FooterFade color={colors.background} />}
               {footer}
             </View>
           </KeyboardStickyView>
@@ -85,6 +85,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: sizes.maxContentWidth },
+  narrowColumn: { maxWidth: sizes.maxFormWidth },
   banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   fixedContent: { flex: 1 },
@@ -93,13 +94,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     backgroundColor: colors.background,
-  },
-  fade: {
-    position: 'absolute',
-    top: -spacing.md,
-    left: 0,
-    right: 0,
-    height: spacing.md,
-    pointerEvents: 'none',
   },
 });
