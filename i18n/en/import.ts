@@ -245,6 +245,9 @@ export const importMessages = {
     pdf_too_many_pages: 'Choose at most 200 pages at a time.',
     page_range_invalid: "Those pages aren't in this PDF.",
     source_busy: 'Riffle is still working on this. Try again when it has finished.',
+    storage_full:
+      'Your storage is full. Remove recordings, PDFs or photos you no longer need, then try again.',
+    library_full: 'Your library can hold 500,000 cards. Delete a deck to make room.',
     not_a_text_file: "This isn't a text file. Export your cards as plain text or CSV first.",
     unbalanced_quotes:
       'A quotation mark in this file is never closed. Export it again, or separate with tabs.',
