@@ -80,6 +80,14 @@ export async function waitForDelivery(
   return (await vi.waitUntil(() => listMarkers()[markerIndex], WAIT_OPTIONS)).id;
 }
 
+/** Connects, disconnects, and returns the id from which the user's app would resume. */
+export async function getResumeId(server: Server, user: TestUser): Promise<number> {
+  const testSocket = await connectTestUser(server, user);
+  const lastEventId = await waitForDelivery(server, user, testSocket);
+  testSocket.socket.close();
+  return lastEventId;
+}
+
 /** Starts another instance on the database of `server`. The caller stops it. */
 export async function startSecondInstance(
   { context }: Server,

@@ -8,6 +8,7 @@ import { liveParticipants, liveSessions } from '../live/tables';
 import { realtimeEvents } from '../realtime/tables';
 import { users } from '../users/tables';
 import { conversationMembers } from './chat';
+import { liveDeckSharedCondition } from './live';
 
 /**
  * Subquery `audience (audience_id, user_id)`: who may receive an event at this moment. It is
@@ -22,9 +23,10 @@ export const audienceMembers = sql`(
   UNION ALL
   SELECT participant.live_session_id, participant.user_id
   FROM ${liveParticipants} AS participant
-  JOIN ${liveSessions} AS live ON live.id = participant.live_session_id
+  JOIN ${liveSessions} ON ${liveSessions.id} = participant.live_session_id
   JOIN ${groupMembers} AS member
-    ON member.group_id = live.group_id AND member.user_id = participant.user_id
+    ON member.group_id = ${liveSessions.groupId} AND member.user_id = participant.user_id
+  WHERE ${liveDeckSharedCondition}
 ) AS audience`;
 
 /**

@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { leaveAllGroups } from '../groups/membership';
 import { scheduleMediaCleanup } from '../media/cleanup';
 import { disconnectUser } from '../realtime/publish';
-import { redactEvents } from '../realtime/redact-events';
+import { redactUserEvents } from '../realtime/redact-events';
 import { getUser } from '../users/queries';
 import { users } from '../users/tables';
 
@@ -24,7 +24,7 @@ export async function deleteAccount(
     await transaction.delete(users).where(eq(users.id, userId));
 
     await deleteOrphanedConversations(transaction);
-    await redactEvents(transaction, userId);
+    await redactUserEvents(transaction, userId);
     await scheduleMediaCleanup(context, transaction, userId);
     await disconnectUser(transaction, userId);
   });

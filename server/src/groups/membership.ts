@@ -8,6 +8,7 @@ import { decks } from '../decks/tables';
 import { ApiError } from '../http/api-error';
 import { users } from '../users/tables';
 import { deleteGroup, publishGroupChange } from './queries';
+import { deleteDeckShares } from './shared-decks';
 import { groupDecks, groupInvitations, groupMembers, groups, type GroupRow } from './tables';
 
 // Except for `leaveAllGroups`, these functions require the lock that `lockGroup` takes.
@@ -105,9 +106,10 @@ export async function removeMember(
     .select({ id: decks.id })
     .from(decks)
     .where(eq(decks.ownerId, userId));
-  await transaction
-    .delete(groupDecks)
-    .where(and(eq(groupDecks.groupId, group.id), inArray(groupDecks.deckId, ownDeckIds)));
+  await deleteDeckShares(
+    transaction,
+    and(eq(groupDecks.groupId, group.id), inArray(groupDecks.deckId, ownDeckIds)),
+  );
   if (group.ownerId === userId) await replaceOwner(transaction, group.id);
   await publishGroupChange(transaction, group.id, [userId]);
 }

@@ -1,8 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../database/client';
 import { decks } from '../decks/tables';
-import { redactEvents } from '../realtime/redact-events';
+import { redactResourceEvents } from '../realtime/redact-events';
 import { publishGroupChange } from './queries';
 import { deckSubscriptions, groupDecks } from './tables';
 
@@ -33,28 +33,39 @@ export async function findAttachedDeckOwnerId(
   return deck?.ownerId;
 }
 
+/**
+ * Deletes the `groupDecks` rows that match `condition` and returns their group ids. It also redacts
+ * the groups' logged events about those decks, from which a resuming socket would get the titles.
+ */
+export async function deleteDeckShares(
+  transaction: Transaction,
+  condition: SQL | undefined,
+): Promise<string[]> {
+  const shares = await transaction.delete(groupDecks).where(condition).returning();
+  for (const { groupId, deckId } of shares) {
+    await redactResourceEvents(transaction, { audienceId: groupId, resourceId: deckId });
+  }
+  return shares.map(({ groupId }) => groupId);
+}
+
 export async function detachDeck(
   transaction: Transaction,
   groupId: string,
   deckId: string,
 ): Promise<void> {
-  await transaction
-    .delete(groupDecks)
-    .where(and(eq(groupDecks.groupId, groupId), eq(groupDecks.deckId, deckId)));
+  await deleteDeckShares(
+    transaction,
+    and(eq(groupDecks.groupId, groupId), eq(groupDecks.deckId, deckId)),
+  );
   await publishGroupChange(transaction, groupId);
 }
 
-/** Also redacts the logged events about the deck, from which a resuming socket would get its title. */
 export async function detachDeckFromAllGroups(
   transaction: Transaction,
   deckId: string,
 ): Promise<void> {
-  const shares = await transaction
-    .delete(groupDecks)
-    .where(eq(groupDecks.deckId, deckId))
-    .returning();
-  if (shares.length > 0) await redactEvents(transaction, deckId);
-  for (const { groupId } of shares) await publishGroupChange(transaction, groupId);
+  const groupIds = await deleteDeckShares(transaction, eq(groupDecks.deckId, deckId));
+  for (const groupId of groupIds) await publishGroupChange(transaction, groupId);
 }
 
 export async function subscribeToDeck(

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { deleteAccount } from '../accounts/delete-account';
@@ -10,7 +10,7 @@ import type { Transaction } from '../database/client';
 import { deleteDeck } from '../decks/queries';
 import { scheduleMediaCleanup } from '../media/cleanup';
 import { publishEvents } from '../realtime/publish';
-import { redactEvents } from '../realtime/redact-events';
+import { redactResourceEvents } from '../realtime/redact-events';
 import { users } from '../users/tables';
 import { reports, type ReportRow } from './tables';
 
@@ -27,19 +27,18 @@ const REMOVED_MESSAGE_TEXT = 'This message was removed by a moderator.';
 
 /** The row stays, because a conversation's sequence numbers have no gaps. */
 async function removeMessage(transaction: Transaction, messageId: string): Promise<void> {
-  const removedMessages = await transaction
+  const [message] = await transaction
     .update(messages)
     .set({ kind: 'text', text: REMOVED_MESSAGE_TEXT, deckId: null, liveSessionId: null })
     .where(eq(messages.id, messageId))
     .returning();
-  await redactEvents(transaction, messageId);
-  await publishEvents(
-    transaction,
-    removedMessages.map(({ conversationId }) => ({
-      audienceId: conversationId,
-      payload: { type: 'refresh', topics: ['conversations'] },
-    })),
-  );
+  if (!message) return;
+
+  const audienceId = message.conversationId;
+  await redactResourceEvents(transaction, { audienceId, resourceId: messageId });
+  await publishEvents(transaction, [
+    { audienceId, payload: { type: 'refresh', topics: ['conversations'] } },
+  ]);
 }
 
 async function resetProfile(transaction: Transaction, userId: string): Promise<void> {
@@ -61,7 +60,9 @@ const REPORT_ACTIONS: Record<string, ReportAction> = {
     context.database.transaction(async (transaction) => {
       await CONTENT_REMOVERS[targetKind](transaction, targetId);
       await scheduleMediaCleanup(context, transaction, authorId);
-      await transaction.delete(reports).where(eq(reports.targetId, targetId));
+      await transaction
+        .delete(reports)
+        .where(and(eq(reports.targetKind, targetKind), eq(reports.targetId, targetId)));
     }),
   'remove-account': (context, { authorId }) => deleteAccount(context, authorId),
 };

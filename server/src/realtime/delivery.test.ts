@@ -2,10 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createDirectChat, createGroupChat, sendText } from '../../test/chat-factories';
-import { createTestUser, type TestUser } from '../../test/factories';
+import { createTestUser } from '../../test/factories';
 import { startTestServer } from '../../test/test-server';
 import {
   connectTestUser,
+  getResumeId,
   openTestSocket,
   startSecondInstance,
   waitForDelivery,
@@ -18,14 +19,6 @@ import { disconnectUser, publishRefresh } from './publish';
 
 const server = await startTestServer();
 const { database } = server.context;
-
-/** Connects, disconnects, and returns the id from which the user's app would resume. */
-async function getResumeId(user: TestUser): Promise<number> {
-  const testSocket = await connectTestUser(server, user);
-  const lastEventId = await waitForDelivery(server, user, testSocket);
-  testSocket.socket.close();
-  return lastEventId;
-}
 
 describe('delivery', () => {
   it('reaches a socket on another instance', async () => {
@@ -80,7 +73,7 @@ describe('resume', () => {
   it('replays the missed events once, in order', async () => {
     const chat = await createDirectChat(server);
     await sendText(chat, 'seen');
-    const lastEventId = await getResumeId(chat.recipient);
+    const lastEventId = await getResumeId(server, chat.recipient);
     await sendText(chat, 'first');
     await sendText(chat, 'second');
 
@@ -95,7 +88,7 @@ describe('resume', () => {
     const user = await createTestUser(server);
     const lastEventId = await database.transaction(async (transaction) => {
       await publishRefresh(transaction, { userIds: [user.id] }, ['groups']);
-      return getResumeId(user);
+      return getResumeId(server, user);
     });
 
     const testSocket = await connectTestUser(server, user, lastEventId);
@@ -105,7 +98,7 @@ describe('resume', () => {
 
   it('has no gap or duplicate while messages arrive during the handshake', async () => {
     const chat = await createGroupChat(server);
-    const lastEventId = await getResumeId(chat.recipient);
+    const lastEventId = await getResumeId(server, chat.recipient);
     const requests = Promise.all([...'abcdef'].map((text) => sendText(chat, text)));
 
     const testSocket = await connectTestUser(server, chat.recipient, lastEventId);
@@ -118,9 +111,9 @@ describe('resume', () => {
 
   it('is declined when the missed events are pruned', async () => {
     const chat = await createDirectChat(server);
-    const lastEventId = await getResumeId(chat.recipient);
+    const lastEventId = await getResumeId(server, chat.recipient);
     await sendText(chat, 'pruned');
-    await getResumeId(chat.sender);
+    await getResumeId(server, chat.sender);
     await pruneEvents(database, new Date('2100-01-01'));
 
     const testSocket = await connectTestUser(server, chat.recipient, lastEventId);
@@ -130,10 +123,10 @@ describe('resume', () => {
 
   it('is declined when more events were missed than the replay limit', async () => {
     const user = await createTestUser(server);
-    const lastEventId = await getResumeId(user);
+    const lastEventId = await getResumeId(server, user);
     const userIds = Array<string>(MAX_REPLAY_EVENT_COUNT + 1).fill(user.id);
     await publishRefresh(database, { userIds }, ['groups']);
-    await getResumeId(await createTestUser(server));
+    await getResumeId(server, await createTestUser(server));
 
     const testSocket = await connectTestUser(server, user, lastEventId);
 
@@ -172,7 +165,7 @@ describe('access', () => {
 
   it('replays nothing to a removed member, even from before the removal', async () => {
     const chat = await createGroupChat(server);
-    const lastEventId = await getResumeId(chat.recipient);
+    const lastEventId = await getResumeId(server, chat.recipient);
     await sendText(chat, 'Members only');
     await database.delete(groupMembers).where(eq(groupMembers.userId, chat.recipient.id));
 
@@ -196,7 +189,7 @@ describe('access', () => {
 
   it('replays no direct message from a blocked user', async () => {
     const chat = await createDirectChat(server);
-    const lastEventId = await getResumeId(chat.recipient);
+    const lastEventId = await getResumeId(server, chat.recipient);
     await sendText(chat, 'Unwelcome');
     await database
       .insert(blocks)
@@ -233,7 +226,7 @@ describe('access', () => {
 
   it('refuses to resume with the token of a deleted session', async () => {
     const user = await createTestUser(server);
-    const lastEventId = await getResumeId(user);
+    const lastEventId = await getResumeId(server, user);
     await database.delete(sessions).where(eq(sessions.userId, user.id));
     const testSocket = await openTestSocket(server);
 
