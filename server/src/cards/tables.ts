@@ -1,5 +1,5 @@
 import { CARD_TYPES } from '@riffle/domain';
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { createTimestampColumn } from '../database/columns';
 import { decks } from '../decks/tables';
@@ -40,15 +40,18 @@ export const cards = pgTable(
 
 export type CardRow = typeof cards.$inferSelect;
 
-/** Tells phones about a deleted card. */
+/** Tells phones about a deleted card. A client may reuse its id in another deck. */
 export const cardTombstones = pgTable(
   'card_tombstones',
   {
-    cardId: uuid().primaryKey(),
+    cardId: uuid().notNull(),
     deckId: uuid()
       .notNull()
       .references(() => decks.id, { onDelete: 'cascade' }),
     version: integer().notNull(),
   },
-  (table) => [index().on(table.deckId, table.version)],
+  (table) => [
+    primaryKey({ columns: [table.deckId, table.cardId] }),
+    index().on(table.deckId, table.version),
+  ],
 );

@@ -146,8 +146,8 @@ export async function deleteCards(
       deletedCards.map(({ cardId }, index) => ({ cardId, deckId, version: firstVersion + index })),
     )
     .onConflictDoUpdate({
-      target: cardTombstones.cardId,
-      set: { deckId, version: sql`excluded.version` },
+      target: [cardTombstones.deckId, cardTombstones.cardId],
+      set: { version: sql`excluded.version` },
     });
   await addToCardCount(transaction, deckId, -deletedCards.length);
 }

@@ -4,7 +4,7 @@ import { createDirectChat, sendText } from '../../test/chat-factories';
 import { createTestDeck, createTestUser } from '../../test/factories';
 import { createTestGroup } from '../../test/group-factories';
 import { startTestServer } from '../../test/test-server';
-import { connectTestUser } from '../../test/test-socket';
+import { connectTestUser, getResumeId, waitForDelivery } from '../../test/test-socket';
 import { runModerationCommand } from './commands';
 
 const server = await startTestServer();
@@ -119,6 +119,17 @@ describe('a report', () => {
     ]);
   });
 
+  it('is kept apart from one about another kind of target with the same id', async () => {
+    const chat = await createDirectChat(server);
+    await sendText(chat, 'Buy answers', chat.sender.id).expect(200);
+
+    await sendReport(chat.recipient, 'user', chat.sender.id);
+    await sendReport(chat.recipient, 'message', chat.sender.id);
+
+    const targetKinds = (await listReports(chat.sender.id)).map(({ targetKind }) => targetKind);
+    expect(targetKinds.sort()).toEqual(['message', 'user']);
+  });
+
   it('is refused for a deck that the reporter cannot see', async () => {
     const { sender, recipient } = await createDirectChat(server);
     const deck = await createTestDeck(server, sender, { visibility: 'private' });
@@ -154,6 +165,32 @@ describe("the operator's command", () => {
     const { conversationId } = chat;
     const { body } = await chat.recipient.api.get('/messages').query({ conversationId });
     expect(body.messages).toMatchObject([{ text: 'This message was removed by a moderator.' }]);
+  });
+
+  it('keeps the reports about a user whose id a removed message has', async () => {
+    const chat = await createDirectChat(server);
+    await sendText(chat, 'Buy answers', chat.sender.id).expect(200);
+    await sendReport(chat.recipient, 'message', chat.sender.id);
+    const [messageReport] = await listReports(chat.sender.id);
+    await sendReport(await createTestUser(server), 'user', chat.sender.id);
+
+    await runModerationCommand(server.context, ['remove-content', messageReport.id]);
+
+    expect(await listReports(chat.sender.id)).toMatchObject([{ targetKind: 'user' }]);
+  });
+
+  it('keeps a removed message out of a replay', async () => {
+    const chat = await createDirectChat(server);
+    const lastEventId = await getResumeId(server, chat.recipient);
+    await sendText(chat, 'Hello');
+    const { body: message } = await sendText(chat, 'Buy answers');
+    await sendReport(chat.recipient, 'message', message.id);
+
+    await runOnReport('remove-content', message.id);
+
+    const socket = await connectTestUser(server, chat.recipient, lastEventId);
+    await waitForDelivery(server, chat.recipient, socket);
+    expect(socket.listMessageTexts()).toEqual(['Hello']);
   });
 
   it('deletes a reported deck', async () => {

@@ -47,7 +47,7 @@ export async function createReport(database: Database, report: NewReport): Promi
     .insert(reports)
     .values({ ...report, ...target })
     .onConflictDoUpdate({
-      target: [reports.reporterId, reports.targetId],
+      target: [reports.reporterId, reports.targetKind, reports.targetId],
       set: { reason, details },
     });
 }

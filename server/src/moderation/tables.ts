@@ -17,6 +17,7 @@ export const reports = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     targetKind: text({ enum: REPORT_TARGET_KINDS }).notNull(),
+    /** Unique only within `targetKind`, since clients choose the ids of decks and messages. */
     targetId: uuid().notNull(),
     /** The target's text when it was first reported, in case its author changes it. */
     snapshot: text().notNull(),
@@ -24,7 +25,10 @@ export const reports = pgTable(
     details: text().notNull(),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [unique().on(table.reporterId, table.targetId), index().on(table.authorId)],
+  (table) => [
+    unique('reports_reporter_target').on(table.reporterId, table.targetKind, table.targetId),
+    index().on(table.authorId),
+  ],
 );
 
 export type ReportRow = typeof reports.$inferSelect;

@@ -93,6 +93,20 @@ describe('POST /reviews/sync: pull', () => {
     expect(page.deletedCardIds).toEqual([cardId]);
   });
 
+  it('returns the id of a deleted card after another user has reused that id', async () => {
+    const { user, cardId } = await createTestLearner(server);
+    const other = await createTestLearner(server);
+    const { cursor } = await syncReviews(user);
+    await user.api.delete(`/cards/${cardId}`).expect(204);
+    const otherCard = { ...buildCardContent(), id: cardId, deckId: other.deck.id };
+    await other.user.api.post('/cards').send(otherCard).expect(200);
+    await other.user.api.delete(`/cards/${cardId}`).expect(204);
+
+    const page = await syncReviews(user, [], cursor);
+
+    expect(page.deletedCardIds).toEqual([cardId]);
+  });
+
   it('delivers the cards of several decks once each, at most 500 a page', async () => {
     const user = await createTestUser(server);
     await createCards((await createTestDeck(server, user)).id, 700);
