@@ -61,6 +61,24 @@ export async function verifyCredentials(
   return user;
 }
 
+/**
+ * Throws if the password was replaced after `user` was read. The row stays locked, so a later
+ * replacement waits for `transaction` and then deletes the session that it created.
+ */
+export async function requireUnchangedPassword(
+  transaction: Transaction,
+  user: UserRow,
+): Promise<void> {
+  const [currentUser] = await transaction
+    .select({ passwordHash: users.passwordHash })
+    .from(users)
+    .where(eq(users.id, user.id))
+    .for('share');
+  if (currentUser?.passwordHash !== user.passwordHash) {
+    throw new ApiError('invalid_credentials', 'password was replaced during the sign-in');
+  }
+}
+
 export async function requireCurrentPassword(
   context: ServerContext,
   userId: string,

@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
 
 import { createTestUser } from '../../test/factories';
+import { interleaveRequest } from '../../test/interleave-request';
 import { startTestServer } from '../../test/test-server';
+import { replacePasswordHash } from './password-accounts';
+import { hashSecret } from './secrets';
 
 const server = await startTestServer();
 const password = 'correct horse';
@@ -52,6 +55,18 @@ describe('POST /auth/login', () => {
     const response = await server.api
       .post('/auth/login')
       .send({ email: 'cy@example.com', password: 'incorrect' });
+
+    expect([response.status, response.body.code]).toEqual([401, 'invalid_credentials']);
+  });
+
+  it('refuses a password that is being replaced', async () => {
+    const user = await createTestUser(server, { passwordHash: await hashSecret(password) });
+    const newPasswordHash = await hashSecret('new password');
+
+    const response = await interleaveRequest(server, {
+      before: (transaction) => replacePasswordHash(transaction, user.id, newPasswordHash),
+      sendRequest: () => server.api.post('/auth/login').send({ email: user.email, password }),
+    });
 
     expect([response.status, response.body.code]).toEqual([401, 'invalid_credentials']);
   });

@@ -10,6 +10,7 @@ import {
   createPasswordAccount,
   replacePasswordHash,
   requireCurrentPassword,
+  requireUnchangedPassword,
   verifyCredentials,
 } from './password-accounts';
 import { requestResetCode, resetPassword } from './password-reset';
@@ -41,7 +42,11 @@ export const authRoutes: Routing = {
     output: sessionSchema,
     handler: async ({ input, ctx }) => {
       await consumeRateLimit(ctx, 'signInByAddress', ctx.clientAddress);
-      return startSession(ctx, await verifyCredentials(ctx, input, ctx.clientAddress));
+      const user = await verifyCredentials(ctx, input, ctx.clientAddress);
+      return ctx.database.transaction(async (transaction) => {
+        await requireUnchangedPassword(transaction, user);
+        return startSession({ database: transaction, getNow: ctx.getNow }, user);
+      });
     },
   }),
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { ServerContext } from '../context';
+import type { Queryable } from '../database/client';
 import { presentUser } from '../users/present-user';
 import { userSchema } from '../users/schemas';
 import type { UserRow } from '../users/tables';
@@ -11,7 +11,7 @@ export const sessionSchema = z
   .meta({ id: 'Session' });
 
 export async function startSession(
-  { database, getNow }: ServerContext,
+  { database, getNow }: { database: Queryable; getNow: () => Date },
   user: UserRow,
 ): Promise<z.input<typeof sessionSchema>> {
   const now = getNow();

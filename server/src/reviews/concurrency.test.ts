@@ -1,48 +1,20 @@
-import { eq, sql } from 'drizzle-orm';
-import { expect, it, vi } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { expect, it } from 'vitest';
 
+import { interleaveRequest } from '../../test/interleave-request';
 import { buildLogBody, createTestLearner, syncReviews } from '../../test/review-factories';
 import { startTestServer } from '../../test/test-server';
 import { deleteCards } from '../cards/writes';
-import type { Transaction } from '../database/client';
 import { deleteDeck } from '../decks/queries';
 import { decks } from '../decks/tables';
 import { recordSourceReady } from './rewards';
 
 const server = await startTestServer();
-const { database } = server.context;
-
-async function waitForBlockedStatement(): Promise<void> {
-  await vi.waitFor(
-    async () => {
-      const { rowCount } = await database.execute(sql`SELECT FROM pg_stat_activity
-        WHERE datname = current_database() AND wait_event_type = 'Lock'`);
-      expect(rowCount).toBe(1);
-    },
-    { timeout: 30_000 },
-  );
-}
-
-/** Runs `before`, sends the request until it waits for a lock, then runs `after` and commits. */
-async function interleaveRequest<Response>(steps: {
-  before: (transaction: Transaction) => Promise<unknown>;
-  sendRequest: () => PromiseLike<Response>;
-  after?: (transaction: Transaction) => Promise<unknown>;
-}): Promise<Response> {
-  const { response } = await database.transaction(async (transaction) => {
-    await steps.before(transaction);
-    const pendingResponse = Promise.resolve(steps.sendRequest());
-    await waitForBlockedStatement();
-    await steps.after?.(transaction);
-    return { response: pendingResponse };
-  });
-  return response;
-}
 
 it('awards the XP of a review whose deck is being deleted', async () => {
   const { user, deck, cardId } = await createTestLearner(server);
 
-  const page = await interleaveRequest({
+  const page = await interleaveRequest(server, {
     before: (transaction) => deleteDeck(transaction, deck.id),
     sendRequest: () => syncReviews(user, [buildLogBody({ cardId })]),
   });
@@ -54,7 +26,7 @@ it('lets a deck be deleted while one of its cards is reviewed again', async () =
   const { user, deck, cardId } = await createTestLearner(server);
   await syncReviews(user, [buildLogBody({ cardId, at: '2025-05-09T10:00:00.000Z' })]);
 
-  const page = await interleaveRequest({
+  const page = await interleaveRequest(server, {
     before: (transaction) =>
       transaction.select().from(decks).where(eq(decks.id, deck.id)).for('update'),
     sendRequest: () => syncReviews(user, [buildLogBody({ cardId })]),
@@ -67,7 +39,7 @@ it('lets a deck be deleted while one of its cards is reviewed again', async () =
 it('lets a regeneration remove a card while it is reviewed', async () => {
   const { user, deck, cardId } = await createTestLearner(server);
 
-  const page = await interleaveRequest({
+  const page = await interleaveRequest(server, {
     before: (transaction) => deleteCards(transaction, deck.id, [cardId], new Date()),
     sendRequest: () => syncReviews(user, [buildLogBody({ cardId })]),
     after: (transaction) => recordSourceReady(transaction, deck, new Date()),
@@ -79,7 +51,7 @@ it('lets a regeneration remove a card while it is reviewed', async () => {
 it('lets a regeneration remove a card while it is suspended', async () => {
   const { user, deck, cardId } = await createTestLearner(server);
 
-  const response = await interleaveRequest({
+  const response = await interleaveRequest(server, {
     before: (transaction) => deleteCards(transaction, deck.id, [cardId], new Date()),
     sendRequest: () => user.api.put(`/cards/${cardId}/suspension`).send({ isSuspended: true }),
     after: (transaction) => recordSourceReady(transaction, deck, new Date()),
