@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import { scheduleTokenRevocation } from '../auth/oauth/identities';
-import { deleteOrphanedConversations } from '../chat/conversations';
+import { deleteBlockedConversations, deleteOrphanedConversations } from '../chat/conversations';
 import type { ServerContext } from '../context';
 import { leaveAllGroups } from '../groups/membership';
 import { scheduleMediaCleanup } from '../media/cleanup';
@@ -21,6 +21,7 @@ export async function deleteAccount(
   await context.database.transaction(async (transaction) => {
     await scheduleTokenRevocation(context, transaction, await getUser(transaction, userId));
     await leaveAllGroups(transaction, userId);
+    await deleteBlockedConversations(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
 
     await deleteOrphanedConversations(transaction);

@@ -4,7 +4,8 @@ import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { startLocalIdentityProvider } from '../../dev/local-identity-provider';
-import { createTestUser } from '../../test/factories';
+import { sendText } from '../../test/chat-factories';
+import { createTestFriendship, createTestUser } from '../../test/factories';
 import { authorizeWithProvider } from '../../test/platform-sign-in';
 import { ACCOUNT_PASSWORD, createPopulatedAccount } from '../../test/populated-account';
 import { buildLogBodies, syncReviews } from '../../test/review-factories';
@@ -170,6 +171,28 @@ describe('DELETE /me', () => {
     await user.api.delete('/me').send({ password: ACCOUNT_PASSWORD });
 
     await expect(socket.closeCode).resolves.toBeGreaterThan(1000);
+  });
+
+  it.each([
+    ['blocked', 'blocker'],
+    ['blocker', 'blocked'],
+  ])('keeps a direct chat hidden when the %s account is deleted', async (deletedRole, keptRole) => {
+    const usersByRole = {
+      blocker: await createPasswordUser(),
+      blocked: await createPasswordUser(),
+    };
+    const { blocker, blocked } = usersByRole;
+    await createTestFriendship(server, blocker, blocked);
+    const { body: chat } = await blocked.api.post('/conversations').send({ userId: blocker.id });
+    await sendText({ sender: blocked, conversationId: chat.id }, 'Unwelcome').expect(200);
+    await blocker.api.post('/blocks').send({ userId: blocked.id });
+
+    await usersByRole[deletedRole].api
+      .delete('/me')
+      .send({ password: ACCOUNT_PASSWORD })
+      .expect(204);
+
+    expect((await usersByRole[keptRole].api.get('/conversations')).body.conversations).toEqual([]);
   });
 
   it("refuses a sign-in to someone else's provider account", async () => {

@@ -1,6 +1,7 @@
 import { and, desc, eq, gt, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import { canSendCondition, conversationMembers } from '../access/chat';
+import { buildBlockedCondition } from '../access/relationships';
 import type { Queryable } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { groups } from '../groups/tables';
@@ -55,6 +56,25 @@ export async function deleteOrphanedConversations(database: Queryable): Promise<
   await database
     .delete(conversations)
     .where(and(isNull(groupId), isNull(firstUserId), isNull(secondUserId)));
+}
+
+/**
+ * Deletes the user's direct conversations that a block hides. Call before deleting the user, whose
+ * blocks go with them and would otherwise stop hiding those conversations.
+ */
+export async function deleteBlockedConversations(
+  database: Queryable,
+  userId: string,
+): Promise<void> {
+  const { firstUserId, secondUserId } = conversations;
+  await database
+    .delete(conversations)
+    .where(
+      and(
+        or(eq(firstUserId, userId), eq(secondUserId, userId)),
+        buildBlockedCondition(firstUserId, secondUserId),
+      ),
+    );
 }
 
 async function selectConversations(
