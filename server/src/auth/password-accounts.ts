@@ -63,7 +63,7 @@ export async function verifyCredentials(
 
 /**
  * Throws if the password was replaced after `user` was read. The row stays locked, so a later
- * replacement waits for `transaction` and then deletes the session that it created.
+ * replacement waits for `transaction` and then deletes any session that it created.
  */
 export async function requireUnchangedPassword(
   transaction: Transaction,
@@ -73,9 +73,9 @@ export async function requireUnchangedPassword(
     .select({ passwordHash: users.passwordHash })
     .from(users)
     .where(eq(users.id, user.id))
-    .for('share');
+    .for('no key update');
   if (currentUser?.passwordHash !== user.passwordHash) {
-    throw new ApiError('invalid_credentials', 'password was replaced during the sign-in');
+    throw new ApiError('invalid_credentials', 'password was replaced during the request');
   }
 }
 
@@ -83,12 +83,13 @@ export async function requireCurrentPassword(
   context: ServerContext,
   userId: string,
   password: string,
-): Promise<void> {
+): Promise<UserRow> {
   await consumeRateLimit(context, 'reauthentication', userId);
-  const { passwordHash } = await getUser(context.database, userId);
-  if (!(await verifySecret(passwordHash, password))) {
+  const user = await getUser(context.database, userId);
+  if (!(await verifySecret(user.passwordHash, password))) {
     throw new ApiError('incorrect_password', 'password is not the current password');
   }
+  return user;
 }
 
 /** Also voids an outstanding reset code and every session but `keptSessionId`. */

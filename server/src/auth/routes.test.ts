@@ -72,6 +72,23 @@ describe('POST /auth/login', () => {
   });
 });
 
+describe('PUT /me/password', () => {
+  it('does not overwrite a reset that commits first', async () => {
+    const user = await createTestUser(server, { passwordHash: await hashSecret(password) });
+    const resetPasswordHash = await hashSecret('reset password');
+
+    const response = await interleaveRequest(server, {
+      before: (transaction) => replacePasswordHash(transaction, user.id, resetPasswordHash),
+      sendRequest: () =>
+        user.api
+          .put('/me/password')
+          .send({ currentPassword: password, newPassword: 'new password' }),
+    });
+
+    expect(response.status).toBe(401);
+  });
+});
+
 describe('sessions', () => {
   it('refuses a token after sign-out', async () => {
     const user = await createTestUser(server);

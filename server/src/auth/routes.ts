@@ -82,11 +82,12 @@ export const authRoutes: Routing = {
     description: 'Sets the password and ends all other sessions.',
     input: z.object({ currentPassword: passwordSchema, newPassword: newPasswordSchema }),
     handler: async ({ input, ctx }) => {
-      await requireCurrentPassword(ctx, ctx.userId, input.currentPassword);
+      const user = await requireCurrentPassword(ctx, ctx.userId, input.currentPassword);
       const passwordHash = await hashSecret(input.newPassword);
-      await ctx.database.transaction((transaction) =>
-        replacePasswordHash(transaction, ctx.userId, passwordHash, ctx.sessionId),
-      );
+      await ctx.database.transaction(async (transaction) => {
+        await requireUnchangedPassword(transaction, user);
+        await replacePasswordHash(transaction, ctx.userId, passwordHash, ctx.sessionId);
+      });
     },
   }),
 };
