@@ -42,11 +42,11 @@ export const maya: DemoAccount = {
   displayName: 'Maya',
   library: [
     { deck: psychologyDeck, daysAgo: 44, visibility: 'public' },
-    { deck: astronomyDeck, daysAgo: 36, visibility: 'public' },
-    { deck: cellBiologyDeck, daysAgo: 20, visibility: 'friends' },
+    { deck: astronomyDeck, daysAgo: 40, visibility: 'public' },
+    { deck: cellBiologyDeck, daysAgo: 36, visibility: 'friends' },
     { deck: economicsDeck, daysAgo: 2, visibility: 'private' },
   ],
-  dailyReviewCount: 14,
+  dailyReviewCount: 16,
   missedDaysAgo: [13, 35, 41],
   today: { reviewCount: 4, minutesAgo: 150 },
 };
