@@ -88,6 +88,11 @@ export async function getResumeId(server: Server, user: TestUser): Promise<numbe
   return lastEventId;
 }
 
+/** Waits until every committed event is dispatched, so that a later socket reads it from the log. */
+export async function waitForDispatch(server: Server, user: TestUser): Promise<void> {
+  await getResumeId(server, user);
+}
+
 /** Starts another instance on the database of `server`. The caller stops it. */
 export async function startSecondInstance(
   { context }: Server,

@@ -4,7 +4,12 @@ import { createDirectChat, sendText } from '../../test/chat-factories';
 import { createTestDeck, createTestUser } from '../../test/factories';
 import { createTestGroup } from '../../test/group-factories';
 import { startTestServer } from '../../test/test-server';
-import { connectTestUser, getResumeId, waitForDelivery } from '../../test/test-socket';
+import {
+  connectTestUser,
+  getResumeId,
+  waitForDelivery,
+  waitForDispatch,
+} from '../../test/test-socket';
 import { runModerationCommand } from './commands';
 
 const server = await startTestServer();
@@ -185,6 +190,7 @@ describe("the operator's command", () => {
     await sendText(chat, 'Hello');
     const { body: message } = await sendText(chat, 'Buy answers');
     await sendReport(chat.recipient, 'message', message.id);
+    await waitForDispatch(server, chat.sender);
 
     await runOnReport('remove-content', message.id);
 

@@ -5,7 +5,12 @@ import { createTestUser } from '../../test/factories';
 import { createTestGroup } from '../../test/group-factories';
 import { startFirstQuestion, type TestLiveSession } from '../../test/live-factories';
 import { startTestServer } from '../../test/test-server';
-import { connectTestUser, getResumeId, waitForDelivery } from '../../test/test-socket';
+import {
+  connectTestUser,
+  getResumeId,
+  waitForDelivery,
+  waitForDispatch,
+} from '../../test/test-socket';
 
 const server = await startTestServer();
 
@@ -18,6 +23,7 @@ it("replays a chat's messages after a stranger deletes a deck with the chat's id
   await stranger.api.post(`/groups/${group.id}/decks`).send({ deckId: deck.id }).expect(200);
   const lastEventId = await getResumeId(server, chat.recipient);
   await sendText(chat, 'See you at 7');
+  await waitForDispatch(server, chat.sender);
 
   await stranger.api.delete(`/decks/${deck.id}`).expect(204);
 
@@ -35,6 +41,7 @@ describe("a live session's deck title and cards", () => {
     const live = await startFirstQuestion(server);
     await live.sendCommand(live.guest, 'leave').expect(204);
     await live.sendCommand(live.host, 'leave').expect(204);
+    await waitForDispatch(server, live.guest);
     await changeDeck(live);
 
     const testSocket = await connectTestUser(server, live.guest, lastEventId);
