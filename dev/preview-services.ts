@@ -45,6 +45,7 @@ export function createPreviewServices(apiUrl: string): Services {
 
     authBrowser: createPreviewAuthBrowser(),
     files: previewFiles,
+    hasNativeAnimationDriver: false,
     notifications: previewNotifications,
     screenReader: previewScreenReader,
     shareSheet: previewShareSheet,

@@ -25,6 +25,8 @@ export interface Services {
   connectivity: Connectivity;
   fetch: SendRequest;
   files: Files;
+  /** Whether React Native's `Animated` can run on the UI thread. */
+  hasNativeAnimationDriver: boolean;
   images: Images;
   notifications: Notifications;
   screenReader: ScreenReader;

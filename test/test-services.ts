@@ -65,6 +65,7 @@ export function createTestServices(fake: ApiFake): Services {
     connectivity: fake.connectivity,
     fetch: fake.fetch,
     files: createTestFiles(),
+    hasNativeAnimationDriver: true,
     images: testImages,
     notifications: createFakeNotifications(),
     screenReader: { subscribe: () => () => undefined },

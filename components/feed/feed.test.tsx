@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Animated } from 'react-native';
 
 import { createFakeNotifications } from '@/test/fake-notifications';
 import { buildChoiceCards, buildDueStates, FEED_NOW } from '@/test/feed-data';
@@ -341,6 +341,15 @@ describe('rendering cost', () => {
     await pressButton('Wrong');
 
     expect(renderPrompt.mock.calls.map(([{ text }]) => text)).toEqual(['Prompt of c2']);
+  });
+
+  it('animates the XP bar on the UI thread', async () => {
+    await renderFeed({ cards: buildChoiceCards(2) });
+    const startSpring = jest.spyOn(Animated, 'spring');
+
+    await pressButton('Right');
+
+    expect(startSpring.mock.calls.map(([, config]) => config.useNativeDriver)).toEqual([true]);
   });
 
   it('mounts 5 pages in the middle of a long feed', async () => {

@@ -4,6 +4,7 @@ import { Bar } from 'react-native-progress';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '@/constants/theme';
+import { useServices } from '@/hooks/useServices';
 
 import { clampProgress, getProgressAccessibilityProps } from './progress';
 
@@ -22,6 +23,7 @@ export function ProgressBar({
   height = 6,
   accessibilityLabel,
 }: Props): ReactElement {
+  const { hasNativeAnimationDriver } = useServices();
   const isMotionReduced = useReducedMotion();
   return (
     <View {...getProgressAccessibilityProps(progress, accessibilityLabel)}>
@@ -34,6 +36,7 @@ export function ProgressBar({
         borderWidth={0}
         borderRadius={height / 2}
         animated={!isMotionReduced}
+        useNativeDriver={hasNativeAnimationDriver}
       />
     </View>
   );

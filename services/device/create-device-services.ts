@@ -31,6 +31,7 @@ export function createDeviceServices(apiUrl = getConfiguredApiUrl()): Services {
     connectivity: createDeviceConnectivity(apiUrl),
     fetch: (url, init) => fetch(url, init),
     files: deviceFiles,
+    hasNativeAnimationDriver: true,
     images: deviceImages,
     notifications: createDeviceNotifications(),
     screenReader: deviceScreenReader,
