@@ -336,6 +336,19 @@ describe('milestones from a sync', () => {
     expect(listPageNames()).toBe('c0 achievement c1 summary');
   });
 
+  it('keeps an achievement for later while the feed has no cards', async () => {
+    await openFeed({ cards: [] });
+    await seedLocalDatabase(database, {
+      achievements: [{ code: 'first_friend', unlockedAt: now }],
+    });
+    await session.refresh();
+
+    await seedLocalDatabase(database, { cards: buildChoiceCards(2) });
+    await startSession();
+
+    expect(listPageNames()).toBe('c0 achievement c1 summary');
+  });
+
   it('does not repeat the level of an answer when the server acknowledges it', async () => {
     await openFeed(buildXpPage(90));
     const answer = await submitResponse(CORRECT);

@@ -237,6 +237,8 @@ export class FeedSession {
 
   private async insertPendingMilestones(): Promise<void> {
     const { navigator } = this;
+    // An empty feed renders no pages.
+    if (navigator.emptyReason) return;
     const milestones = await takePendingMilestones(this.options.database);
     if (milestones.length === 0) return;
     // Filling the current page first keeps the feed opening on a card.
