@@ -54,6 +54,6 @@ export const previewFiles: Files = {
     link.download = fileName;
     link.click();
   },
-  // A download leaves no copy in the preview.
-  deleteSharedFiles: () => undefined,
+  // The preview has no cache directory.
+  deleteCachedFiles: async () => undefined,
 };

@@ -30,7 +30,7 @@ export function createTestFiles(
       }),
     }),
     shareText: jest.fn(async () => undefined),
-    deleteSharedFiles: jest.fn(),
+    deleteCachedFiles: jest.fn(async () => undefined),
     ...overrides,
   };
 }

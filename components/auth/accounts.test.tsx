@@ -301,12 +301,12 @@ describe('Settings', () => {
     });
   });
 
-  it('deletes exported files on signing out', async () => {
+  it('deletes cached files on signing out', async () => {
     const { services } = await renderApp({ initialUrl: '/settings' });
 
     await submitSignOut();
 
-    expect(services.files.deleteSharedFiles).toHaveBeenCalledTimes(1);
+    expect(services.files.deleteCachedFiles).toHaveBeenCalledTimes(1);
   });
 
   it('drops an export that arrives after signing out', async () => {
@@ -369,13 +369,25 @@ describe('deleting the account', () => {
     expect(deleteFile).toHaveBeenCalledWith('uploads/page.jpg');
   });
 
-  it('deletes exported files', async () => {
+  it('deletes cached files', async () => {
     const { services } = await renderApp({ initialUrl: '/settings/delete-account' });
 
     await submitDeletion();
 
     await screen.findByText('Your account has been deleted.');
-    expect(services.files.deleteSharedFiles).toHaveBeenCalledTimes(1);
+    expect(services.files.deleteCachedFiles).toHaveBeenCalledTimes(1);
+  });
+
+  it('erases the database when the cached files cannot be deleted', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const { services } = await renderApp({ initialUrl: '/settings/delete-account' });
+    jest.mocked(services.files.deleteCachedFiles).mockRejectedValue(new Error('File is locked'));
+    const deleteDatabase = jest.spyOn(services.sqlite, 'delete');
+
+    await submitDeletion();
+
+    await screen.findByText('Your account has been deleted.');
+    expect(deleteDatabase).toHaveBeenCalledTimes(1);
   });
 
   it('keeps the session after a wrong password', async () => {

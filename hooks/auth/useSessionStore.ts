@@ -46,7 +46,10 @@ export async function endSession(
 ): Promise<void> {
   useSessionStore.setState({ session: null, endReason });
   await clearSession(tokenStorage);
-  files.deleteSharedFiles();
+  // A failure must not keep the caller from revoking the token or erasing the account.
+  await files
+    .deleteCachedFiles()
+    .catch((error: unknown) => console.warn('The cached files could not be deleted', error));
 }
 
 export function isCurrentSessionToken(token: string | undefined): boolean {

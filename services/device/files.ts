@@ -1,9 +1,18 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 const UPLOAD_DIRECTORY = 'uploads';
 const EXPORT_DIRECTORY = 'exports';
+/** The cache's subdirectories that hold a user's files. The rest holds assets, such as fonts. */
+const USER_CACHE_DIRECTORIES = [
+  EXPORT_DIRECTORY,
+  'DocumentPicker', // expo-document-picker
+  'ImagePicker', // expo-image-picker
+  'ImageManipulator', // expo-image-manipulator
+  'uploads', // expo-file-system on iOS: the request body of an interrupted upload
+];
 
 export interface TextFile {
   fileName: string;
@@ -37,8 +46,8 @@ export interface Files {
   uploadFile(upload: MultipartUpload): Promise<{ status: number; body: string }>;
   /** Opens the system's share sheet. `file` stays in the cache: its recipient may read it later. */
   shareText(file: TextFile): Promise<void>;
-  /** Deletes every file that `shareText` wrote. */
-  deleteSharedFiles(): void;
+  /** Deletes exports and the cached copies of documents and images. Files with a `path` stay. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 function getStoredFile(path: string): File {
@@ -86,8 +95,11 @@ export const deviceFiles: Files = {
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },
-  deleteSharedFiles() {
-    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY);
-    if (directory.exists) directory.delete();
+  async deleteCachedFiles() {
+    for (const name of USER_CACHE_DIRECTORIES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
+    await Image.clearDiskCache();
   },
 };
