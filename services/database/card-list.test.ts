@@ -52,6 +52,12 @@ describe('readCardList', () => {
     expect(await listCardIds({ status: 'suspended' })).toEqual(['cell']);
   });
 
+  it('combines the deck, the status and the search text', async () => {
+    const filter = { deckId: 'deck-1', status: 'new', searchText: 'cell' } as const;
+
+    expect(await listCardIds(filter)).toEqual(['cell']);
+  });
+
   it('searches the prompts and answers of every deck', async () => {
     expect(await listCardIds({ searchText: ' cell ' })).toEqual(['cell', 'prison']);
   });

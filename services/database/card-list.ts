@@ -23,14 +23,33 @@ export interface CardListEntry {
 /** More characters than a list row can show. */
 const PREVIEW_LENGTH = 240;
 
-function buildConditions({ deckId, status, searchText }: CardListFilter): [string, ...string[]][] {
-  const conditions: [string, ...string[]][] = [
-    ['instr(search_text, ?) > 0', normalizeSearchText(searchText)],
+type Condition = [sql: string, ...parameters: string[]];
+
+function joinConditions(conditions: Condition[]): Condition {
+  return [
+    conditions.map(([sql]) => sql).join(' AND '),
+    ...conditions.flatMap(([, ...parameters]) => parameters),
   ];
-  if (deckId !== undefined) conditions.push(['card_search.deck_id = ?', deckId]);
-  if (status === 'suspended') conditions.push(['is_suspended = 1']);
-  else if (status !== 'all') conditions.push(['state = ?', status]);
-  return conditions;
+}
+
+/** Reads the matching ids from an index once, which is faster than a lookup for each scanned card. */
+function buildStatusCondition({ deckId, status }: CardListFilter): Condition {
+  const conditions: Condition[] = [
+    status === 'suspended' ? ['is_suspended = 1'] : ['state = ?', status],
+  ];
+  if (deckId !== undefined) conditions.push(['deck_id = ?', deckId]);
+  const [sql, ...parameters] = joinConditions(conditions);
+  // The unary plus disables the index on card_id, whose order would need a sort.
+  return [`+card_id IN (SELECT card_id FROM review_states WHERE ${sql})`, ...parameters];
+}
+
+function buildCondition(filter: CardListFilter): Condition {
+  const conditions: Condition[] = [
+    ['instr(search_text, ?) > 0', normalizeSearchText(filter.searchText)],
+  ];
+  if (filter.deckId !== undefined) conditions.push(['card_search.deck_id = ?', filter.deckId]);
+  if (filter.status !== 'all') conditions.push(buildStatusCondition(filter));
+  return joinConditions(conditions);
 }
 
 /** Returns the first `limit` matching cards in deck order. */
@@ -39,7 +58,7 @@ export async function readCardList(
   filter: CardListFilter,
   limit: number,
 ): Promise<CardListEntry[]> {
-  const conditions = buildConditions(filter);
+  const [condition, ...parameters] = buildCondition(filter);
   // CROSS JOIN keeps card_search as the outer loop, which needs no sort and stops at `limit`.
   const rows = await connection.getAllAsync<
     Omit<CardListEntry, 'isSuspended'> & { isSuspended: number }
@@ -47,9 +66,9 @@ export async function readCardList(
     `SELECT id, cards.deck_id AS deckId, substr(prompt, 1, ${PREVIEW_LENGTH}) AS prompt,
        substr(answer, 1, ${PREVIEW_LENGTH}) AS answer, state, is_suspended AS isSuspended
      FROM card_search CROSS JOIN review_states USING (card_id) CROSS JOIN cards ON id = card_id
-     WHERE ${conditions.map(([condition]) => condition).join(' AND ')}
+     WHERE ${condition}
      ORDER BY card_search.deck_id, card_search.position LIMIT ?`,
-    [...conditions.flatMap(([, ...parameters]) => parameters), limit],
+    [...parameters, limit],
   );
   return rows.map((row) => ({ ...row, isSuspended: row.isSuspended === 1 }));
 }
