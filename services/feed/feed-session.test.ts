@@ -370,6 +370,27 @@ describe('milestones from a sync', () => {
   });
 });
 
+describe('an answer to a page that is not current yet', () => {
+  it('is accepted once', async () => {
+    await openFeed({ cards: buildChoiceCards(3) });
+    const { key } = getState().pages[1];
+    await session.submitResponse(key, CORRECT, 0);
+    await session.showPage(1);
+
+    expect(await session.submitResponse(key, WRONG, 0)).toBeNull();
+  });
+
+  it('leaves the earlier card answerable when the pager returns to it', async () => {
+    await openFeed({ cards: buildChoiceCards(3) });
+    await session.submitResponse(getState().pages[1].key, CORRECT, 0);
+    await session.showPage(0);
+
+    await submitResponse(WRONG);
+
+    expect(await readReviewState('c0')).toMatchObject({ lastResult: 'again' });
+  });
+});
+
 describe('navigation', () => {
   it('moves a skipped card to the end without a review', async () => {
     await openFeed({ cards: buildChoiceCards(3) });
