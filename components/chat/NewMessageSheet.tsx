@@ -39,7 +39,7 @@ function FriendRows({ onSelect }: { onSelect: (userId: string) => void }): React
               <Row
                 key={person.id}
                 title={person.displayName}
-                identifier={`@${person.handle}`}
+                identifier={t('people.handle', { handle: person.handle })}
                 leading={<PersonAvatar person={person} />}
                 onPress={() => onSelect(person.id)}
               />

@@ -17,10 +17,11 @@ function HandleRow({
   person,
   action,
 }: Pick<Props, 'person'> & { action: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Row
       title={person.displayName}
-      identifier={`@${person.handle}`}
+      identifier={t('people.handle', { handle: person.handle })}
       leading={<PersonAvatar person={person} />}
       trailing={action}
     />

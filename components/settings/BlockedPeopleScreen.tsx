@@ -40,7 +40,7 @@ function BlockedPersonRow({ person }: { person: Schemas['Person'] }): ReactEleme
     <Row
       leading={<PersonAvatar person={person} />}
       title={name}
-      identifier={`@${person.handle}`}
+      identifier={t('people.handle', { handle: person.handle })}
       trailing={
         <Button
           label={t('settings.blockedPeople.unblock')}
