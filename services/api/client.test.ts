@@ -87,7 +87,7 @@ describe('the wording of a failure', () => {
     [409, 'This changed in the meantime. Try again.'],
     [413, "That's too large to send."],
     [429, "That's a lot at once. Try again in a moment."],
-    [500, 'Something went wrong on our side. Try again.'],
+    [500, 'Something went wrong on our side. Try\u00A0again.'],
   ])('follows status %i when the code is unknown', async (status, expectedMessage) => {
     expect(await getFailureMessage(respondWith(status, 'new_code'))).toBe(expectedMessage);
   });
@@ -110,7 +110,9 @@ describe('the wording of a failure', () => {
   it("does not show a proxy's error page", async () => {
     const fetch = async () => new Response('<h1>Bad Gateway</h1>', { status: 502 });
 
-    expect(await getFailureMessage(fetch)).toBe('Something went wrong on our side. Try again.');
+    expect(await getFailureMessage(fetch)).toBe(
+      'Something went wrong on our side. Try\u00A0again.',
+    );
   });
 
   it('says offline when the server is unreachable', async () => {
