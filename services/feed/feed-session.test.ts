@@ -336,6 +336,19 @@ describe('milestones from a sync', () => {
     expect(listPageNames()).toBe('c0 achievement c1 summary');
   });
 
+  it('keeps an achievement for later while the feed has no cards', async () => {
+    await openFeed({ cards: [] });
+    await seedLocalDatabase(database, {
+      achievements: [{ code: 'first_friend', unlockedAt: now }],
+    });
+    await session.refresh();
+
+    await seedLocalDatabase(database, { cards: buildChoiceCards(2) });
+    await startSession();
+
+    expect(listPageNames()).toBe('c0 achievement c1 summary');
+  });
+
   it('does not repeat the level of an answer when the server acknowledges it', async () => {
     await openFeed(buildXpPage(90));
     const answer = await submitResponse(CORRECT);
@@ -354,6 +367,27 @@ describe('milestones from a sync', () => {
     await startSession();
 
     expect(listPageNames()).toBe('c0 c1 summary');
+  });
+});
+
+describe('an answer to a page that is not current yet', () => {
+  it('is accepted once', async () => {
+    await openFeed({ cards: buildChoiceCards(3) });
+    const { key } = getState().pages[1];
+    await session.submitResponse(key, CORRECT, 0);
+    await session.showPage(1);
+
+    expect(await session.submitResponse(key, WRONG, 0)).toBeNull();
+  });
+
+  it('leaves the earlier card answerable when the pager returns to it', async () => {
+    await openFeed({ cards: buildChoiceCards(3) });
+    await session.submitResponse(getState().pages[1].key, CORRECT, 0);
+    await session.showPage(0);
+
+    await submitResponse(WRONG);
+
+    expect(await readReviewState('c0')).toMatchObject({ lastResult: 'again' });
   });
 });
 
