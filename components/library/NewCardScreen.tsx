@@ -1,6 +1,5 @@
 import type { CardContent } from '@riffle/domain';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +14,7 @@ import {
 import { spacing } from '@/constants/theme';
 import { useCardForm } from '@/hooks/library/useCardForm';
 import { useCreateCard } from '@/hooks/library/useCreateCard';
+import { useRequestId } from '@/hooks/useRequestId';
 import { createEmptyCardDraft } from '@/lib/card-draft';
 
 import { CardFields } from './CardFields';
@@ -26,7 +26,7 @@ export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
   const goBack = useGoBack();
   const offlineBanner = useOfflineBanner();
   const createCard = useCreateCard();
-  const [cardId, setCardId] = useState(randomUUID);
+  const getRequestId = useRequestId();
   const form = useCardForm(createEmptyCardDraft('flash'));
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
@@ -36,14 +36,13 @@ export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
   }
 
   function startNextCard({ type }: CardContent): void {
-    setCardId(randomUUID());
     form.reset(createEmptyCardDraft(type));
   }
 
   function saveCard(onSaved: (content: CardContent) => void): void {
     void form.handleSubmit((content) =>
       createCard.mutate(
-        { ...content, id: cardId, deckId },
+        { ...content, id: getRequestId(content), deckId },
         {
           onSuccess() {
             showToast({ message: t('library.editor.added'), tone: 'success' });

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { TextButton } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useCreateDeck } from '@/hooks/library/useCreateDeck';
+import { useRequestId } from '@/hooks/useRequestId';
 
 import { DeckDetailsSheet, type DeckDetails } from './DeckDetailsSheet';
 
@@ -14,7 +14,8 @@ const INITIAL_DETAILS: DeckDetails = { title: '', color: 'mint', icon: 'book' };
 export function NewDeckButton(): ReactElement {
   const { t } = useTranslation();
   const createDeck = useCreateDeck();
-  const [deckId, setDeckId] = useState(randomUUID);
+  const getRequestId = useRequestId();
+  const [createdCount, setCreatedCount] = useState(0);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function closeSheet(): void {
@@ -22,10 +23,10 @@ export function NewDeckButton(): ReactElement {
     createDeck.reset();
   }
 
-  function openCreatedDeck(): void {
+  function openCreatedDeck({ id }: { id: string }): void {
     closeSheet();
-    setDeckId(randomUUID());
-    router.push(`/decks/${deckId}`);
+    setCreatedCount(createdCount + 1);
+    router.push(`/decks/${id}`);
   }
 
   return (
@@ -37,7 +38,7 @@ export function NewDeckButton(): ReactElement {
         onPress={() => setIsSheetVisible(true)}
       />
       <DeckDetailsSheet
-        key={deckId}
+        key={createdCount}
         isVisible={isSheetVisible}
         onClose={closeSheet}
         title={t('library.details.newTitle')}
@@ -46,7 +47,10 @@ export function NewDeckButton(): ReactElement {
         isSaving={createDeck.isPending}
         saveError={createDeck.error}
         onSubmit={(details) =>
-          createDeck.mutate({ ...details, id: deckId }, { onSuccess: openCreatedDeck })
+          createDeck.mutate(
+            { ...details, id: getRequestId({ details, createdCount }) },
+            { onSuccess: openCreatedDeck },
+          )
         }
       />
     </>

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createApiFake, type ApiFake } from '@/test/api-fake';
+import { createApiFake, FakeApiError, type ApiFake } from '@/test/api-fake';
 import { buildSyncedCard, buildSyncedDeck, buildSyncedReviewState } from '@/test/local-data';
 import { advanceTime, renderApp } from '@/test/render-app';
 import { pressButton, pressRadio, typeInto } from '@/test/user-actions';
@@ -205,6 +205,20 @@ describe('Card Editor', () => {
     await pressButton('Close');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('gives a card a new id when it was edited after a failed save', async () => {
+    const { fake } = await openScreen('/decks/deck-1/new-card');
+    fake.fail('post', '/cards', new FakeApiError(504, 'gateway_timeout'));
+    await typeInto('Front', 'ATP');
+    await typeInto('Back', 'Adenosine');
+    await pressButton('Save');
+
+    await typeInto('Back', 'Adenosine triphosphate');
+    await pressButton('Save');
+
+    const ids = fake.listBodies('/cards').map((body) => body.id);
+    expect(new Set(ids).size).toBe(2);
   });
 
   it('empties the form after "Save and add another"', async () => {
