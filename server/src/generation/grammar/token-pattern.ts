@@ -19,15 +19,43 @@ const MACROS: Record<string, string> = {
 
 const PATTERN_ELEMENT = /\(\?(?:<\w+>|<?[=!])|\{[\d,]+\}|#?[A-Z_]+|[a-z][a-z'.]*|[,;:—]|\S/g;
 
+/*
+ * A token is encoded as two characters, one for its word and one for its tag, so that the regular
+ * expression engine steps over a token, in either direction, without scanning its text.
+ */
+const CHARACTERS_PER_TOKEN = 2;
+const FIRST_TAG_CODE = 0x100;
+const FIRST_WORD_CODE = 0x1000;
+/** Encodes each word that no pattern names. */
+const OTHER_WORD = '\u0fff';
+const TOKEN_START = '(?=[\u0fff-\ud7ff])';
+
+const tagCharacters = new Map<string, string>();
+const wordCharacters = new Map<string, string>();
+
+function assignCharacter(characters: Map<string, string>, firstCode: number, key: string): string {
+  const character = characters.get(key) ?? String.fromCharCode(firstCode + characters.size);
+  characters.set(key, character);
+  return character;
+}
+
+function encodeTag(tag: string): string {
+  return assignCharacter(tagCharacters, FIRST_TAG_CODE, tag);
+}
+
+function compileWord(word: string): string {
+  return `(?:${assignCharacter(wordCharacters, FIRST_WORD_CODE, word)}[^])`;
+}
+
 function compileElement(element: string): string {
   const macro = MACROS[element];
   if (macro) return compileSource(macro);
-  if (element === 'ANY') return '(?:\\S+ )';
+  if (element === 'ANY') return '(?:[^][^])';
   if (element === '(') return '(?:';
-  if (element === '—') return '(?:[-–—]/PUNCTUATION )';
-  if (element.startsWith('#')) return `(?:\\S+/${element.slice(1)} )`;
+  if (element === '—') return `(?:${['-', '–', '—'].map(compileWord).join('|')})`;
+  if (element.startsWith('#')) return `(?:[^]${encodeTag(element.slice(1))})`;
   if (/^[A-Z]/.test(element)) throw new Error(`Unknown macro ${element}`);
-  return /^[a-z,;:]/.test(element) ? `(?:${element.replaceAll('.', '\\.')}/[A-Z]+ )` : element;
+  return /^[a-z,;:]/.test(element) ? compileWord(element) : element;
 }
 
 function compileSource(source: string): string {
@@ -38,9 +66,10 @@ function compileSource(source: string): string {
  * Compiles a regular expression over tokens. A lower-case word or a punctuation mark matches
  * itself, `#TAG` matches a word class, `ANY` matches one token, and other upper-case words are
  * `MACROS`. Groups, look-arounds, quantifiers and anchors have their usual meaning.
+ * Call it while a module loads: tokens that were matched earlier keep their encoding.
  */
 export function compilePattern(source: string): RegExp {
-  return new RegExp(`(?<=^| )(?:${compileSource(source)})`, 'dg');
+  return new RegExp(`${TOKEN_START}(?:${compileSource(source)})`, 'dg');
 }
 
 /** The tokens of each named group that took part in the match. */
@@ -48,21 +77,32 @@ export type Captures = Partial<Record<string, Token[]>>;
 
 const encodedTokens = new WeakMap<Token[], string>();
 
+function encodeToken({ word, tag }: Token): string {
+  return (wordCharacters.get(word) ?? OTHER_WORD) + encodeTag(tag);
+}
+
 function encodeTokens(tokens: Token[]): string {
-  const text =
-    encodedTokens.get(tokens) ?? tokens.map(({ word, tag }) => `${word}/${tag} `).join('');
+  const cachedText = encodedTokens.get(tokens);
+  if (cachedText !== undefined) return cachedText;
+  const text = tokens.map(encodeToken).join('');
   encodedTokens.set(tokens, text);
   return text;
 }
 
+export function hasMatch(pattern: RegExp, tokens: Token[]): boolean {
+  return encodeTokens(tokens).search(pattern) !== -1;
+}
+
 export function matchAll(pattern: RegExp, tokens: Token[]): Captures[] {
-  const text = encodeTokens(tokens);
-  const toTokenIndex = (offset: number): number => text.slice(0, offset).split(' ').length - 1;
-  return [...text.matchAll(pattern)].map((match) => {
+  // `String.prototype.matchAll` copies the expression, which takes longer than most searches.
+  if (!hasMatch(pattern, tokens)) return [];
+  return [...encodeTokens(tokens).matchAll(pattern)].map((match) => {
     const ranges: Record<string, [number, number] | undefined> = match.indices?.groups ?? {};
     return Object.fromEntries(
       Object.entries(ranges).flatMap(([name, range]) =>
-        range ? [[name, tokens.slice(toTokenIndex(range[0]), toTokenIndex(range[1]))]] : [],
+        range
+          ? [[name, tokens.slice(...range.map((offset) => offset / CHARACTERS_PER_TOKEN))]]
+          : [],
       ),
     );
   });
@@ -70,8 +110,4 @@ export function matchAll(pattern: RegExp, tokens: Token[]): Captures[] {
 
 export function matchFirst(pattern: RegExp, tokens: Token[]): Captures | undefined {
   return matchAll(pattern, tokens)[0];
-}
-
-export function hasMatch(pattern: RegExp, tokens: Token[]): boolean {
-  return encodeTokens(tokens).search(pattern) !== -1;
 }
