@@ -1,12 +1,6 @@
-import nlp from 'compromise/two';
-
 import { FUNCTION_WORD_TAGS } from './function-words';
+import { createWordTagger } from './tag-words';
 import type { Tag, Token } from './types';
-
-interface AnalyzedTerm {
-  tags: string[];
-  offset: { start: number; length: number };
-}
 
 /** A pointer to a figure or to another part of the source: ", as shown in Figure 2.1". */
 const CROSS_REFERENCE =
@@ -24,21 +18,7 @@ const SYMBOL_INSERTION =
 const ASIDE = /\s[([]((?:[^()[\]]|\([^()]*\))*)[)\]]/g;
 const TOKEN = /(\s*["“‘]*)([,;:—!?]|(?<= )[-–](?= )|[^\s,;:—!?"“”]+(?:[,:]\d+)*)(["”]*)/g;
 
-/** In order of precedence. */
-const TAGS_BY_LIBRARY_TAG: [string, Tag][] = [
-  ['Value', 'NUMBER'],
-  ['Adverb', 'ADVERB'],
-  ['Adjective', 'ADJECTIVE'],
-  ['Gerund', 'GERUND'],
-  ['PastTense', 'PAST'],
-  ['Participle', 'PAST'],
-  ['Infinitive', 'VERB'],
-  ['PresentTense', 'PRESENT'],
-  ['Verb', 'VERB'],
-  ['Plural', 'PLURAL'],
-];
-
-function chooseTag(text: string, libraryTags: string[], previousText?: string): Tag {
+function chooseTag(text: string, libraryTag: Tag, previousText?: string): Tag {
   if (text === 'I' && !/^\p{Lu}|^(?:type|class|phase|stage)$/u.test(previousText ?? ''))
     return 'PRONOUN';
   const isFirst = previousText === undefined;
@@ -49,13 +29,7 @@ function chooseTag(text: string, libraryTags: string[], previousText?: string): 
   if (/(?:'s|s')$/.test(word)) return 'GENITIVE';
   if (/^[-−+$€£]?\d[\d.,–-]*(?:%|s)?$/.test(text)) return 'NUMBER';
   if (/^\p{Lu}/u.test(text) && !isFirst && !/-\p{Ll}+$/u.test(text)) return 'NAME';
-  if (libraryTags.includes('Ordinal') || HYPHENATED_MODIFIER.test(word)) return 'ADJECTIVE';
-  return TAGS_BY_LIBRARY_TAG.find(([name]) => libraryTags.includes(name))?.[1] ?? 'NOUN';
-}
-
-function getEntity(libraryTags: string[]): Token['entity'] {
-  if (libraryTags.includes('Person')) return 'person';
-  return libraryTags.includes('Place') ? 'place' : null;
+  return HYPHENATED_MODIFIER.test(word) ? 'ADJECTIVE' : libraryTag;
 }
 
 /** Returns `text` without its asides, and each aside by the offset at which it stood. */
@@ -83,25 +57,20 @@ export function tokenizeSentence(sentence: string): Token[] {
       .replace(/(?<!\.\p{Lu}|etc)\.(["”’]?)$/u, '$1')
       .replace(/‘([^’]+)’/g, '“$1”'),
   );
-  const terms = (nlp(body).json({ offset: true }) as { terms: AnalyzedTerm[] }[]).flatMap(
-    (analyzedSentence) => analyzedSentence.terms,
-  );
+  const tagWord = createWordTagger(body);
   return [...body.matchAll(TOKEN)].map((match, index, matches) => {
     const [, prefix = '', text = '', suffix = ''] = match;
     const start = match.index + prefix.length;
     const end = match.index + match[0].length;
-    // The last part of a hyphenated word determines its class.
-    const libraryTags =
-      terms.findLast(({ offset }) => offset.length > 0 && offset.start < start + text.length)
-        ?.tags ?? [];
+    const { tag, entity } = tagWord(text, start);
     return {
       text,
       word: text.toLowerCase().replace('’', "'"),
-      tag: chooseTag(text, libraryTags, matches[index - 1]?.[2]),
+      tag: chooseTag(text, tag, matches[index - 1]?.[2]),
       prefix,
       suffix,
       aside: asides.get(end) ?? null,
-      entity: getEntity(libraryTags),
+      entity,
     };
   });
 }
