@@ -1,10 +1,28 @@
 const BOLD_SPAN = /\*\*(?=\S)([^*\n]{1,120})\*\*|__(?=[^\s_])([^_\n]{1,120})__/g;
 
+const HTML_ENTITIES = new Map(
+  Object.entries({
+    amp: '&',
+    nbsp: ' ',
+    lt: '<',
+    gt: '>',
+    quot: '"',
+    ndash: '–',
+    mdash: '—',
+    rarr: '→',
+  }),
+);
+
 const MARKUP_REPLACEMENTS: [RegExp, string][] = [
+  // Wiki links, embedded files, callout types, block identifiers and tags of note-taking apps.
+  [/!\[\[[^\]]{1,200}\]\]|^\[![\w-]+\][+-]?|(?:^|\s)\^[\w-]+$|^(?:#[\p{L}][\w/-]*\s*)+$/gu, ''],
+  [/\[\[(?:[^\]|]{0,200}\||#)?([^\]]{1,200})\]\]/g, '$1'],
+  [/==(?=\S)([^=\n]{1,300})(?<=\S)==/g, '$1'],
   [/!\[[^\]]{0,200}\]\([^)]{0,500}\)/g, ''],
   [/\[([^\]]{1,200})\]\([^)]{0,500}\)/g, '$1'],
   [/\[\^?\d+(?:[,–-] ?\d+)*\]/g, ''],
-  [/<\/?(?:a|b|i|u|em|strong|span|br|sub|sup|img|p|div)\b[^>]{0,200}>/gi, ' '],
+  [/<\/?su[bp]>|<!--[^]{0,2000}?-->/gi, ''],
+  [/<\/?(?:a|b|i|u|em|strong|span|mark|font|center|br|img|p|div)\b[^>]{0,200}>/gi, ' '],
   [/\*\*|(?<!\w)__(?=\p{L})|(?<=\p{L})__(?!\w)|`/gu, ''],
   [/(?<![\p{L}\p{N}])[*_](?=\S)([^*_\n]{1,200})(?<=\S)[*_](?![\p{L}\p{N}])/gu, '$1'],
   [/\p{Emoji_Presentation}|\p{Extended_Pictographic}\uFE0F|[\u{1F300}-\u{1FAFF}]|\uFEFF/gu, ''],
@@ -15,7 +33,7 @@ const MARKUP_REPLACEMENTS: [RegExp, string][] = [
 export function removeMarkup(markdown: string): string {
   return MARKUP_REPLACEMENTS.reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    markdown,
+    markdown.replace(/&(\w+);/g, (entity, name: string) => HTML_ENTITIES.get(name) ?? entity),
   ).trim();
 }
 

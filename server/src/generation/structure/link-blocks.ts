@@ -1,7 +1,16 @@
 import type { Block } from './types';
 
-function isLeadIn(block: Block): boolean {
-  return block.kind === 'paragraph' && /[:：?？]$/.test(block.text);
+/** A line that is not a finished statement introduces the list below it. */
+function isLeadIn({ text }: Block): boolean {
+  return !/[.!。！]["”’)]?$/.test(text);
+}
+
+/** Slides and plain text often mark a sublist by another kind of marker, without indentation. */
+function isUnindentedChild(item: Block, block: Block): boolean {
+  if (block.kind !== 'item' || block.marker === item.marker) return false;
+  if (item.marker === 'number' && block.marker === 'letter') return true;
+  const resumesOuterList = item.parent?.kind === 'item' && item.parent.marker === 'number';
+  return block.level === item.level && /[:：]$/.test(item.text) && !resumesOuterList;
 }
 
 function canContain(ancestor: Block, block: Block): boolean {
@@ -10,9 +19,8 @@ function canContain(ancestor: Block, block: Block): boolean {
       return block.kind !== 'heading' || block.level > ancestor.level;
     case 'item':
       return (
-        block.kind === 'item' &&
-        (block.level > ancestor.level ||
-          (block.marker === 'letter' && ancestor.marker === 'number'))
+        (block.kind !== 'heading' && block.level > ancestor.level) ||
+        isUnindentedChild(ancestor, block)
       );
     case 'row':
       return block.kind === 'row' && ancestor.parent?.kind !== 'row';
@@ -33,7 +41,7 @@ export function linkBlocks(blocks: Block[]): void {
   }
 }
 
-export function findHeading(block: Block): Block | null {
-  if (!block.parent) return null;
-  return block.parent.kind === 'heading' ? block.parent : findHeading(block.parent);
+/** Returns the blocks that contain `block`, innermost first. */
+export function listAncestors({ parent }: Block): Block[] {
+  return parent ? [parent, ...listAncestors(parent)] : [];
 }

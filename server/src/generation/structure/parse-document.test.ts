@@ -45,6 +45,33 @@ describe('parseDocument', () => {
     expect(listSentences(text, 'pdf')).toEqual(['Loops repeat work.']);
   });
 
+  it.each([
+    ['front matter', '---\ntitle: Week 3\ntags: [tides]\n---\nTides rise twice a day.'],
+    ['a comment', '<!--\nCheck this later.\n-->\nTides rise twice a day.'],
+    ['a displayed formula', '$$\nF = m a\n$$\nTides rise twice a day.'],
+    ['a picture credit', 'Photo by A. Keller.\n\nTides rise twice a day.'],
+    ['office hours', 'Office hours are on Monday.\n\nTides rise twice a day.'],
+    ['announcements', '# Announcements\nThe quiz is online.\n# Tides\nTides rise twice a day.'],
+    ['wiki markup', '> [!note] [[Ocean tides|Tides]] rise ==twice==&nbsp;a day. ^a1b2'],
+  ])('leaves out %s', (_, text) => {
+    expect(listSentences(text, 'note')).toEqual(['Tides rise twice a day.']);
+  });
+
+  it('joins the parts of a bullet that a blank line separates', () => {
+    const text = '- A glacier is a large mass of ice that moves slowly\n\nunder its own weight';
+
+    expect(listSentences(text, 'pdf')).toEqual([
+      'A glacier is a large mass of ice that moves slowly under its own weight',
+    ]);
+  });
+
+  it.each([
+    ['an unindented sublist', '- Kinds of tide:\n1. Spring tide'],
+    ['an indented line', '- Kinds of tide:\n  Spring tide'],
+  ])('makes %s a child of the item above it', (_, text) => {
+    expect(parseDocument(text, 'note').blocks[1]?.parent?.text).toBe('Kinds of tide:');
+  });
+
   it('removes filler from speech', () => {
     expect(listSentences('So, um, the the tide is basically a wave, right?', 'audio')).toEqual([
       'the tide is a wave.',

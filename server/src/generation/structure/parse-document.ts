@@ -3,9 +3,10 @@ import type { SourceKind } from '@riffle/domain';
 import { isDictionaryWord } from '../text/word-rarity';
 
 import { createWordSet } from '../text/words';
+import { isApparatus } from './apparatus';
 import { addSentence } from './create-block';
 import { removeMarkup } from './inline-markup';
-import { findHeading, linkBlocks } from './link-blocks';
+import { linkBlocks } from './link-blocks';
 import { parseLines } from './parse-lines';
 import { parseSpeech } from './parse-speech';
 import { splitSentences } from './split-sentences';
@@ -17,10 +18,6 @@ const MIN_ENGLISH_LETTER_SHARE = 0.6;
 /** Technical English has few dictionary words, but as many of these as any English. */
 const ENGLISH_MARKERS = createWordSet('the and for that with are from by which');
 const MIN_ENGLISH_MARKER_SHARE = 0.1;
-
-/** Sections that teach nothing. */
-const APPARATUS_HEADING =
-  /^(?:(?:table of )?contents|references|bibliography|index|acknowledge?ments?.*|preface|further reading|competing interests|authors.? contributions|(?:learning )?objectives|agenda|outline|exercises):?$/i;
 
 function isEnglishText(blocks: Block[]): boolean {
   const sample = blocks
@@ -37,20 +34,6 @@ function isEnglishText(blocks: Block[]): boolean {
   );
 }
 
-/** The list under an exercise holds options, most of them wrong. */
-function isQuizOption({ parent, marker }: Block): boolean {
-  if (!parent || parent.children.length < 2 || !/[?？]$/.test(parent.text)) return false;
-  return marker === 'letter' || (parent.marker === 'number' && parent.children.length > 2);
-}
-
-function isApparatus(block: Block): boolean {
-  const heading = block.kind === 'heading' ? block : findHeading(block);
-  const isLinkOnly = /^\[[^\]]+\]\([^)]+\)$/.test(block.excerpt);
-  return (
-    isLinkOnly || isQuizOption(block) || (heading !== null && APPARATUS_HEADING.test(heading.text))
-  );
-}
-
 function parseWrittenText(text: string): Block[] {
   const allBlocks = parseLines(text);
   linkBlocks(allBlocks);
@@ -58,7 +41,8 @@ function parseWrittenText(text: string): Block[] {
   for (const block of blocks) {
     if (block.kind === 'heading' || block.kind === 'row') continue;
     for (const sentence of splitSentences(block)) {
-      addSentence(block, sentence, removeMarkup(sentence.excerpt));
+      const plainText = removeMarkup(sentence.excerpt);
+      if (plainText !== '') addSentence(block, sentence, plainText);
     }
   }
   return blocks;

@@ -5,11 +5,16 @@ import { parseLabelledLine } from './labelled-line';
 import { joinPassages, slicePassage } from './split-sentences';
 import type { Block, Passage } from './types';
 
-const HEADING_MARKER = /^(#{1,6})\s+(?:\d+(?:\.\d+)*\.?\s+)?/;
-const ITEM_MARKER = /^(\s*)(?:[-*+–]\s+|[•◦▪●・]\s*|(\d{1,2}|[a-z]|[A-E](?=\)))[.)]\s+)/;
+const HEADING_MARKER = /^(#{1,6})(?:\s+|(?<=##)(?=\p{L}))(?:\d+(?:\.\d+)*\.?\s+)?/u;
+const ITEM_MARKER =
+  /^\s*(?:[-*+–]\s+|-(?=\p{Lu}\p{Ll})|[•◦▪●○■➢►・]\s*|(\d{1,2}|[a-z]|[A-E](?=\)))[.)]\s+)/u;
 const QUOTE_MARKER = /^\uFEFF?(?:>\s?)*/;
 const HEADING_UNDERLINE = /^(?:-{3,}|={3,})$/;
 const CODE_FENCE = /^\s*(?:```|~~~)/;
+/** Front matter, an HTML comment or a displayed formula. */
+const HIDDEN_SPAN =
+  /^\uFEFF?---\r?\n(?=(?:#.*\r?\n)*[\w-]+:)[^]{0,2000}?\n---|<!--[^]{0,2000}?-->|(?<=^|\n)\$\$[^]{0,2000}?\$\$/g;
+const BOLD_LINE = /^\*\*[^*]+\*\*$/;
 const FINAL_PUNCTUATION = /[.!?:;。！？]["”’)]?$/;
 
 /** Below every Markdown level. */
@@ -19,13 +24,19 @@ const MIN_WRAPPED_LINE_LENGTH = 45;
 
 function splitLines(text: string): Passage[] {
   let isCode = false;
-  return [...text.matchAll(/^.*(?:\r?\n|$)/gm)].map(({ 0: line, index }) => {
+  const visibleText = text.replace(HIDDEN_SPAN, (span) => span.replace(/./g, ' '));
+  return [...visibleText.matchAll(/^.*(?:\r?\n|$)/gm)].map(({ 0: line, index }) => {
     const isFence = CODE_FENCE.test(line);
     if (isFence) isCode = !isCode;
     const markerLength = QUOTE_MARKER.exec(line)?.[0].length ?? 0;
-    const excerpt = isCode || isFence ? '' : line.slice(markerLength).trimEnd();
-    return { offset: index + markerLength, excerpt };
+    const offset = index + markerLength;
+    const excerpt = isCode || isFence ? '' : text.slice(offset, index + line.trimEnd().length);
+    return { offset, excerpt };
   });
+}
+
+function isBlank(line: Passage | undefined): boolean {
+  return !/[\p{L}\p{N}]/u.test(line?.excerpt ?? '');
 }
 
 function splitCells(line: string): string[] {
@@ -33,8 +44,8 @@ function splitCells(line: string): string[] {
     return line
       .trim()
       .replace(/^\||\|$/g, '')
-      .split('|');
-  return /\S\t/.test(line) ? line.split('\t') : [];
+      .split(/(?<!\\)\|/);
+  return /[^\s:–-]\t(?!\s*[–-] )/.test(line) ? line.split('\t') : [];
 }
 
 function isTitleCase(text: string): boolean {
@@ -54,6 +65,10 @@ function getMarkerKind(ordinal: string | undefined): Block['marker'] {
   return /\d/.test(ordinal) ? 'number' : 'letter';
 }
 
+function measureIndentation({ excerpt }: Passage): number {
+  return excerpt.slice(0, excerpt.search(/\S/)).replaceAll('\t', '    ').length;
+}
+
 function parseMarkedLine(line: Passage, nextLine: string): Block | null {
   const headingMarker = HEADING_MARKER.exec(line.excerpt);
   if (headingMarker) {
@@ -63,8 +78,8 @@ function parseMarkedLine(line: Passage, nextLine: string): Block | null {
   const itemMarker = ITEM_MARKER.exec(line.excerpt);
   if (itemMarker) {
     return createBlock('item', slicePassage(line, itemMarker[0].length), {
-      level: itemMarker[1]?.length ?? 0,
-      marker: getMarkerKind(itemMarker[2]),
+      level: measureIndentation(line),
+      marker: getMarkerKind(itemMarker[1]),
     });
   }
   const cells = splitCells(line.excerpt).map(removeMarkup);
@@ -83,31 +98,37 @@ function isContinuation(block: Block, text: string): boolean {
   return /^[^\p{Lu}]/u.test(text) || /(?:,|\s\p{Ll}{1,4})$/u.test(ending) || /[.,] /.test(text);
 }
 
-/** Parses Markdown or plain text into a flat list of blocks. Code and rules are left out. */
+/** On a slide with wide line spacing, a blank line may separate the two parts of a sentence. */
+function isDetachedContinuation(block: Block, text: string): boolean {
+  return /^\p{Lu}/u.test(block.text) && /^\p{Ll}+[ .,]/u.test(text) && isContinuation(block, text);
+}
+
+/** Parses Markdown or plain text into a flat list of blocks. Code and metadata are left out. */
 export function parseLines(text: string): Block[] {
   const lines = splitLines(text);
   const blocks: Block[] = [];
-  let openBlock: Block | null = null;
   for (const [index, line] of lines.entries()) {
-    if (!/[\p{L}\p{N}]/u.test(line.excerpt)) {
-      openBlock = null;
-      continue;
-    }
+    if (isBlank(line)) continue;
+    const isAfterBlankLine = isBlank(lines[index - 1]);
     const nextLine = lines[index + 1]?.excerpt ?? '';
     const markedBlock = parseMarkedLine(line, nextLine);
-    const block: Block = markedBlock ?? createBlock('paragraph', slicePassage(line, 0));
-    if (!markedBlock && openBlock && isContinuation(openBlock, block.text)) {
-      openBlock.excerpt = joinPassages(text, openBlock, block).excerpt;
-      openBlock.text += ` ${block.text}`;
+    const block: Block =
+      markedBlock ??
+      createBlock('paragraph', slicePassage(line, 0), { level: measureIndentation(line) });
+    const lastBlock = isAfterBlankLine && isBlank(lines[index - 2]) ? undefined : blocks.at(-1);
+    const continuesBlock = isAfterBlankLine ? isDetachedContinuation : isContinuation;
+    if (!markedBlock && lastBlock && continuesBlock(lastBlock, block.text)) {
+      lastBlock.excerpt = joinPassages(text, lastBlock, block).excerpt;
+      lastBlock.text += ` ${block.text}`;
       continue;
     }
     const nextText = nextLine || (lines[index + 2]?.excerpt ?? '');
     const isWrapped = isContinuation(block, nextLine) && nextLine !== '';
-    if (!markedBlock && !openBlock && !isWrapped && isPlainHeading(block.text, nextText)) {
+    const isSetApart = isAfterBlankLine || BOLD_LINE.test(line.excerpt);
+    if (!markedBlock && isSetApart && !isWrapped && isPlainHeading(block.text, nextText)) {
       Object.assign(block, { kind: 'heading', level: PLAIN_HEADING_LEVEL });
     }
     if (block.text !== '') blocks.push(block);
-    openBlock = block;
   }
   return blocks;
 }
