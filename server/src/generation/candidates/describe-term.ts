@@ -1,60 +1,100 @@
-import { hasOutsideReference } from '../grammar/context-dependence';
+import {
+  hasOutsideReference,
+  hasUnresolvedPronoun,
+  measureSpecificity,
+} from '../grammar/context-dependence';
 import { canBeVerb } from '../grammar/inflection';
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { isAbbreviationOf } from '../text/abbreviations';
-import { removeFinalPunctuation } from '../text/words';
-import { createDefinition } from './create-definition';
-import { extractDefinition, removeComment } from './definition-phrase';
+import { countUses } from '../text/lexicon';
+import { countWords } from '../text/words';
+import { removeComment } from './definition-phrase';
+import { formatSubject } from './labels';
+import { isIncomplete, isMostlyCapitalized, isVerbal, lowerFirstWord, trimNote } from './note-text';
+import { readNoteDefinition } from './read-note-definition';
 import type { Fact, Material, Term } from './types';
 
-const MIN_DESCRIPTION_LENGTH = 8;
 const MAX_DESCRIPTION_LENGTH = 300;
+const MIN_PREDICATE_SPECIFICITY = 1;
+const MIN_REMARK_SPECIFICITY = 2;
 
-/** An address, a question, code or a formula. */
-const NOT_A_DESCRIPTION = /https?:|www\.|\w@\w|[?？]$| [<>] |\w\(.*\)$/;
-const CHAPTER_REFERENCE = /\s\((?:see |chapters? |p\. ).*\)/i;
 const SHORT_ITEM_LIST = /^(?:[\w-]+(?: [\w-]+){0,2}, ){2,}[\w .-]{1,30}$/;
+const SUBJECT_PRONOUN = /^(?:it|this|these|they)$/i;
+const DEFINING_VERB =
+  /^(?:(?:is |are )?defined as|refers? to|means|describes(?= an? )|(?:an?|the) (?:\w+ )?(?:term|name|word) (?:for|given to)) /i;
 
-const NOUN_PHRASE_START = compilePattern(
-  '^ (#ARTICLE | PHRASE ,? (#RELATIVE | #PREPOSITION | #LINK | #PAST)) (?<! #GERUND ANY*)',
-);
-const VERB_AFTER_PHRASE = compilePattern(
-  '^ PHRASE OF_PHRASE* (#ADVERB? (#PRESENT | #VERB) (?! ,) | , #RELATIVE WORD+ , FINITE)',
+/** "is found in bone" is a statement, while "is a mineral in bone" is a definition. */
+const COPULA_BEFORE_NOUN = compilePattern(
+  '^ (is | are) (?! not | #ADVERB? ((#PAST | #ADJECTIVE) (#PREPOSITION | #SUBORDINATOR) | #PREPOSITION))',
 );
 /** A second verb shows that the first word was a plural noun: "forces that attract". */
-const PREDICATE_START = compilePattern(
-  '^ #ADVERB? (#PRESENT | #BE | #AUXILIARY) (?! of | vs. | #PUNCTUATION | #BE | #AUXILIARY | #VERB | that | which)',
-);
+const PREDICATE_START = compilePattern(`
+  ^ #ADVERB? (#BE | #AUXILIARY
+    | (#PRESENT | #VERB) (?! of | vs. | by | #PUNCTUATION | #BE | #AUXILIARY | #VERB | #PAST #PREPOSITION | that | which | who))`);
+/** "What does it do?" does not ask for these. */
+const STATIVE_START = compilePattern(`
+  ^ #ADVERB? (#BE | #AUXILIARY | ANY (#PREPOSITION | #SUBORDINATOR | #ADVERB)
+    | contain | contains | include | includes | involve | involves | require | requires | use | uses)`);
 
-/** Reads "produces two cells" as what the term does. */
-function readPredicate(description: string, material: Material): Token[] | null {
-  const firstWord = description.split(' ')[0]?.toLowerCase() ?? '';
-  // With a subject before it, the tagger recognizes "stores" as a verb.
-  const predicate = removeComment(
-    material.tokenize(`It ${firstWord}${description.slice(firstWord.length)}`).slice(1),
-  );
-  const isPredicate =
-    hasMatch(PREDICATE_START, predicate) &&
-    (predicate[0]?.tag !== 'PRESENT' || canBeVerb(firstWord));
-  return isPredicate && !hasOutsideReference(predicate) ? predicate : null;
+/** Reduces "It stores bile" and "A tariff is a tax" to what they say about `term`. */
+function removeSubject(term: Term, text: string, { resolveConceptKey }: Material): string {
+  const words = text.split(' ');
+  const termKeys = [term.text, ...term.aliases].map((name) => resolveConceptKey(name));
+  const subjectEnd = words.slice(0, countWords(term.text) + 1).findIndex((_, index) => {
+    const subject = words.slice(0, index + 1).join(' ');
+    return SUBJECT_PRONOUN.test(subject) || termKeys.includes(resolveConceptKey(subject));
+  });
+  const verb = words[subjectEnd + 1] ?? '';
+  const isVerb = /^(?:is|are|can)$/.test(verb) || countUses(verb, 'verb') > countUses(verb, 'noun');
+  return (isVerb ? words.slice(subjectEnd + 1).join(' ') : text).replace(DEFINING_VERB, '');
 }
 
-function createStatement(term: Term, tokens: Token[]): Fact {
+/** Reads "produces two cells" as what the term does. */
+function readPredicate(term: Term, description: string, material: Material): Token[] | null {
+  // With a subject before it, the tagger recognizes "stores" as a verb.
+  const sentence = `${term.isPlural ? 'They' : 'It'} ${lowerFirstWord(description)}`;
+  const predicate = removeComment(material.tokenize(sentence).slice(1));
+  const verb = predicate.find(({ tag }) => tag !== 'ADVERB');
+  if (!verb || !hasMatch(PREDICATE_START, predicate)) return null;
+  if (verb.tag === 'BE' || verb.tag === 'AUXILIARY')
+    return term.isPlural && verb.word.endsWith('s') ? null : predicate;
+  const isUsuallyVerb = countUses(verb.word, 'verb') > countUses(verb.word, 'noun');
+  if (!isUsuallyVerb && predicate[1]?.word === 'for') return null;
+  const agreesWithTerm = term.isPlural
+    ? verb.tag === 'VERB' && isUsuallyVerb
+    : verb.tag === 'PRESENT' && canBeVerb(verb.word);
+  return agreesWithTerm ? predicate : null;
+}
+
+function createStatement(term: Term, tokens: Token[]): Fact | null {
+  if (hasOutsideReference(tokens) || measureSpecificity(tokens) < MIN_PREDICATE_SPECIFICITY)
+    return null;
   const predicate = renderTokens(tokens);
-  const subject = [term.article, term.text].filter(Boolean).join(' ');
+  const [auxiliary, pronoun] = term.isPlural ? ['do', 'they'] : ['does', 'it'];
   const reverse =
-    tokens[0]?.tag === 'PRESENT'
-      ? { prompt: `What does ${subject} do?`, answer: `it ${predicate}` }
-      : null;
+    hasMatch(STATIVE_START, tokens) || term.category === 'person'
+      ? null
+      : {
+          prompt: `What ${auxiliary} ${formatSubject(term)} do?`,
+          answer: `${pronoun} ${predicate}`,
+        };
   return { kind: 'statement', term, predicate, reverse };
 }
 
-function readDefinition(description: string, material: Material): Token[] | null {
+function readRemark(
+  term: Term,
+  description: string,
+  topic: string,
+  material: Material,
+): Fact | null {
   const tokens = material.tokenize(description);
-  const isNounPhrase = hasMatch(NOUN_PHRASE_START, tokens) && !hasMatch(VERB_AFTER_PHRASE, tokens);
-  return isNounPhrase ? extractDefinition(tokens) : null;
+  const standsAlone =
+    measureSpecificity(tokens) >= MIN_REMARK_SPECIFICITY &&
+    !hasOutsideReference(tokens) &&
+    !hasUnresolvedPronoun(tokens);
+  return standsAlone ? { kind: 'description', term, description, topic } : null;
 }
 
 /**
@@ -67,26 +107,34 @@ export function describeTerm(
   topic: string,
   material: Material,
 ): Fact | null {
-  const description = removeFinalPunctuation(text.replace(CHAPTER_REFERENCE, ''));
-  const minLength = material.isEnglish ? MIN_DESCRIPTION_LENGTH : 2;
-  if (description.length < minLength || description.length > MAX_DESCRIPTION_LENGTH) return null;
-  if (NOT_A_DESCRIPTION.test(description)) return null;
-  if (!material.isEnglish) return { kind: 'description', term, description, topic };
+  const note = trimNote(text);
+  if (
+    note.length > MAX_DESCRIPTION_LENGTH ||
+    /[?？]/.test(text) ||
+    isIncomplete(text) ||
+    !isVerbal(note)
+  )
+    return null;
+  if (!material.isEnglish) return { kind: 'description', term, description: note, topic };
 
-  if (isAbbreviationOf(term.text, description)) {
-    return {
-      kind: 'open-question',
-      prompt: `What does ${term.text} stand for?`,
-      answer: description,
-    };
+  if (isAbbreviationOf(term.text, note)) {
+    return { kind: 'open-question', prompt: `What does ${term.text} stand for?`, answer: note };
   }
-  if (term.isPlural && SHORT_ITEM_LIST.test(description)) {
-    return { kind: 'open-question', prompt: `Give examples of ${term.text}.`, answer: description };
+  if (SHORT_ITEM_LIST.test(note)) {
+    const prompt = `Give examples of ${term.text}.`;
+    return term.isPlural ? { kind: 'open-question', prompt, answer: note } : null;
   }
-  const predicate = readPredicate(description, material);
-  if (predicate) return createStatement(term, predicate);
-  const definition = readDefinition(description, material);
-  return definition
-    ? createDefinition(term, definition, { isFragment: definition[0]?.tag !== 'ARTICLE' })
-    : { kind: 'description', term, description, topic };
+  if (isMostlyCapitalized(note)) return null;
+
+  const description = removeSubject(term, note, material);
+  const predicate = readPredicate(term, description, material);
+  if (!predicate) {
+    return (
+      readNoteDefinition(term, description, material) ??
+      readRemark(term, description, topic, material)
+    );
+  }
+  return hasMatch(COPULA_BEFORE_NOUN, predicate)
+    ? readNoteDefinition(term, description.replace(/^\w+ /, ''), material)
+    : createStatement(term, predicate);
 }

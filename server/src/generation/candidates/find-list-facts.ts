@@ -1,59 +1,96 @@
 import { CLOZE_BLANK, MAX_CONCEPT_LENGTH } from '@riffle/domain';
 
-import { hasOutsideReference } from '../grammar/context-dependence';
-import { parseLabelledLine } from '../structure/labelled-line';
 import { joinPassages } from '../structure/split-sentences';
 import type { Block } from '../structure/types';
-import { countWords, removeFinalPunctuation } from '../text/words';
-import { isEditorialLabel } from './labels';
+import { capitalizeText, countWords, removeFinalPunctuation } from '../text/words';
+import { askForAttribute } from './ask-for-attribute';
+import { isAspectLabel, isAspectNoun, isEditorialLabel, readLabel } from './labels';
+import { parseListTitle } from './list-title';
+import { isVerbal, trimNote } from './note-text';
+import { findSubject, getTitle, isInExample } from './outline-context';
+import { parseEntry } from './parse-entry';
+import { sumSignals } from './sum-signals';
 import type { Candidate, Material } from './types';
 
-const MIN_ITEM_COUNT = 3;
+const MIN_ITEM_COUNT = 2;
 const MAX_ITEM_COUNT = 7;
-const MAX_ITEM_WORD_COUNT = 7;
-const MAX_STEP_WORD_COUNT = 16;
+const MAX_ITEM_WORD_COUNT = 14;
+const MAX_SHORT_ITEM_WORD_COUNT = 5;
+/** A student cannot recall a longer answer. */
+const MAX_ANSWER_WORD_COUNT = 40;
 const MAX_TITLE_LENGTH = 110;
 
-const ASPECT =
-  /^(?:causes|effects|consequences|types|examples|features|characteristics|properties|functions|symptoms|uses|(?:dis)?advantages|benefits|risks|parts|components)$/i;
-const SEQUENCE_TITLE = /\b(?:steps?|stages?|phases?|procedure|process|cycle|order|how to)\b/i;
-const PLURAL_TITLE =
-  /^(?:the )?(?<phrase>(?:[\w-]+ ){0,3}[\w-]+[^su\W]s(?: (?:of|in|for|to) .+)?)$/i;
-const THERE_ARE = /^there are (?<phrase>(?:two|three|four|five|six|seven|\d) .+)$/i;
-const SUBJECT_HAS =
-  /^(?<subject>[\w -]+?)(?: is [^,]+, and)? (?:has|have) (?:many|several|\d|two|three|four|five|six) (?<parts>(?:\w+ )?\w+s)\b/i;
-const SUBJECT_ARE = /^the (?<phrase>.+) (?:are|include)$/i;
+const SEQUENCE_TITLE = /\b(?:steps?|stages?|phases?|procedure|process|cycle|how to)\b/i;
 
-function writeListPrompt(
-  title: string,
-  itemCount: number,
-  isSequence: boolean,
-  material: Material,
-): string | null {
-  if (!material.isEnglish)
-    return `${title}: ${Array<string>(itemCount).fill(CLOZE_BLANK).join(', ')}`;
-  const { subject: owner, parts } = SUBJECT_HAS.exec(title)?.groups ?? {};
-  const phrase = owner
-    ? `${parts} of ${owner.toLowerCase()}`
-    : [THERE_ARE, SUBJECT_ARE, PLURAL_TITLE]
-        .map((pattern) => pattern.exec(title)?.groups?.phrase)
-        .find(Boolean);
-  if (!phrase) return isSequence ? `${title}: what are the ${itemCount} steps, in order?` : null;
-  const tokens = material.tokenize(`the ${phrase}`);
-  if (hasOutsideReference(tokens) || tokens.some(({ tag }) => tag === 'BE')) return null;
-  const subject = phrase.replace(/^\p{Lu}(?=\p{Ll}+\b)/u, (letter) => letter.toLowerCase());
-  return `What are the ${subject}${isSequence ? ', in order' : ''}?`;
+interface List {
+  block: Block;
+  title: string;
+  items: string[];
+  isSequence: boolean;
 }
 
-/** "Causes" needs the subject that an earlier heading names. */
-function askForAspect(block: Block, aspect: string, { blocks }: Material): string | null {
-  const isSubject = ({ kind, offset, text }: Block): boolean =>
-    kind === 'heading' && offset < block.offset && !ASPECT.test(text) && !isEditorialLabel(text);
-  const subject =
-    block.parent && isSubject(block.parent) ? block.parent : blocks.findLast(isSubject);
-  return subject
-    ? `${subject.text.replace(/ notes$/i, '')}: what are the ${aspect.toLowerCase()}?`
-    : null;
+interface ListQuestion {
+  concept: string;
+  prompt: string;
+  confidence: number;
+}
+
+function askWithBlanks({ title, items }: List): ListQuestion {
+  const confidence = sumSignals(0.72, [
+    // A one-word title does not say whose members the items are.
+    [/^[^\s\p{Lo}]+$/u.test(title), -0.2],
+    [items.length === MIN_ITEM_COUNT, -0.2],
+    [items.some((item) => countWords(item) > MAX_SHORT_ITEM_WORD_COUNT), -0.3],
+  ]);
+  const blanks = items.map(() => CLOZE_BLANK).join(', ');
+  return { concept: title, prompt: `${title}: ${blanks}`, confidence };
+}
+
+function askForSteps({ title, items }: List, material: Material): ListQuestion | null {
+  if (!/^how to /i.test(title) && !readLabel(title, material)) return null;
+  const prompt = `${title}: what are the ${items.length} steps, in order?`;
+  return { concept: title, prompt, confidence: 0.75 };
+}
+
+/** Asks for the list under a singular title such as "Treatment". */
+function askForAspect({ block, title }: List, material: Material): ListQuestion | null {
+  const subject = isAspectNoun(title.toLowerCase()) ? findSubject(block, material) : null;
+  const prompt = subject && askForAttribute(subject, title, material);
+  return prompt ? { concept: `${subject.text}: ${title}`, prompt, confidence: 0.6 } : null;
+}
+
+function askInEnglish(list: List, material: Material): ListQuestion | null {
+  const { block, title, items, isSequence } = list;
+  const listTitle = parseListTitle(title, material);
+  if (!listTitle) return isSequence ? askForSteps(list, material) : askForAspect(list, material);
+
+  const { phrase, itemCount, isAspect, hasSubject } = listTitle;
+  if (itemCount !== null && itemCount !== items.length) return null;
+  const needsSubject = !hasSubject && (isAspect || itemCount !== null || isEditorialLabel(phrase));
+  const subject = needsSubject ? findSubject(block, material)?.text : '';
+  if (subject === undefined) return null;
+
+  const isCounted = itemCount !== null;
+  const confidence = sumSignals(0.25, [
+    [isAspect || isCounted, 0.47],
+    [items.every((item) => readLabel(item, material)), isAspect || isCounted ? 0.12 : 0.3],
+    [!isCounted && items.length === MIN_ITEM_COUNT, -0.15],
+    // Other examples would be as right as the author's.
+    [/\bexamples\b/.test(phrase), -0.25],
+  ]);
+  const question = `what are the ${phrase}${isSequence ? ', in order' : ''}?`;
+  const prefix = subject === '' ? '' : `${subject}: `;
+  return { concept: prefix + phrase, prompt: capitalizeText(prefix + question), confidence };
+}
+
+function isListMember(item: string): boolean {
+  return (
+    countWords(item) <= MAX_ITEM_WORD_COUNT &&
+    isVerbal(item) &&
+    !/[?？]|^(?:e\.?g|i\.e)\b/i.test(item) &&
+    !isEditorialLabel(item) &&
+    !(isAspectLabel(item) && countWords(item) === 1)
+  );
 }
 
 /** Finds a short list, or a sequence of steps, under the line that says what it lists. */
@@ -63,35 +100,29 @@ export function findListFacts(block: Block, material: Material): Candidate[] {
   if (!lastItem || children.length < MIN_ITEM_COUNT || children.length > MAX_ITEM_COUNT) return [];
   if (children.some(({ kind, sentences }) => kind !== 'item' || sentences.length === 0)) return [];
 
-  const title = removeFinalPunctuation(block.sentences.at(-1)?.text ?? block.text);
-  const isSequence = lastItem.marker === 'number' && SEQUENCE_TITLE.test(title);
-  const items = children.map(({ text }) =>
-    removeFinalPunctuation(parseLabelledLine(text)?.label ?? text),
-  );
-  const maxWordCount = isSequence ? MAX_STEP_WORD_COUNT : MAX_ITEM_WORD_COUNT;
-  if (items.some((item) => countWords(item) > maxWordCount || isEditorialLabel(item))) return [];
-  // A list that mixes sentences with phrases is a set of remarks.
-  if (new Set(children.map(({ text }) => /[^c]\.$/.test(text))).size > 1) return [];
-  if (title.length > MAX_TITLE_LENGTH || (isEditorialLabel(title) && !ASPECT.test(title)))
-    return [];
+  if (isInExample(lastItem)) return [];
 
-  const prompt = ASPECT.test(title)
-    ? askForAspect(block, title, material)
-    : writeListPrompt(title, items.length, isSequence, material);
-  if (!prompt) return [];
+  const leadIn = block.sentences.at(-1) ?? block;
+  const title = removeFinalPunctuation(getTitle(leadIn).replace(/：$/, ''));
+  const items = children.map((child) =>
+    trimNote(parseEntry(child, material)?.label ?? getTitle(child)),
+  );
+  if (title.length > MAX_TITLE_LENGTH || /[?？]/.test(title) || !isVerbal(title)) return [];
+  if (!items.every(isListMember) || countWords(items.join(' ')) > MAX_ANSWER_WORD_COUNT) return [];
+
+  const isSequence = lastItem.marker === 'number' && SEQUENCE_TITLE.test(title);
+  const list = { block, title, items, isSequence };
+  const question = material.isEnglish ? askInEnglish(list, material) : askWithBlanks(list);
+  if (!question) return [];
   const answer = items
     .map((item, index) => `${isSequence ? `${index + 1}.` : '•'} ${item}`)
     .join('\n');
   return [
     {
-      concept: material.isEnglish
-        ? prompt
-            .replace(/^What are the |what are the |(?:, in order)?\?$/g, '')
-            .slice(0, MAX_CONCEPT_LENGTH)
-        : title,
-      fact: { kind: 'open-question', prompt, answer },
-      confidence: 1,
-      passage: joinPassages(material.text, block.sentences.at(-1) ?? block, lastItem),
+      concept: question.concept.slice(0, MAX_CONCEPT_LENGTH),
+      fact: { kind: 'open-question', prompt: question.prompt, answer },
+      confidence: question.confidence,
+      passage: joinPassages(material.text, leadIn, lastItem),
       rule: isSequence ? 'steps' : 'list',
     },
   ];

@@ -1,16 +1,28 @@
+import { splitSentences } from '../structure/split-sentences';
 import type { Block } from '../structure/types';
-import { countWords, removeFinalPunctuation } from '../text/words';
+import { countWords, removeFinalPunctuation, splitWords } from '../text/words';
+import { askForAttribute } from './ask-for-attribute';
 import { describeTerm } from './describe-term';
-import { readLabel } from './labels';
+import { findDate, isTimelineEntry } from './find-date';
+import { DEFINITION_LABEL, readLabel } from './labels';
+import { isVerbal } from './note-text';
+import { isInExample, isLongParagraph } from './outline-context';
+import { rateEntry } from './rate-entry';
+import { sumSignals } from './sum-signals';
 import { createLiteralTerm } from './terms';
-import type { Candidate, Fact, Material } from './types';
+import type { Candidate, Material } from './types';
 
-const MAX_SUBJECT_WORD_COUNT = 5;
 const MAX_VALUE_LENGTH = 200;
+const MAX_HEADER_WORD_COUNT = 4;
 const MAX_ROW_COUNT = 200;
-const MAX_NOTES_PROSE_LENGTH = 5_000;
-const DEFINITION_HEADER = /^(?:definition|meaning|description)s?$/i;
-const NUMERIC_VALUE = /^[^\p{L}]*\d/u;
+/** In notes, a table is the lesson. Beside more prose than this, it is a supplement. */
+const MAX_PROSE_LENGTH = 8_000;
+
+/** The corner of a table whose columns are the subjects, and whose rows are their attributes. */
+const COMPARISON_CORNER =
+  /^(?:|feature|aspect|property|characteristic|attribute|criteri(?:on|a)|basis)s?$/i;
+const OPPOSING_HEADER = /^(?:cons|weaknesses|drawbacks|costs|against|after)$/;
+const REMARK_HEADER = /^(?:note|comment|remark|detail|reference|source|link|page|status)s?$/i;
 
 interface Cell {
   subject: string;
@@ -19,9 +31,11 @@ interface Cell {
   row: Block;
 }
 
-/** With an empty corner, the columns are the subjects and the rows are their attributes. */
 function listCells(header: Block, rows: Block[]): Cell[] {
-  const isTransposed = header.cells[0] === '';
+  const isTransposed =
+    header.cells.length > 2 &&
+    COMPARISON_CORNER.test(header.cells[0] ?? '') &&
+    !header.cells.some((cell) => DEFINITION_LABEL.test(cell));
   return rows.flatMap((row) => {
     const [rowLabel = '', ...values] = row.cells;
     return values.map((value, index) => {
@@ -32,60 +46,80 @@ function listCells(header: Block, rows: Block[]): Cell[] {
   });
 }
 
-function createCellFact({ subject, attribute, value }: Cell, material: Material): Fact | null {
-  if (attribute === '' || DEFINITION_HEADER.test(attribute)) {
-    return describeTerm(createLiteralTerm(subject), value, '', material);
-  }
-  if (!material.isEnglish)
-    return { kind: 'open-question', prompt: `${subject} — ${attribute}?`, answer: value };
-  const name = attribute.replace(/\b\p{Lu}(?=\p{Ll}{2})/gu, (letter) => letter.toLowerCase());
-  if (/^examples?$/.test(name))
-    return { kind: 'open-question', prompt: `Give an example of “${subject}”.`, answer: value };
-  const verb = /[^su]s$/.test(name) ? 'are' : 'is';
-  return {
-    kind: 'open-question',
-    prompt: `What ${verb} the ${name} of ${readLabel(subject, material)?.text ?? subject}?`,
-    answer: value,
-  };
+function findGlossaryEntry({ subject, value, row }: Cell, material: Material): Candidate[] {
+  // The header says that the cell is a term, even one such as "ad hoc" that is no noun phrase.
+  const isShortPhrase = isVerbal(subject) && countWords(subject) <= MAX_HEADER_WORD_COUNT;
+  const term = readLabel(subject, material) ?? (isShortPhrase ? createLiteralTerm(subject) : null);
+  const [sentence] = splitSentences({ offset: 0, excerpt: value });
+  const fact = term && sentence && describeTerm(term, sentence.excerpt, '', material);
+  if (!term || !fact) return [];
+  const confidence = rateEntry(term, fact, [[true, 0.16]], material);
+  return [{ concept: term.text, fact, confidence, passage: row, rule: 'table cell' }];
 }
 
-/** In notes, a table is the lesson. In a book, it supplements the prose. */
-function getCellConfidence({ blocks }: Material): number {
-  const proseLength = blocks.reduce(
-    (sum, { kind, text }) => sum + (kind === 'paragraph' ? text.length : 0),
-    0,
+function findProperty(
+  cell: Cell,
+  cells: Cell[],
+  isSupplement: boolean,
+  material: Material,
+): Candidate[] {
+  const { subject, attribute, value, row } = cell;
+  const term = readLabel(subject, material);
+  if (!term || REMARK_HEADER.test(attribute) || !isVerbal(attribute)) return [];
+  if (!/[\p{L}\p{N}]/u.test(value) || value.length > MAX_VALUE_LENGTH) return [];
+
+  const question = askForAttribute(term, attribute, material);
+  const prompt = question ?? `${subject} — ${attribute.replace(/\?$/, '')}?`;
+  const isShared = cells.some(
+    (other) => other !== cell && other.attribute === attribute && other.value === value,
   );
-  return proseLength > MAX_NOTES_PROSE_LENGTH ? 0.4 : 1;
+  const confidence = sumSignals(0.82, [
+    [question === null, countWords(attribute) > MAX_HEADER_WORD_COUNT ? -0.5 : -0.1],
+    [/^examples?$/i.test(attribute), -0.1],
+    [isShared, -0.3],
+    [!isVerbal(value), -0.4],
+    [isSupplement, -0.2],
+  ]);
+  // Each row of a comparison is a fact of its own about the same few subjects.
+  const concept = row.cells[0] === subject ? term.text : `${term.text}: ${attribute}`;
+  const fact = { kind: 'open-question', prompt, answer: value } as const;
+  return [{ concept, fact, confidence, passage: row, rule: 'table cell' }];
 }
 
-function findCellFacts(header: Block, material: Material): Candidate[] {
+/** Two columns of different lengths, or under parallel headers, have rows that mean nothing. */
+function areSeparateLists(header: Block, cells: Cell[]): boolean {
+  const [first = '', second = ''] = header.cells.map((cell) => splitWords(cell).at(-1) ?? '');
+  const areParallel = first !== '' && (second.endsWith(first) || OPPOSING_HEADER.test(second));
+  return areParallel || cells.some(({ value }) => value === '');
+}
+
+function findCellFacts(header: Block, isSupplement: boolean, material: Material): Candidate[] {
+  const rows = header.children.slice(0, MAX_ROW_COUNT);
   // Lines of "term<Tab>definition" have no header.
-  const hasHeader = header.cells.length > 2 || header.cells.every((cell) => countWords(cell) <= 4);
+  const hasHeader =
+    header.cells.length > 2 ||
+    header.cells.every((cell) => countWords(cell) <= MAX_HEADER_WORD_COUNT);
   const cells = hasHeader
-    ? listCells(header, header.children)
-    : listCells({ ...header, cells: ['term'] }, [header, ...header.children]);
-  // Columns of different lengths are separate lists, whose rows mean nothing.
-  if (header.cells.length === 2 && cells.some(({ value }) => value === '')) return [];
+    ? listCells(header, rows)
+    : listCells({ ...header, cells: ['term'] }, [header, ...rows]);
+  const hasTwoColumns = header.cells.length === 2;
+  if (hasTwoColumns && areSeparateLists(header, cells)) return [];
 
   return cells.flatMap((cell) => {
-    const { subject, attribute, value, row } = cell;
-    if (subject === '' || countWords(subject) > MAX_SUBJECT_WORD_COUNT) return [];
-    if (!/[\p{L}\p{N}]/u.test(value) || value.length > MAX_VALUE_LENGTH) return [];
-    const fact = createCellFact(cell, material);
-    if (!fact) return [];
-    const isDistinctive = !cells.some(
-      (other) => other !== cell && other.attribute === attribute && other.value === value,
-    );
-    const isTrivia = NUMERIC_VALUE.test(value) || !isDistinctive || attribute.endsWith('?');
-    const confidence = isTrivia ? 0.1 : getCellConfidence(material);
-    return { concept: subject, fact, confidence, passage: row, rule: 'table cell' };
+    const line = { label: cell.subject, value: cell.value };
+    if (hasTwoColumns && isTimelineEntry(line)) return findDate(line, cell.row, material);
+    return cell.attribute === '' || DEFINITION_LABEL.test(cell.attribute)
+      ? findGlossaryEntry(cell, material)
+      : findProperty(cell, cells, isSupplement, material);
   });
 }
 
 export function findTableFacts(material: Material): Candidate[] {
-  return material.blocks
-    .filter(({ kind, parent }) => kind === 'row' && parent?.kind !== 'row')
-    .flatMap((header) =>
-      findCellFacts({ ...header, children: header.children.slice(0, MAX_ROW_COUNT) }, material),
-    );
+  const { blocks } = material;
+  const proseLength = blocks
+    .filter(isLongParagraph)
+    .reduce((sum, { text }) => sum + text.length, 0);
+  return blocks
+    .filter((block) => block.kind === 'row' && block.parent?.kind !== 'row' && !isInExample(block))
+    .flatMap((header) => findCellFacts(header, proseLength > MAX_PROSE_LENGTH, material));
 }

@@ -1,6 +1,9 @@
+import { parseLabelledLine } from '../structure/labelled-line';
 import type { Sentence } from '../structure/types';
 import { sampleEvenly } from '../text/sample-evenly';
 import { countWords, incrementCount, UNSPACED_SCRIPT } from '../text/words';
+import { isVerbal } from './note-text';
+import { type Signal, sumSignals } from './sum-signals';
 import { createLiteralTerm } from './terms';
 import type { Candidate, Material } from './types';
 
@@ -9,7 +12,9 @@ const MAX_SENTENCE_LENGTH = 200;
 const MAX_ANSWER_WORD_COUNT = 3;
 const MIN_CONTEXT_WORD_COUNT = 4;
 const MIN_UNSPACED_CONTEXT_LENGTH = 10;
-const BOLD_CONFIDENCE = 1.1;
+const MIN_CLUE_WORD_COUNT = 8;
+const BOLD_CONFIDENCE = 0.8;
+const MAX_KEYWORD_CONFIDENCE = 0.75;
 /** From this many sentences with bold terms, the author has marked what matters. */
 const MIN_BOLD_SENTENCE_COUNT = 5;
 
@@ -60,26 +65,50 @@ function rateKeyword(word: string, text: string, sentenceCount: number): number 
   const index = text.indexOf(word);
   const length = word.length * (UNSPACED_SCRIPT.test(word) ? 3 : 1);
   const isLast = index + word.length >= text.length - 1;
-  const signals: [boolean, number][] = [
-    [/^\p{L}{0,3} ?$/u.test(text.slice(0, index)), 0.2],
-    [isLast, VERB_FINAL_SCRIPT.test(word) ? -0.5 : 0.22],
-    [length <= 6, -0.1],
-    [/^\p{Lu}/u.test(word) && (index > 0 || word.includes(' ')), 0.25],
-    [/^\d/.test(word), 0.35],
-    [/^[,;] /.test(text.slice(index + word.length)), 0.08],
+  const rating = sumSignals(0.34 + Math.min(length, 13) * 0.016, [
+    [/^\p{L}{0,3} ?$/u.test(text.slice(0, index)), 0.1],
+    [isLast, VERB_FINAL_SCRIPT.test(word) ? -0.3 : 0.08],
+    [/^\p{Lu}/u.test(word) && (index > 0 || word.includes(' ')), 0.15],
+    [/^\d/.test(word), 0.3],
+    [/^[,;] /.test(text.slice(index + word.length)), 0.04],
     [sentenceCount > 1, 0.04],
+  ]);
+  return Math.min(rating, MAX_KEYWORD_CONFIDENCE);
+}
+
+/** Lists what makes a blank in `sentence` hard to fill, whichever word it replaces. */
+function listSentenceSignals({ text, block }: Sentence): Signal[] {
+  const isShort = !/\p{Lo}/u.test(text) && countWords(text) < MIN_CLUE_WORD_COUNT;
+  return [
+    [isShort, -0.15],
+    // A nested bullet continues the thought of its parent.
+    [block.parent?.kind === 'item', -0.15],
+    [!isVerbal(text), -0.5],
   ];
-  return signals.reduce(
-    (sum, [isPresent, weight]) => sum + (isPresent ? weight : 0),
-    0.35 + Math.min(length, 13) * 0.035,
-  );
+}
+
+function findBoldClozes(sentence: Sentence): Candidate[] {
+  const { text, boldTerms } = sentence;
+  return boldTerms.flatMap((word) => {
+    const confidence = sumSignals(BOLD_CONFIDENCE, [
+      ...listSentenceSignals(sentence),
+      [countWords(word) === MAX_ANSWER_WORD_COUNT, -0.06],
+      // The sentence is complete without the word, so it gives no clue to it.
+      [text.includes(`(${word})`) || text.includes(`, ${word},`), -0.2],
+      // The line is asked as a label with its value.
+      [parseLabelledLine(text)?.label === word, -0.2],
+    ]);
+    return createWordCloze(sentence, word, confidence);
+  });
 }
 
 /** Finds clozes without grammar, for languages other than English: bold terms, then keywords. */
 export function findWordClozes({ sentences, isEnglish }: Material): Candidate[] {
   if (isEnglish) return [];
   const shortSentences = sampleEvenly(
-    sentences.filter(({ text }) => text.length <= MAX_SENTENCE_LENGTH && !/[?？:：]$/.test(text)),
+    sentences.filter(
+      ({ text }) => text.length <= MAX_SENTENCE_LENGTH && !/[?？]|[:：]$/.test(text),
+    ),
     MAX_SENTENCE_COUNT,
   );
   const keywords = shortSentences.map(({ text }) => [...new Set(findKeywords(text))]);
@@ -89,25 +118,14 @@ export function findWordClozes({ sentences, isEnglish }: Material): Candidate[] 
     sentences.filter(({ boldTerms }) => boldTerms.length > 0).length >= MIN_BOLD_SENTENCE_COUNT;
 
   return shortSentences.flatMap((sentence, index) => {
-    // A nested bullet continues the thought of its parent.
-    const nestingPenalty = sentence.block.parent?.kind === 'item' ? 0.4 : 0;
-    const penalty = sentence.block.kind === 'paragraph' && !hasBoldTerms ? 0 : 0.5;
-    return [
-      ...sentence.boldTerms.flatMap((word) =>
-        createWordCloze(
-          sentence,
-          word,
-          BOLD_CONFIDENCE - 0.12 * (countWords(word) - 1) - nestingPenalty,
-        ),
-      ),
-      ...(keywords[index] ?? []).flatMap((word) => {
-        const rating = rateKeyword(
-          word,
-          sentence.text,
-          sentenceCounts.get(word.toLowerCase()) ?? 1,
-        );
-        return createWordCloze(sentence, word, rating - penalty);
-      }),
+    const signals: Signal[] = [
+      ...listSentenceSignals(sentence),
+      [sentence.block.kind !== 'paragraph' || hasBoldTerms, -0.12],
     ];
+    const keywordClozes = (keywords[index] ?? []).flatMap((word) => {
+      const rating = rateKeyword(word, sentence.text, sentenceCounts.get(word.toLowerCase()) ?? 1);
+      return createWordCloze(sentence, word, sumSignals(rating, signals));
+    });
+    return [...findBoldClozes(sentence), ...keywordClozes];
   });
 }

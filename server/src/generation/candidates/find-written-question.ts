@@ -2,12 +2,14 @@ import { joinPassages } from '../structure/split-sentences';
 import type { Block } from '../structure/types';
 import { hasOutsideReference } from '../grammar/context-dependence';
 import { measureOverlap } from '../text/stems';
-import { findMentions } from './key-terms';
+import { readLabel } from './labels';
+import { rateQuestion } from './rate-question';
 import type { Candidate, Material } from './types';
 
 const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
 const ANSWER_LABEL = /^(?:A|Answer)\s?\d*:\s*/i;
 const QUESTION_END = /[?？]$/;
+const DEFINITION_QUESTION = /^(?:what|who) (?:is|are|was|were) (.+)\?$/i;
 const COPULA = /\b(?:is|are|was|were|means?|refers?)\b/i;
 const MAX_ANSWER_LENGTH = 320;
 
@@ -41,9 +43,9 @@ function findAnswerBlocks(question: Block, nextBlock: Block | undefined): Block[
   return isAnswered || (nextBlock && ANSWER_LABEL.test(nextBlock.text)) ? [nextBlock] : [];
 }
 
-function getBullet({ kind, level }: Block): string {
-  if (kind !== 'item') return '';
-  return level > 0 ? '   – ' : '• ';
+function getBullet({ kind, parent }: Block, answerBlocks: Block[]): string {
+  if (kind !== 'item' || answerBlocks.length === 1) return '';
+  return parent?.kind === 'item' && answerBlocks.includes(parent) ? '   – ' : '• ';
 }
 
 /** Returns the first lines of the answer that fit a card. Prose is cut after a sentence. */
@@ -53,7 +55,7 @@ function composeAnswer(blocks: Block[]): { answer: string; lastBlock: Block | un
   for (const block of blocks) {
     for (const [index, { text }] of block.sentences.entries()) {
       if (answer.length + text.length > MAX_ANSWER_LENGTH) return { answer, lastBlock };
-      answer += (index === 0 ? `\n${blocks.length > 1 ? getBullet(block) : ''}` : ' ') + text;
+      answer += (index === 0 ? `\n${getBullet(block, blocks)}` : ' ') + text;
       lastBlock = block;
     }
     if (block.kind === 'paragraph' && block.children.length === 0) break;
@@ -95,16 +97,21 @@ export function findWrittenQuestion(
   const { answer, lastBlock } = composeAnswer(findAnswerBlocks(block, nextBlock));
   if (!lastBlock || /[?？]/.test(answer)) return [];
 
-  const tokens = material.isEnglish ? material.tokenize(prompt.replaceAll('?', '')) : [];
-  if (!isLabelled && hasOutsideReference(tokens)) return [];
-  const mentions = findMentions(tokens);
-  const subject = mentions.length === 1 && tokens.length <= 5 ? mentions[0]?.term.text : undefined;
   if (!isLabelled && isEssay(prompt, answer, lastBlock, material)) return [];
+
+  const answerText = answer.trim().replace(ANSWER_LABEL, '');
+  const subject = readLabel(DEFINITION_QUESTION.exec(prompt)?.[1] ?? '', material);
+  const isAnswerLabelled = ANSWER_LABEL.test(answer.trim());
+  const confidence =
+    isLabelled && isAnswerLabelled
+      ? 0.92
+      : rateQuestion({ block, prompt, answer: answerText, subject }, material);
+  if (confidence === 0) return [];
   return [
     {
-      concept: subject ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),
-      fact: { kind: 'open-question', prompt, answer: answer.trim().replace(ANSWER_LABEL, '') },
-      confidence: 1.3,
+      concept: subject?.text ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),
+      fact: { kind: 'open-question', prompt, answer: answerText },
+      confidence,
       passage: joinPassages(material.text, block, lastBlock),
       rule: 'written question',
     },

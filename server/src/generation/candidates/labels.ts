@@ -1,47 +1,111 @@
-import { isAbstractNoun, isDefinableNoun } from '../grammar/general-vocabulary';
-import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
+import {
+  canStartTerm,
+  isAbstractNoun,
+  isDefinableNoun,
+  isSubjectiveAdjective,
+} from '../grammar/general-vocabulary';
+import { compilePattern, matchFirst } from '../grammar/token-pattern';
+import type { Token } from '../grammar/types';
+import { countUses, listSenses } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
-import { splitWords } from '../text/words';
+import { countWords, createWordSet, hasNoun, splitWords } from '../text/words';
 import { createLiteralTerm, createTerm, isTermLike } from './terms';
 import type { Material, Term } from './types';
 
+const MAX_LABEL_LENGTH = 60;
+const MAX_TERM_WORD_COUNT = 5;
+/** A word is taken for a verb when that use is this many times as frequent as all others. */
+const MIN_VERB_RATIO = 10;
+/** WordNet's categories of artifacts and of body parts, whose nouns are countable. */
+const COUNTABLE_CATEGORIES = [6, 8];
+
 /** Labels that organize a page instead of naming a concept. */
 const EDITORIAL_LABEL =
-  /^(?:e\.?g\.?|i\.?e\.?|ex|n\.?b\.?|[qa]|tip|hint|warning|important|source|todo|see also|other|misc|intro(?:duction)?|overview|background|methods?|recap|review|date|author|e-?mail|homework|reading|keywords?|correspondence|abstract|objectives?|conclusions?|glossary|pros|cons|https?|(?:chapter|week|lecture|unit|part|step|stage|phase|figure|table|page) \w+)$/i;
+  /^(?:e\.?g\.?|i\.?e\.?|ex|n\.?b\.?|[qa]|aka|tl;?dr|tip|hint|warning|caution|important|remember|recall|reminder|mnemonic|source|link|todo|see also|other|misc|general|basics|intro(?:duction)?|overview|background|methods?|recap|review|remarks?|comments?|takeaways?|demo|quiz|exercise|title|tags|date|due|deadline|author|instructor|lecturer|professor|e-?mail|office hours|homework|reading|keywords?|correspondence|abstract|objectives?|conclusions?|glossary|terminology|https?|(?:exam|study) \w+|(?:chapter|section|week|day|lecture|lesson|module|unit|part|step|stage|phase|figure|table|page|slide|case|example|fact|question|option|method|problem|task) (?:#?\d\S*|[a-z]|[ivx]+|one|two|three))$/i;
 
-const NOUN_LABEL = compilePattern(
-  '^ (?<article> #ARTICLE)? (?<term> (MODIFIER | HEAD | #GERUND | #VERB | #PAST | #NUMBER | #LINK | of | as a | and)+) $',
-);
-const SENTENCE_LABEL = compilePattern(
-  '#BE | #AUXILIARY | #PRONOUN | #RELATIVE | #DEMONSTRATIVE | #POSSESSIVE',
-);
+export const DEFINITION_LABEL =
+  /^(?:def|(?:\w+ )?(?:definition|meaning|description|explanation)s?|what it (?:is|means|does))$/i;
+
+/** Nouns for one side of any subject, which mean nothing without it: the causes of what? */
+const ASPECT_NOUNS = createWordSet(`
+  advantage aim application assumption benefit category cause challenge characteristic class
+  complication component con consequence criteria criticism diagnosis disadvantage drawback effect
+  element example feature form function goal impact importance kind layer level limitation location
+  mechanism method origin outcome part phase prevention principle pro problem property purpose reason
+  requirement result risk role shortcoming sign significance source stage step strength structure
+  symptom treatment type use weakness`);
+
+const NOUN_LABEL = compilePattern(`
+  ^ (?<article> #ARTICLE)? (?<term> (MODIFIER | HEAD | #GERUND | #VERB | #PRESENT | #PAST)
+    ((#LINK | of the? | as a | to | and)? (MODIFIER | HEAD | #GERUND | #VERB | #PRESENT | #PAST | #NUMBER))*) $`);
 
 export function isEditorialLabel(label: string): boolean {
-  const words = splitWords(label.replace(/^(?:the|an?|key|main) /i, ''));
+  const name = label.replace(/^(?:(?:the|an?|key|main|more|some|other) )+/i, '');
   return (
     !/\p{L}/u.test(label) ||
-    EDITORIAL_LABEL.test(label) ||
-    words.every((word) => isAbstractNoun({ word }) && !isDefinableNoun({ word }))
+    EDITORIAL_LABEL.test(name) ||
+    splitWords(name).every((word) => isAbstractNoun({ word }) && !isDefinableNoun({ word }))
   );
+}
+
+export function isAspectNoun(word: string): boolean {
+  return hasNoun(ASPECT_NOUNS, word);
+}
+
+/** "Treatment", "Main causes" and "Uses of steel" are aspects. "Placebo effect" is a term. */
+export function isAspectLabel(label: string): boolean {
+  const [phrase = ''] = label.replace(/^(?:(?:the|key|main) )+/i, '').split(/ (?:of|for|and) /i);
+  const words = splitWords(phrase);
+  const head = words.at(-1) ?? '';
+  const isDictionaryPhrase = label.includes(' ') && listSenses(label).length > 0;
+  return isAspectNoun(head) && (words.length === 1 || head.endsWith('s')) && !isDictionaryPhrase;
+}
+
+/** The tagger cannot tell "Court reversed verdict" from a noun phrase, but a dictionary can. */
+function isClauseVerb({ word, tag }: Token, index: number): boolean {
+  if (tag === 'PAST') return index > 0;
+  const otherUseCount = countUses(word, 'noun') + countUses(word, 'adjective');
+  return otherUseCount <= 1 && countUses(word, 'verb') > otherUseCount * MIN_VERB_RATIO;
+}
+
+function namesConcept(tokens: Token[]): boolean {
+  const [first] = tokens;
+  if (!first || tokens.length > MAX_TERM_WORD_COUNT || tokens.some(isClauseVerb)) return false;
+  return !isSubjectiveAdjective({ ...first, tag: 'ADJECTIVE' }) || canStartTerm(first);
+}
+
+/** The capitals of a label do not show whether it is a name, but the source or a dictionary may. */
+function normalizeCase(name: string, { text }: Material): string {
+  const lowerCaseName = name.toLowerCase();
+  const words = splitWords(name);
+  const isPlainPhrase = /^\p{Lu}[\p{Ll} -]+$/u.test(name) && isDictionaryWord(words[0] ?? '');
+  const isUpperCasePhrase = /^[\p{Lu} -]{5,}$/u.test(name) && words.every(isDictionaryWord);
+  const isUsedInLowerCase = /\p{Ll}/u.test(name) && text.includes(` ${lowerCaseName} `);
+  return isPlainPhrase || isUpperCasePhrase || isUsedInLowerCase ? lowerCaseName : name;
 }
 
 /** Returns the term that a heading, label or table cell names, or null if it names none. */
 export function readLabel(label: string, material: Material): Term | null {
-  if (isEditorialLabel(label) || label.length > 60 || /[?？]$/.test(label)) return null;
+  const name = label.replace(/ ?\(.*\)$|["“”]/g, '');
+  const isSymbol = /[?？:：$%=\\_<>()]|^[^\p{L}\d]|^\P{Lo}$/u.test(name);
+  if (isEditorialLabel(name) || label.length > MAX_LABEL_LENGTH || isSymbol) return null;
   if (!material.isEnglish) return createLiteralTerm(label);
+  if (isAspectLabel(name) || countWords(name) > MAX_TERM_WORD_COUNT + 1) return null;
 
-  const keyTerm = material.keyTerms.get(material.resolveConceptKey(label))?.term;
-  const tokens = material.tokenize(label);
-  const { term, article } = matchFirst(NOUN_LABEL, tokens) ?? {};
-  if (!term || hasMatch(SENTENCE_LABEL, tokens) || (article && !isTermLike(term))) return null;
+  const { term, article } = matchFirst(NOUN_LABEL, material.tokenize(label)) ?? {};
+  if (!term || !namesConcept(term) || (article && !isTermLike(term))) return null;
   const labelTerm = createTerm(term, article?.[0]?.word ?? null);
-  const isSameWording = keyTerm?.text.toLowerCase() === labelTerm.text.toLowerCase();
-  if (keyTerm && isSameWording)
-    return { ...keyTerm, article: keyTerm.article || null, aliases: labelTerm.aliases };
-  // The capitals of a label do not show whether it is a name, but a dictionary may.
-  const name = label.replace(/^(?:the|an?) | \(.*\)$/gi, '');
-  const isPlainPhrase =
-    /^\p{Lu}[\p{Ll} -]+$/u.test(name) && isDictionaryWord(splitWords(name)[0] ?? '');
-  const text = isPlainPhrase ? name.toLowerCase() : name;
-  return { ...labelTerm, text, category: labelTerm.category === 'person' ? 'person' : 'common' };
+  const text = normalizeCase(name.replace(/^(?:the|an?) /i, ''), material);
+  const isPerson = labelTerm.category === 'person' && /^\p{Lu}/u.test(text);
+  if (isPerson || /^\p{Lu}{2,5}s?$/u.test(text)) return { ...labelTerm, text };
+  return { ...labelTerm, text, category: 'common' };
+}
+
+/** Returns the term with the article that it needs inside a question: "the liver", "mitosis". */
+export function formatSubject({ text, article, isPlural, category }: Term): string {
+  const head = text.split(' of ')[0]?.split(' ').at(-1) ?? '';
+  const sense = listSenses(head).find(({ wordClass }) => wordClass === 'noun');
+  const isCountable =
+    category === 'common' && !isPlural && COUNTABLE_CATEGORIES.includes(sense?.category ?? 0);
+  return [article ?? (isCountable ? 'the' : ''), text].filter(Boolean).join(' ');
 }

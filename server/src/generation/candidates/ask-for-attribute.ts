@@ -1,0 +1,18 @@
+import { compilePattern, hasMatch } from '../grammar/token-pattern';
+import { formatSubject } from './labels';
+import type { Material, Term } from './types';
+
+const ATTRIBUTE_NAME = compilePattern('^ the #GERUND? COMPOUND (and COMPOUND)? $');
+
+/** Returns the question for one property of `subject`, or null if `attribute` is not a noun. */
+export function askForAttribute(
+  subject: Term,
+  attribute: string,
+  material: Material,
+): string | null {
+  if (!material.isEnglish) return `${subject.text} — ${attribute}?`;
+  const name = attribute.replace(/\b\p{Lu}(?=\p{Ll}{2})/gu, (letter) => letter.toLowerCase());
+  if (/^examples?$/.test(name)) return `Give an example of “${subject.text}”.`;
+  if (!hasMatch(ATTRIBUTE_NAME, material.tokenize(`the ${name}`))) return null;
+  return `What ${/[^sui]s$/.test(name) ? 'are' : 'is'} the ${name} of ${formatSubject(subject)}?`;
+}

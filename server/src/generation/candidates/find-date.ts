@@ -1,0 +1,42 @@
+import { CLOZE_BLANK, MAX_CONCEPT_LENGTH } from '@riffle/domain';
+
+import { hasUnresolvedPronoun } from '../grammar/context-dependence';
+import type { LabelledLine } from '../structure/labelled-line';
+import type { Passage } from '../structure/types';
+import { capitalizeText, countWords, removeFinalPunctuation } from '../text/words';
+import { isEditorialLabel } from './labels';
+import { isIncomplete, isVerbal } from './note-text';
+import { createLiteralTerm } from './terms';
+import type { Candidate, Material } from './types';
+
+const YEAR = /^(?:1\d|20)\d\d\.?$/;
+
+export function isTimelineEntry({ label, value }: LabelledLine): boolean {
+  return YEAR.test(label) || YEAR.test(value);
+}
+
+/** "1066: Battle of Hastings", or the other way round. */
+export function findDate(
+  { label, value }: LabelledLine,
+  passage: Passage,
+  { isEnglish, tokenize }: Material,
+): Candidate[] {
+  const [year, event] = YEAR.test(label) ? [label, removeFinalPunctuation(value)] : [value, label];
+  if (isEditorialLabel(event) || countWords(event) < 2 || !isVerbal(event)) return [];
+  if (isIncomplete(value) || (isEnglish && hasUnresolvedPronoun(tokenize(event)))) return [];
+  const term = createLiteralTerm(removeFinalPunctuation(year), 'year');
+  const prompt = isEnglish
+    ? `Which year goes with “${capitalizeText(event)}”?`
+    : `${CLOZE_BLANK}: ${event}`;
+  // Without a name, an event such as "prices rose" fits many years.
+  const hasName = / \p{Lu}|\p{Lo}/u.test(event);
+  return [
+    {
+      concept: event.slice(0, MAX_CONCEPT_LENGTH),
+      fact: { kind: 'term-question', term, prompt },
+      confidence: hasName ? 0.8 : 0.55,
+      passage,
+      rule: 'date',
+    },
+  ];
+}

@@ -1,0 +1,125 @@
+import { hasEmphasizedLabel, parseLabelledLine } from '../structure/labelled-line';
+import type { Block } from '../structure/types';
+import { incrementCount, splitWords } from '../text/words';
+import { askForAttribute } from './ask-for-attribute';
+import { describeTerm } from './describe-term';
+import { findDate, isTimelineEntry } from './find-date';
+import { DEFINITION_LABEL, isAspectLabel, isEditorialLabel, readLabel } from './labels';
+import { isVerbal, lowerFirstWord } from './note-text';
+import { findSubject, getTitle, isLongParagraph, listNeighbours } from './outline-context';
+import { type Entry, parseEntry } from './parse-entry';
+import { rateEntry } from './rate-entry';
+import { type Signal, sumSignals } from './sum-signals';
+import type { Candidate, Material } from './types';
+
+const MAX_TOPIC_LENGTH = 45;
+const MAX_ATTRIBUTE_LENGTH = 200;
+/** Below this share of lines that define or state something, the author's colons join any two thoughts. */
+const MIN_GLOSSARY_SHARE = 1 / 3;
+
+const QUANTITY = /^[<>~≈]?\s?[-−+$€£]?\d[\d.,:/–-]*\s?(?:%|\S{1,12})?$/;
+/** These labels usually continue an argument instead of describing the subject above. */
+const DISCOURSE_LABEL = /^(?:example|result|reason|problem|outcome|effect|goal|step|type)$/i;
+
+/** Returns the title above a list item if it is short and names a subject, or ''. */
+function getTopic({ kind, parent }: Block, material: Material): string {
+  const title = kind === 'item' && parent ? getTitle(parent) : '';
+  if (title.length > MAX_TOPIC_LENGTH || isEditorialLabel(title)) return '';
+  return readLabel(title, material) || (isAspectLabel(title) && / of /i.test(title)) ? title : '';
+}
+
+/** "Boiling point: 78 °C" and "Location: neck" describe the subject of the line above. */
+function findAttribute(block: Block, entry: Entry, material: Material): Candidate[] {
+  const { label, value, passage } = entry;
+  const [attribute = '', owner] = material.isEnglish ? label.split(/ of (.+)/) : [label];
+  const subject = owner ? readLabel(owner, material) : findSubject(block, material);
+  const prompt = subject && askForAttribute(subject, attribute, material);
+  const isAnswer = (isVerbal(value) || QUANTITY.test(value)) && !/[?？:：]$/.test(value);
+  if (!prompt || !isAnswer || /^\w{1,2}$/.test(label) || value.length > MAX_ATTRIBUTE_LENGTH)
+    return [];
+  const isProperty = isAspectLabel(label) && (owner !== undefined || !DISCOURSE_LABEL.test(label));
+  const isOneOfMany = /[^is]s$/.test(attribute) && !/[,;/]| and /.test(value);
+  if (!isProperty && isEditorialLabel(label)) return [];
+  return [
+    {
+      concept: `${subject.text}: ${material.isEnglish ? lowerFirstWord(attribute) : attribute}`,
+      fact: { kind: 'open-question', prompt, answer: value },
+      confidence: isProperty && !isOneOfMany ? 0.75 : 0.45,
+      passage,
+      rule: 'attribute',
+    },
+  ];
+}
+
+function listNeighbourLabels(block: Block, material: Material): string[] {
+  return listNeighbours(block, material)
+    .filter((neighbour) => !isLongParagraph(neighbour))
+    .flatMap((neighbour) => parseEntry(neighbour, material)?.label ?? []);
+}
+
+/** "Warm front" and "cold front" are two kinds of one thing. */
+function areParallel(label: string, otherLabel: string): boolean {
+  const words = splitWords(label);
+  return words.length > 1 && label !== otherLabel && words.at(-1) === splitWords(otherLabel).at(-1);
+}
+
+/** `labelCounts` counts the values of each label. */
+function findLabelledFact(
+  block: Block,
+  labelCounts: Map<string, number>,
+  material: Material,
+): Candidate[] {
+  const entry = parseEntry(block, material);
+  if (!entry) return [];
+  const { label, value, passage } = entry;
+  if (isTimelineEntry(entry)) return findDate(entry, passage, material);
+
+  const isAnnounced = DEFINITION_LABEL.test(label);
+  const term = isAnnounced ? findSubject(block, material) : readLabel(label, material);
+  const fact =
+    term && describeTerm(term, value, isAnnounced ? '' : getTopic(block, material), material);
+  // Notes may define a term twice, but a label with more values is a property of several subjects.
+  const isRecurring = (labelCounts.get(label) ?? 0) > (fact?.kind === 'definition' ? 2 : 1);
+  const neighbourLabels = listNeighbourLabels(block, material);
+  const isInSeries = neighbourLabels.length > 0;
+  if (!isAnnounced && (isRecurring || isAspectLabel(label) || QUANTITY.test(value)))
+    return isInSeries ? findAttribute(block, entry, material) : [];
+  if (!term || !fact) return [];
+
+  const isMarked = isAnnounced || hasEmphasizedLabel(passage);
+  const isIsolated = !isMarked && !isInSeries;
+  const signals: Signal[] = [
+    [!isIsolated, 0.1],
+    [isMarked && isInSeries, 0.06],
+    [material.isEnglish && neighbourLabels.some((other) => areParallel(label, other)), 0.08],
+    // In prose, a colon or a dash follows many things other than a term.
+    [isIsolated && (block.sentences.length > 1 || fact.kind === 'description'), -0.25],
+  ];
+  const confidence = rateEntry(term, fact, signals, material);
+  return [{ concept: term.text, fact, confidence, passage, rule: 'labelled line' }];
+}
+
+/** Finds the facts of "label: value" lines: definitions, properties and dates. */
+export function findLabelledFacts(blocks: Block[], material: Material): Candidate[] {
+  const lines = [...new Set(blocks.flatMap(({ sentences }) => sentences[0]?.text ?? []))].flatMap(
+    (text) => parseLabelledLine(text) ?? [],
+  );
+  const labelCounts = new Map<string, number>();
+  for (const { label } of lines) incrementCount(labelCounts, label);
+
+  const candidates = blocks.flatMap((block) => findLabelledFact(block, labelCounts, material));
+  const entryCount = candidates.filter(({ fact }) => fact.kind !== 'description').length;
+  const lineCount = lines.filter(
+    ({ label, value }) => !isEditorialLabel(label) && isVerbal(value),
+  ).length;
+  if (!material.isEnglish || entryCount >= lineCount * MIN_GLOSSARY_SHARE) return candidates;
+  return candidates.map((candidate) => {
+    const { fact, passage, rule, confidence } = candidate;
+    const isExplicit =
+      hasEmphasizedLabel(passage) || (fact.kind === 'definition' && !fact.isFragment);
+    return {
+      ...candidate,
+      confidence: sumSignals(confidence, [[rule === 'labelled line' && !isExplicit, -0.18]]),
+    };
+  });
+}

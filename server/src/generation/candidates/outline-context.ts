@@ -1,0 +1,65 @@
+import { parseLabelledLine } from '../structure/labelled-line';
+import { listAncestors } from '../structure/link-blocks';
+import type { Block } from '../structure/types';
+import { removeFinalPunctuation } from '../text/words';
+import { isAspectLabel, isEditorialLabel, readLabel } from './labels';
+import type { Material, Term } from './types';
+
+const MAX_NOTE_SENTENCE_COUNT = 3;
+
+const NUMBERING = /^(?:\d{1,2}(?:\.\d+)*[.)]?|[IVX]+\.|[A-Z][.)]) (?=\p{Lu})/u;
+const EXAMPLE_TITLE = /\b(?:example|case study|scenario|exercise|demo|activity \d)\b|^case\b/i;
+
+/** Returns the text of a heading or a lead-in line without numbering such as "Unit 2:". */
+export function getTitle({ text }: Pick<Block, 'text'>): string {
+  const title = removeFinalPunctuation(text).replace(NUMBERING, '');
+  const line = parseLabelledLine(title);
+  return line && isEditorialLabel(line.label) ? line.value : title.replace(/ notes$/i, '');
+}
+
+/** A title that recurs under several subjects, as "Habitat" does under each animal, names none. */
+export function isTemplateTitle({ text, parent }: Block, { blocks }: Material): boolean {
+  return blocks.some(
+    (other) =>
+      other.text === text && other.children.length > 0 && other.parent?.text !== parent?.text,
+  );
+}
+
+/** Returns the term that the line above `block` names. Titles such as "Overview" are skipped. */
+export function findSubject(block: Block, material: Material): Term | null {
+  // Plain text does not show the level of a heading, so "Causes" has no parent there.
+  const parent =
+    block.parent ??
+    (block.kind === 'heading'
+      ? material.blocks.findLast(({ kind, offset }) => kind === 'heading' && offset < block.offset)
+      : undefined);
+  if (!parent) return null;
+  const title = getTitle(parent);
+  const label = parent.kind === 'heading' ? title : (parseLabelledLine(title)?.label ?? title);
+  const isSkipped = isEditorialLabel(label) || (isAspectLabel(label) && !block.parent);
+  if (isSkipped) return findSubject(parent, material);
+  return isTemplateTitle(parent, material) ? null : readLabel(label, material);
+}
+
+export function isLongParagraph({ kind, sentences }: Block): boolean {
+  return kind === 'paragraph' && sentences.length > MAX_NOTE_SENTENCE_COUNT;
+}
+
+/** The details of a worked example are not worth learning. */
+export function isInExample(block: Block): boolean {
+  return listAncestors(block).some(({ text }) => EXAMPLE_TITLE.test(text));
+}
+
+/** Returns the blocks of the same kind directly before and after `block` under its parent. */
+export function listNeighbours(block: Block, { blocks }: Material): Block[] {
+  const siblings = block.parent?.children ?? blocks;
+  const index = siblings.indexOf(block);
+  return [siblings[index - 1], siblings[index + 1]].filter(
+    (sibling): sibling is Block => sibling?.kind === block.kind,
+  );
+}
+
+/** Each slide has a top-level heading, whether or not it is parallel to those of other slides. */
+export function isSlideTitle({ kind, level }: Block): boolean {
+  return kind === 'heading' && level === 1;
+}

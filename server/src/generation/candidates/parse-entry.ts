@@ -1,0 +1,27 @@
+import {
+  hasEmphasizedLabel,
+  type LabelledLine,
+  parseLabelledLine,
+  parseRunInHeading,
+} from '../structure/labelled-line';
+import { joinPassages } from '../structure/split-sentences';
+import type { Block, Passage } from '../structure/types';
+import type { Material } from './types';
+
+export interface Entry extends LabelledLine {
+  passage: Passage;
+}
+
+/** Returns the label that starts `block`, and the first sentence after it. */
+export function parseEntry(block: Block, material: Material): Entry | null {
+  const [first, second] = block.sentences;
+  if (!first) return null;
+  const line = parseLabelledLine(first.text);
+  if (line) return { ...line, passage: first };
+  // In other languages, a capital may start a noun instead of a sentence.
+  if (!material.isEnglish) return null;
+  const passage =
+    second && !hasEmphasizedLabel(first) ? joinPassages(material.text, first, second) : first;
+  const heading = parseRunInHeading(passage);
+  return heading && { ...heading, passage };
+}

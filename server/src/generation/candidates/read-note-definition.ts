@@ -1,0 +1,72 @@
+import { FUNCTION_WORD_TAGS } from '../grammar/function-words';
+import { compilePattern, hasMatch } from '../grammar/token-pattern';
+import { countUses, listSenses } from '../text/lexicon';
+import { isDictionaryWord } from '../text/word-rarity';
+import { splitWords } from '../text/words';
+import { createDefinition } from './create-definition';
+import { extractDefinition } from './definition-phrase';
+import { lowerFirstWord } from './note-text';
+import type { Fact, Material, Term } from './types';
+
+const MIN_WORD_COUNT = 3;
+const MIN_VERB_RATIO = 3;
+
+/** Notes also define without a noun: "copying a text", "when prices fall", "owned by the state". */
+const ACT_START = /^(?:\w+ly )?(?!during|according|including|\w*thing)\w{2,}ing /i;
+const SITUATION_START =
+  /^(?:(?:when|where|how) [^,]+$|\w+ed by |(?:used|designed) (?:to|for) |made (?:up )?of )/i;
+
+/** A noun with something after it that narrows it down. */
+const NOUN_PHRASE_START = compilePattern(`
+  ^ (#ARTICLE | ((#ADVERB | MODIFIER | #PLURAL | #PAST | #GERUND) (, | #CONJUNCTION){0,2}){0,5} HEAD ,? #ADVERB?
+    (#RELATIVE | #PREPOSITION | #LINK | #PAST | #GERUND | #ADJECTIVE #PREPOSITION))`);
+const VERB_AFTER_PHRASE = compilePattern(`
+  ^ PHRASE OF_PHRASE* ((#ADVERB? (#PRESENT | #BE | #AUXILIARY) | (?<! #NOUN) #ADVERB? #VERB) (?! ,)
+    | , #RELATIVE WORD+ , FINITE
+    | (that | which | who) FINITE ((?! #RELATIVE | #SUBORDINATOR | #CONJUNCTION) WORD){0,8} HEAD (#BE | #AUXILIARY))`);
+const APPENDED_REMARK = compilePattern('^ WORD+ HEAD , WORD+ $');
+const MAIN_VERB = compilePattern(
+  '^ ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | #PUNCTUATION) ANY)* (#BE | #AUXILIARY)',
+);
+
+/** Whether the note is an instruction or a report: "Use a filter", "Started in a garage". */
+function startsWithVerb(description: string): boolean {
+  const [first = '', second = ''] = splitWords(description);
+  if (first.endsWith('ed'))
+    return (
+      !SITUATION_START.test(description) &&
+      (FUNCTION_WORD_TAGS.has(second) || second.endsWith('ing')) &&
+      countUses(first, 'noun') === 0
+    );
+  const nounCount = countUses(first, 'noun');
+  if (nounCount > 0 && /^(?:of|in|for|that|which|where|\w+ed)$/.test(second)) return false;
+  return countUses(first, 'verb') > (nounCount + countUses(first, 'adjective')) * MIN_VERB_RATIO;
+}
+
+/** Returns the definition that a note's phrase gives of `term`, or null if it is a sentence. */
+export function readNoteDefinition(
+  term: Term,
+  description: string,
+  material: Material,
+): Fact | null {
+  const firstWord = /^\p{L}+/u.exec(description)?.[0].toLowerCase() ?? '';
+  if (!isDictionaryWord(firstWord) && listSenses(firstWord).length === 0) return null;
+  if (startsWithVerb(description)) return null;
+  // With an article before it, the tagger recognizes "measure" as a noun.
+  const tokens = FUNCTION_WORD_TAGS.has(firstWord)
+    ? material.tokenize(description)
+    : material
+        .tokenize(`The ${isDictionaryWord(firstWord) ? lowerFirstWord(description) : description}`)
+        .slice(1);
+  const isAct = ACT_START.test(description) && !hasMatch(MAIN_VERB, tokens);
+  const isNounless = isAct || SITUATION_START.test(description);
+  const isNounPhrase = hasMatch(NOUN_PHRASE_START, tokens) && !hasMatch(VERB_AFTER_PHRASE, tokens);
+  const phrase =
+    isNounless || isNounPhrase ? extractDefinition(tokens, { isMarked: isNounless }) : null;
+  if (!phrase || phrase.length < MIN_WORD_COUNT) return null;
+  // A comma often starts a second remark, which would not fit into a question.
+  const isFragment = phrase[0]?.tag !== 'ARTICLE' || hasMatch(APPENDED_REMARK, phrase);
+  const definition = createDefinition(term, phrase, { isFragment });
+  // A fragment is quoted, since its grammar is too loose to be turned into a question.
+  return isFragment ? { ...definition, genusQuestion: null } : definition;
+}
