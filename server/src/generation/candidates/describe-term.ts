@@ -9,6 +9,7 @@ import { renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { isAbbreviationOf } from '../text/abbreviations';
 import { countUses } from '../text/lexicon';
+import { getContentStems } from '../text/stems';
 import { countWords } from '../text/words';
 import { removeComment } from './definition-phrase';
 import { formatSubject } from './labels';
@@ -20,10 +21,11 @@ const MAX_DESCRIPTION_LENGTH = 300;
 const MIN_PREDICATE_SPECIFICITY = 1;
 const MIN_REMARK_SPECIFICITY = 2;
 
-const SHORT_ITEM_LIST = /^(?:[\w-]+(?: [\w-]+){0,2}, ){2,}[\w .-]{1,30}$/;
+const SHORT_ITEM_LIST =
+  /^(?![^,]* (?:of|in|for|that|with) )(?:[\w-]+(?: [\w-]+){0,2}, ){2,}[\w .-]{1,30}$/;
 const SUBJECT_PRONOUN = /^(?:it|this|these|they)$/i;
 const DEFINING_VERB =
-  /^(?:(?:is |are )?defined as|refers? to|means|describes(?= an? )|(?:an?|the) (?:\w+ )?(?:term|name|word) (?:for|given to)) /i;
+  /^(?:(?:is |are )?defined as|refers? to|means|describes(?= an? )|(?:an?|the) (?:\w+ )?(?:term|name|word) (?:for|given to|used to describe)) /i;
 
 /** "is found in bone" is a statement, while "is a mineral in bone" is a definition. */
 const COPULA_BEFORE_NOUN = compilePattern(
@@ -33,10 +35,19 @@ const COPULA_BEFORE_NOUN = compilePattern(
 const PREDICATE_START = compilePattern(`
   ^ #ADVERB? (#BE | #AUXILIARY
     | (#PRESENT | #VERB) (?! of | vs. | by | #PUNCTUATION | #BE | #AUXILIARY | #VERB | #PAST #PREPOSITION | that | which | who))`);
+/** "discovered radium", but not "born in Warsaw". */
+const PAST_DEED = compilePattern('^ #ADVERB? #PAST (that | DETERMINER | MODIFIER | HEAD)');
 /** "What does it do?" does not ask for these. */
 const STATIVE_START = compilePattern(`
   ^ #ADVERB? (#BE | #AUXILIARY | ANY (#PREPOSITION | #SUBORDINATOR | #ADVERB)
     | contain | contains | include | includes | involve | involves | require | requires | use | uses)`);
+
+/** The letters of "RAM" occur in "read-write memory", but "write" has none of its own. */
+function coversInitials(abbreviation: string, longForm: string): boolean {
+  return getContentStems(longForm).every((stem) =>
+    abbreviation.toLowerCase().includes(stem.charAt(0)),
+  );
+}
 
 /** Reduces "It stores bile" and "A tariff is a tax" to what they say about `term`. */
 function removeSubject(term: Term, text: string, { resolveConceptKey }: Material): string {
@@ -57,6 +68,7 @@ function readPredicate(term: Term, description: string, material: Material): Tok
   const sentence = `${term.isPlural ? 'They' : 'It'} ${lowerFirstWord(description)}`;
   const predicate = removeComment(material.tokenize(sentence).slice(1));
   const verb = predicate.find(({ tag }) => tag !== 'ADVERB');
+  if (term.category === 'person' && hasMatch(PAST_DEED, predicate)) return predicate;
   if (!verb || !hasMatch(PREDICATE_START, predicate)) return null;
   if (verb.tag === 'BE' || verb.tag === 'AUXILIARY')
     return term.isPlural && verb.word.endsWith('s') ? null : predicate;
@@ -117,12 +129,11 @@ export function describeTerm(
     return null;
   if (!material.isEnglish) return { kind: 'description', term, description: note, topic };
 
-  if (isAbbreviationOf(term.text, note)) {
+  if (isAbbreviationOf(term.text, note) && coversInitials(term.text, note)) {
     return { kind: 'open-question', prompt: `What does ${term.text} stand for?`, answer: note };
   }
-  if (SHORT_ITEM_LIST.test(note)) {
-    const prompt = `Give examples of ${term.text}.`;
-    return term.isPlural ? { kind: 'open-question', prompt, answer: note } : null;
+  if (term.isPlural && SHORT_ITEM_LIST.test(note)) {
+    return { kind: 'open-question', prompt: `Give examples of ${term.text}.`, answer: note };
   }
   if (isMostlyCapitalized(note)) return null;
 

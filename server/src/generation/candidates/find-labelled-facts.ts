@@ -93,7 +93,7 @@ function findLabelledFact(
     [isMarked && isInSeries, 0.06],
     [material.isEnglish && neighbourLabels.some((other) => areParallel(label, other)), 0.08],
     // In prose, a colon or a dash follows many things other than a term.
-    [isIsolated && (block.sentences.length > 1 || fact.kind === 'description'), -0.25],
+    [isIsolated && block.sentences.length > 1, -0.25],
   ];
   const confidence = rateEntry(term, fact, signals, material);
   return [{ concept: term.text, fact, confidence, passage, rule: 'labelled line' }];

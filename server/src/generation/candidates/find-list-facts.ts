@@ -20,6 +20,7 @@ const MAX_SHORT_ITEM_WORD_COUNT = 5;
 const MAX_ANSWER_WORD_COUNT = 40;
 const MAX_TITLE_LENGTH = 110;
 
+const SENTENCE_VERB = /\w (?:is|are|was|were|can|will|must) /;
 const SEQUENCE_TITLE = /\b(?:steps?|stages?|phases?|procedure|process|cycle|how to)\b/i;
 
 interface List {
@@ -75,6 +76,8 @@ function askInEnglish(list: List, material: Material): ListQuestion | null {
     [isAspect || isCounted, 0.47],
     [items.every((item) => readLabel(item, material)), isAspect || isCounted ? 0.12 : 0.3],
     [!isCounted && items.length === MIN_ITEM_COUNT, -0.15],
+    // Whole sentences under a title are remarks on it more often than its members.
+    [!isCounted && items.some((item) => SENTENCE_VERB.test(item)), -0.15],
     // Other examples would be as right as the author's.
     [/\bexamples\b/.test(phrase), -0.25],
   ]);

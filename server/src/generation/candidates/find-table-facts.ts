@@ -22,7 +22,7 @@ const MAX_PROSE_LENGTH = 8_000;
 const COMPARISON_CORNER =
   /^(?:|feature|aspect|property|characteristic|attribute|criteri(?:on|a)|basis)s?$/i;
 const OPPOSING_HEADER = /^(?:cons|weaknesses|drawbacks|costs|against|after)$/;
-const REMARK_HEADER = /^(?:note|comment|remark|detail|reference|source|link|page|status)s?$/i;
+const REMARK_HEADER = /^(?:note|comment|remark|detail|reference|source|link|page|status|value)s?$/i;
 
 interface Cell {
   subject: string;
@@ -74,7 +74,7 @@ function findProperty(
     (other) => other !== cell && other.attribute === attribute && other.value === value,
   );
   const confidence = sumSignals(0.82, [
-    [question === null, countWords(attribute) > MAX_HEADER_WORD_COUNT ? -0.5 : -0.1],
+    [question === null, attribute.endsWith('?') ? -0.1 : -0.35],
     [/^examples?$/i.test(attribute), -0.1],
     [isShared, -0.3],
     [!isVerbal(value), -0.4],
@@ -89,7 +89,10 @@ function findProperty(
 /** Two columns of different lengths, or under parallel headers, have rows that mean nothing. */
 function areSeparateLists(header: Block, cells: Cell[]): boolean {
   const [first = '', second = ''] = header.cells.map((cell) => splitWords(cell).at(-1) ?? '');
-  const areParallel = first !== '' && (second.endsWith(first) || OPPOSING_HEADER.test(second));
+  const areParallel =
+    first !== '' &&
+    second !== '' &&
+    (second.endsWith(first) || first.endsWith(second) || OPPOSING_HEADER.test(second));
   return areParallel || cells.some(({ value }) => value === '');
 }
 

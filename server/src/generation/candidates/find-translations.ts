@@ -9,8 +9,9 @@ import type { Candidate, Fact, Material } from './types';
 
 const MIN_PAIR_COUNT = 5;
 const MAX_WORD_COUNT = 4;
-/** The share of English entries is above this in one column, and below it in the other. */
-const ENGLISH_SHARE_THRESHOLD = 0.6;
+/** The shares of English words in a column. Some foreign words are spelled like English ones. */
+const MIN_ENGLISH_SHARE = 0.8;
+const MAX_FOREIGN_SHARE = 0.4;
 
 interface Pair {
   block: Block;
@@ -29,21 +30,21 @@ function readPair(block: Block): Pair[] {
   return isWordPair ? [{ block, sides }] : [];
 }
 
-function isEnglishColumn(pairs: Pair[], columnIndex: number): boolean {
-  const englishPairs = pairs.filter(({ sides }) =>
-    splitWords(sides[columnIndex] ?? '').every(
-      (word) => isDictionaryWord(word) || (word.length > 3 && listSenses(word).length > 0),
-    ),
+function measureEnglishShare(pairs: Pair[], columnIndex: number): number {
+  const words = pairs.flatMap(({ sides }) => splitWords(sides[columnIndex] ?? ''));
+  const englishWords = words.filter(
+    (word) => isDictionaryWord(word) || (word.length > 4 && listSenses(word).length > 0),
   );
-  return englishPairs.length > pairs.length * ENGLISH_SHARE_THRESHOLD;
+  return englishWords.length / words.length;
 }
 
 function findInList(pairs: Pair[], { isEnglish }: Material): Candidate[] {
   if (pairs.length < MIN_PAIR_COUNT) return [];
-  const startsWithEnglish = isEnglishColumn(pairs, 0);
-  if (startsWithEnglish && isEnglishColumn(pairs, 1)) return [];
-  const hasEnglish = startsWithEnglish || isEnglishColumn(pairs, 1);
-  if (isEnglish && !hasEnglish) return [];
+  const [firstShare, secondShare] = [measureEnglishShare(pairs, 0), measureEnglishShare(pairs, 1)];
+  const startsWithEnglish = firstShare >= MIN_ENGLISH_SHARE;
+  const hasEnglish = startsWithEnglish || secondShare >= MIN_ENGLISH_SHARE;
+  if (Math.min(firstShare, secondShare) > MAX_FOREIGN_SHARE || (isEnglish && !hasEnglish))
+    return [];
 
   return pairs.map(({ block, sides }) => {
     const [word = '', meaning = ''] = startsWithEnglish ? sides.toReversed() : sides;

@@ -13,7 +13,7 @@ const MAX_ANSWER_WORD_COUNT = 3;
 const MIN_CONTEXT_WORD_COUNT = 4;
 const MIN_UNSPACED_CONTEXT_LENGTH = 10;
 const MIN_CLUE_WORD_COUNT = 8;
-const BOLD_CONFIDENCE = 0.8;
+const BOLD_CONFIDENCE = 0.56;
 const MAX_KEYWORD_CONFIDENCE = 0.75;
 /** From this many sentences with bold terms, the author has marked what matters. */
 const MIN_BOLD_SENTENCE_COUNT = 5;
@@ -60,13 +60,18 @@ function createWordCloze(sentence: Sentence, word: string, confidence: number): 
   return [{ concept: word, fact, confidence, passage: sentence, rule: 'keyword' }];
 }
 
+/** Whether at most an article precedes `word`. */
+function isSubject(word: string, text: string): boolean {
+  return /^\p{L}{0,3}[ '’]?$/u.test(text.slice(0, text.indexOf(word)));
+}
+
 /** In any language, a term tends to be long, and to be its sentence's subject or last word. */
 function rateKeyword(word: string, text: string, sentenceCount: number): number {
   const index = text.indexOf(word);
   const length = word.length * (UNSPACED_SCRIPT.test(word) ? 3 : 1);
   const isLast = index + word.length >= text.length - 1;
   const rating = sumSignals(0.34 + Math.min(length, 13) * 0.016, [
-    [/^\p{L}{0,3} ?$/u.test(text.slice(0, index)), 0.1],
+    [isSubject(word, text), 0.1],
     [isLast, VERB_FINAL_SCRIPT.test(word) ? -0.3 : 0.08],
     [/^\p{Lu}/u.test(word) && (index > 0 || word.includes(' ')), 0.15],
     [/^\d/.test(word), 0.3],
@@ -88,15 +93,19 @@ function listSentenceSignals({ text, block }: Sentence): Signal[] {
 }
 
 function findBoldClozes(sentence: Sentence): Candidate[] {
-  const { text, boldTerms } = sentence;
+  const { text, boldTerms, block } = sentence;
   return boldTerms.flatMap((word) => {
     const confidence = sumSignals(BOLD_CONFIDENCE, [
       ...listSentenceSignals(sentence),
-      [countWords(word) === MAX_ANSWER_WORD_COUNT, -0.06],
+      [isSubject(word, text), 0.2],
+      // A sentence that ends with a term, or glosses it, usually introduces it.
+      [/^(?:[.,:。、，]| \(|$)/.test(text.slice(text.indexOf(word) + word.length)), 0.1],
+      // A later sentence often refers to an earlier one.
+      [block.sentences[0] === sentence, 0.08],
       // The sentence is complete without the word, so it gives no clue to it.
       [text.includes(`(${word})`) || text.includes(`, ${word},`), -0.2],
       // The line is asked as a label with its value.
-      [parseLabelledLine(text)?.label === word, -0.2],
+      [parseLabelledLine(text)?.label === word, -0.3],
     ]);
     return createWordCloze(sentence, word, confidence);
   });

@@ -21,7 +21,7 @@ const COUNTABLE_CATEGORIES = [6, 8];
 
 /** Labels that organize a page instead of naming a concept. */
 const EDITORIAL_LABEL =
-  /^(?:e\.?g\.?|i\.?e\.?|ex|n\.?b\.?|[qa]|aka|tl;?dr|tip|hint|warning|caution|important|remember|recall|reminder|mnemonic|source|link|todo|see also|other|misc|general|basics|intro(?:duction)?|overview|background|methods?|recap|review|remarks?|comments?|takeaways?|demo|quiz|exercise|title|tags|date|due|deadline|author|instructor|lecturer|professor|e-?mail|office hours|homework|reading|keywords?|correspondence|abstract|objectives?|conclusions?|glossary|terminology|https?|(?:exam|study) \w+|(?:chapter|section|week|day|lecture|lesson|module|unit|part|step|stage|phase|figure|table|page|slide|case|example|fact|question|option|method|problem|task) (?:#?\d\S*|[a-z]|[ivx]+|one|two|three))$/i;
+  /^(?:e\.?g\.?|i\.?e\.?|ex|n\.?b\.?|[qa]\d*|aka|tl;?dr|tip|hint|warning|caution|important|remember|recall|reminder|mnemonic|source|link|todo|see also|other|misc|general|basics|intro(?:duction)?|overview|background|methods?|recap|review|remarks?|comments?|takeaways?|demo|quiz|exercise|title|tags|date|due|deadline|author|instructor|lecturer|professor|e-?mail|office hours|homework|reading|keywords?|correspondence|abstract|objectives?|conclusions?|glossary|terminology|https?|(?:exam|study) \w+|(?:chapter|section|week|day|lecture|lesson|module|unit|part|step|stage|phase|figure|table|page|slide|case|example|fact|question|option|method|problem|task|paragraph) (?:#?\d\S*|[a-z]|[ivx]+|one|two|three))$/i;
 
 export const DEFINITION_LABEL =
   /^(?:def|(?:\w+ )?(?:definition|meaning|description|explanation)s?|what it (?:is|means|does))$/i;
@@ -62,10 +62,14 @@ export function isAspectLabel(label: string): boolean {
 }
 
 /** The tagger cannot tell "Court reversed verdict" from a noun phrase, but a dictionary can. */
-function isClauseVerb({ word, tag }: Token, index: number): boolean {
+function isClauseVerb({ word, tag }: Token, index: number, tokens: Token[]): boolean {
   if (tag === 'PAST') return index > 0;
   const otherUseCount = countUses(word, 'noun') + countUses(word, 'adjective');
-  return otherUseCount <= 1 && countUses(word, 'verb') > otherUseCount * MIN_VERB_RATIO;
+  const hasSubjectAndObject = index > 0 && index < tokens.length - 1 && word.endsWith('s');
+  return (
+    (otherUseCount <= 1 || hasSubjectAndObject) &&
+    countUses(word, 'verb') > otherUseCount * MIN_VERB_RATIO
+  );
 }
 
 function namesConcept(tokens: Token[]): boolean {

@@ -69,11 +69,13 @@ export function parseListTitle(title: string, material: Material): ListTitle | n
     phrase: [phrase, ownerTokens].map(renderTokens).filter(Boolean).join(' of '),
     itemCount: countWord ? Number(countWord) || NUMBER_WORDS.indexOf(countWord) : null,
     isAspect: head.some(({ word }) => isAspectNoun(word)),
-    hasSubject: [...ownerTokens, ...modifiers, ...complement].some(
-      (token) =>
-        (isNoun(token) || token.tag === 'GERUND') &&
-        !isAbstractNoun(token) &&
-        !isAspectNoun(token.word),
-    ),
+    hasSubject:
+      complement.length > 0 ||
+      [...ownerTokens, ...modifiers].some(
+        (token) =>
+          (isNoun(token) || token.tag === 'GERUND') &&
+          !isAbstractNoun(token) &&
+          !isAspectNoun(token.word),
+      ),
   };
 }

@@ -1,5 +1,6 @@
 import { parseLabelledLine } from '../structure/labelled-line';
 import { listAncestors } from '../structure/link-blocks';
+import { PLAIN_HEADING_LEVEL } from '../structure/parse-lines';
 import type { Block } from '../structure/types';
 import { removeFinalPunctuation } from '../text/words';
 import { isAspectLabel, isEditorialLabel, readLabel } from './labels';
@@ -30,7 +31,7 @@ export function findSubject(block: Block, material: Material): Term | null {
   // Plain text does not show the level of a heading, so "Causes" has no parent there.
   const parent =
     block.parent ??
-    (block.kind === 'heading'
+    (block.kind === 'heading' && block.level === PLAIN_HEADING_LEVEL
       ? material.blocks.findLast(({ kind, offset }) => kind === 'heading' && offset < block.offset)
       : undefined);
   if (!parent) return null;

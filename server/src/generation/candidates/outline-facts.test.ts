@@ -156,6 +156,27 @@ describe('labelled lines', () => {
     expect(listCardConcepts(text)).toEqual([]);
   });
 
+  it('accepts a whole sentence as the value of a named law', () => {
+    const text =
+      '**Pigeonhole principle**: some box holds two items whenever items outnumber boxes';
+
+    expect(listCardConcepts(text)).toEqual(['pigeonhole principle']);
+  });
+
+  it('does not take a description for the long form of an abbreviation', () => {
+    expect(listCardConcepts('LED: Little Electric Bulb Device\nDC: Direct Current')).toEqual([
+      'DC',
+    ]);
+  });
+
+  it('asks who did what a line says of a person', () => {
+    const text = '- Marie Curie: discovered radium and polonium';
+
+    expect(listQuestions(text, 'labelled line')[0]?.[1]).toBe(
+      'Who discovered radium and polonium?',
+    );
+  });
+
   it('distrusts a bare phrase in notes whose colons rarely define anything', () => {
     const text = [
       '- red scarf: rash on the neck and shoulders',
@@ -177,6 +198,12 @@ describe('lines under a title', () => {
 
   it('does not take an opening sentence for a definition of its heading', () => {
     const text = '## Coastal defence\n\nThe wall that protects a harbour is expensive to repair.';
+
+    expect(listQuestions(text, 'bullet')).toEqual([]);
+  });
+
+  it('recognizes a sentence whose verb could be a noun', () => {
+    const text = '## Serial number\n\nThe first four digits make up the year of manufacture.';
 
     expect(listQuestions(text, 'bullet')).toEqual([]);
   });
@@ -221,6 +248,7 @@ describe('lists', () => {
 
   it.each([
     ['no subject', '# Advantages\n- cheap\n- quiet\n- clean'],
+    ['only an earlier slide as its subject', '# Trams\n# Advantages\n- cheap\n- quiet\n- clean'],
     ['fewer items than announced', 'There are four causes of erosion:\n- wind\n- rain\n- ice'],
     ['figures as items', 'Types of ticket:\n- 20 at $5\n- 30 at $8\n- 10 at $12'],
   ])('does not ask for a list with %s', (_, text) => {
@@ -310,6 +338,12 @@ describe('clozes in other languages', () => {
     const text = 'Le piante trasformano la luce in energia chimica con la **fotosintesi**.';
 
     expect(listCardConcepts(text)).toEqual(['fotosintesi']);
+  });
+
+  it('makes no card from a bold word that a later sentence only mentions', () => {
+    const text = 'Il campione è pronto. Poi lo mettiamo nella **provetta** insieme agli altri due.';
+
+    expect(listCardConcepts(text)).toEqual([]);
   });
 
   it('makes no card from a sentence that is too short to be a clue', () => {

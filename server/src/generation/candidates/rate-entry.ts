@@ -8,15 +8,22 @@ const CONFIDENCE_BY_PRECISION = { unique: 0.72, distinctive: 0.68, loose: 0.56 }
 /** In characters. A script without spaces or vowels says as much in fewer. */
 const MIN_DESCRIPTION_LENGTH = { alphabetic: 25, other: 8 };
 
+/** Such a term is explained by a whole sentence. */
+const NAMED_CLAIM =
+  /. (?:law|theorem|principle|rule|hypothesis|theory|effect)$|^(?:law|principle) of /i;
+
 function rateWording(fact: Fact, isEnglish: boolean): number {
   switch (fact.kind) {
     case 'definition':
       return CONFIDENCE_BY_PRECISION[fact.precision] - (fact.isFragment ? 0.04 : 0);
     case 'description': {
-      if (isEnglish) return 0.4;
+      if (isEnglish) return 0.28;
       const script = /\p{Lo}/u.test(fact.description) ? 'other' : 'alphabetic';
       return fact.description.length >= MIN_DESCRIPTION_LENGTH[script] ? 0.62 : 0.45;
     }
+    // After a plural term, an instruction such as "check the units" reads like a predicate.
+    case 'statement':
+      return fact.term.isPlural ? 0.58 : 0.64;
     default:
       return 0.64;
   }
@@ -47,6 +54,7 @@ export function rateEntry(
   return sumSignals(rateWording(fact, material.isEnglish), [
     [material.isEnglish && isEstablishedTerm(term, material), 0.08],
     [material.isEnglish && isModifier(term), -0.15],
+    [material.isEnglish && fact.kind === 'description' && NAMED_CLAIM.test(term.text), 0.3],
     ...layoutSignals,
   ]);
 }

@@ -1,5 +1,7 @@
 import { FUNCTION_WORD_TAGS } from '../grammar/function-words';
-import { compilePattern, hasMatch } from '../grammar/token-pattern';
+import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
+import { hasTag, isNoun } from '../grammar/tokens';
+import type { Token } from '../grammar/types';
 import { countUses, listSenses } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
 import { splitWords } from '../text/words';
@@ -25,9 +27,14 @@ const VERB_AFTER_PHRASE = compilePattern(`
     | , #RELATIVE WORD+ , FINITE
     | (that | which | who) FINITE ((?! #RELATIVE | #SUBORDINATOR | #CONJUNCTION) WORD){0,8} HEAD (#BE | #AUXILIARY))`);
 const APPENDED_REMARK = compilePattern('^ WORD+ HEAD , WORD+ $');
-const MAIN_VERB = compilePattern(
-  '^ ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | #PUNCTUATION) ANY)* (#BE | #AUXILIARY)',
+const OPENING_PHRASE = compilePattern(
+  '^ (?<opening> ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN) WORD)+)',
 );
+
+function isUsuallyVerb(word: string): boolean {
+  const otherUseCount = countUses(word, 'noun') + countUses(word, 'adjective');
+  return countUses(word, 'verb') > otherUseCount * MIN_VERB_RATIO;
+}
 
 /** Whether the note is an instruction or a report: "Use a filter", "Started in a garage". */
 function startsWithVerb(description: string): boolean {
@@ -38,9 +45,20 @@ function startsWithVerb(description: string): boolean {
       (FUNCTION_WORD_TAGS.has(second) || second.endsWith('ing')) &&
       countUses(first, 'noun') === 0
     );
-  const nounCount = countUses(first, 'noun');
-  if (nounCount > 0 && /^(?:of|in|for|that|which|where|\w+ed)$/.test(second)) return false;
-  return countUses(first, 'verb') > (nounCount + countUses(first, 'adjective')) * MIN_VERB_RATIO;
+  const isHeadNoun =
+    countUses(first, 'noun') > 0 && /^(?:of|in|for|that|which|where|\w+ed)$/.test(second);
+  return !isHeadNoun && isUsuallyVerb(first);
+}
+
+/** Finds the main verb that the tagger takes for a noun in "the last digits indicate the year". */
+function hasUntaggedVerb(opening: Token[]): boolean {
+  return opening.some(
+    ({ word, tag }, index) =>
+      isNoun(opening[index - 1]) &&
+      isUsuallyVerb(word) &&
+      tag !== 'PAST' &&
+      index < opening.length - 1,
+  );
 }
 
 /** Returns the definition that a note's phrase gives of `term`, or null if it is a sentence. */
@@ -58,9 +76,14 @@ export function readNoteDefinition(
     : material
         .tokenize(`The ${isDictionaryWord(firstWord) ? lowerFirstWord(description) : description}`)
         .slice(1);
-  const isAct = ACT_START.test(description) && !hasMatch(MAIN_VERB, tokens);
+  const { opening = [] } = matchFirst(OPENING_PHRASE, tokens) ?? {};
+  const isAct =
+    ACT_START.test(description) && !opening.some((token) => hasTag(token, 'BE', 'AUXILIARY'));
   const isNounless = isAct || SITUATION_START.test(description);
-  const isNounPhrase = hasMatch(NOUN_PHRASE_START, tokens) && !hasMatch(VERB_AFTER_PHRASE, tokens);
+  const isNounPhrase =
+    hasMatch(NOUN_PHRASE_START, tokens) &&
+    !hasMatch(VERB_AFTER_PHRASE, tokens) &&
+    !hasUntaggedVerb(opening);
   const phrase =
     isNounless || isNounPhrase ? extractDefinition(tokens, { isMarked: isNounless }) : null;
   if (!phrase || phrase.length < MIN_WORD_COUNT) return null;

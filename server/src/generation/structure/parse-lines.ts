@@ -18,7 +18,7 @@ const BOLD_LINE = /^\*\*[^*]+\*\*$/;
 const FINAL_PUNCTUATION = /[.!?:;。！？]["”’)]?$/;
 
 /** Below every Markdown level. */
-const PLAIN_HEADING_LEVEL = 7;
+export const PLAIN_HEADING_LEVEL = 7;
 const MAX_PLAIN_HEADING_LENGTH = 80;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 
