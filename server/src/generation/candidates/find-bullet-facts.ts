@@ -1,4 +1,5 @@
 import type { Block, Passage } from '../structure/types';
+import { sampleEvenly } from '../text/sample-evenly';
 import { measureOverlap } from '../text/stems';
 import { countWords, incrementCount } from '../text/words';
 import { describeTerm } from './describe-term';
@@ -16,6 +17,8 @@ import type { Candidate, Fact, Material, Term } from './types';
 
 /** From this many titles with a definition under one parent, the section is a glossary. */
 const MIN_GLOSSARY_SIZE = 3;
+/** Bounds the time spent on tagging. */
+const MAX_TITLE_COUNT = 300;
 const MIN_CLUE_WORD_COUNT = 5;
 const SUBJECT_WORD_COUNT = 4;
 
@@ -41,7 +44,6 @@ function isProse(block: Block, term: Term): boolean {
 
 /** Reads the lines under `title` up to the first that has a subject of its own. */
 function readNotes(title: Block, material: Material): Note[] {
-  if (title.children.length === 0) return [];
   const label = getTitle(title);
   const term = DEFINITION_LABEL.test(label)
     ? findSubject(title, material)
@@ -77,8 +79,12 @@ function isVagueClue(fact: Fact): boolean {
 }
 
 /** Finds the lines without a subject, which describe the heading or the bullet above them. */
-export function findBulletFacts(titles: Block[], material: Material): Candidate[] {
+export function findBulletFacts(blocks: Block[], material: Material): Candidate[] {
   if (!material.isEnglish) return [];
+  const titles = sampleEvenly(
+    blocks.filter(({ children }) => children.length > 0),
+    MAX_TITLE_COUNT,
+  );
   const notes = titles.flatMap((title) => readNotes(title, material));
   const entryCounts = new Map<Block | null, number>();
   for (const { title, isFirst } of notes) if (isFirst) incrementCount(entryCounts, title.parent);

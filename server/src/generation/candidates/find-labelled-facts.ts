@@ -1,5 +1,6 @@
 import { hasEmphasizedLabel, parseLabelledLine } from '../structure/labelled-line';
 import type { Block } from '../structure/types';
+import { sampleEvenly } from '../text/sample-evenly';
 import { incrementCount, splitWords } from '../text/words';
 import { askForAttribute } from './ask-for-attribute';
 import { describeTerm } from './describe-term';
@@ -12,6 +13,8 @@ import { rateEntry } from './rate-entry';
 import { type Signal, sumSignals } from './sum-signals';
 import type { Candidate, Material } from './types';
 
+/** Tagging takes most of the time, so a long glossary is read in part. */
+const MAX_ENTRY_COUNT = 300;
 const MAX_TOPIC_LENGTH = 45;
 const MAX_ATTRIBUTE_LENGTH = 200;
 /** Below this share of lines that define or state something, the author's colons join any two thoughts. */
@@ -101,13 +104,17 @@ function findLabelledFact(
 
 /** Finds the facts of "label: value" lines: definitions, properties and dates. */
 export function findLabelledFacts(blocks: Block[], material: Material): Candidate[] {
-  const lines = [...new Set(blocks.flatMap(({ sentences }) => sentences[0]?.text ?? []))].flatMap(
+  const entries = sampleEvenly(
+    blocks.filter((block) => parseEntry(block, material)),
+    MAX_ENTRY_COUNT,
+  );
+  const lines = [...new Set(entries.flatMap(({ sentences }) => sentences[0]?.text ?? []))].flatMap(
     (text) => parseLabelledLine(text) ?? [],
   );
   const labelCounts = new Map<string, number>();
   for (const { label } of lines) incrementCount(labelCounts, label);
 
-  const candidates = blocks.flatMap((block) => findLabelledFact(block, labelCounts, material));
+  const candidates = entries.flatMap((block) => findLabelledFact(block, labelCounts, material));
   const entryCount = candidates.filter(({ fact }) => fact.kind !== 'description').length;
   const lineCount = lines.filter(
     ({ label, value }) => !isEditorialLabel(label) && isVerbal(value),

@@ -26,6 +26,17 @@ export function isTemplateTitle({ text, parent }: Block, { blocks }: Material): 
   );
 }
 
+/** Heading levels that come from font sizes are unreliable, so a nearer title may be the subject. */
+function followsOtherSubject({ parent, offset }: Block, material: Material): boolean {
+  return (parent?.children ?? []).some(
+    (sibling) =>
+      sibling.kind === 'heading' &&
+      sibling.offset < offset &&
+      readLabel(getTitle(sibling), material) !== null &&
+      !isTemplateTitle(sibling, material),
+  );
+}
+
 /** Returns the term that the line above `block` names. Titles such as "Overview" are skipped. */
 export function findSubject(block: Block, material: Material): Term | null {
   // Plain text does not show the level of a heading, so "Causes" has no parent there.
@@ -34,7 +45,7 @@ export function findSubject(block: Block, material: Material): Term | null {
     (block.kind === 'heading' && block.level === PLAIN_HEADING_LEVEL
       ? material.blocks.findLast(({ kind, offset }) => kind === 'heading' && offset < block.offset)
       : undefined);
-  if (!parent) return null;
+  if (!parent || followsOtherSubject(block, material)) return null;
   const title = getTitle(parent);
   const label = parent.kind === 'heading' ? title : (parseLabelledLine(title)?.label ?? title);
   const isSkipped = isEditorialLabel(label) || (isAspectLabel(label) && !block.parent);

@@ -249,6 +249,7 @@ describe('lists', () => {
   it.each([
     ['no subject', '# Advantages\n- cheap\n- quiet\n- clean'],
     ['only an earlier slide as its subject', '# Trams\n# Advantages\n- cheap\n- quiet\n- clean'],
+    ['two possible subjects', '# Buses\n## Trams\n## Advantages\n- cheap\n- quiet\n- clean'],
     ['fewer items than announced', 'There are four causes of erosion:\n- wind\n- rain\n- ice'],
     ['figures as items', 'Types of ticket:\n- 20 at $5\n- 30 at $8\n- 10 at $12'],
   ])('does not ask for a list with %s', (_, text) => {
