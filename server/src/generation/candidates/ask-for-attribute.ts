@@ -1,5 +1,5 @@
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
-import { countUses, listSenses } from '../text/lexicon';
+import { countUses } from '../text/lexicon';
 import { formatSubject } from './labels';
 import type { Material, Term } from './types';
 
@@ -15,7 +15,7 @@ export function askForAttribute(
   const name = attribute.replace(/\b\p{Lu}(?=\p{Ll}{2})/gu, (letter) => letter.toLowerCase());
   if (/^examples?$/.test(name)) return `Give an example of “${subject.text}”.`;
   const head = name.split(' ').at(-1) ?? '';
-  if (listSenses(head).length > 0 && countUses(head, 'noun') === 0) return null;
+  if (countUses(head, 'noun') === 0) return null;
   if (!hasMatch(ATTRIBUTE_NAME, material.tokenize(`the ${name}`))) return null;
   return `What ${/[^sui]s$/.test(name) ? 'are' : 'is'} the ${name} of ${formatSubject(subject)}?`;
 }

@@ -33,7 +33,7 @@ const COPULA_BEFORE_NOUN = compilePattern(
 );
 /** A second verb shows that the first word was a plural noun: "forces that attract". */
 const PREDICATE_START = compilePattern(`
-  ^ #ADVERB? (#BE | #AUXILIARY
+  ^ #ADVERB? (#BE | (?! should | must | may | might) #AUXILIARY
     | (#PRESENT | #VERB) (?! of | vs. | by | #PUNCTUATION | #BE | #AUXILIARY | #VERB | #PAST #PREPOSITION | that | which | who))`);
 /** "discovered radium", but not "born in Warsaw". */
 const PAST_DEED = compilePattern('^ #ADVERB? #PAST (that | DETERMINER | MODIFIER | HEAD)');

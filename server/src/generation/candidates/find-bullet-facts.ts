@@ -12,7 +12,7 @@ import {
   isTemplateTitle,
 } from './outline-context';
 import { parseEntry } from './parse-entry';
-import { rateEntry } from './rate-entry';
+import { isBarePhrase, rateEntry } from './rate-entry';
 import type { Candidate, Fact, Material, Term } from './types';
 
 /** From this many titles with a definition under one parent, the section is a glossary. */
@@ -63,15 +63,6 @@ function readNotes(title: Block, material: Material): Note[] {
   return notes;
 }
 
-/** Under a title, a phrase without an article is as often a subtopic as a definition. */
-function mayBeSubtopic(fact: Fact): boolean {
-  return (
-    fact.kind === 'definition' &&
-    fact.isFragment &&
-    !/ (?:that|which|who|where) /.test(fact.definition)
-  );
-}
-
 function isVagueClue(fact: Fact): boolean {
   return (
     fact.kind === 'statement' && !fact.reverse && countWords(fact.predicate) < MIN_CLUE_WORD_COUNT
@@ -97,7 +88,7 @@ export function findBulletFacts(blocks: Block[], material: Material): Candidate[
       fact,
       [
         [isInGlossary, 0.1],
-        [!isInGlossary && mayBeSubtopic(fact), -0.15],
+        [!isInGlossary && isBarePhrase(fact), -0.15],
         [isVagueClue(fact), -0.2],
         [!isFirst, -0.02],
       ],

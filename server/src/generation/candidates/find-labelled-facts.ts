@@ -9,7 +9,7 @@ import { DEFINITION_LABEL, isAspectLabel, isEditorialLabel, readLabel } from './
 import { isVerbal, lowerFirstWord } from './note-text';
 import { findSubject, getTitle, isLongParagraph, listNeighbours } from './outline-context';
 import { type Entry, parseEntry } from './parse-entry';
-import { rateEntry } from './rate-entry';
+import { isBarePhrase, isTechnicalWord, rateEntry } from './rate-entry';
 import { type Signal, sumSignals } from './sum-signals';
 import type { Candidate, Material } from './types';
 
@@ -20,6 +20,7 @@ const MAX_ATTRIBUTE_LENGTH = 200;
 /** Below this share of lines that define or state something, the author's colons join any two thoughts. */
 const MIN_GLOSSARY_SHARE = 1 / 3;
 
+const CLASSIFICATION = /\b(?:types|kinds|forms|classes|categories) of\b/i;
 const QUANTITY = /^[<>~≈]?\s?[-−+$€£]?\d[\d.,:/–-]*\s?(?:%|\S{1,12})?$/;
 /** These labels usually continue an argument instead of describing the subject above. */
 const DISCOURSE_LABEL = /^(?:example|result|reason|problem|outcome|effect|goal|step|type)$/i;
@@ -47,7 +48,7 @@ function findAttribute(block: Block, entry: Entry, material: Material): Candidat
     {
       concept: `${subject.text}: ${material.isEnglish ? lowerFirstWord(attribute) : attribute}`,
       fact: { kind: 'open-question', prompt, answer: value },
-      confidence: isProperty && !isOneOfMany ? 0.75 : 0.45,
+      confidence: isProperty && !isOneOfMany ? 0.75 : 0.35,
       passage,
       rule: 'attribute',
     },
@@ -95,6 +96,8 @@ function findLabelledFact(
     [!isIsolated, 0.1],
     [isMarked && isInSeries, 0.06],
     [material.isEnglish && neighbourLabels.some((other) => areParallel(label, other)), 0.08],
+    // The other kinds make good options for a sentence that describes one of them.
+    [fact.kind === 'description' && CLASSIFICATION.test(fact.topic), 0.4],
     // In prose, a colon or a dash follows many things other than a term.
     [isIsolated && block.sentences.length > 1, -0.25],
   ];
@@ -123,10 +126,11 @@ export function findLabelledFacts(blocks: Block[], material: Material): Candidat
   return candidates.map((candidate) => {
     const { fact, passage, rule, confidence } = candidate;
     const isExplicit =
-      hasEmphasizedLabel(passage) || (fact.kind === 'definition' && !fact.isFragment);
+      hasEmphasizedLabel(passage) ||
+      (fact.kind === 'definition' && (!isBarePhrase(fact) || isTechnicalWord(fact.term)));
     return {
       ...candidate,
-      confidence: sumSignals(confidence, [[rule === 'labelled line' && !isExplicit, -0.18]]),
+      confidence: sumSignals(confidence, [[rule === 'labelled line' && !isExplicit, -0.3]]),
     };
   });
 }

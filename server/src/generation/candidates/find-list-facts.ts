@@ -48,7 +48,7 @@ function askWithBlanks({ title, items }: List): ListQuestion {
 }
 
 function askForSteps({ title, items }: List, material: Material): ListQuestion | null {
-  if (!/^how to /i.test(title) && !readLabel(title, material)) return null;
+  if (!/^(?:how )?to /i.test(title) && !readLabel(title, material)) return null;
   const prompt = `${title}: what are the ${items.length} steps, in order?`;
   return { concept: title, prompt, confidence: 0.75 };
 }

@@ -1,5 +1,6 @@
 import { splitSentences } from '../structure/split-sentences';
 import type { Block } from '../structure/types';
+import { containsPhrase } from '../text/contains-phrase';
 import { countWords, removeFinalPunctuation, splitWords } from '../text/words';
 import { askForAttribute } from './ask-for-attribute';
 import { describeTerm } from './describe-term';
@@ -21,6 +22,7 @@ const MAX_PROSE_LENGTH = 8_000;
 /** The corner of a table whose columns are the subjects, and whose rows are their attributes. */
 const COMPARISON_CORNER =
   /^(?:|feature|aspect|property|characteristic|attribute|criteri(?:on|a)|basis)s?$/i;
+const VERSUS = /\b(?:vs|versus)\b/i;
 const OPPOSING_HEADER = /^(?:cons|weaknesses|drawbacks|costs|against|after)$/;
 const REMARK_HEADER = /^(?:note|comment|remark|detail|reference|source|link|page|status|value)s?$/i;
 
@@ -31,10 +33,15 @@ interface Cell {
   row: Block;
 }
 
+/** In any language, the subjects of a comparison are named in the title above the table. */
+function areInTitle(labels: string[], { parent }: Block): boolean {
+  return labels.every((label) => containsPhrase(parent?.text ?? '', label));
+}
+
 function listCells(header: Block, rows: Block[]): Cell[] {
   const isTransposed =
     header.cells.length > 2 &&
-    COMPARISON_CORNER.test(header.cells[0] ?? '') &&
+    (COMPARISON_CORNER.test(header.cells[0] ?? '') || areInTitle(header.cells.slice(1), header)) &&
     !header.cells.some((cell) => DEFINITION_LABEL.test(cell));
   return rows.flatMap((row) => {
     const [rowLabel = '', ...values] = row.cells;
@@ -76,6 +83,8 @@ function findProperty(
   const confidence = sumSignals(0.82, [
     [question === null, attribute.endsWith('?') ? -0.1 : -0.35],
     [/^examples?$/i.test(attribute), -0.1],
+    // Without grammar, a statement in the first column cannot be told from a subject.
+    [!material.isEnglish, countWords(subject) > 2 ? -0.4 : -0.1],
     [isShared, -0.3],
     [!isVerbal(value), -0.4],
     [isSupplement, -0.2],
@@ -105,6 +114,8 @@ function findCellFacts(header: Block, isSupplement: boolean, material: Material)
   const cells = hasHeader
     ? listCells(header, rows)
     : listCells({ ...header, cells: ['term'] }, [header, ...rows]);
+  // Where each column is a subject, no column labels the rows.
+  if (VERSUS.test(header.parent?.text ?? '') && areInTitle(header.cells, header)) return [];
   const hasTwoColumns = header.cells.length === 2;
   if (hasTwoColumns && areSeparateLists(header, cells)) return [];
 

@@ -13,6 +13,7 @@ const MAX_ANSWER_WORD_COUNT = 3;
 const MIN_CONTEXT_WORD_COUNT = 4;
 const MIN_UNSPACED_CONTEXT_LENGTH = 10;
 const MIN_CLUE_WORD_COUNT = 8;
+const MAX_NAME_SHARE = 0.2;
 const BOLD_CONFIDENCE = 0.56;
 const MAX_KEYWORD_CONFIDENCE = 0.75;
 /** From this many sentences with bold terms, the author has marked what matters. */
@@ -66,19 +67,30 @@ function isSubject(word: string, text: string): boolean {
 }
 
 /** In any language, a term tends to be long, and to be its sentence's subject or last word. */
-function rateKeyword(word: string, text: string, sentenceCount: number): number {
+function rateKeyword(
+  word: string,
+  text: string,
+  sentenceCount: number,
+  capitalizesNouns: boolean,
+): number {
   const index = text.indexOf(word);
   const length = word.length * (UNSPACED_SCRIPT.test(word) ? 3 : 1);
   const isLast = index + word.length >= text.length - 1;
   const rating = sumSignals(0.34 + Math.min(length, 13) * 0.016, [
     [isSubject(word, text), 0.1],
     [isLast, VERB_FINAL_SCRIPT.test(word) ? -0.3 : 0.08],
-    [/^\p{Lu}/u.test(word) && (index > 0 || word.includes(' ')), 0.15],
+    [!capitalizesNouns && /^\p{Lu}/u.test(word) && (index > 0 || word.includes(' ')), 0.15],
     [/^\d/.test(word), 0.3],
     [/^[,;] /.test(text.slice(index + word.length)), 0.04],
     [sentenceCount > 1, 0.04],
   ]);
   return Math.min(rating, MAX_KEYWORD_CONFIDENCE);
+}
+
+/** In German, a capital marks any noun and not only a name. */
+function hasCapitalizedNouns(sentences: Sentence[]): boolean {
+  const words = sentences.flatMap(({ text }) => text.split(' ').slice(1));
+  return words.filter((word) => /^\p{Lu}/u.test(word)).length > words.length * MAX_NAME_SHARE;
 }
 
 /** Lists what makes a blank in `sentence` hard to fill, whichever word it replaces. */
@@ -123,6 +135,7 @@ export function findWordClozes({ sentences, isEnglish }: Material): Candidate[] 
   const keywords = shortSentences.map(({ text }) => [...new Set(findKeywords(text))]);
   const sentenceCounts = new Map<string, number>();
   for (const word of keywords.flat()) incrementCount(sentenceCounts, word.toLowerCase());
+  const capitalizesNouns = hasCapitalizedNouns(shortSentences);
   const hasBoldTerms =
     sentences.filter(({ boldTerms }) => boldTerms.length > 0).length >= MIN_BOLD_SENTENCE_COUNT;
 
@@ -132,7 +145,12 @@ export function findWordClozes({ sentences, isEnglish }: Material): Candidate[] 
       [sentence.block.kind !== 'paragraph' || hasBoldTerms, -0.12],
     ];
     const keywordClozes = (keywords[index] ?? []).flatMap((word) => {
-      const rating = rateKeyword(word, sentence.text, sentenceCounts.get(word.toLowerCase()) ?? 1);
+      const rating = rateKeyword(
+        word,
+        sentence.text,
+        sentenceCounts.get(word.toLowerCase()) ?? 1,
+        capitalizesNouns,
+      );
       return createWordCloze(sentence, word, sumSignals(rating, signals));
     });
     return [...findBoldClozes(sentence), ...keywordClozes];

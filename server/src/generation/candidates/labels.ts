@@ -44,7 +44,9 @@ export function isEditorialLabel(label: string): boolean {
   return (
     !/\p{L}/u.test(label) ||
     EDITORIAL_LABEL.test(name) ||
-    splitWords(name).every((word) => isAbstractNoun({ word }) && !isDefinableNoun({ word }))
+    splitWords(name.replace(/ #?\d+$/, '')).every(
+      (word) => isAbstractNoun({ word }) && !isDefinableNoun({ word }),
+    )
   );
 }
 
@@ -65,10 +67,9 @@ export function isAspectLabel(label: string): boolean {
 function isClauseVerb({ word, tag }: Token, index: number, tokens: Token[]): boolean {
   if (tag === 'PAST') return index > 0;
   const otherUseCount = countUses(word, 'noun') + countUses(word, 'adjective');
-  const hasSubjectAndObject = index > 0 && index < tokens.length - 1 && word.endsWith('s');
+  const hasObject = index < tokens.length - 1 && word.endsWith('s');
   return (
-    (otherUseCount <= 1 || hasSubjectAndObject) &&
-    countUses(word, 'verb') > otherUseCount * MIN_VERB_RATIO
+    (otherUseCount <= 1 || hasObject) && countUses(word, 'verb') > otherUseCount * MIN_VERB_RATIO
   );
 }
 

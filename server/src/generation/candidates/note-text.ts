@@ -3,7 +3,8 @@ import { removeFinalPunctuation } from '../text/words';
 const MIN_LETTER_SHARE = 0.8;
 const MAX_CAPITALIZED_SHARE = 0.7;
 
-const ADDRESS_OR_CODE = /https?:|www\.|\w@\w|\\[a-z]|[=^{}|≈]| [<>*] |\w_\w|\w\(\)|\$\S*\$/i;
+const ADDRESS_OR_CODE =
+  /https?:|www\.|\w@\w|\\[a-z]|[=^{}|≈]| [<>*] | -[a-z]|\w_\w|\w\(\)|\$\S*\$/i;
 const CHAPTER_REFERENCE = /\s\((?:see |chapters? |p\. ).*\)/i;
 const FINAL_EXAMPLE =
   /[\s.,;:–—-]+\(?(?:e\.?g\b|i\.e\.|ex[.:]|for (?:example|instance)\b)[^)]*\)?\.?$/i;

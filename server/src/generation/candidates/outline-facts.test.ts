@@ -149,6 +149,7 @@ describe('labelled lines', () => {
     ['a calculation', '- Margin: (120 - 90) / 120 = 25%\n- Markup: (120 - 90) / 90 = 33%'],
     ['names', '- Speakers: Maria Keller and Jonas Brandt\n- Venue: Hall of Natural Sciences'],
     ['a sentence as its label', '- **Jury rejected appeal**: a decision that surprised the press'],
+    ['a sentence about its term', '**Sonar**: measuring depth by sonar means timing an echo'],
     ['an instruction', '- **Titration**: use a burette for the acid'],
     ['a cut sentence', '- **Lease**: a contract for housing made btwn. Landlord and tenant'],
     ['a worked example', '# Example\n- **Tenant**: a student who rents the upstairs flat'],
@@ -175,6 +176,13 @@ describe('labelled lines', () => {
     expect(listQuestions(text, 'labelled line')[0]?.[1]).toBe(
       'Who discovered radium and polonium?',
     );
+  });
+
+  it('accepts a sentence that describes one of the types of something', () => {
+    const text =
+      '# Types of landslide\n- **Rockfall**: boulders drop from a cliff face\n- **Mudflow**: wet soil is carried down a valley';
+
+    expect(listCardConcepts(text)).toHaveLength(2);
   });
 
   it('distrusts a bare phrase in notes whose colons rarely define anything', () => {
@@ -299,6 +307,12 @@ describe('tables', () => {
     expect(listQuestions(text, 'table cell')[0]?.[2]).toBe('A bank that holds back a river.');
   });
 
+  it('does not take the first subject of a comparison for the row labels', () => {
+    const text = '# Frogs vs toads\n| Frog | Toad |\n|-|-|\n| smooth skin | dry skin |';
+
+    expect(listQuestions(text, 'table cell')).toEqual([]);
+  });
+
   it('reads a timeline', () => {
     const text = '| Year | Event |\n|-|-|\n| 1648 | Peace of Westphalia |';
 
@@ -343,6 +357,12 @@ describe('clozes in other languages', () => {
 
   it('makes no card from a bold word that a later sentence only mentions', () => {
     const text = 'Il campione è pronto. Poi lo mettiamo nella **provetta** insieme agli altri due.';
+
+    expect(listCardConcepts(text)).toEqual([]);
+  });
+
+  it('does not take a German noun for a name', () => {
+    const text = 'Nach der Sitzung im Rathaus bleibt für die Stadt noch viel Klärungsbedarf.';
 
     expect(listCardConcepts(text)).toEqual([]);
   });

@@ -5,6 +5,10 @@ import { type Signal, sumSignals } from './sum-signals';
 import type { Fact, Material, Term } from './types';
 
 const CONFIDENCE_BY_PRECISION = { unique: 0.72, distinctive: 0.68, loose: 0.56 };
+/** Entries with less support than this are usable far less often than their signals add up to. */
+const MIN_SUPPORTED_CONFIDENCE = 0.7;
+/** WordNet's categories of animals, artifacts, food, natural objects, persons and plants. */
+const CONCRETE_CATEGORIES = [5, 6, 13, 17, 18, 20];
 /** In characters. A script without spaces or vowels says as much in fewer. */
 const MIN_DESCRIPTION_LENGTH = { alphabetic: 25, other: 8 };
 
@@ -44,6 +48,24 @@ function isModifier({ text }: Term): boolean {
   return !text.includes(' ') && countUses(text, 'adjective') > countUses(text, 'noun');
 }
 
+/** Whether the term is one uncommon word for something other than an everyday object. */
+export function isTechnicalWord({ text }: Term): boolean {
+  const word = text.toLowerCase();
+  const category = listSenses(word)[0]?.category ?? 0;
+  return (
+    /^[a-z]{7,}$/.test(word) && getWordRarity(word) > 0 && !CONCRETE_CATEGORIES.includes(category)
+  );
+}
+
+/** A phrase with no article and no relative clause is as often a subtopic as a definition. */
+export function isBarePhrase(fact: Fact): boolean {
+  return (
+    fact.kind === 'definition' &&
+    fact.isFragment &&
+    !/ (?:that|which|who|where) /.test(fact.definition)
+  );
+}
+
 /** Returns the probability that a note on `term` makes a usable card. */
 export function rateEntry(
   term: Term,
@@ -51,10 +73,11 @@ export function rateEntry(
   layoutSignals: Signal[],
   material: Material,
 ): number {
-  return sumSignals(rateWording(fact, material.isEnglish), [
+  const confidence = sumSignals(rateWording(fact, material.isEnglish), [
     [material.isEnglish && isEstablishedTerm(term, material), 0.08],
     [material.isEnglish && isModifier(term), -0.15],
     [material.isEnglish && fact.kind === 'description' && NAMED_CLAIM.test(term.text), 0.3],
     ...layoutSignals,
   ]);
+  return sumSignals(confidence, [[confidence < MIN_SUPPORTED_CONFIDENCE, -0.22]]);
 }

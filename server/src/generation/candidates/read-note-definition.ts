@@ -2,6 +2,7 @@ import { FUNCTION_WORD_TAGS } from '../grammar/function-words';
 import { compilePattern, hasMatch, matchFirst } from '../grammar/token-pattern';
 import { hasTag, isNoun } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
+import { containsPhrase } from '../text/contains-phrase';
 import { countUses, listSenses } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
 import { splitWords } from '../text/words';
@@ -55,10 +56,15 @@ function hasUntaggedVerb(opening: Token[]): boolean {
   return opening.some(
     ({ word, tag }, index) =>
       isNoun(opening[index - 1]) &&
-      isUsuallyVerb(word) &&
+      (tag === 'PRESENT' || isUsuallyVerb(word)) &&
       tag !== 'PAST' &&
       index < opening.length - 1,
   );
+}
+
+/** "Measuring depth by sonar means ..." is a sentence about sonar, not its definition. */
+function isCircular(term: Term, description: string): boolean {
+  return ACT_START.test(description) && containsPhrase(description, term.text);
 }
 
 /** Returns the definition that a note's phrase gives of `term`, or null if it is a sentence. */
@@ -69,7 +75,7 @@ export function readNoteDefinition(
 ): Fact | null {
   const firstWord = /^\p{L}+/u.exec(description)?.[0].toLowerCase() ?? '';
   if (!isDictionaryWord(firstWord) && listSenses(firstWord).length === 0) return null;
-  if (startsWithVerb(description)) return null;
+  if (startsWithVerb(description) || isCircular(term, description)) return null;
   // With an article before it, the tagger recognizes "measure" as a noun.
   const tokens = FUNCTION_WORD_TAGS.has(firstWord)
     ? material.tokenize(description)
@@ -89,7 +95,10 @@ export function readNoteDefinition(
   if (!phrase || phrase.length < MIN_WORD_COUNT) return null;
   // A comma often starts a second remark, which would not fit into a question.
   const isFragment = phrase[0]?.tag !== 'ARTICLE' || hasMatch(APPENDED_REMARK, phrase);
-  const definition = createDefinition(term, phrase, { isFragment });
+  // "Who is" cannot be followed by a fragment.
+  const namedTerm: Term =
+    isFragment && term.category === 'person' ? { ...term, category: 'common' } : term;
+  const definition = createDefinition(namedTerm, phrase, { isFragment });
   // A fragment is quoted, since its grammar is too loose to be turned into a question.
   return isFragment ? { ...definition, genusQuestion: null } : definition;
 }

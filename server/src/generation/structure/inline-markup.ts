@@ -14,7 +14,7 @@ const HTML_ENTITIES = new Map(
 );
 
 const MARKUP_REPLACEMENTS: [RegExp, string][] = [
-  [/\\([*_#|.-])/g, '$1'],
+  [/\\([*_#|.<>-])/g, '$1'],
   // Wiki links, embedded files, callout types, block identifiers and tags of note-taking apps.
   [/!\[\[[^\]]{1,200}\]\]|^\[![\w-]+\][+-]?|(?:^|\s)\^[\w-]+$|^(?:#[\p{L}][\w/-]*\s*)+$/gu, ''],
   [/\[\[(?:[^\]|]{0,200}\||#)?([^\]]{1,200})\]\]/g, '$1'],
