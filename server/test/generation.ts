@@ -1,9 +1,7 @@
 import type { SourceKind } from '@riffle/domain';
 
-import { analyzeDocument, findCandidates } from '../src/generation/candidates/find-candidates';
+import { analyzeText, findCandidates } from '../src/generation/candidates/find-candidates';
 import { writeQuestions } from '../src/generation/questions/write-questions';
-import { parseDocument } from '../src/generation/structure/parse-document';
-import { createConceptKeyResolver } from '../src/generation/text/abbreviations';
 import type { GeneratedCard } from '../src/generation/types';
 
 export function buildGeneratedCard(overrides: Partial<GeneratedCard> = {}): GeneratedCard {
@@ -22,7 +20,7 @@ export function buildGeneratedCard(overrides: Partial<GeneratedCard> = {}): Gene
 
 /** Returns concept, prompt and answer of the first question of each fact that `rule` finds. */
 export function listQuestions(text: string, rule: string, kind: SourceKind = 'note'): string[][] {
-  const material = analyzeDocument(parseDocument(text, kind), createConceptKeyResolver(text));
+  const material = analyzeText(text, kind);
   return findCandidates(material)
     .filter((candidate) => candidate.rule === rule)
     .flatMap(({ concept, fact }) =>

@@ -3,7 +3,7 @@ import { compilePattern, hasMatch, matchAll, matchFirst } from '../grammar/token
 import { isFiniteVerb, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 
-const MAX_CLAUSE_LENGTH = 195;
+const MAX_CLAUSE_LENGTH = 220;
 const MIN_SPECIFICITY = 1;
 /** An opening that says less, such as "On May 23,", only links the clause to the story. */
 const MIN_OPENING_SPECIFICITY = 1.5;
@@ -60,7 +60,7 @@ export function shortenClause(tokens: Token[], keptTokens: Token[]): Token[] | n
 export function createCloze(
   tokens: Token[],
   answer: Token[],
-): { before: string; after: string } | null {
+): { before: string; after: string; content: Token[] } | null {
   const clause = shortenClause(tokens, answer);
   const [first] = answer;
   if (!clause || !first) return null;
@@ -71,5 +71,5 @@ export function createCloze(
   const [before = '', after = ''] = renderTokens(
     rest.toSpliced(clause.indexOf(first), 0, placeholder),
   ).split('\0');
-  return { before, after };
+  return { before, after, content: rest };
 }

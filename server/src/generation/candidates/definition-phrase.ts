@@ -17,9 +17,10 @@ const MIN_MARKED_SPECIFICITY = 0.75;
 /** Where a defining phrase ends and a comment on it begins. */
 const COMMENT_START = compilePattern(`
   ^ (?<phrase> ANY{2,}?)
-  ( — | : | ; | so the | including (?= WORD{1,2} , WORD{1,2} ,) | and (remember | note) | , because | ,? (although | whereas) | ,? and (, #GERUND | #ADVERB? #BE | (it | they | he | she) FINITE | WORD{1,3} (refers | means) | here)
+  ( — | : | ; | so the | including (?= WORD{1,2} , WORD{1,2} ,) | and (remember | note) | , because | ,? (although | whereas) | , (and | or) (?= PHRASE , (which | in which | #ARTICLE))
+  | ,? and (, #GERUND | #ADVERB? #BE | (it | they | he | she) FINITE | WORD{1,3} (refers | means) | here)
   | (?<! (#RELATIVE | #SUBORDINATOR) ANY*) and (#ARTICLE | #POSSESSIVE)? MODIFIER* #NOUN #PRESENT
-  | (?<! (#RELATIVE | #SUBORDINATOR | #PAST | #GERUND) ANY*) and #PAST (to | #ARTICLE)
+  | (?<! (#RELATIVE | #SUBORDINATOR | #PAST | #GERUND | #VERB) ANY*) ,? and (#PAST (to | #ARTICLE) | #PRESENT)
   | (?<! , WORD{1,3}) , and ((?! #RELATIVE | #SUBORDINATOR) ANY){1,10} (#BE | #AUXILIARY | #PRESENT | (?<= #NAME | #NUMBER | #PRONOUN) #PAST)
   | , (such as | like | including | which | but | so | as | while | where | with | for (example | instance)
       | e.g. | i.e. | similar to | each | that is | (?<! #ADJECTIVE ,) #ADVERB (#PREPOSITION | #PAST | #GERUND)
@@ -32,8 +33,9 @@ const DASH_INSERTION = compilePattern(
 
 /** The phrase was cut after a function word, or inside a relative clause that has no verb yet. */
 const INCOMPLETE_END = compilePattern(`
-  (#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of | (who | that | which) #PAST | (#ARTICLE | of | for | with) #ADJECTIVE | that #VERB) $
-  | (?<= FINITE | in) (that | which) (#PAST | (?! FINITE) WORD){2,} (?<= HEAD) (?<! HEAD #PAST WORD*) $`);
+  (#ARTICLE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #LINK | of | by | (who | that | which) #PAST | (#ARTICLE | of | for | with) #ADJECTIVE | that #VERB) $
+  | #PREPOSITION which ((?! FINITE) ANY)* $
+  | (?<= FINITE) (that | which) (#PAST | (?! FINITE) WORD){2,6} (?<= HEAD) (?<! HEAD #PAST WORD*) $`);
 
 /** A noun phrase that runs into a main verb is a clause. */
 const CLAUSE_START = compilePattern(`
@@ -63,6 +65,7 @@ const SUMMARIZING_NOUNS = createWordSet(`
   act action argument change claim continuation decision development effort event fact feat gesture
   idea label line move name outcome phrase policy position practice situation stance term view word`);
 
+const PRESENT_VERB = compilePattern('#RELATIVE WORD* (#PRESENT | (?<! to) #VERB | is | are)');
 const PAST_OUTCOME = compilePattern('^ (a | an) COMPOUND that? #ADVERB? #PAST (?! by | in)');
 
 /** Removes an insertion between two dashes, and the comment that follows a phrase. */
@@ -112,7 +115,7 @@ export function isSummary(phrase: Token[], term: Term): boolean {
   const isPlainPhrase =
     term.category === 'common' && term.text.includes(' ') && !term.text.endsWith(head);
   return (
-    (SUMMARIZING_NOUNS.has(head) && phrase[0]?.word !== 'the') ||
+    (SUMMARIZING_NOUNS.has(head) && phrase[0]?.word !== 'the' && !hasMatch(PRESENT_VERB, phrase)) ||
     (isPlainPhrase && hasMatch(PAST_OUTCOME, phrase))
   );
 }

@@ -14,7 +14,7 @@ import { formatSentence } from '../text/words';
 import { NAMED_TERM } from '../patterns/fragments';
 import { findSynonym } from './find-synonym';
 import { readCapturedTerm } from './terms';
-import type { Candidate, Fact, Material } from './types';
+import type { Fact, Material, SentenceCandidate } from './types';
 
 const MIN_SPECIFICITY = 2.5;
 const MAX_ANSWER_LENGTH = 280;
@@ -22,14 +22,15 @@ const MAX_ANSWER_LENGTH = 280;
 const OTHER_DEFINITION = compilePattern('^ #ARTICLE? TERM #BE the | ^ the WORD+ #BE that');
 
 const BACKWARD_NAMING = compilePattern(`
-  ^ ( (?<subject> this ((kind | type) of)? (#ADJECTIVE? HEAD)? | that) (?<verb> #BE) #ADVERB* (CALLED | what (we | #PLURAL) call)
+  ^ ( (?<subject> (this | these | such (a | an)?) (#ADJECTIVE? HEAD ((of | #LINK) COMPOUND)?)? | that)
+        ((?<verb> #BE) | became | came to be) #ADVERB* (CALLED | what (we | #PLURAL) call)
     | (?<noun> this PHRASE) , (which (#BE | became | came to be))? #ADVERB* CALLED
     | (we | #PLURAL) #ADVERB? (call | refer to) (this | that) (PHRASE OF_PHRASE* (?= as | #ARTICLE))? as?
       (?! (?<= this) #NOUN HEAD{2}))
   ${NAMED_TERM} (?= $ | #PUNCTUATION | and FINITE | #SUBORDINATOR)`);
 
 /** Finds a term that names what the previous clause described: "This process is called osmosis." */
-export function findBackwardNamings(clause: Clause, { text }: Material): Candidate[] {
+export function findBackwardNamings(clause: Clause, { text }: Material): SentenceCandidate[] {
   const { tokens, previous, passage } = clause;
   const captures = matchFirst(BACKWARD_NAMING, tokens);
   const term = captures && readCapturedTerm(captures, clause);
@@ -53,7 +54,11 @@ export function findBackwardNamings(clause: Clause, { text }: Material): Candida
     'this',
   );
   // "This movement" names the movement that the clause mentions, and not what the clause says.
-  if (subject !== 'this' && containsPhrase(description, subject.replace(/^this /, ''))) return [];
+  if (
+    subject !== 'this' &&
+    containsPhrase(description, subject.replace(/^(?:this|these|such) /, ''))
+  )
+    return [];
   const facts: Fact[] = [];
   if (isSelfContained(previous.tokens)) {
     facts.push({
@@ -76,7 +81,8 @@ export function findBackwardNamings(clause: Clause, { text }: Material): Candida
   const candidates = facts.map((fact) => ({
     concept: term.text,
     fact,
-    confidence: fact.kind === 'term-question' ? 0.95 : 0.7,
+    clause,
+    content: previous.tokens,
     passage: joinPassages(text, previous.passage, passage),
     rule: 'this is called',
   }));

@@ -13,7 +13,7 @@ import {
 } from './outline-context';
 import { parseEntry } from './parse-entry';
 import { isBarePhrase, rateEntry } from './rate-entry';
-import type { Candidate, Fact, Material, Term } from './types';
+import type { LayoutCandidate, Fact, Material, Term } from './types';
 
 /** From this many titles with a definition under one parent, the section is a glossary. */
 const MIN_GLOSSARY_SIZE = 3;
@@ -70,7 +70,7 @@ function isVagueClue(fact: Fact): boolean {
 }
 
 /** Finds the lines without a subject, which describe the heading or the bullet above them. */
-export function findBulletFacts(blocks: Block[], material: Material): Candidate[] {
+export function findBulletFacts(blocks: Block[], material: Material): LayoutCandidate[] {
   if (!material.isEnglish) return [];
   const titles = sampleEvenly(
     blocks.filter(({ children }) => children.length > 0),

@@ -1,35 +1,80 @@
+import type { SourceKind } from '@riffle/domain';
+
 import { analyzeSentences } from '../grammar/analyze-sentences';
 import type { Clause } from '../grammar/types';
-import type { SourceDocument } from '../structure/types';
-import type { ResolveConceptKey } from '../text/abbreviations';
+import { parseDocument } from '../structure/parse-document';
+import { createConceptKeyResolver } from '../text/abbreviations';
+import { countWords } from '../text/words';
 import { findBackwardNamings } from './find-backward-namings';
 import { findContrast } from './find-contrast';
-import { findDefinitions } from './find-definitions';
-import { findGlosses } from './find-glosses';
-import { findQuestions } from './find-questions';
-import { findStatements } from './find-statements';
+import { findDefinitions, findNamedTerms } from './find-definitions';
+import { findGloss } from './find-glosses';
 import { findOutlineFacts } from './find-outline-facts';
+import { findQuestions } from './find-questions';
+import { findQuotations } from './find-quotations';
+import { findCloze, findStatement } from './find-statements';
 import { findTableFacts } from './find-table-facts';
 import { findWordClozes } from './find-word-clozes';
 import { collectKeyTerms } from './key-terms';
-import type { Candidate, Material } from './types';
+import { selectMentions } from './select-mentions';
+import type { Candidate, Material, RatedMention, SentenceCandidate } from './types';
 
-const CLAUSE_FINDERS: ((clause: Clause, material: Material) => Candidate[])[] = [
-  findDefinitions,
+const CLAUSE_FINDERS: ((clause: Clause, material: Material) => SentenceCandidate[])[] = [
+  findNamedTerms,
   findBackwardNamings,
-  findGlosses,
   findContrast,
   findQuestions,
-  findStatements,
 ];
 
-export function analyzeDocument(
-  document: SourceDocument,
-  resolveConceptKey: ResolveConceptKey,
-): Material {
+const ENTRY_RULES = ['labelled line', 'translation'];
+const MIN_ENTRY_CONFIDENCE = 0.7;
+
+export function analyzeText(text: string, kind: SourceKind): Material {
+  const document = parseDocument(text, kind);
+  const resolveConceptKey = createConceptKeyResolver(text);
   const analysis = analyzeSentences(document);
   const keyTerms = collectKeyTerms(document, analysis.clauses, resolveConceptKey);
   return { ...document, ...analysis, keyTerms, resolveConceptKey };
+}
+
+/** Whether a definition leaves out only the term, its article and the verb of its clause. */
+function isWholeClause({ fact, clause, content, concept }: SentenceCandidate): boolean {
+  const omittedCount = clause.tokens.length - content.length - countWords(concept);
+  return fact.kind === 'definition' && omittedCount <= 2;
+}
+
+function findMentionFacts(
+  mention: RatedMention,
+  clauseFacts: SentenceCandidate[],
+  material: Material,
+): SentenceCandidate[] {
+  const definitions = [...findDefinitions(mention), ...findGloss(mention, material)];
+  const namings = clauseFacts.filter(
+    ({ clause, concept }) => clause === mention.clause && concept === mention.term.text,
+  );
+  const patternFacts = [...definitions, ...namings];
+  if (patternFacts.some(isWholeClause)) return definitions;
+
+  // These fit almost any mention, so it counts for them that a pattern matches too.
+  const generalFacts = [
+    ...findStatement(mention),
+    ...(namings.some(({ fact }) => fact.kind === 'cloze') ? [] : findCloze(mention)),
+    ...findQuotations(mention, material),
+  ];
+  const supportingRule = patternFacts[0]?.rule ?? null;
+  return [...definitions, ...generalFacts.map((candidate) => ({ ...candidate, supportingRule }))];
+}
+
+function findSentenceFacts(material: Material): SentenceCandidate[] {
+  const clauseFacts = material.clauses.flatMap((clause) =>
+    CLAUSE_FINDERS.flatMap((findFacts) => findFacts(clause, material)),
+  );
+  return [
+    ...clauseFacts,
+    ...selectMentions(material).flatMap((mention) =>
+      findMentionFacts(mention, clauseFacts, material),
+    ),
+  ];
 }
 
 /** Stage 2, candidate concepts: finds every fact that could become a card. */
@@ -38,15 +83,13 @@ export function findCandidates(material: Material): Candidate[] {
   // A glossary entry is not a sentence, and sentence patterns would misread it.
   const entries = new Set(
     outlineFacts
-      .filter(({ rule, confidence }) => rule === 'labelled line' && confidence >= 1)
+      .filter(
+        ({ rule, confidence }) => ENTRY_RULES.includes(rule) && confidence >= MIN_ENTRY_CONFIDENCE,
+      )
       .map(({ passage }) => passage),
   );
   return [
-    ...material.clauses
-      .filter(({ sentence }) => !entries.has(sentence))
-      .flatMap((clause) =>
-        CLAUSE_FINDERS.flatMap((findInClause) => findInClause(clause, material)),
-      ),
+    ...findSentenceFacts(material).filter(({ clause }) => !entries.has(clause.sentence)),
     ...outlineFacts,
     ...findTableFacts(material),
     ...findWordClozes(material),

@@ -3,23 +3,19 @@ import { compilePattern, matchFirst } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { containsPhrase } from '../text/contains-phrase';
-import { measureOverlap } from '../text/stems';
 import { formatSentence } from '../text/words';
 import { isTermLike } from './terms';
-import type { Candidate, Material } from './types';
+import type { SentenceCandidate } from './types';
 
 const MAX_ANSWER_LENGTH = 280;
-const MIN_IMPORTANCE = 0.35;
 
 const SUBJECT = compilePattern(
   '^ (?<subject> #ARTICLE? (?<term> TERM)) #ADVERB? (?<verb> FINITE) ANY{2}',
 );
 
 /** Finds two terms that one sentence opposes: "Arteries ..., whereas veins ...". */
-export function findContrast(
-  { tokens, previous, passage, isContrast }: Clause,
-  material: Material,
-): Candidate[] {
+export function findContrast(clause: Clause): SentenceCandidate[] {
+  const { tokens, previous, passage, isContrast } = clause;
   if (!isContrast || !previous) return [];
   const [first, second] = [previous.tokens, tokens].map((clause) => matchFirst(SUBJECT, clause));
   if (!first?.term || !second?.term || !isTermLike(first.term) || !isTermLike(second.term))
@@ -42,14 +38,9 @@ export function findContrast(
     prompt: `How ${isPast ? 'did' : 'do'} ${firstName} and ${secondName} differ?`,
     answer,
   } as const;
-  const concepts = [renderTokens(first.term), renderTokens(second.term)] as const;
-  const areBothImportant =
-    ![firstName, secondName].some((name) => /^the \S+$/.test(name ?? '')) &&
-    concepts.every(
-      (concept) =>
-        (material.keyTerms.get(material.resolveConceptKey(concept))?.importance ?? 0) >=
-        MIN_IMPORTANCE,
-    );
-  const confidence = areBothImportant || measureOverlap(...concepts) > 0 ? 0.7 : 0.2;
-  return concepts.map((concept) => ({ concept, fact, confidence, passage, rule: 'contrast' }));
+  const content = [...previous.tokens, ...tokens];
+  return [
+    { concept: renderTokens(first.term), clause: previous },
+    { concept: renderTokens(second.term), clause },
+  ].map((side) => ({ ...side, fact, content, passage, rule: 'contrast' }));
 }

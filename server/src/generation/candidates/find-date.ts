@@ -3,11 +3,12 @@ import { CLOZE_BLANK, MAX_CONCEPT_LENGTH } from '@riffle/domain';
 import { hasUnresolvedPronoun } from '../grammar/context-dependence';
 import type { LabelledLine } from '../structure/labelled-line';
 import type { Passage } from '../structure/types';
-import { capitalizeText, countWords, removeFinalPunctuation } from '../text/words';
+import { isDictionaryWord } from '../text/word-rarity';
+import { capitalizeText, countWords, removeFinalPunctuation, splitWords } from '../text/words';
 import { isEditorialLabel } from './labels';
 import { isIncomplete, isVerbal } from './note-text';
 import { createLiteralTerm } from './terms';
-import type { Candidate, Material } from './types';
+import type { LayoutCandidate, Material } from './types';
 
 const YEAR = /^(?:1\d|20)\d\d\.?$/;
 
@@ -20,7 +21,7 @@ export function findDate(
   { label, value }: LabelledLine,
   passage: Passage,
   { isEnglish, tokenize }: Material,
-): Candidate[] {
+): LayoutCandidate[] {
   const [year, event] = YEAR.test(label) ? [label, removeFinalPunctuation(value)] : [value, label];
   if (isEditorialLabel(event) || countWords(event) < 2 || !isVerbal(event)) return [];
   if (isIncomplete(value) || (isEnglish && hasUnresolvedPronoun(tokenize(event)))) return [];
@@ -29,7 +30,7 @@ export function findDate(
     ? `Which year goes with “${capitalizeText(event)}”?`
     : `${CLOZE_BLANK}: ${event}`;
   // Without a name, an event such as "prices rose" fits many years.
-  const hasName = / \p{Lu}|\p{Lo}/u.test(event);
+  const hasName = / \p{Lu}|\p{Lo}/u.test(event) || !isDictionaryWord(splitWords(event)[0] ?? '');
   return [
     {
       concept: event.slice(0, MAX_CONCEPT_LENGTH),

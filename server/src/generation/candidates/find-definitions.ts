@@ -1,7 +1,7 @@
 import { askAboutPredicate } from '../grammar/ask-about-predicate';
 import { isSelfContained, measureSpecificity } from '../grammar/context-dependence';
 import { invertClause } from '../grammar/invert-clause';
-import { compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
+import { type Captures, compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { DEFINITION_PATTERNS } from '../patterns/definition-patterns';
@@ -13,11 +13,10 @@ import { isMisattached } from './attachment';
 import { createCloze } from './cloze';
 import { removeComment } from './definition-phrase';
 import { findSynonym } from './find-synonym';
-import { rateMatch } from './rate-match';
 import { readDefinition } from './read-definition';
 import type { ReadMatch } from './term-match';
 import { readCapturedTerm } from './terms';
-import type { Candidate, Material } from './types';
+import type { RatedMention, SentenceCandidate } from './types';
 
 const MIN_SPECIFICITY = 2;
 /** "Players earn a bonus called a ..." could end in many names. */
@@ -56,18 +55,17 @@ const readDescription: ReadMatch = ({ captures, term }) => {
 };
 
 const readNaming: ReadMatch = ({ pattern, captures, term, clause }) => {
-  const answer = captures.term ?? [];
-  const cloze = createCloze(clause.tokens, answer);
-  const content = clause.tokens.filter(
-    (token) => !answer.includes(token) && !NAMING_VERB.test(token.word),
-  );
+  const cloze = createCloze(clause.tokens, captures.term ?? []);
+  if (!cloze) return null;
+  const { before, after, content } = cloze;
+  const clue = content.filter(({ word }) => !NAMING_VERB.test(word));
   const minSpecificity =
     content[0]?.tag === 'SUBORDINATOR' || pattern.construction === 'equated'
       ? MIN_CONDITION_SPECIFICITY
       : MIN_NAMING_SPECIFICITY;
-  if (!cloze || measureSpecificity(content) < minSpecificity) return null;
+  if (measureSpecificity(clue) < minSpecificity) return null;
   const isUnambiguous = pattern.construction === 'named';
-  return { fact: { kind: 'cloze', term, ...cloze, isUnambiguous }, content };
+  return { fact: { kind: 'cloze', term, before, after, isUnambiguous }, content };
 };
 
 const readRelation: ReadMatch = ({ captures, term }) => {
@@ -89,26 +87,48 @@ const PATTERN_TABLE = (
   patterns.map((pattern) => ({ pattern, readMatch, expression: compilePattern(pattern.source) })),
 );
 
-/** Finds the terms that a clause defines, describes or names. */
-export function findDefinitions(clause: Clause, material: Material): Candidate[] {
-  return PATTERN_TABLE.flatMap(({ pattern, readMatch, expression }) =>
-    matchAll(expression, clause.tokens).flatMap((captures) => {
-      const term = readCapturedTerm(captures, clause);
-      if (!term) return [];
-      const match = { pattern, captures, term, clause };
-      const reading = readMatch(match);
-      if (!reading || isMisattached(match, reading, material)) return [];
-      const candidate = {
-        concept: term.text,
-        fact: reading.fact,
-        confidence: rateMatch(match, reading, material),
-        passage: clause.passage,
-        rule: pattern.name,
-      };
-      return [
-        candidate,
-        ...(reading.fact.kind === 'definition' ? findSynonym(captures, clause) : []),
-      ];
-    }),
+type TableRow = (typeof PATTERN_TABLE)[number];
+
+const KEY_TERM_ROWS = PATTERN_TABLE.filter(({ pattern }) => pattern.source.includes('#KEY_TERM'));
+const NAMING_ROWS = PATTERN_TABLE.filter((row) => !KEY_TERM_ROWS.includes(row));
+
+function readCandidates(
+  { pattern, readMatch }: TableRow,
+  captures: Captures,
+  clause: Clause,
+): SentenceCandidate[] {
+  const term = readCapturedTerm(captures, clause);
+  if (!term) return [];
+  const match = { pattern, captures, term, clause };
+  const reading = readMatch(match);
+  if (!reading || isMisattached(match)) return [];
+  return [
+    { ...reading, concept: term.text, clause, passage: clause.passage, rule: pattern.name },
+    ...(reading.fact.kind === 'definition' ? findSynonym(captures, clause) : []),
+  ];
+}
+
+/** Finds the terms that the wording of a clause marks: "... is called the fulcrum". */
+export function findNamedTerms(clause: Clause): SentenceCandidate[] {
+  return NAMING_ROWS.flatMap((row) =>
+    matchAll(row.expression, clause.tokens).flatMap((captures) =>
+      readCandidates(row, captures, clause),
+    ),
+  );
+}
+
+/** Finds the words that define or describe a key term at one of its mentions. */
+export function findDefinitions({ tokens, start, clause }: RatedMention): SentenceCandidate[] {
+  const [first] = tokens;
+  if (!first) return [];
+  const markedTokens = clause.tokens.toSpliced(start, tokens.length, {
+    ...first,
+    word: '',
+    tag: 'KEY_TERM',
+  });
+  return KEY_TERM_ROWS.flatMap((row) =>
+    matchAll(row.expression, markedTokens).flatMap((captures) =>
+      readCandidates(row, { ...captures, term: tokens }, clause),
+    ),
   );
 }

@@ -1,36 +1,26 @@
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
-
-import type { Clause } from '../grammar/types';
-import { getWordRarity } from '../text/word-rarity';
 import { createDefinition, limitPrecision } from './create-definition';
 import { agreesInNumber, extractDefinition, isComment } from './definition-phrase';
-import { findMentions } from './key-terms';
-import type { Candidate, Material } from './types';
+import type { Material, RatedMention, SentenceCandidate } from './types';
+
+const GLOSS_INTRODUCTION = /^(?:i\.e\.|that is|or|meaning|which (?:is|are)),? /;
 
 const GLOSS = compilePattern(`
-  ^ (?! #NUMBER | e.g. | #QUANTIFIER) #GERUND? PHRASE (#RELATIVE | of | #LINK | within | between | with | #PAST) WORD+ $`);
+  ^ (?! #NUMBER | e.g. | #QUANTIFIER) #GERUND? PHRASE (#RELATIVE | #PREPOSITION | #LINK | #PAST | #GERUND) ANY+ $`);
 
-/** Finds a technical term that a parenthesis explains: "the stomata (pores that admit air)". */
-export function findGlosses({ tokens, passage }: Clause, material: Material): Candidate[] {
-  if (tokens.every(({ aside }) => aside === null)) return [];
-  return findMentions(tokens).flatMap(({ term, tokens: termTokens }) => {
-    const aside = termTokens.at(-1)?.aside;
-    // After a longer phrase, a parenthesis is as often another name or a remark on the clause.
-    const isTechnical = termTokens.length === 1 && getWordRarity(term.text) > 1;
-    if (!aside || !isTechnical || term.category !== 'common' || /\d/.test(aside)) return [];
-    // An author explains a word where it first appears.
-    const { offsets = [] } = material.keyTerms.get(material.resolveConceptKey(term.text)) ?? {};
-    if (offsets.some((offset) => offset < passage.offset)) return [];
-    const gloss = material.tokenize(aside);
-    const phrase = hasMatch(GLOSS, gloss) && extractDefinition(gloss);
-    if (!phrase || isComment(phrase) || !agreesInNumber(phrase, term)) return [];
+/** Finds a term that a parenthesis explains: "the stomata (pores that admit air)". */
+export function findGloss(
+  { term, tokens, clause }: RatedMention,
+  material: Material,
+): SentenceCandidate[] {
+  const aside = tokens.at(-1)?.aside;
+  if (!aside || term.category !== 'common' || /\d/.test(aside)) return [];
+  const gloss = material.tokenize(aside.replace(GLOSS_INTRODUCTION, ''));
+  const content = hasMatch(GLOSS, gloss) && extractDefinition(gloss);
+  if (!content || isComment(content) || !agreesInNumber(content, term)) return [];
+  // A gloss of "an armature" does not start with "the": that is a remark on the clause.
+  if (/^an?$/.test(term.article ?? '') && content[0]?.word === 'the') return [];
 
-    return {
-      concept: term.text,
-      fact: limitPrecision(createDefinition(term, phrase)),
-      confidence: 0.7,
-      passage,
-      rule: 'gloss',
-    };
-  });
+  const fact = limitPrecision(createDefinition(term, content));
+  return [{ concept: term.text, fact, clause, content, passage: clause.passage, rule: 'gloss' }];
 }

@@ -11,7 +11,7 @@ import { findSubject, getTitle, isLongParagraph, listNeighbours } from './outlin
 import { type Entry, parseEntry } from './parse-entry';
 import { isBarePhrase, isTechnicalWord, rateEntry } from './rate-entry';
 import { type Signal, sumSignals } from './sum-signals';
-import type { Candidate, Material } from './types';
+import type { LayoutCandidate, Material } from './types';
 
 /** Tagging takes most of the time, so a long glossary is read in part. */
 const MAX_ENTRY_COUNT = 300;
@@ -19,6 +19,9 @@ const MAX_TOPIC_LENGTH = 45;
 const MAX_ATTRIBUTE_LENGTH = 200;
 /** Below this share of lines that define or state something, the author's colons join any two thoughts. */
 const MIN_GLOSSARY_SHARE = 1 / 3;
+/** From this share, the other lines are entries too, whatever their wording. */
+const CLEAR_GLOSSARY_SHARE = 0.6;
+const MIN_GLOSSARY_ENTRY_COUNT = 3;
 
 const CLASSIFICATION = /\b(?:types|kinds|forms|classes|categories) of\b/i;
 const QUANTITY = /^[<>~≈]?\s?[-−+$€£]?\d[\d.,:/–-]*\s?(?:%|\S{1,12})?$/;
@@ -33,7 +36,7 @@ function getTopic({ kind, parent }: Block, material: Material): string {
 }
 
 /** "Boiling point: 78 °C" and "Location: neck" describe the subject of the line above. */
-function findAttribute(block: Block, entry: Entry, material: Material): Candidate[] {
+function findAttribute(block: Block, entry: Entry, material: Material): LayoutCandidate[] {
   const { label, value, passage } = entry;
   const [attribute = '', owner] = material.isEnglish ? label.split(/ of (.+)/) : [label];
   const subject = owner ? readLabel(owner, material) : findSubject(block, material);
@@ -72,7 +75,7 @@ function findLabelledFact(
   block: Block,
   labelCounts: Map<string, number>,
   material: Material,
-): Candidate[] {
+): LayoutCandidate[] {
   const entry = parseEntry(block, material);
   if (!entry) return [];
   const { label, value, passage } = entry;
@@ -106,7 +109,7 @@ function findLabelledFact(
 }
 
 /** Finds the facts of "label: value" lines: definitions, properties and dates. */
-export function findLabelledFacts(blocks: Block[], material: Material): Candidate[] {
+export function findLabelledFacts(blocks: Block[], material: Material): LayoutCandidate[] {
   const entries = sampleEvenly(
     blocks.filter((block) => parseEntry(block, material)),
     MAX_ENTRY_COUNT,
@@ -122,7 +125,10 @@ export function findLabelledFacts(blocks: Block[], material: Material): Candidat
   const lineCount = lines.filter(
     ({ label, value }) => !isEditorialLabel(label) && isVerbal(value),
   ).length;
-  if (!material.isEnglish || entryCount >= lineCount * MIN_GLOSSARY_SHARE) return candidates;
+  if (!material.isEnglish) return candidates;
+  const isLoose = entryCount < lineCount * MIN_GLOSSARY_SHARE;
+  const isGlossary =
+    entryCount >= Math.max(lineCount * CLEAR_GLOSSARY_SHARE, MIN_GLOSSARY_ENTRY_COUNT);
   return candidates.map((candidate) => {
     const { fact, passage, rule, confidence } = candidate;
     const isExplicit =
@@ -130,7 +136,10 @@ export function findLabelledFacts(blocks: Block[], material: Material): Candidat
       (fact.kind === 'definition' && (!isBarePhrase(fact) || isTechnicalWord(fact.term)));
     return {
       ...candidate,
-      confidence: sumSignals(confidence, [[rule === 'labelled line' && !isExplicit, -0.3]]),
+      confidence: sumSignals(confidence, [
+        [isLoose && rule === 'labelled line' && !isExplicit, -0.3],
+        [isGlossary && fact.kind === 'description', 0.46],
+      ]),
     };
   });
 }

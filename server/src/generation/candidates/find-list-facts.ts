@@ -10,7 +10,7 @@ import { isVerbal, trimNote } from './note-text';
 import { findSubject, getTitle, isInExample } from './outline-context';
 import { parseEntry } from './parse-entry';
 import { sumSignals } from './sum-signals';
-import type { Candidate, Material } from './types';
+import type { LayoutCandidate, Material } from './types';
 
 const MIN_ITEM_COUNT = 2;
 const MAX_ITEM_COUNT = 7;
@@ -97,7 +97,7 @@ function isListMember(item: string): boolean {
 }
 
 /** Finds a short list, or a sequence of steps, under the line that says what it lists. */
-export function findListFacts(block: Block, material: Material): Candidate[] {
+export function findListFacts(block: Block, material: Material): LayoutCandidate[] {
   const { children } = block;
   const lastItem = children.at(-1);
   if (!lastItem || children.length < MIN_ITEM_COUNT || children.length > MAX_ITEM_COUNT) return [];

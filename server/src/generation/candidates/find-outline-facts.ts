@@ -6,13 +6,13 @@ import { findListFacts } from './find-list-facts';
 import { findTranslations } from './find-translations';
 import { findWrittenQuestion, isQuestionOrAnswerLine } from './find-written-question';
 import { isInExample } from './outline-context';
-import type { Candidate, Material } from './types';
+import type { LayoutCandidate, Material } from './types';
 
 /** A line that recurs this often is part of the template of the notes: "Answer", "Keywords". */
 const MIN_TEMPLATE_COUNT = 3;
 
 /** Finds the facts that the layout of notes expresses: labels, bullets, lists and questions. */
-export function findOutlineFacts(material: Material): Candidate[] {
+export function findOutlineFacts(material: Material): LayoutCandidate[] {
   if (material.isSpeech) return [];
   const lineCounts = new Map<string, number>();
   for (const { text } of material.blocks) incrementCount(lineCounts, text);

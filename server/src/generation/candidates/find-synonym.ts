@@ -3,7 +3,7 @@ import { renderTokens } from '../grammar/tokens';
 import type { Clause } from '../grammar/types';
 import { getWordRarity } from '../text/word-rarity';
 import { createTerm, isTermLike } from './terms';
-import type { Candidate, Fact, Term } from './types';
+import type { Fact, SentenceCandidate, Term } from './types';
 
 /** Asks for `term` by its other name, which includes its article. */
 export function createSynonymFact(term: Term, otherName: string): Fact {
@@ -17,13 +17,22 @@ export function createSynonymFact(term: Term, otherName: string): Fact {
 /** Finds the second name in "is called the windpipe or the trachea". */
 export function findSynonym(
   { article = [], term = [], alias }: Captures,
-  { passage }: Clause,
-): Candidate[] {
+  clause: Clause,
+): SentenceCandidate[] {
   if (!alias || !isTermLike(alias)) return [];
   const synonym = createTerm(alias, '');
   // In "the synapse, or gap", an everyday word explains the term without being a name for it.
   const isEveryday = alias.length === 1 && getWordRarity(synonym.text.toLowerCase()) === 0;
   if (synonym.category === 'abbreviation' || isEveryday) return [];
   const fact = createSynonymFact(synonym, renderTokens([...article, ...term]));
-  return [{ concept: synonym.text, fact, confidence: 0.8, passage, rule: 'synonym' }];
+  return [
+    {
+      concept: synonym.text,
+      fact,
+      clause,
+      content: term,
+      passage: clause.passage,
+      rule: 'synonym',
+    },
+  ];
 }

@@ -11,7 +11,7 @@ import { isInExample, isLongParagraph } from './outline-context';
 import { rateEntry } from './rate-entry';
 import { sumSignals } from './sum-signals';
 import { createLiteralTerm } from './terms';
-import type { Candidate, Material } from './types';
+import type { LayoutCandidate, Material } from './types';
 
 const MAX_VALUE_LENGTH = 200;
 const MAX_HEADER_WORD_COUNT = 4;
@@ -53,7 +53,7 @@ function listCells(header: Block, rows: Block[]): Cell[] {
   });
 }
 
-function findGlossaryEntry({ subject, value, row }: Cell, material: Material): Candidate[] {
+function findGlossaryEntry({ subject, value, row }: Cell, material: Material): LayoutCandidate[] {
   // The header says that the cell is a term, even one such as "ad hoc" that is no noun phrase.
   const isShortPhrase = isVerbal(subject) && countWords(subject) <= MAX_HEADER_WORD_COUNT;
   const term = readLabel(subject, material) ?? (isShortPhrase ? createLiteralTerm(subject) : null);
@@ -69,7 +69,7 @@ function findProperty(
   cells: Cell[],
   isSupplement: boolean,
   material: Material,
-): Candidate[] {
+): LayoutCandidate[] {
   const { subject, attribute, value, row } = cell;
   const term = readLabel(subject, material);
   if (!term || REMARK_HEADER.test(attribute) || !isVerbal(attribute)) return [];
@@ -105,7 +105,11 @@ function areSeparateLists(header: Block, cells: Cell[]): boolean {
   return areParallel || cells.some(({ value }) => value === '');
 }
 
-function findCellFacts(header: Block, isSupplement: boolean, material: Material): Candidate[] {
+function findCellFacts(
+  header: Block,
+  isSupplement: boolean,
+  material: Material,
+): LayoutCandidate[] {
   const rows = header.children.slice(0, MAX_ROW_COUNT);
   // Lines of "term<Tab>definition" have no header.
   const hasHeader =
@@ -128,7 +132,7 @@ function findCellFacts(header: Block, isSupplement: boolean, material: Material)
   });
 }
 
-export function findTableFacts(material: Material): Candidate[] {
+export function findTableFacts(material: Material): LayoutCandidate[] {
   const { blocks } = material;
   const proseLength = blocks
     .filter(isLongParagraph)

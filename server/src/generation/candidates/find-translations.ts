@@ -5,7 +5,7 @@ import { isDictionaryWord } from '../text/word-rarity';
 import { countWords, removeFinalPunctuation, splitWords } from '../text/words';
 import { isVerbal } from './note-text';
 import { createLiteralTerm } from './terms';
-import type { Candidate, Fact, Material } from './types';
+import type { LayoutCandidate, Fact, Material } from './types';
 
 const MIN_PAIR_COUNT = 5;
 const MAX_WORD_COUNT = 4;
@@ -38,7 +38,7 @@ function measureEnglishShare(pairs: Pair[], columnIndex: number): number {
   return englishWords.length / words.length;
 }
 
-function findInList(pairs: Pair[], { isEnglish }: Material): Candidate[] {
+function findInList(pairs: Pair[], { isEnglish }: Material): LayoutCandidate[] {
   if (pairs.length < MIN_PAIR_COUNT) return [];
   const [firstShare, secondShare] = [measureEnglishShare(pairs, 0), measureEnglishShare(pairs, 1)];
   const startsWithEnglish = firstShare >= MIN_ENGLISH_SHARE;
@@ -63,7 +63,7 @@ function findInList(pairs: Pair[], { isEnglish }: Material): Candidate[] {
 }
 
 /** Finds vocabulary lists: lines or table rows that pair a foreign word with its meaning. */
-export function findTranslations(material: Material): Candidate[] {
+export function findTranslations(material: Material): LayoutCandidate[] {
   const pairs = material.blocks.flatMap(readPair);
   const parents = new Set(pairs.map(({ block }) => block.parent));
   return [...parents].flatMap((parent) =>

@@ -5,7 +5,7 @@ import { countWords, incrementCount, UNSPACED_SCRIPT } from '../text/words';
 import { isVerbal } from './note-text';
 import { type Signal, sumSignals } from './sum-signals';
 import { createLiteralTerm } from './terms';
-import type { Candidate, Material } from './types';
+import type { LayoutCandidate, Material } from './types';
 
 const MAX_SENTENCE_COUNT = 1_000;
 const MAX_SENTENCE_LENGTH = 200;
@@ -46,7 +46,7 @@ function findKeywords(text: string): string[] {
     .map(({ segment }) => segment);
 }
 
-function createWordCloze(sentence: Sentence, word: string, confidence: number): Candidate[] {
+function createWordCloze(sentence: Sentence, word: string, confidence: number): LayoutCandidate[] {
   const [before = '', after, ...rest] = sentence.text.split(word);
   if (after === undefined || rest.length > 0 || countWords(word) > MAX_ANSWER_WORD_COUNT) return [];
   const context = before + after;
@@ -104,7 +104,7 @@ function listSentenceSignals({ text, block }: Sentence): Signal[] {
   ];
 }
 
-function findBoldClozes(sentence: Sentence): Candidate[] {
+function findBoldClozes(sentence: Sentence): LayoutCandidate[] {
   const { text, boldTerms, block } = sentence;
   return boldTerms.flatMap((word) => {
     const confidence = sumSignals(BOLD_CONFIDENCE, [
@@ -124,7 +124,7 @@ function findBoldClozes(sentence: Sentence): Candidate[] {
 }
 
 /** Finds clozes without grammar, for languages other than English: bold terms, then keywords. */
-export function findWordClozes({ sentences, isEnglish }: Material): Candidate[] {
+export function findWordClozes({ sentences, isEnglish }: Material): LayoutCandidate[] {
   if (isEnglish) return [];
   const shortSentences = sampleEvenly(
     sentences.filter(

@@ -4,7 +4,7 @@ import { hasOutsideReference } from '../grammar/context-dependence';
 import { measureOverlap } from '../text/stems';
 import { readLabel } from './labels';
 import { rateQuestion } from './rate-question';
-import type { Candidate, Material } from './types';
+import type { LayoutCandidate, Material } from './types';
 
 const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
 const ANSWER_LABEL = /^(?:A|Answer)\s?\d*:\s*/i;
@@ -88,7 +88,7 @@ export function findWrittenQuestion(
   previousBlock: Block | undefined,
   nextBlock: Block | undefined,
   material: Material,
-): Candidate[] {
+): LayoutCandidate[] {
   const isLabelled = QUESTION_LABEL.test(block.text);
   // The text after a run of questions does not answer the last one in particular.
   const isInRun = block.kind !== 'heading' && QUESTION_END.test(previousBlock?.text ?? '');

@@ -1,136 +1,105 @@
-import { isAbstractNoun } from '../grammar/general-vocabulary';
-import { compilePattern, matchAll } from '../grammar/token-pattern';
-import { renderTokens } from '../grammar/tokens';
-import type { Clause, Token } from '../grammar/types';
+import type { Clause } from '../grammar/types';
 import type { SourceDocument } from '../structure/types';
 import type { ResolveConceptKey } from '../text/abbreviations';
-import { getWordRarity } from '../text/word-rarity';
-import {
-  createTerm,
-  getPrecedingArticle,
-  isTermLike,
-  removeClassifier,
-  removeDescriptiveWords,
-} from './terms';
-import type { KeyTerm, Material, Term } from './types';
+import { incrementCount } from '../text/words';
+import { sumWeights, toProbability } from '../weights/linear-model';
+import { MENTION_WEIGHTS } from '../weights/fitted-weights';
+import { listContextFeatures } from './context-features';
+import { findAlternativeMentions, findMentions } from './mentions';
+import { type DocumentContext, listTermFeatures } from './term-features';
+import { isBold } from './terms';
+import type { KeyTerm, Mention, Occurrence } from './types';
 
-const TERM_PATTERN = compilePattern('(?<term> TERM)');
+/** The weights are fitted on text without bold type. */
+const BOLD_LOG_ODDS = 3;
 
-const NAMED_TERM = compilePattern('(CALLED | the term | call) #ARTICLE? (?<term> TERM)');
+type OccurrencesByKey = Map<string, [Occurrence, ...Occurrence[]]>;
 
-/** Frequency stops adding to importance at a number of mentions that grows with the text. */
-const MAX_SATURATING_COUNT = 6;
-const CLAUSES_PER_MENTION = 25;
-const SPECIFICITY_BY_RARITY = [0.3, 0.65, 0.8, 0.9];
-const HEADING_BONUS = 0.3;
-const BOLD_BONUS = 0.5;
-const NAMING_BONUS = 0.2;
-const ALIAS_BONUS = 0.3;
-
-export interface Mention {
-  term: Term;
-  tokens: Token[];
-  /** The index of the term's first token in the clause. */
-  start: number;
+export function describeDocument(
+  { blocks }: SourceDocument,
+  clauses: Clause[],
+  resolveConceptKey: ResolveConceptKey,
+): DocumentContext {
+  const headings = blocks.filter(({ kind }) => kind === 'heading').map(({ text }) => text);
+  const headingParts = headings.flatMap((text) => text.split(/[,:?]| (?:and|vs\.?|versus) /i));
+  const wordCounts = new Map<string, number>();
+  for (const { word } of clauses.flatMap(({ tokens }) => tokens)) incrementCount(wordCounts, word);
+  return {
+    headingKeys: new Set(headingParts.map((part) => resolveConceptKey(part.trim()))),
+    headingText: headings.join('\n'),
+    wordCounts,
+  };
 }
 
-function areListedTogether(first: Mention, second: Mention, clauseTokens: Token[]): boolean {
-  const between = clauseTokens.slice(first.start + first.tokens.length, second.start);
+function groupOccurrences(
+  mentionsByClause: Map<Clause, Mention[]>,
+  resolveConceptKey: ResolveConceptKey,
+): OccurrencesByKey {
+  const occurrencesByKey: OccurrencesByKey = new Map();
+  for (const [clause, mentions] of mentionsByClause) {
+    for (const mention of [...mentions, ...findAlternativeMentions(mentions, clause.tokens)]) {
+      const key = resolveConceptKey(mention.term.text);
+      const occurrences = occurrencesByKey.get(key);
+      if (occurrences) occurrences.push({ ...mention, clause });
+      else occurrencesByKey.set(key, [{ ...mention, clause }]);
+    }
+  }
+  return occurrencesByKey;
+}
+
+function createKeyTerm(
+  key: string,
+  occurrences: [Occurrence, ...Occurrence[]],
+  context: DocumentContext,
+): KeyTerm {
+  const termFeatures = listTermFeatures(key, occurrences, context);
+  const mentions = occurrences.map((occurrence) => {
+    const features = [...termFeatures, ...listContextFeatures(occurrence, occurrences)];
+    const emphasis = isBold(occurrence.term, occurrence.clause) ? BOLD_LOG_ODDS : 0;
+    const probability = toProbability(sumWeights(features, MENTION_WEIGHTS) + emphasis);
+    return { ...occurrence, probability };
+  });
+  const [first] = occurrences;
+  const { term } = occurrences.find(({ term: { article } }) => article !== null) ?? first;
+  return {
+    term: { ...term, aliases: occurrences.flatMap((occurrence) => occurrence.term.aliases) },
+    importance: 1 - mentions.reduce((product, { probability }) => product * (1 - probability), 1),
+    mentions,
+    offsets: mentions.map(({ clause }) => clause.sentence.offset),
+    siblingKeys: new Set(),
+  };
+}
+
+function areListedTogether(first: Mention, second: Mention, { tokens }: Clause): boolean {
+  const between = tokens.slice(first.start + first.tokens.length, second.start);
   return /^(?:, )?(?:and|or|than|versus)(?: the| an?)?$|^,$/.test(
     between.map(({ word }) => word).join(' '),
   );
 }
 
-/** Returns the noun phrases of a clause that can name a concept. */
-export function findMentions(clauseTokens: Token[]): Mention[] {
-  return matchAll(TERM_PATTERN, clauseTokens).flatMap(({ term: phrase = [] }) => {
-    const tokens = removeClassifier(removeDescriptiveWords(phrase));
-    if (!isTermLike(tokens)) return [];
-    const start = clauseTokens.findIndex((token) => token === tokens[0]);
-    const isClassified = clauseTokens[start - 1]?.word === 'of';
-    const article = isClassified
-      ? ''
-      : getPrecedingArticle(clauseTokens, start - (phrase.length - tokens.length));
-    return { term: createTerm(tokens, article), tokens, start };
-  });
-}
-
-function measureTermSpecificity({ term, tokens }: Mention): number {
-  if (term.category === 'place') return 0.3;
-  const rarity = Math.max(...tokens.map(({ word }) => getWordRarity(word)));
-  if (tokens.length === 1) return SPECIFICITY_BY_RARITY[rarity] ?? 0;
-  const head = tokens.at(-1);
-  if (term.category !== 'common')
-    return term.category === 'name' && term.article === 'the' ? 1.4 : 1.1;
-  return rarity === 0 || (head && isAbstractNoun(head)) ? 0.8 : 1;
-}
-
-/** Collects the terms of a document, and rates each by frequency, rarity and emphasis. */
+/** Collects the terms of a document, and rates how probably each mention explains a key term. */
 export function collectKeyTerms(
   document: SourceDocument,
   clauses: Clause[],
   resolveConceptKey: ResolveConceptKey,
 ): Map<string, KeyTerm> {
-  const mentionsByKey = new Map<
-    string,
-    { mention: Mention; offsets: number[]; siblingKeys: Set<string> }
-  >();
-  for (const { tokens, sentence } of clauses) {
-    const mentions = findMentions(tokens);
+  const context = describeDocument(document, clauses, resolveConceptKey);
+  const mentionsByClause = new Map(clauses.map((clause) => [clause, findMentions(clause.tokens)]));
+  const keyTerms = new Map(
+    [...groupOccurrences(mentionsByClause, resolveConceptKey)].map(([key, occurrences]) => [
+      key,
+      createKeyTerm(key, occurrences, context),
+    ]),
+  );
+  for (const [clause, mentions] of mentionsByClause) {
     for (const [index, mention] of mentions.entries()) {
-      const key = resolveConceptKey(mention.term.text);
-      const entry = mentionsByKey.get(key) ?? {
-        mention,
-        offsets: [],
-        siblingKeys: new Set<string>(),
-      };
       const previous = mentions[index - 1];
-      if (previous && areListedTogether(previous, mention, tokens)) {
-        const previousKey = resolveConceptKey(previous.term.text);
-        entry.siblingKeys.add(previousKey);
-        mentionsByKey.get(previousKey)?.siblingKeys.add(key);
-      }
-      entry.mention.term.aliases.push(...(entry.mention === mention ? [] : mention.term.aliases));
-      entry.offsets.push(sentence.offset);
-      mentionsByKey.set(key, entry);
+      if (!previous || !areListedTogether(previous, mention, clause)) continue;
+      const key = resolveConceptKey(mention.term.text);
+      const previousKey = resolveConceptKey(previous.term.text);
+      keyTerms.get(key)?.siblingKeys.add(previousKey);
+      keyTerms.get(previousKey)?.siblingKeys.add(key);
     }
   }
-
-  const saturatingCount = Math.min(
-    1.5 + clauses.length / CLAUSES_PER_MENTION,
-    MAX_SATURATING_COUNT,
-  );
-  const headingKeys = new Set(
-    document.blocks
-      .filter(({ kind }) => kind === 'heading')
-      .flatMap(({ text }) => text.split(/[,:?]| (?:and|vs\.?) /i))
-      .map((part) => resolveConceptKey(part.trim())),
-  );
-  const namedKeys = new Set(
-    clauses
-      .flatMap(({ tokens }) => matchAll(NAMED_TERM, tokens))
-      .map(({ term = [] }) => resolveConceptKey(renderTokens(removeClassifier(term)))),
-  );
-  const boldKeys = new Set(
-    document.sentences.flatMap(({ boldTerms }) => boldTerms.map(resolveConceptKey)),
-  );
-  return new Map(
-    [...mentionsByKey].map(([key, { mention, offsets, siblingKeys }]) => {
-      const frequency = Math.min(Math.log(offsets.length + 1) / Math.log(saturatingCount + 1), 1);
-      const importance =
-        frequency * measureTermSpecificity(mention) * 0.8 +
-        (headingKeys.has(key) ? HEADING_BONUS : 0) +
-        (boldKeys.has(key) ? BOLD_BONUS : 0) +
-        (namedKeys.has(key) ? NAMING_BONUS : 0) +
-        (mention.term.aliases.length > 0 ? ALIAS_BONUS : 0);
-      return [
-        key,
-        { term: mention.term, importance: Math.min(importance, 1), offsets, siblingKeys },
-      ];
-    }),
-  );
-}
-
-export function countMentions({ text }: Term, { keyTerms, resolveConceptKey }: Material): number {
-  return keyTerms.get(resolveConceptKey(text))?.offsets.length ?? 0;
+  return keyTerms;
 }

@@ -1,9 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { listQuestions } from '../../../test/generation';
-import { parseDocument } from '../structure/parse-document';
-import { createConceptKeyResolver } from '../text/abbreviations';
-import { analyzeDocument } from './find-candidates';
+import { analyzeText } from './find-candidates';
 import { findOutlineFacts } from './find-outline-facts';
 import { findTableFacts } from './find-table-facts';
 import { findWordClozes } from './find-word-clozes';
@@ -12,7 +10,7 @@ const CARD_CONFIDENCE = 0.7;
 
 /** Returns the concepts that the layout of `text` supports well enough for a card. */
 function listCardConcepts(text: string): string[] {
-  const material = analyzeDocument(parseDocument(text, 'note'), createConceptKeyResolver(text));
+  const material = analyzeText(text, 'note');
   return [findOutlineFacts, findTableFacts, findWordClozes]
     .flatMap((findFacts) => findFacts(material))
     .filter(({ confidence }) => confidence >= CARD_CONFIDENCE)

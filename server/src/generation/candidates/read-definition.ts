@@ -11,14 +11,11 @@ import { createSynonymFact } from './find-synonym';
 import type { ReadMatch, TermMatch } from './term-match';
 import { isBold } from './terms';
 
-const RICH_DEMONSTRATIVE_PHRASE = compilePattern(
-  '^ (this | these | that (?= #NOUN of | #NOUN #LINK)) (PHRASE | #GERUND) (#PREPOSITION | #LINK | #RELATIVE) ANY{4,}',
-);
 const EMPTY_DEFINITION = compilePattern(
   '^ the ((#NOUN | #PLURAL) $ | #ADJECTIVE (name | term) for)',
 );
 const TERM_FOR = compilePattern(
-  '^ #ARTICLE (term | name | word) (used? for | given to | referring to) (?<meaning> ANY+)',
+  '^ #ARTICLE (term | name | word) (used? for | given to | referring to | that refers to | used to describe) (?<meaning> ANY+)',
 );
 const SHORT_CLASS = compilePattern('^ #ARTICLE MODIFIER? HEAD $');
 const FINAL_CONDITION = compilePattern('at (?<determiner> that) #NOUN $');
@@ -38,18 +35,13 @@ function generalizeCondition(definition: Token[]): Token[] {
   );
 }
 
-/** Joins the parts of a definition, and turns "this flow of ..." into "the flow of ...". */
 function joinDefinition({ definition = [], continuation = [] }: Captures): Token[] {
-  const tokens = [
+  return [
     ...generalizeCondition(matchFirst(TERM_FOR, definition)?.meaning ?? definition),
     ...continuation.map((token, index) =>
       token.word === 'which' && index === 0 ? { ...token, text: 'that' } : token,
     ),
   ];
-  const [first, ...rest] = tokens;
-  return first && hasMatch(RICH_DEMONSTRATIVE_PHRASE, tokens)
-    ? [{ ...first, text: 'the', word: 'the', tag: 'ARTICLE' }, ...rest]
-    : tokens;
 }
 
 /** "The party was ...", "The heated gases are ...": the subject points back to an earlier sentence. */
@@ -67,7 +59,8 @@ function isDoubtful({ pattern, captures, term, clause }: TermMatch, phrase: Toke
   // "a prize for a race, or a fine for a race" lists alternatives.
   const repeatsTerm = isApposed && containsPhrase(renderTokens(phrase), term.text);
   // "Beavers were extinct in Europe", "The atom is linear": an adjective, tagged as a noun.
-  const lacksArticle = phrase[0]?.tag !== 'ARTICLE' && phrase[0]?.word !== 'any' && !isApposed;
+  const lacksArticle =
+    phrase[0]?.tag !== 'ARTICLE' && !/^(?:any|one)$/.test(phrase[0]?.word ?? '') && !isApposed;
   const isAdjectival =
     lacksArticle && !term.isPlural && Boolean(term.article) && phrase[0]?.tag !== 'PRONOUN';
   return (
@@ -98,7 +91,8 @@ export const readDefinition: ReadMatch = (match) => {
   const isOtherName =
     pattern.name === 'noun called'
       ? hasMatch(FULL_NAME, content)
-      : pattern.construction === 'named' && hasMatch(TERM_ONLY, content);
+      : (pattern.construction === 'named' || pattern.name === 'also called') &&
+        hasMatch(TERM_ONLY, content);
   if (isOtherName) return { fact: createSynonymFact(term, renderTokens(content)), content };
   if (
     isExplicit

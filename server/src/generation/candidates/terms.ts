@@ -4,7 +4,7 @@ import {
   isSubjectiveAdjective,
 } from '../grammar/general-vocabulary';
 import type { Captures } from '../grammar/token-pattern';
-import { hasTag, renderTokens } from '../grammar/tokens';
+import { hasTag, isNoun, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import { countWords } from '../text/words';
 import type { Term } from './types';
@@ -25,7 +25,7 @@ function findAliases(tokens: Token[]): string[] {
     .filter((alias) => countWords(alias) <= 4);
 }
 
-function getHead(tokens: Token[]): Token | undefined {
+export function getHead(tokens: Token[]): Token | undefined {
   const linkIndex = tokens.findIndex((token) => hasTag(token, 'LINK', 'PREPOSITION'));
   return linkIndex > 0 ? tokens[linkIndex - 1] : tokens.at(-1);
 }
@@ -59,12 +59,22 @@ export function createTerm(tokens: Token[], article: string | null): Term {
   };
 }
 
-/** Reduces "the process of osmosis" to the term. */
+/** Reduces "the process of osmosis" and "the term osmosis" to the term. */
 export function removeClassifier(phrase: Token[]): Token[] {
   const [first, second, ...rest] = phrase;
+  if (first?.text === 'term' && second && second.tag !== 'LINK' && second.word !== 'of')
+    return phrase.slice(1);
   return CLASSIFIER.test(first?.text ?? '') && second?.word === 'of' && rest.length > 0
     ? rest
     : phrase;
+}
+
+/** After "its" or a dropped word, the source does not show which article the term takes. */
+export function hidesArticle(previous: Token | undefined): boolean {
+  return (
+    isNoun(previous) ||
+    hasTag(previous, 'POSSESSIVE', 'GENITIVE', 'DEMONSTRATIVE', 'QUANTIFIER', 'ADJECTIVE')
+  );
 }
 
 /** Creates the term of a pattern that captures `term`, and optionally `article` and `alias`. */
@@ -85,10 +95,8 @@ export function readCapturedTerm(
     tokens.every(isDefinableNoun);
   if (!isTermLike(tokens) && !isDefinedNoun) return null;
 
-  // After "its" or a dropped word, the source does not show which article the term takes.
   const previous = clauseTokens[clauseTokens.findIndex((token) => token === tokens[0]) - 1];
-  const showsArticle =
-    tokens.length === term.length && !hasTag(previous, 'POSSESSIVE', 'DEMONSTRATIVE');
+  const showsArticle = tokens.length === term.length && !hidesArticle(previous);
   const result = createTerm(tokens, showsArticle ? (article?.[0]?.word ?? '') : null);
   return alias ? { ...result, aliases: [...result.aliases, renderTokens(alias)] } : result;
 }
@@ -107,7 +115,7 @@ export function isTermLike(tokens: Token[]): boolean {
       (/^(?:.|\p{Lu}.|\p{Ll}{2})$/u.test(first.text) || MONTH.test(first.text)))
   )
     return false;
-  if (tokens.some(({ text }) => /^[\d⁰¹²³⁴-⁹]+\D|[/=°%]/.test(text))) return false;
+  if (tokens.some(({ text }) => /^[\d⁰¹²³⁴-⁹]+\D|[/=°%()]|^etc\b/.test(text))) return false;
   return (
     !isSubjectiveAdjective(first) &&
     !tokens.every((token) => isAbstractNoun(token) || hasTag(token, 'LINK', 'PREPOSITION'))

@@ -1,4 +1,5 @@
 import type { Analysis } from '../grammar/analyze-sentences';
+import type { Clause, Token } from '../grammar/types';
 import type { Passage, SourceDocument } from '../structure/types';
 import type { ResolveConceptKey } from '../text/abbreviations';
 
@@ -73,22 +74,65 @@ interface OpenQuestion {
   answer: string;
 }
 
-export type Fact = Definition | Description | Statement | Cloze | TermQuestion | OpenQuestion;
+/** One or two whole clauses that explain the term. */
+interface Quotation {
+  kind: 'quotation';
+  term: Term;
+  quotation: string;
+  isPast: boolean;
+}
 
-export interface Candidate {
+export type Fact =
+  Definition | Description | Statement | Cloze | TermQuestion | OpenQuestion | Quotation;
+
+interface FoundFact {
   concept: string;
   fact: Fact;
-  /** From 0 to about 1: how surely the wording shows that the author teaches the fact. */
-  confidence: number;
   passage: Passage;
   /** The name of the pattern or rule that found the fact. */
   rule: string;
 }
 
+/** A fact that the layout shows, or that is in a language other than English. */
+export interface LayoutCandidate extends FoundFact {
+  /** From 0 to 1: how clearly the layout marks the fact. The ranking weighs it with other features. */
+  confidence: number;
+}
+
+/** A fact in an English sentence. */
+export interface SentenceCandidate extends FoundFact {
+  clause: Clause;
+  /** The words that say something about the concept. */
+  content: Token[];
+  /** For a rule that fits almost any mention: a pattern that also matches there, or null. */
+  supportingRule?: string | null;
+}
+
+export type Candidate = LayoutCandidate | SentenceCandidate;
+
+export interface Mention {
+  term: Term;
+  tokens: Token[];
+  /** The index of the term's first token in the clause. */
+  start: number;
+  /** How `tokens` relate to the compound noun at their position. */
+  span: 'whole' | 'start' | 'end' | 'extended' | 'coordinated' | 'adjective';
+}
+
+export interface Occurrence extends Mention {
+  clause: Clause;
+}
+
+export interface RatedMention extends Occurrence {
+  /** The probability that the term belongs in a glossary and that this clause explains it. */
+  probability: number;
+}
+
 export interface KeyTerm {
   term: Term;
-  /** From 0 to 1. */
+  /** The probability that the term belongs in a glossary of the source. */
   importance: number;
+  mentions: RatedMention[];
   /** The offset of each sentence that mentions the term. */
   offsets: number[];
   /** The keys of the terms with which the source lists it: "acids and bases". */

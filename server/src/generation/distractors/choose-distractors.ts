@@ -5,6 +5,11 @@ import { mayBeCorrect } from './may-be-correct';
 import { isSameKind, measureSimilarity } from './similarity';
 import type { PoolTerm } from './term-pool';
 
+interface Distractor {
+  text: string;
+  similarity: number;
+}
+
 const DISTRACTOR_COUNT = 3;
 const MIN_DISTRACTOR_COUNT = 2;
 const MAX_CONSIDERED_COUNT = 20;
@@ -21,15 +26,16 @@ function matchNumber(term: Term, answer: Term, { text }: Material): string | nul
   return isAttested && inflectedText !== term.text ? inflectedText : null;
 }
 
-function chooseYears({ term, excerpt }: PoolTerm, material: Material): string[] {
+function chooseYears({ term, excerpt }: PoolTerm, material: Material): Distractor[] {
   const measureDistance = (year: string): number => Math.abs(Number(year) - Number(term.text));
   return [...new Set(material.text.match(/\b(?:1\d|20)\d\d\b/g))]
     .filter((year) => !excerpt.includes(year))
     .sort((first, second) => measureDistance(first) - measureDistance(second))
-    .slice(0, DISTRACTOR_COUNT);
+    .slice(0, DISTRACTOR_COUNT)
+    .map((text) => ({ text, similarity: Infinity }));
 }
 
-function chooseTerms(answer: PoolTerm, pool: PoolTerm[], material: Material): string[] {
+function chooseTerms(answer: PoolTerm, pool: PoolTerm[], material: Material): Distractor[] {
   const options = pool
     .filter((option) => isSameKind(option, answer, material))
     .map((option) => ({ option, similarity: measureSimilarity(option, answer, material) }))
@@ -37,7 +43,7 @@ function chooseTerms(answer: PoolTerm, pool: PoolTerm[], material: Material): st
     .sort((first, second) => second.similarity - first.similarity)
     .slice(0, MAX_CONSIDERED_COUNT);
 
-  const distractors: string[] = [];
+  const distractors: Distractor[] = [];
   const bestSimilarity = options.find(({ option }) => option.key !== answer.key)?.similarity ?? 0;
   for (const { option, similarity } of options) {
     // An option that is far less plausible than the others only adds reading.
@@ -50,25 +56,25 @@ function chooseTerms(answer: PoolTerm, pool: PoolTerm[], material: Material): st
     if (text === null || mayBeCorrect(option, answer, material)) continue;
     if (
       distractors.some(
-        (other) =>
+        ({ text: other }) =>
           containsPhrase(other, text) ||
           containsPhrase(text, other) ||
           (answer.term.category === 'person' && other.endsWith(text.slice(text.lastIndexOf(' ')))),
       )
     )
       continue;
-    distractors.push(text);
+    distractors.push({ text, similarity });
     if (distractors.length === DISTRACTOR_COUNT) break;
   }
   return distractors;
 }
 
-/** Stage 5, distractors: returns wrong options of the answer's kind and form, or none. */
+/** Stage 4, distractors: returns wrong options of the answer's kind and form, or none. */
 export function chooseDistractors(
   answer: PoolTerm,
   pool: PoolTerm[],
   material: Material,
-): string[] {
+): Distractor[] {
   const { category } = answer.term;
   if (category === 'quantity') return [];
   const distractors =

@@ -1,5 +1,6 @@
 import type { Material } from '../candidates/types';
 import { containsPhrase } from '../text/contains-phrase';
+import { isKindOf } from '../text/meanings';
 import { getContentStems, measureOverlap } from '../text/stems';
 import { haveSameHead } from './similarity';
 import type { PoolTerm } from './term-pool';
@@ -7,6 +8,7 @@ import type { PoolTerm } from './term-pool';
 /** An option whose own passage has this share of the answer's clue fits the clue too. */
 const MAX_CLUE_OVERLAP = { short: 0.7, long: 0.6 };
 const LONG_CLUE_WORD_COUNT = 6;
+const MIN_TOPIC_MENTION_RATIO = 2.5;
 const GENUS_WORD_COUNT = 7;
 const LEADING_ADJECTIVE = /^\S+(?:al|ic|ive|[ao]ry|ous|ar|ing|ed|[ae]nt|-term) /;
 
@@ -23,6 +25,7 @@ function isSynonym(option: PoolTerm, answer: PoolTerm, material: Material): bool
 function isBroaderOrNarrower(option: PoolTerm, answer: PoolTerm): boolean {
   const isGenusOf = (genus: PoolTerm, species: PoolTerm): boolean =>
     measureOverlap(genus.term.text, species.term.text) === 1 ||
+    isKindOf(species.term.text, genus.term.text) ||
     containsPhrase(species.definition.split(' ', GENUS_WORD_COUNT).join(' '), genus.term.text);
   return isGenusOf(option, answer) || isGenusOf(answer, option);
 }
@@ -45,13 +48,26 @@ export function fitsClue(option: PoolTerm, answer: PoolTerm): boolean {
   );
 }
 
+/** A term that heads the answer's section, or that the source uses far more often, may cover it. */
+function isTopicOf(option: PoolTerm, answer: PoolTerm, { keyTerms }: Material): boolean {
+  const [optionMentions = [], answerMentions = []] = [option, answer].map(
+    ({ key }) => keyTerms.get(key)?.mentions,
+  );
+  const heading = answerMentions[0]?.clause.sentence.block.parent?.text ?? '';
+  const isDominant = optionMentions.length >= MIN_TOPIC_MENTION_RATIO * (answerMentions.length + 1);
+  return (
+    (containsPhrase(heading, option.term.text) && !containsPhrase(heading, answer.term.text)) ||
+    (isDominant && haveSameHead(option.term, answer.term))
+  );
+}
+
 /** Whether a student could defend `option` as an answer to the card about `answer`. */
 export function mayBeCorrect(option: PoolTerm, answer: PoolTerm, material: Material): boolean {
   const [optionTerm, answerTerm] = [option, answer].map(({ key }) => material.keyTerms.get(key));
   const isSibling = answerTerm?.siblingKeys.has(option.key) ?? false;
   // A claim, or the definition of a class, may also hold for a term that the source names beside it.
   const isRelated =
-    (/^(?:statement|which does)$/.test(answer.rule) ||
+    (/^(?:statement|which does|mention)$/.test(answer.rule) ||
       (answer.genus !== '' && answer.key.endsWith(answer.genus))) &&
     answerTerm?.offsets.some((offset) => optionTerm?.offsets.includes(offset));
   return (
@@ -59,6 +75,11 @@ export function mayBeCorrect(option: PoolTerm, answer: PoolTerm, material: Mater
     isBroaderOrNarrower(option, answer) ||
     containsPhrase(answer.excerpt, option.term.text) ||
     fitsClue(option, answer) ||
-    (!isSibling && (option.isClass || mayNest(option, answer) || isRelated === true))
+    measureOverlap(option.term.text, `${answer.clue} ${answer.term.text}`) === 1 ||
+    (!isSibling &&
+      (option.isClass ||
+        mayNest(option, answer) ||
+        isRelated === true ||
+        isTopicOf(option, answer, material)))
   );
 }

@@ -1,10 +1,14 @@
 import type { Material, Term } from '../candidates/types';
+import { listSenses } from '../text/lexicon';
 import { memoizeResults } from '../text/memoize';
 import { measureOverlap } from '../text/stems';
 import { countWords, UNSPACED_SCRIPT } from '../text/words';
 import type { PoolTerm } from './term-pool';
 
 const NEARBY_DISTANCE = 2_500;
+const TAUGHT_IMPORTANCE = 0.3;
+/** Later senses of a word are too rare to say what kind of thing a term is. */
+const USUAL_SENSE_COUNT = 3;
 
 /** Endings of nouns for processes and qualities, as opposed to things. */
 const ABSTRACT_ENDING = /(?:ion|sis|ism|ity|ment|[ae]nce|ing|ship|ics|ogy|cy|ness|ure)s?$/;
@@ -26,6 +30,20 @@ function getHeadWord({ text }: Term): string {
 
 export function haveSameHead(first: Term, second: Term): boolean {
   return measureOverlap(getHeadWord(first), getHeadWord(second)) === 1;
+}
+
+function listCategories(term: Term): number[] {
+  return [...listSenses(term.text), ...listSenses(getHeadWord(term))]
+    .filter(({ wordClass }) => wordClass === 'noun')
+    .slice(0, USUAL_SENSE_COUNT)
+    .map(({ category }) => category);
+}
+
+/** Whether both terms are, say, substances or both acts; null if the dictionary lacks one. */
+function compareCategories(first: Term, second: Term): boolean | null {
+  const [firstCategories, secondCategories] = [listCategories(first), listCategories(second)];
+  if (firstCategories.length === 0 || secondCategories.length === 0) return null;
+  return firstCategories.some((category) => secondCategories.includes(category));
 }
 
 /** Without grammar, an option fits if it has the answer's shape and follows the same word. */
@@ -67,13 +85,17 @@ export function measureSimilarity(
 ): number {
   const [optionHead, answerHead] = [getHeadWord(option.term), getHeadWord(answer.term)];
 
-  const isTaught = option.rule !== 'key term';
+  const isTaught =
+    option.rule !== 'key term' || (keyTerms.get(option.key)?.importance ?? 0) >= TAUGHT_IMPORTANCE;
+  const sharesCategory = compareCategories(option.term, answer.term);
   const signals: [boolean, number][] = [
     [haveSameHead(option.term, answer.term), 2.5],
     [keyTerms.get(answer.key)?.siblingKeys.has(option.key) ?? false, 2],
     [option.rule === answer.rule && /line|bullet|keyword|mention|cell/.test(option.rule), 1],
     [answer.genus !== '' && option.genus === answer.genus, 2],
     [isTaught, 0.75],
+    [sharesCategory === true, 1],
+    [sharesCategory === false, -0.75],
     [answer.term.category !== 'common', 1],
     [ABSTRACT_ENDING.test(optionHead) === ABSTRACT_ENDING.test(answerHead), 1],
     [optionHead.slice(-3) === answerHead.slice(-3), 0.75],

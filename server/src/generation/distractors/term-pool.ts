@@ -1,6 +1,5 @@
-import type { Fact, Material, Term } from '../candidates/types';
+import type { Candidate, Fact, KeyTerm, Material, Term } from '../candidates/types';
 import { removeInflection } from '../concept-key';
-import type { RankedCandidate } from '../ranking/rank-candidates';
 
 /** A term that can be an option, with what the source says about it. */
 export interface PoolTerm {
@@ -18,13 +17,14 @@ export interface PoolTerm {
   isClass: boolean;
 }
 
-const MIN_SCORE = 1;
-const MIN_IMPORTANCE = 0.5;
-const MIN_SUBTYPE_COUNT = 3;
+const MIN_CONFIDENCE = 0.5;
+const MIN_IMPORTANCE = 0.08;
+const MIN_PART_IMPORTANCE = 0.4;
+const MIN_SUBTYPE_COUNT = 2;
 const MIN_POOL_SIZE = 6;
 const MAX_POOL_SIZE = 300;
 
-function getClue(fact: Exclude<Fact, { kind: 'open-question' }>): string {
+function getClue(fact: Exclude<Fact, { kind: 'open-question' | 'quotation' }>): string {
   switch (fact.kind) {
     case 'definition':
       return fact.definition;
@@ -41,10 +41,10 @@ function getClue(fact: Exclude<Fact, { kind: 'open-question' }>): string {
 
 /** Returns the term that answers the candidate's card, or null if the answer is not a term. */
 export function createPoolTerm(
-  { fact, rule, passage }: RankedCandidate,
+  { fact, rule, passage }: Candidate,
   material: Material,
 ): PoolTerm | null {
-  if (fact.kind === 'open-question') return null;
+  if (fact.kind === 'open-question' || fact.kind === 'quotation') return null;
   return {
     term: fact.term,
     key: material.resolveConceptKey(fact.term.text),
@@ -70,37 +70,55 @@ function isClass(
   return term.category === 'common' && (isDefinedByMembers || subtypeCount >= MIN_SUBTYPE_COUNT);
 }
 
-/** Collects the terms that the source teaches, followed by its other key terms. */
-export function collectTermPool(candidates: RankedCandidate[], material: Material): PoolTerm[] {
+function createKeyPoolTerm(key: string, { term, mentions }: KeyTerm): PoolTerm {
+  const { passage } = mentions.reduce((best, mention) =>
+    mention.probability > best.probability ? mention : best,
+  ).clause;
+  const { offset, excerpt } = passage;
+  return {
+    term,
+    key,
+    rule: 'key term',
+    offset,
+    excerpt,
+    clue: '',
+    definition: '',
+    genus: '',
+    isClass: false,
+  };
+}
+
+/** Lists the most important key terms, without those that are only a piece of a longer phrase. */
+function listKeyTerms({ keyTerms }: Material): [string, KeyTerm][] {
+  return [...keyTerms]
+    .filter(
+      ([, { mentions, importance }]) =>
+        importance >= MIN_PART_IMPORTANCE || mentions.some(({ span }) => span === 'whole'),
+    )
+    .sort(([, first], [, second]) => second.importance - first.importance)
+    .filter(([, { term, importance }], index) => {
+      const isFullName = term.category === 'person' && term.text.includes(' ');
+      return importance >= MIN_IMPORTANCE || index < MIN_POOL_SIZE || isFullName;
+    });
+}
+
+/** Collects the terms that the layout of the source marks, followed by its key terms. */
+export function collectTermPool(candidates: Candidate[], material: Material): PoolTerm[] {
   const pool = new Map<string, PoolTerm>();
+  const definedTerms = new Map<string, PoolTerm>();
   for (const candidate of candidates) {
-    const isTaught =
-      candidate.score >= MIN_SCORE || (pool.size < MIN_POOL_SIZE && candidate.rule !== 'mention');
-    const isPlainKeyword = candidate.rule === 'keyword' && !candidate.concept.includes(' ');
-    const poolTerm = (isTaught || isPlainKeyword) && createPoolTerm(candidate, material);
+    const poolTerm = createPoolTerm(candidate, material);
     if (!poolTerm) continue;
-    const { genus = '' } = pool.get(poolTerm.key) ?? {};
-    pool.set(poolTerm.key, {
-      ...(pool.get(poolTerm.key) ?? poolTerm),
-      genus: genus || poolTerm.genus,
-    });
+    const isMarked = 'confidence' in candidate && candidate.confidence >= MIN_CONFIDENCE;
+    const isPlainKeyword = candidate.rule === 'keyword' && !candidate.concept.includes(' ');
+    if ((isMarked || isPlainKeyword) && !pool.has(poolTerm.key)) pool.set(poolTerm.key, poolTerm);
+    if (poolTerm.definition && !definedTerms.has(poolTerm.key))
+      definedTerms.set(poolTerm.key, poolTerm);
   }
-  for (const [key, { term, importance, offsets }] of material.keyTerms) {
-    const isFullName = term.category === 'person' && term.text.includes(' ');
-    if (pool.has(key) || (importance < MIN_IMPORTANCE && !isFullName)) continue;
-    pool.set(key, {
-      term,
-      key,
-      rule: 'key term',
-      offset: offsets[0] ?? 0,
-      excerpt: '',
-      clue: '',
-      definition: '',
-      genus: '',
-      isClass: false,
-    });
+  for (const [key, keyTerm] of listKeyTerms(material)) {
+    if (!pool.has(key)) pool.set(key, definedTerms.get(key) ?? createKeyPoolTerm(key, keyTerm));
   }
-  const keys = [...material.keyTerms.keys()];
+  const keys = [...pool.keys()];
   return [...pool.values()]
     .slice(0, MAX_POOL_SIZE)
     .map((poolTerm) => ({ ...poolTerm, isClass: isClass(poolTerm, keys, material) }));

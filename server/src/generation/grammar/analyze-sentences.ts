@@ -4,13 +4,14 @@ import type { Sentence, SourceDocument } from '../structure/types';
 import { sampleEvenly } from '../text/sample-evenly';
 import { getWordRarity } from '../text/word-rarity';
 import { repairTags } from './repair-tags';
+import { resolveDemonstrative } from './resolve-demonstrative';
 import { resolveNoun } from './resolve-noun';
 import { resolvePronoun } from './resolve-pronoun';
 import { type ClauseTokens, splitClauses } from './split-clauses';
 import { tokenizeSentence } from './tokenize';
 import { hasTag, isContentWord, isNoun } from './tokens';
 import type { Clause, Token } from './types';
-import { measureWordUsage, type WordUsage } from './word-usage';
+import { getPhraseKey, measureWordUsage, type WordUsage } from './word-usage';
 
 const MAX_SENTENCE_LENGTH = 450;
 /** Bounds the backtracking of the sentence patterns. */
@@ -77,8 +78,9 @@ function repairSentence(tokens: Token[], usage: WordUsage, boldTerms: string[] =
   const isName = first?.tag === 'NAME' || first?.text === 'I';
   const isNameGenitive =
     first?.tag === 'GENITIVE' &&
-    !usage.lowerCaseCounts.has(removeInflection(first.word.slice(0, -2))) &&
-    getWordRarity(first.word.slice(0, -2)) > 0;
+    (usage.capitalizedCounts.has(getPhraseKey(first)) ||
+      (!usage.lowerCaseCounts.has(removeInflection(first.word.slice(0, -2))) &&
+        getWordRarity(first.word.slice(0, -2)) > 0));
   // Any part of the sentence can then be quoted inside a question.
   if (first && !isName && !isNameGenitive) first.text = first.text.toLowerCase();
   return tokens;
@@ -97,7 +99,15 @@ function createClause(
   previous: Clause | null,
   text: string,
 ): Clause {
-  const clause = { ...clauseTokens, sentence, passage: sentence, previous };
+  const clause = {
+    ...clauseTokens,
+    tokens: resolveDemonstrative(clauseTokens.tokens),
+    writtenTokens: clauseTokens.tokens,
+    sentence,
+    passage: sentence,
+    previous,
+    next: null,
+  };
   const tokens =
     previous &&
     (resolvePronoun(clause.tokens, previous.tokens) ??
@@ -126,11 +136,14 @@ export function analyzeSentences({
   for (const sentence of sentences) {
     const tokens = tokensBySentence.get(sentence);
     if (!tokens || previous?.sentence.block !== sentence.block) previous = null;
-    for (const clauseTokens of tokens
-      ? splitClauses(repairSentence(tokens, usage, sentence.boldTerms), isSpeech)
-      : []) {
-      previous = createClause(clauseTokens, sentence, previous, text);
-      clauses.push(previous);
+    if (!tokens) continue;
+    const isUnpunctuated = isSpeech && !/[,.?]./.test(sentence.excerpt);
+    repairSentence(tokens, usage, sentence.boldTerms);
+    for (const clauseTokens of splitClauses(tokens, isUnpunctuated)) {
+      const clause = createClause(clauseTokens, sentence, previous, text);
+      if (previous) previous.next = clause;
+      clauses.push(clause);
+      previous = clause;
     }
   }
   return {

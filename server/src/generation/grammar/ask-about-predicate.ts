@@ -7,7 +7,8 @@ import type { Token } from './types';
 /** Verbs whose object is what an author wants known about the subject. */
 const OBJECT_VERB = compilePattern(`
   ^ #ADVERB? (?<verb> measures | measure | shows | show | describes | describe | represents | represent
-    | involves | involve | contains | contain | produces | produce | regulates | regulate
+    | involves | involve | entails | entail | emphasizes | studies | examines | indicates | (focuses | focus | relies | rely) on
+    | contains | contain | produces | produce | regulates | regulate
     | controls | control | secretes | secrete | protects | protect | (consists | consist) of
     | #BE (responsible for | (composed | made up?) of | used for | based on
       | (characterized | determined | driven | motivated | controlled | produced) by))

@@ -3,26 +3,38 @@ import { isAbstractNoun } from './general-vocabulary';
 import { compilePattern, hasMatch, matchAll } from './token-pattern';
 import { isContentWord, isNarrative, isNoun } from './tokens';
 import type { Token } from './types';
+import { getPhraseKey } from './word-usage';
 
-/** Wording that points to the source, its author, its reader or an earlier sentence. */
-const OUTSIDE_REFERENCE = compilePattern(`
-  this | these | such (?! as | that) | those (?! who | that | of | in | with | #PAST)
-  | (^ | #BE) that (#NOUN | #BE) | that ($ | ,) | to #VERB that #NOUN $ | (do | call) that
-  | (?= #PRONOUN) i | me | my | here | let's | we'll | you'll | we're | we've | i'm | i'll | i've | gonna | wanna
-  | (we | you) #ADVERB? (will | have? #PAST | #BE going | (can | shall)? (see | discuss | look))
+/** Wording that points to the source, its author or its reader. */
+const SOURCE_REFERENCE = compilePattern(`
+  (?= #PRONOUN) i | me | my | here | let's | we'll | you'll | we're | we've | i'm | i'll | i've | gonna | wanna
+  | (we | you) #ADVERB? (will | have? (#PAST | been) | may? recall | #BE going | (can | shall)? (see | discuss | look))
   | (figure | table | chapter | section | example | slide | page | equation) #NUMBER
-  | the (former | latter | following | above | figure | diagram | graph | table | picture)
-  | (above | below | earlier | previously | again) ($ | #PUNCTUATION)
+  | (this | next | previous | preceding | last | later | earlier) #NOUN? (chapter | section | module | book | course | lecture | video)
+  | the (following | above | figure | diagram | graph | table | picture)
+  | (above | below | earlier | previously) ($ | #PUNCTUATION)
+  | (as | just) (will be)? #ADVERB? (discussed | described | noted | shown | mentioned | detailed)
+  | (discussed | described) (thus | so) far | such as (#PUNCTUATION | $)`);
+
+/** Wording that points to an earlier sentence. */
+const BACK_REFERENCE = compilePattern(`
+  (this | these) (?! COMPOUND) | (?<! no) such (?! as | that | a way) | ^ those (?! who)
+  | those (?! COMPOUND | who | that | of | in | with | without | we | #PAST)
+  | (^ | #BE) that (#NOUN | #BE) | that ($ | ,) | (to | #AUXILIARY) #VERB that #NOUN (#PREPOSITION | $) | (do | call) that
+  | the (former | latter) | again ($ | #PUNCTUATION) | the (first | second | other | most #ADJECTIVE) (FINITE | ,)
   | ^ there #BE another | ^ (another | other | others | both | each of | similar | a related | one of the #ADJECTIVE #BE
-    | one #ADJECTIVE? #NOUN | the (other | same | two | (second | third) (?! HEAD of the) | remaining | residual | resulting))`);
+    | one (#ADJECTIVE? #NOUN (?! of | #LINK) | FINITE) | a (second | third | final)
+    | the (other | same | two | (second | third) (?! HEAD of the) | remaining | residual | resulting))`);
 
 /** A supposition, an illustration or a question, which asserts no general fact. */
 const NON_ASSERTION = compilePattern(`
   ^ (suppose | imagine | consider | assume | let | say | for (example | instance) | as (an | another) example | e.g. | #VERB | #RELATIVE | #AUXILIARY | #BE)
-  | , for (example | instance) (, | $) | ^ if ANY+ (would | could | were)`);
+  | , for (example | instance) (, | $) | ^ (if so | to illustrate) | ^ if ANY+ (would | could | were)`);
 
-/** "at that speed" is clear only after an earlier mention of the speed. */
-const THAT_NOUN = compilePattern('(#PREPOSITION | #LINK) that (?<noun> #NOUN | #ADJECTIVE)');
+/** "at that speed" and "these cells" are clear only after an earlier mention of the noun. */
+const DEMONSTRATIVE_PHRASE = compilePattern(
+  '(this | these | those | (#PREPOSITION | #LINK) that) (?<phrase> COMPOUND)',
+);
 
 const PRONOUN = compilePattern(`
   (?<pronoun> it | its | they | their | them | he | his | him | she | her | it's | they're | that's)`);
@@ -56,12 +68,17 @@ export function hasUnresolvedPronoun(tokens: Token[]): boolean {
   });
 }
 
+export function hasSourceReference(tokens: Token[]): boolean {
+  return hasMatch(SOURCE_REFERENCE, tokens);
+}
+
 export function hasOutsideReference(tokens: Token[]): boolean {
-  const isNewNoun = (noun: Token): boolean =>
-    tokens.find(({ word }) => word === noun.word) === noun;
+  const isNewNoun = (noun: Token | undefined): boolean =>
+    tokens.find((token) => getPhraseKey(token) === getPhraseKey(noun)) === noun;
   return (
-    hasMatch(OUTSIDE_REFERENCE, tokens) ||
-    matchAll(THAT_NOUN, tokens).some(({ noun = [] }) => noun.some(isNewNoun)) ||
+    hasSourceReference(tokens) ||
+    hasMatch(BACK_REFERENCE, tokens) ||
+    matchAll(DEMONSTRATIVE_PHRASE, tokens).some(({ phrase = [] }) => isNewNoun(phrase.at(-1))) ||
     tokens.some(({ word }) => word === '?')
   );
 }

@@ -13,7 +13,8 @@ const WORDS_BY_TAG: [Tag, string][] = [
     'PRONOUN',
     `i you he she it we they me him us them itself themselves himself herself there here others
     ones something anything everything nothing someone anyone everyone somebody everybody none
-    it's that's there's they're we're you're i'm we'll you'll i'll we've you've i've let's what's there're`,
+    it's that's there's they're we're you're i'm we'll you'll i'll we've you've i've let's what's there're
+    they'll they'd they've we'd you'd i'd he'd she'd it'll he's she's here's`,
   ],
   ['BE', "is are was were am isn't aren't wasn't weren't"],
   [

@@ -1,3 +1,4 @@
+import { memoizeResults } from '../text/memoize';
 import { createWordSet, hasNoun } from '../text/words';
 import type { Token } from './types';
 
@@ -42,8 +43,10 @@ export function canStartTerm({ word }: Token): boolean {
   return AMBIGUOUS_ADJECTIVES.has(word);
 }
 
+const isAbstractWord = memoizeResults((word) => hasNoun(ABSTRACT_NOUNS, word));
+
 export function isAbstractNoun({ word }: Pick<Token, 'word'>): boolean {
-  return hasNoun(ABSTRACT_NOUNS, word);
+  return isAbstractWord(word);
 }
 
 export function isSubjectiveAdjective({ word, tag }: Token): boolean {

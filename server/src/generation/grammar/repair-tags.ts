@@ -1,6 +1,8 @@
+import { listSenses } from '../text/lexicon';
 import { getWordRarity, isDictionaryWord } from '../text/word-rarity';
 import { FUNCTION_WORD_TAGS } from './function-words';
-import { TAG_RULES, type TagRule } from './tag-rules';
+import { TAG_RULES } from './tag-rules';
+import type { TagRule } from './tag-rules/conditions';
 import { compilePattern, matchAll } from './token-pattern';
 import { hasTag, isFiniteVerb } from './tokens';
 import type { Tag, Token } from './types';
@@ -21,7 +23,13 @@ function startsWithName(tokens: Token[], usage: WordUsage): boolean {
   const capitalizedCount = usage.capitalizedCounts.get(getPhraseKey(first)) ?? 0;
   const lowerCaseCount = usage.lowerCaseCounts.get(getPhraseKey(first)) ?? 0;
   const rarity = getWordRarity(first.word);
-  if (second?.tag === 'NAME') return capitalizedCount > 0 || first.entity !== null || rarity === 3;
+  if (second?.tag === 'NAME')
+    return (
+      capitalizedCount > 0 ||
+      first.entity !== null ||
+      rarity === 3 ||
+      listSenses(`${first.word} ${second.word}`).length > 0
+    );
   if (capitalizedCount > lowerCaseCount && (capitalizedCount > 1 || rarity > 1)) return true;
 
   const isUnknownWord = lowerCaseCount === 0 && !isDictionaryWord(first.word);

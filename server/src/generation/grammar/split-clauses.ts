@@ -5,7 +5,7 @@ import type { Token } from './types';
 const SUBJECT_AND_VERB = 'PHRASE OF_PHRASE{0,2} #ADVERB? FINITE';
 
 const WRITTEN_BOUNDARIES = [
-  '; (and | or)?',
+  '; (and | or)? (?! including | such)',
   '(: | —) (?= (it | they | these | this) FINITE)',
   `,? (whereas | while) (?= ${SUBJECT_AND_VERB})`,
   `, (and | but) (?= ${SUBJECT_AND_VERB} | the ((?! #RELATIVE) WORD){1,8} #BE | #PRONOUN | #DEMONSTRATIVE)`,
@@ -43,11 +43,11 @@ const LEADING_CONTRAST = compilePattern(`
 
 const INTRODUCTION = compilePattern(`
   ^ ( (and | but | so | thus | hence | therefore | however | then | yet | also) ,?
-    | (even? more #ADVERB | #ADVERB speaking? | first | second | third | next | last | together | today | overall) ,
-    | in order to do (that | this) ,?
+    | ((even? more | not) #ADVERB | #ADVERB speaking? | first | second | third | next | last | together | today | overall) ,
+    | in order to do (that | this) ,? | (it turns out | keep in mind | the idea is) that
     | in (fact | response | general | short | addition | contrast | comparison | other words | turn | summary | essence) ,
     | (as a (result | consequence) | by contrast | on the other hand | of course | that is) ,
-    | (in contrast to | unlike | like) PHRASE , | #ADVERB CALLED WORD{1,6} ,
+    | for our purposes , | (in contrast to | unlike | like) PHRASE , | #ADVERB CALLED WORD{1,6} ,
     | (to sum up | taken together | (simply | more) #ADVERB? put?) ,
     | (note | recall | remember | notice | (i | we) (think | know | say)) that | what (that | this) means is that?
     )+
@@ -58,6 +58,10 @@ const INTERJECTION = compilePattern(`
     | on the other hand | of course | according to WORD+) , | (?<= who | which | ^ WORD{1,3}) , like PHRASE ,)`);
 
 const NOUN_PHRASE_ITEM = compilePattern('^ #ARTICLE ((?! FINITE) WORD)+ ($ | #RELATIVE)');
+const BARE_PHRASE_ITEM = compilePattern('^ COMPOUND (#GERUND? OF_PHRASE | #GERUND PHRASE)* $');
+const TWO_CLAUSES = compilePattern(
+  `(#RELATIVE | ,) ${SUBJECT_AND_VERB} WORD* , ${SUBJECT_AND_VERB} WORD* $`,
+);
 const MAX_SHORT_ITEM_LENGTH = 3;
 
 export interface ClauseTokens {
@@ -80,25 +84,32 @@ function endsInListItem(clause: Token[], next: Token | undefined): boolean {
   if (commaIndex < 0) return false;
   const item = clause.slice(commaIndex + 1);
   const isParallel = item[0]?.word === next?.word && hasMatch(NOUN_PHRASE_ITEM, item);
-  return item.length <= MAX_SHORT_ITEM_LENGTH || isParallel;
+  // "the switch is on, the gene is read, and the protein is made"
+  const isListedClause = hasMatch(TWO_CLAUSES, clause);
+  return (
+    item.length <= MAX_SHORT_ITEM_LENGTH ||
+    isParallel ||
+    isListedClause ||
+    hasMatch(BARE_PHRASE_ITEM, item)
+  );
 }
 
 /** Splits a sentence into independent clauses, and removes the words that link them to others. */
-export function splitClauses(sentence: Token[], isSpeech: boolean): ClauseTokens[] {
+export function splitClauses(sentence: Token[], isUnpunctuated: boolean): ClauseTokens[] {
   const interjections = matchAll(INTERJECTION, sentence).flatMap((match) => match.interjection);
   const tokens = moveLeadingContrast(sentence.filter((token) => !interjections.includes(token)));
   const clauses: ClauseTokens[] = [];
   let start = 0;
   let isContrast = false;
   for (const { boundary = [], next = [] } of matchAll(
-    isSpeech ? SPOKEN_BOUNDARY : WRITTEN_BOUNDARY,
+    isUnpunctuated ? SPOKEN_BOUNDARY : WRITTEN_BOUNDARY,
     tokens,
   )) {
     const end = tokens.findIndex((token) => token === (boundary[0] ?? next[0]));
     const clause = tokens.slice(start, end);
     const conjunction = boundary.at(-1)?.word ?? '';
     const isListItem = conjunction === 'and' && endsInListItem(clause, next[0]);
-    const isCertain = isSpeech || boundary[0]?.word === ';';
+    const isCertain = isUnpunctuated || boundary[0]?.word === ';';
     if (!isCertain && (isListItem || !clause.some(isFiniteVerb))) continue;
     clauses.push({ tokens: clause, isContrast });
     start = end + boundary.length;

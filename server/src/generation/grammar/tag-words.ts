@@ -3,6 +3,7 @@ import winkModel from 'wink-eng-lite-web-model';
 import createWink from 'wink-nlp';
 
 import { countUses, type WordClass } from '../text/lexicon';
+import { isDictionaryWord } from '../text/word-rarity';
 import type { Tag, Token } from './types';
 
 interface CompromiseTerm {
@@ -37,6 +38,14 @@ const WINK_CLASSES: Partial<Record<string, WordClass>> = {
 const WINK_WEIGHT = 2;
 
 const wink = createWink(winkModel, ['pos']);
+
+/** wink retains each new word for good, so a rare one is reduced to its length and its ending. */
+function maskRareWords(sentence: string): string {
+  return sentence.replace(/\d/g, '0').replace(/\p{L}+/gu, (word) => {
+    const ending = /[a-z]{0,2}$/.exec(word)?.[0] ?? '';
+    return isDictionaryWord(word.toLowerCase()) ? word : ending.padStart(word.length, 'x');
+  });
+}
 
 function listWinkWords(sentence: string): { start: number; wordClass?: WordClass }[] {
   const tokens = wink.readDoc(sentence).tokens();
@@ -84,14 +93,16 @@ export function createWordTagger(sentence: string): TagWord {
   const compromiseTerms = (
     compromise(sentence).json({ offset: true }) as { terms: CompromiseTerm[] }[]
   ).flatMap(({ terms }) => terms);
-  const winkWords = listWinkWords(sentence);
+  const winkWords = listWinkWords(maskRareWords(sentence));
   return (text, start) => {
     // The last part of a hyphenated word determines its class.
     const end = start + text.length;
-    const word = text.slice(text.lastIndexOf('-') + 1).toLowerCase();
     const { tags = [] } =
       compromiseTerms.findLast(({ offset }) => offset.length > 0 && offset.start < end) ?? {};
-    const winkClass = winkWords.findLast((winkWord) => winkWord.start < end)?.wordClass;
-    return { tag: chooseTag(word, tags, winkClass), entity: getEntity(tags) };
+    // wink tags the parts of a hyphenated word as if they stood alone.
+    const winkClass = text.includes('-')
+      ? undefined
+      : winkWords.findLast((winkWord) => winkWord.start < end)?.wordClass;
+    return { tag: chooseTag(text.toLowerCase(), tags, winkClass), entity: getEntity(tags) };
   };
 }

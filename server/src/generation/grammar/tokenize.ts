@@ -7,9 +7,10 @@ const CROSS_REFERENCE =
   /,? (?:as |also |which (?:is|are) |and (?:is|are) )?(?:(?:shown|illustrated|seen|depicted|listed|summarized) in|such as|like|as in) (?:Figure|Table) \d+(?:\.\d+)?[a-z]?,?/g;
 
 const HYPHENATED_MODIFIER = /-(?:\p{L}+(?:ed|ing)|up|down|in|out|off|on|like|term|bound)$/u;
-const FIGURE_INSERTION = /, [a-z]+ed [^,]{0,40} in (?:Figure|Table) [\d.]+,/g;
+const REFERENCE_INSERTION =
+  /, (?:(?:[a-z]+ed [^,]{0,40} in |see |as you can see in )?(?:Figure|Table) [\d.]+|as (?:we )?\w+ (?:earlier|above)),/g;
 const OPENING_CROSS_REFERENCE =
-  /^As (?:can be )?(?:seen|shown|illustrated|noted|discussed|described) [^,]{0,50}, /;
+  /^As (?:can be |(?:we|you) (?:have )?)?(?:\w+ly )?(?:seen|saw|shown|illustrated|noted|discussed|described|indicated|mentioned|learned)\b[^,]{0,60}, /;
 
 const NAMING_ASIDE = / \(((?:called|known as) [\p{L} -]{1,40})\)/gu;
 /** "the pressure, P, is" */
@@ -50,7 +51,7 @@ export function tokenizeSentence(sentence: string): Token[] {
     sentence
       .replace(OPENING_CROSS_REFERENCE, '')
       .replace(CROSS_REFERENCE, '')
-      .replace(FIGURE_INSERTION, '')
+      .replace(REFERENCE_INSERTION, '')
       .replace(NAMING_ASIDE, ', $1,')
       .replace(SYMBOL_INSERTION, ' ($1)')
       .replace(/,([,.])/g, '$1')

@@ -25,7 +25,8 @@ export type Tag =
   | 'CONJUNCTION'
   | 'SUBORDINATOR'
   | 'RELATIVE'
-  | 'PUNCTUATION';
+  | 'PUNCTUATION'
+  | 'KEY_TERM'; // stands for all tokens of the mention that a pattern is tried on
 
 export interface Token {
   text: string;
@@ -44,11 +45,14 @@ export interface Token {
 /** An independent clause of an English sentence, without introductory words such as "However". */
 export interface Clause {
   tokens: Token[];
+  /** `tokens` before a reference to the previous clause was resolved. */
+  writtenTokens: Token[];
   sentence: Sentence;
   /** The sentence, or two sentences when a pronoun was replaced with the subject of the first. */
   passage: Passage;
-  /** The clause before this one in the same paragraph. */
+  /** The neighbouring clauses in the same paragraph. */
   previous: Clause | null;
+  next: Clause | null;
   /** Whether "whereas" or "while" opposes the clause to `previous`. */
   isContrast: boolean;
 }

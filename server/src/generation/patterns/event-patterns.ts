@@ -8,7 +8,7 @@ import { formatSentence } from '../text/words';
 import type { QuestionPattern } from './types';
 
 /** Verbs that bring a thing into being, whose author and date are worth knowing. */
-export const CREATION_VERB = `(founded | established | created | formed | passed | enacted | signed | ratified
+const CREATION_VERB = `(founded | established | created | formed | passed | enacted | signed | ratified
   | adopted | issued | announced | proclaimed | launched | discovered | invented | published | isolated
   | proposed | introduced | developed | wrote | built | organized | approved | authorized)`;
 
@@ -43,7 +43,6 @@ export const EVENT_PATTERNS: QuestionPattern[] = [
     example: 'Alexander Fleming discovered penicillin in 1928.',
     source: `^ (?= WORD* #NAME) (?= WORD* ${EVENT_VERB}) (?<topic> WORD{3,})
       in #NAME? (?<year> #NUMBER) (?= $ | , | by | and)`,
-    confidence: 0.72,
     createFact: askForYear,
   },
   {
@@ -51,7 +50,6 @@ export const EVENT_PATTERNS: QuestionPattern[] = [
     example: 'In 1869, Dmitri Mendeleev published the periodic table.',
     source: `^ (in #NAME? | on #NAME #NUMBER ,) (?<year> #NUMBER) ,? (?= WORD* #NAME) (?= WORD* ${EVENT_VERB})
       (?<topic> WORD{4,}) (?= $ | — | , (which | #GERUND | #ARTICLE))`,
-    confidence: 0.72,
     createFact: askForYear,
   },
   {
@@ -59,7 +57,6 @@ export const EVENT_PATTERNS: QuestionPattern[] = [
     example: 'Clara Barton founded the American Red Cross in Washington.',
     source: `^ (in #NAME? #NUMBER ,)? ((?! FINITE | #PREPOSITION) WORD){0,5}? (?<author> #NAME{2,3})
       (?<deed> ${CREATION_VERB} (?<topic> the TERM) (in (#NAME+ | #NUMBER))?) (?= $ | , | and | to #VERB)`,
-    confidence: 0.75,
     createFact: ({ author = [], deed = [] }) => {
       const term = createTerm(author, '');
       const prompt = `Who ${renderTokens(deed)}?`;
@@ -72,7 +69,6 @@ export const EVENT_PATTERNS: QuestionPattern[] = [
     source: `(^ | (?<= ${CREATION_VERB})) (?<topic> ${PROPER_NAME})
       (#BE (designed | intended | ${CREATION_VERB}) | (?<= ${CREATION_VERB} the WORD+))
       (in #NUMBER)? (in order)? (?<purpose> to (?= #VERB) (?! WORD* but) WORD{3,})`,
-    confidence: 0.85,
     createFact: ({ topic = [], purpose = [] }) => ({
       kind: 'open-question',
       prompt: `What was the purpose of ${renderTokens(topic)}?`,
@@ -84,7 +80,6 @@ export const EVENT_PATTERNS: QuestionPattern[] = [
     example: 'Parliament passed the Stamp Act, requiring colonists to pay a tax on printed paper.',
     source: `(?<topic> ${PROPER_NAME} | (?<= CALLED) #GENITIVE #NAME+) ,
       (?<verb> ${PROVIDING_VERB}) (?! WORD* and (#GERUND | ${PROVIDING_VERB})) (?<provision> WORD{4,})`,
-    confidence: 0.8,
     createFact: ({ topic = [], verb = [], provision = [] }) => ({
       kind: 'open-question',
       prompt: `What did ${renderTokens(topic)} do?`,

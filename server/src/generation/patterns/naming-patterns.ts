@@ -11,7 +11,6 @@ export const NAMING_PATTERNS: TermPattern[] = [
       ((?<= FINITE ANY* | , | —) | (?= CALLED #ARTICLE? TERM FINITE)) CALLED
       ${NAMED_TERM} (?! , #ARTICLE? (HEAD | #ADJECTIVE) , | and #ADJECTIVE $ | and the (HEAD | #ADJECTIVE) (?! WORD* FINITE))`,
     construction: 'named',
-    confidence: 0.85,
   },
   {
     name: 'what we call',
@@ -19,7 +18,6 @@ export const NAMING_PATTERNS: TermPattern[] = [
     source: `(what | which | HEAD) (we | #PLURAL) #ADVERB? (call | refer to as) ${NAMED_TERM}
       (?! and)`,
     construction: 'named',
-    confidence: 0.85,
   },
   {
     name: 'name after a dash',
@@ -27,14 +25,12 @@ export const NAMING_PATTERNS: TermPattern[] = [
       'Reformers from several states united to form a new political party—the Populist Party.',
     source: `(a | an) MODIFIER+ #NOUN (— | :) (?<article> the) (?<term> MODIFIER+ HEAD) (?= $ | #PUNCTUATION)`,
     construction: 'named',
-    confidence: 0.75,
   },
   {
     name: 'which is, with the term last',
     example: 'Navigation depends on one fixed reference line, which is the prime meridian.',
     source: `FINITE WORD{2,} HEAD , which is (?= #ARTICLE) ${TERM} $`,
     construction: 'equated',
-    confidence: 0.5,
   },
   {
     name: 'we say',
@@ -42,7 +38,6 @@ export const NAMING_PATTERNS: TermPattern[] = [
     source: `^ (when | if) ANY+ , ((we | #PLURAL) (say WORD+? | call (it | this)) | WORD+ #BE said to (be | have)) ${TERM}
       (?= $ | (in | for) (that | the) HEAD $)`,
     construction: 'named',
-    confidence: 0.8,
   },
   {
     name: 'in a process',
@@ -50,6 +45,5 @@ export const NAMING_PATTERNS: TermPattern[] = [
     source: `^ (in | during | under) (?! #PLURAL) ${TERM} ,
       (?= PHRASE OF_PHRASE? (#PRESENT | #VERB | is | are) | (?<= ^ under ANY+))`,
     construction: 'equated',
-    confidence: 0.45,
   },
 ];

@@ -45,7 +45,6 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     example: 'Condensation occurs when humid air cools below its dew point.',
     source: `^ (?<topic> #ARTICLE? TERM) (occurs | can? occur | happens | happen | arises | arise | exists | exist | results | result | takes place)
       (?<condition> (when | whenever | where) ANY{5,})`,
-    confidence: 0.85,
     createFact: ({ condition }, clause) =>
       askAbout(
         condition?.[0]?.word === 'where' ? 'Where' : 'When',
@@ -56,16 +55,14 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'because',
     example: 'Sea ice floats on the ocean because frozen water is less dense than liquid water.',
-    source: `^ (?! #ADVERB) ${GENERAL_CLAIM} (?<topic> ((?! that) WORD){4,})
-      (?<! only | mostly | partly | largely) ,? (?<cause> (because | due to) ANY{4,})`,
-    confidence: 0.6,
+    source: `^ (?! #ADVERB) ${GENERAL_CLAIM} (?<topic> ((?! #RELATIVE | #BE #ARTICLE | CALLED) WORD){4,})
+      (?<! only | mostly | partly | largely | part) ,? (?<cause> (because | due to) ANY{4,})`,
     createFact: ({ topic, cause }) => askAbout('Why', topic, renderCapture(cause)),
   },
   {
     name: 'leading because',
     example: 'Because warm air holds more moisture, tropical storms bring heavy rain.',
     source: `^ (?<cause> because WORD{4,}) , ${GENERAL_CLAIM} (?<topic> WORD{4,}) $`,
-    confidence: 0.6,
     createFact: ({ topic, cause }) => askAbout('Why', topic, renderCapture(cause)),
   },
   {
@@ -73,7 +70,6 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     example: 'Ocean tides are caused by the gravitational pull of the Moon.',
     source:
       '^ (?<topic> PHRASE OF_PHRASE?) (is | are) (?! not | never | rarely) #ADVERB? caused by (?<cause> ANY{2,})',
-    confidence: 0.75,
     createFact: ({ topic, cause }) => ({
       kind: 'open-question',
       prompt: `What causes ${renderCapture(topic)}?`,
@@ -84,7 +80,6 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     name: 'there are',
     example: 'There are three types of rock: igneous, sedimentary, and metamorphic.',
     source: `^ there (?<verb> #BE) ${COUNT} (?<topic> PHRASE OF_PHRASE{1,2}) (: | —) ${LIST}`,
-    confidence: 1,
     createFact: ({ verb, count, topic, list }) => ({
       kind: 'open-question',
       prompt: `What ${renderCapture(verb)} the ${renderCapture(count)} ${renderCapture(topic)}?`,
@@ -94,8 +89,7 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'the three are',
     example: 'The three branches of government are the legislature, the executive and the courts.',
-    source: `^ the ${COUNT} (?! HEAD #BE) (?<topic> PHRASE OF_PHRASE{0,2}) (?<verb> #BE) :? ${LIST}`,
-    confidence: 1,
+    source: `^ the ${COUNT} (?! #ADJECTIVE? HEAD #BE) (?<topic> PHRASE OF_PHRASE{0,2}) (?<verb> #BE) :? ${LIST}`,
     createFact: ({ verb, count, topic, list }) => ({
       kind: 'open-question',
       prompt: `What ${renderCapture(verb)} the ${renderCapture(count)} ${renderCapture(topic)}?`,
@@ -107,7 +101,6 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     example: 'An insect body is divided into three segments: the head, the thorax and the abdomen.',
     source: `^ (?<topic> PHRASE OF_PHRASE?) (has | have | contains | (consists | consist) of
       | #BE (divided into | separated into | (composed | made up) of)) ${COUNT} (?<parts> MODIFIER* #PLURAL) (: | — | ,) ${LIST}`,
-    confidence: 1,
     createFact: ({ topic, count, parts, list }) => ({
       kind: 'open-question',
       prompt: `What are the ${renderCapture(count)} ${renderCapture(parts)} of ${renderCapture(topic)}?`,
@@ -119,7 +112,6 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     example: 'The main function of the xylem is to carry water from the roots to the leaves.',
     source: `^ (?<role> the #ADJECTIVE? (function | purpose | role | goal | job | aim) of) (?<topic> PHRASE)
       (?<verb> #BE) (?<purpose> ((?! , but) ANY){4,})`,
-    confidence: 0.85,
     createFact: ({ role, topic, verb, purpose }) => ({
       kind: 'open-question',
       prompt: `What ${renderCapture(verb)} ${renderCapture(role)} ${renderCapture(topic)}?`,
@@ -131,7 +123,6 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     example: 'DNA stands for deoxyribonucleic acid.',
     source:
       '(?<topic> #NAME) (,? which)? (stands | stand) for (?<longForm> WORD{2,6}) (?= $ | #PUNCTUATION)',
-    confidence: 0.85,
     createFact: ({ topic, longForm }) => ({
       kind: 'open-question',
       prompt: `What does ${renderCapture(topic)} stand for?`,
@@ -141,17 +132,15 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
   {
     name: 'states that',
     example: 'Boyle’s law states that the pressure of a gas rises as its volume falls.',
-    source: `(?<! a | an | one | another | MODIFIER) (?<topic> ${THEORY} | ^ (?! (the HEAD | #NAME) FINITE) #ARTICLE? TERM (?= states | asserts | posits)) (,? (that | which))?
-      (states | says | holds | asserts | proposes | predicts | posits | suggests)
+    source: `(?<! a | an | one | another | MODIFIER) (?<topic> ${THEORY} | ^ (?! (the HEAD | #NAME) FINITE) #ARTICLE? TERM (?= states | asserts | posits)) (, which | (?<! of WORD+) (that | which))?
+      (states | says | holds | asserts | proposes | predicts | posits | suggests | argues | maintains | assumes | contends)
       (that | (?= PHRASE FINITE)) (?<claim> ANY{4,})`,
-    confidence: 0.95,
     createFact: askForClaim,
   },
   {
     name: 'according to',
     example: 'According to the germ theory, microorganisms cause many infectious diseases.',
     source: `^ according to (?<topic> ${THEORY}) , (?<claim> (?! #PRONOUN) ANY{5,})`,
-    confidence: 0.85,
     createFact: askForClaim,
   },
   {
@@ -159,11 +148,18 @@ export const QUESTION_PATTERNS: QuestionPattern[] = [
     example: 'An adult human skeleton contains about 206 bones.',
     source: `^ (in PHRASE ,)? (?! #GENITIVE) (?<topic> PHRASE OF_PHRASE?) #ADVERB? (is | are | (has | have) (?! #PAST) | #PRESENT | #VERB) WORD{0,4}?
       (?<! #NUMBER ANY?) (?<amount> (?! one | two | three | four | five) #NUMBER) (?= HEAD | (?<= #NOUN ANY) $) (?! ANY* #NUMBER)`,
-    confidence: 0.55,
     createFact: ({ amount = [] }, clause) => {
       const term = createLiteralTerm(renderCapture(amount), 'quantity');
       const cloze = createCloze(clause, amount);
-      return cloze && { kind: 'cloze', term, ...cloze, isUnambiguous: true };
+      return (
+        cloze && {
+          kind: 'cloze',
+          term,
+          before: cloze.before,
+          after: cloze.after,
+          isUnambiguous: true,
+        }
+      );
     },
   },
 ];

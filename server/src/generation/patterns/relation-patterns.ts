@@ -13,7 +13,6 @@ export const RELATION_PATTERNS: TermPattern[] = [
       (?<claim> (?! #PRONOUN) WORD{3,}? (, WORD{1,2} ,? and WORD{1,2})?)
       (?= $ | , | before | after)`,
     construction: 'apposed',
-    confidence: 0.62,
   },
   {
     name: 'occurs in',
@@ -22,7 +21,6 @@ export const RELATION_PATTERNS: TermPattern[] = [
         | (is | are) (produced | made | stored | formed | synthesized | absorbed)))
       (?<place> in) (?<article> the) (?<term> TERM) $`,
     construction: 'equated',
-    confidence: 0.62,
   },
   {
     name: 'done by',
@@ -30,6 +28,5 @@ export const RELATION_PATTERNS: TermPattern[] = [
     source: `^ (?<claim> WORD{2,} (is | are) (regulated | controlled | produced | secreted | carried out) by)
       (?<article> #ARTICLE)? (?<term> TERM) $`,
     construction: 'equated',
-    confidence: 0.62,
   },
 ];

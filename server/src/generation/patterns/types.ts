@@ -7,8 +7,6 @@ interface SentencePattern {
   example: string;
   /** In the syntax of `compilePattern`. */
   source: string;
-  /** The confidence of a typical match. */
-  confidence: number;
 }
 
 /** A pattern that ties a `term` to words that explain it. */

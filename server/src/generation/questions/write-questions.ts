@@ -33,7 +33,8 @@ function conjugateBe({ isPlural }: Term, isPast: boolean): string {
 function askForMeaning(term: Term, isPast = false, qualifier = ''): string {
   if (term.article === null && term.category !== 'person')
     return `What is meant by “${term.text}”?`;
-  const article = term.category === 'name' && term.isPlural ? 'the' : term.article;
+  const isPluralName = term.category === 'name' && term.isPlural && term.text.includes(' ');
+  const article = isPluralName ? 'the' : term.article;
   const subject = [article, term.text, qualifier].filter(Boolean).join(' ');
   return `${term.category === 'person' ? 'Who' : 'What'} ${conjugateBe(term, isPast)} ${subject}?`;
 }
@@ -132,7 +133,7 @@ function writeClozeQuestions(fact: FactOfKind<'cloze'>, isEnglish: boolean): Que
   return askForTerm(fact.term, prompt, fact.isUnambiguous ? ['mcq', 'short', 'flash'] : ['mcq']);
 }
 
-/** Stage 4, question writing: returns each way in which a card can ask for the fact. */
+/** Stage 3, question writing: returns each way in which a card can ask for the fact. */
 export function writeQuestions(fact: Fact, isEnglish: boolean): Question[] {
   switch (fact.kind) {
     case 'definition':
@@ -150,20 +151,16 @@ export function writeQuestions(fact: Fact, isEnglish: boolean): Question[] {
         fact.prompt,
         fact.term.category === 'person' ? ['mcq', 'flash'] : ['mcq', 'short', 'flash'],
       );
+    case 'quotation':
+      return [
+        { type: 'flash', prompt: askForMeaning(fact.term, fact.isPast), answer: fact.quotation },
+      ];
     case 'open-question':
       return [{ type: 'flash', prompt: fact.prompt, answer: fact.answer }];
   }
 }
 
-/** Returns a flashcard for a fact that has too few distractors. */
+/** Returns a flashcard for a description that has too few distractors. */
 export function writeFallbackQuestions(fact: Fact): Question[] {
-  if (fact.kind === 'description') return writeDescriptionQuestions({ ...fact, topic: '' }, true);
-  if (fact.kind !== 'cloze' && fact.kind !== 'statement') return [];
-  const { term } = fact;
-  const parts =
-    fact.kind === 'cloze'
-      ? fact
-      : { before: term.article ? `${term.article} ` : '', after: ` ${fact.predicate}` };
-  // Other answers may fit the blank, so the student judges their own.
-  return askForTerm(term, writeClozePrompt(parts), ['flash']);
+  return fact.kind === 'description' ? writeDescriptionQuestions({ ...fact, topic: '' }, true) : [];
 }

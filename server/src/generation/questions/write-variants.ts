@@ -1,12 +1,11 @@
 import type { CardContent } from '@riffle/domain';
 
-import type { Material, Term } from '../candidates/types';
+import type { Candidate, Material, Term } from '../candidates/types';
 import { arrangeOptions } from '../distractors/arrange-options';
 import { chooseDistractors } from '../distractors/choose-distractors';
 import { fitsClue } from '../distractors/may-be-correct';
 import { haveSameHead } from '../distractors/similarity';
-import { createPoolTerm, type PoolTerm } from '../distractors/term-pool';
-import type { RankedCandidate } from '../ranking/rank-candidates';
+import { collectTermPool, createPoolTerm, type PoolTerm } from '../distractors/term-pool';
 import { containsPhrase } from '../text/contains-phrase';
 import { getContentStems } from '../text/stems';
 import { capitalizeText } from '../text/words';
@@ -14,7 +13,14 @@ import { hasDefectiveAnswerFormat, hasDefectivePrompt } from '../validation/card
 import { addTopic } from './add-topic';
 import { type Question, writeFallbackQuestions, writeQuestions } from './write-questions';
 
-const MAX_PROMPT_LENGTH = 205;
+/** One way to ask a fact. */
+export interface Variant {
+  card: CardContent;
+  /** How plausible the second-best distractor is; 0 for a card without options. */
+  distractorSimilarity: number;
+}
+
+const MAX_PROMPT_LENGTH = 220;
 const TYPEABLE_ANSWER = /^[\p{L}\p{M}\d '’.,%-]+$/u;
 
 /** Whether the words of the prompt lead to the term without any knowledge of it. */
@@ -69,15 +75,11 @@ function createCard(
 }
 
 /** Returns the valid cards that could ask the candidate's fact, at most one of each type. */
-export function writeVariants(
-  candidate: RankedCandidate,
-  pool: PoolTerm[],
-  material: Material,
-  allowsFallback: boolean,
-): CardContent[] {
+function writeVariants(candidate: Candidate, pool: PoolTerm[], material: Material): Variant[] {
   const { fact, concept } = candidate;
   const answer = createPoolTerm(candidate, material);
-  const distractors = answer ? chooseDistractors(answer, pool, material) : [];
+  const options = answer ? chooseDistractors(answer, pool, material) : [];
+  const distractors = options.map(({ text }) => text);
   // A parallel term that the clue fits too would be a fair typed answer.
   const hasRival =
     answer !== null &&
@@ -104,5 +106,18 @@ export function writeVariants(
       .filter((card) => !hasDefectivePrompt(card) && !hasDefectiveAnswerFormat(card));
 
   const cards = createCards(writeQuestions(fact, material.isEnglish));
-  return cards.length === 0 && allowsFallback ? createCards(writeFallbackQuestions(fact)) : cards;
+  return (cards.length > 0 ? cards : createCards(writeFallbackQuestions(fact))).map((card) => ({
+    card,
+    distractorSimilarity: card.type === 'mcq' ? (options[1]?.similarity ?? 0) : 0,
+  }));
+}
+
+export function writeAllVariants(
+  candidates: Candidate[],
+  material: Material,
+): Map<Candidate, Variant[]> {
+  const pool = collectTermPool(candidates, material);
+  return new Map(
+    candidates.map((candidate) => [candidate, writeVariants(candidate, pool, material)]),
+  );
 }

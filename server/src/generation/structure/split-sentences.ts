@@ -6,6 +6,9 @@ const SENTENCE_END = /[。！？]+[」』）]?\s*|[.!?।؟]["”’)*]{0,4}\s+(
 const ABBREVIATION_END =
   /(?:(?:^|[\s(])\p{Lu}|\p{L}\.\p{L}|\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Gen|vs?|Figs?|No|al|approx|ca|cf|bzw|Evtl)|\. )\.\s+$/u;
 
+/** After an initial or an abbreviation, only such a word shows that a sentence begins. */
+const SENTENCE_START = /^(?:The|This|These|That|It|They|There|An|In|For|If|When|But|However)\b/;
+
 function hasOpenParenthesis(text: string): boolean {
   const openIndex = text.lastIndexOf('(');
   return openIndex > text.lastIndexOf(')') && text.length - openIndex < 200;
@@ -32,12 +35,15 @@ export function splitSentences(passage: Passage): Passage[] {
   for (const match of passage.excerpt.matchAll(SENTENCE_END)) {
     const end = match.index + match[0].length;
     const ending = passage.excerpt.slice(Math.max(start, end - 200), end);
-    if (ABBREVIATION_END.test(ending) || hasOpenParenthesis(ending)) continue;
+    const isAbbreviation =
+      ABBREVIATION_END.test(ending) && !SENTENCE_START.test(passage.excerpt.slice(end, end + 10));
+    if (isAbbreviation || hasOpenParenthesis(ending)) continue;
     sentences.push(slicePassage(passage, start, end));
     start = end;
   }
   sentences.push(slicePassage(passage, start));
   return sentences.filter(
-    ({ excerpt }) => /\p{L}/u.test(excerpt) && !/^\(\p{Lu}\P{Lu}.*[.?]\)$/su.test(excerpt),
+    ({ excerpt }) =>
+      /\p{L}/u.test(excerpt) && !/^\(\p{Lu}\P{Lu}(?:.*[.?]\)|[^)]*)$/su.test(excerpt),
   );
 }

@@ -1,4 +1,4 @@
-const MAX_CACHE_SIZE = 5_000;
+const MAX_CACHE_SIZE = 20_000;
 
 /** Caches the results of a pure function. The cache is emptied when it is full. */
 export function memoizeResults<Result>(

@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
 
+import { memoizeResults } from './memoize';
+
 /** 0: among the 4,000 most common English words. 1: 11,000. 2: 38,000. 3: any other word. */
 export type WordRarity = 0 | 1 | 2 | 3;
 
@@ -15,10 +17,10 @@ function loadWords(...tiers: number[]): Set<string> {
 
 const WORDS_BY_RARITY = [loadWords(10), loadWords(20), loadWords(35), loadWords(40, 50, 55, 60)];
 
-function findRarity(word: string): number {
+const findRarity = memoizeResults((word): number => {
   const singular = word.replace(/s$/, '');
   return WORDS_BY_RARITY.findIndex((words) => words.has(word) || words.has(singular));
-}
+});
 
 export function getWordRarity(word: string): WordRarity {
   const rarity = findRarity(word);

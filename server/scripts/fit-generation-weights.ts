@@ -1,0 +1,42 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { readCorpus } from '../bench/generation/read-corpus';
+import { analyzeText } from '../src/generation/candidates/find-candidates';
+import type { Weights } from '../src/generation/weights/linear-model';
+import { listCardExamples, readVerdicts } from './weights/card-examples';
+import { fitLogisticRegression } from './weights/fit-logistic-regression';
+import { listMentionExamples } from './weights/mention-examples';
+
+const WEIGHTS_DIRECTORY = path.join(import.meta.dirname, '../src/generation/weights');
+
+async function fitMentionWeights(corpusDirectory: string): Promise<Weights> {
+  const examples = (await readCorpus(corpusDirectory))
+    .filter(({ keyTerms }) => keyTerms.length > 0)
+    .flatMap((source) => listMentionExamples(source, analyzeText(source.text, source.kind)));
+  console.log(`${examples.length} mentions`);
+  return fitLogisticRegression(examples, { minOriginCount: 9, penalty: 15 });
+}
+
+async function fitCardWeights(corpusDirectory: string): Promise<Weights> {
+  const verdicts = await readVerdicts(corpusDirectory);
+  const examples = (await readCorpus(corpusDirectory)).flatMap((source) =>
+    listCardExamples(source, analyzeText(source.text, source.kind), verdicts),
+  );
+  console.log(`${examples.length} cards`);
+  return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 15 });
+}
+
+const [modelName, corpusArgument] = process.argv.slice(2);
+if ((modelName !== 'mention' && modelName !== 'card') || !corpusArgument) {
+  console.error('Usage: npm run fit:generation -- <mention | card> <corpus directory>');
+  process.exit(2);
+}
+
+const fitWeights = modelName === 'mention' ? fitMentionWeights : fitCardWeights;
+const weights = await fitWeights(path.resolve(process.env.INIT_CWD ?? '.', corpusArgument));
+if (weights.size === 0)
+  throw new Error(`Corpus ${corpusArgument} has too few origins for any weight`);
+const filePath = path.join(WEIGHTS_DIRECTORY, `${modelName}-weights.json`);
+await writeFile(filePath, `${JSON.stringify(Object.fromEntries(weights), null, 2)}\n`);
+console.log(`Wrote ${weights.size} weights to ${filePath}`);
