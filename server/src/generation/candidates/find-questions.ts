@@ -7,14 +7,27 @@ import { compilePattern, matchAll } from '../grammar/token-pattern';
 import type { Clause, Token } from '../grammar/types';
 import { EVENT_PATTERNS } from '../patterns/event-patterns';
 import { QUESTION_PATTERNS } from '../patterns/question-patterns';
-import { findMentions } from './mentions';
+import { getImportance } from './key-terms';
+import { findAlternativeMentions, findMentions } from './mentions';
 import { isMinorName } from './terms';
-import type { SentenceCandidate, Term } from './types';
+import type { Material, SentenceCandidate, Term } from './types';
 
 /** Returns the term that the question is about. */
-type ChooseConcept = (topic: Token[]) => Term | undefined;
+type ChooseConcept = (topic: Token[], material: Material) => Term | undefined;
 
-const chooseSubject: ChooseConcept = (topic) => findMentions(topic)[0]?.term;
+/** Of "the adult spinal cord" and "spinal cord", the more important reading is the concept. */
+const chooseSubject: ChooseConcept = (topic, material) => {
+  const [subject] = findMentions(topic);
+  if (!subject) return undefined;
+  const readings = findAlternativeMentions([subject], topic).filter(
+    ({ span, tokens }) => span === 'end' && tokens.length > 1,
+  );
+  return [subject, ...readings]
+    .map(({ term }) => term)
+    .reduce((best, term) =>
+      getImportance(term.text, material) > getImportance(best.text, material) ? term : best,
+    );
+};
 
 /** An event is about what was founded or signed, rather than about who did it or where. */
 const chooseEventSubject: ChooseConcept = (topic) => {
@@ -39,7 +52,7 @@ const QUESTION_TABLE = (
 );
 
 /** Finds causes, lists, quantities and events. */
-export function findQuestions(clause: Clause): SentenceCandidate[] {
+export function findQuestions(clause: Clause, material: Material): SentenceCandidate[] {
   const { tokens, passage } = clause;
   if (isIllustration(tokens)) return [];
   return QUESTION_TABLE.flatMap(({ name, expression, createFact, chooseConcept }) =>
@@ -49,7 +62,7 @@ export function findQuestions(clause: Clause): SentenceCandidate[] {
         isSelfContained(topic) &&
         !Object.values(captures).some((part = []) => hasOutsideReference(part));
       const fact = standsAlone && createFact(captures, tokens);
-      const concept = chooseConcept(topic)?.text;
+      const concept = chooseConcept(topic, material)?.text;
       if (!fact || !concept) return [];
       const content = tokens.filter((token) =>
         Object.values(captures).some((part) => part?.includes(token)),

@@ -8,7 +8,7 @@ import { listContextFeatures } from './context-features';
 import { findAlternativeMentions, findMentions } from './mentions';
 import { type DocumentContext, listTermFeatures } from './term-features';
 import { isBold } from './terms';
-import type { KeyTerm, Mention, Occurrence } from './types';
+import type { KeyTerm, Material, Mention, Occurrence } from './types';
 
 /** The weights are fitted on text without bold type. */
 const BOLD_LOG_ODDS = 3;
@@ -102,4 +102,8 @@ export function collectKeyTerms(
     }
   }
   return keyTerms;
+}
+
+export function getImportance(concept: string, { keyTerms, resolveConceptKey }: Material): number {
+  return keyTerms.get(resolveConceptKey(concept))?.importance ?? 0;
 }

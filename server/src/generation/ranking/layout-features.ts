@@ -1,3 +1,4 @@
+import { getImportance } from '../candidates/key-terms';
 import type { LayoutCandidate, Material } from '../candidates/types';
 import { FUNCTION_WORD_TAGS } from '../grammar/function-words';
 import type { Variant } from '../questions/write-variants';
@@ -13,12 +14,11 @@ function listEnglishFeatures(
   cardText: string,
   material: Material,
 ): Features {
-  const keyTerm = material.keyTerms.get(material.resolveConceptKey(concept));
   const words = splitWords(cardText);
   const functionWordShare =
     words.filter((word) => FUNCTION_WORD_TAGS.has(word)).length / words.length;
   return [
-    ...listThresholds('importance', keyTerm?.importance ?? 0, [0.02, 0.1, 0.3, 0.6]),
+    ...listThresholds('importance', getImportance(concept, material), [0.02, 0.1, 0.3, 0.6]),
     ...listThresholds('definingWordCount', countDefiningWords(concept, cardText) ?? -1, [0, 1, 2]),
     ...listThresholds('functionWordShare', functionWordShare, [0.25, 0.35, 0.45]),
     ...listFeatures({

@@ -4,11 +4,7 @@ import { listQuestions } from '../../../test/generation';
 import { TECTONICS_TEXT } from '../../../test/study-texts';
 import { generateBuiltInCards } from '../built-in-generator';
 import { analyzeText } from '../candidates/find-candidates';
-
-function getImportance(text: string, term: string): number {
-  const { keyTerms, resolveConceptKey } = analyzeText(text, 'note');
-  return keyTerms.get(resolveConceptKey(term))?.importance ?? NaN;
-}
+import { getImportance } from '../candidates/key-terms';
 
 async function listConcepts(text: string): Promise<string[]> {
   const cards = await generateBuiltInCards({ kind: 'note', text, attempt: 1 });
@@ -17,16 +13,16 @@ async function listConcepts(text: string): Promise<string[]> {
 
 describe('the importance of a term', () => {
   it('is higher for a defined term than for a passing phrase', () => {
-    expect(getImportance(TECTONICS_TEXT, 'liquefaction')).toBeGreaterThan(
-      getImportance(TECTONICS_TEXT, 'wet soil'),
+    expect(getImportance('liquefaction', analyzeText(TECTONICS_TEXT, 'note'))).toBeGreaterThan(
+      getImportance('wet soil', analyzeText(TECTONICS_TEXT, 'note')),
     );
   });
 
   it('is higher in bold type', () => {
     const boldText = TECTONICS_TEXT.replace('continental drift', '**continental drift**');
 
-    expect(getImportance(boldText, 'continental drift')).toBeGreaterThan(
-      getImportance(TECTONICS_TEXT, 'continental drift'),
+    expect(getImportance('continental drift', analyzeText(boldText, 'note'))).toBeGreaterThan(
+      getImportance('continental drift', analyzeText(TECTONICS_TEXT, 'note')),
     );
   });
 });

@@ -1,3 +1,4 @@
+import { getImportance } from '../candidates/key-terms';
 import type { Candidate, Fact, Material, SentenceCandidate } from '../candidates/types';
 import { countDefiningWords, isKindOf } from '../text/meanings';
 
@@ -51,8 +52,7 @@ function isCertain(candidate: Candidate, { isSpeech }: Material): boolean {
 
 /** Adjusts the `usability` of a card for its form and for the importance of its concept. */
 export function ratePriority(candidate: Candidate, usability: number, material: Material): number {
-  const { importance = 0 } =
-    material.keyTerms.get(material.resolveConceptKey(candidate.concept)) ?? {};
+  const importance = getImportance(candidate.concept, material);
   const isUnsupported = 'clause' in candidate && candidate.supportingRule === null;
   const priority =
     usability +

@@ -18,8 +18,8 @@ const MIN_SHARING_USABILITY = 0.55;
 
 const SECTION_COUNT = 10;
 const SECTION_SHARE = MAX_GENERATED_CARD_COUNT / SECTION_COUNT;
-/** What each card beyond its section's share subtracts from the score of the section's next card. */
-const CROWDING_PENALTY = 0.02;
+/** Times the square of a section's cards beyond its share: a few matter little, and many a lot. */
+const CROWDING_PENALTY = 0.003;
 
 function getEnd({ offset, excerpt }: Passage): number {
   return offset + excerpt.length;
@@ -67,7 +67,7 @@ function spreadDrafts(drafts: Draft[], textLength: number): Draft[] {
       const cardCount = cardCounts[section] ?? 0;
       cardCounts[section] = cardCount + 1;
       const excessCount = Math.max(cardCount + 1 - SECTION_SHARE, 0);
-      return { draft, score: draft.priority - excessCount * CROWDING_PENALTY };
+      return { draft, score: draft.priority - excessCount ** 2 * CROWDING_PENALTY };
     })
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_GENERATED_CARD_COUNT)

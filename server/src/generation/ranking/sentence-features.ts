@@ -1,5 +1,6 @@
 import { findHeadIndex, isComment } from '../candidates/definition-phrase';
 import { describeToken } from '../candidates/context-features';
+import { getImportance } from '../candidates/key-terms';
 import { findMentions } from '../candidates/mentions';
 import { getHead, isBold } from '../candidates/terms';
 import type { Material, RatedMention, SentenceCandidate } from '../candidates/types';
@@ -128,10 +129,9 @@ function countAnaphors(content: Token[], { previous }: Clause): number {
   ).length;
 }
 
-function countOtherKeyTerms(content: Token[], { keyTerms, resolveConceptKey }: Material): number {
+function countOtherKeyTerms(content: Token[], material: Material): number {
   return findMentions(content).filter(
-    ({ term }) =>
-      (keyTerms.get(resolveConceptKey(term.text))?.importance ?? 0) >= MIN_KEY_TERM_IMPORTANCE,
+    ({ term }) => getImportance(term.text, material) >= MIN_KEY_TERM_IMPORTANCE,
   ).length;
 }
 
