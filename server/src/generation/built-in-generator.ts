@@ -7,7 +7,7 @@ import { selectDrafts } from './ranking/select-drafts';
 import type { GenerateCards, GeneratedCard, GenerationRequest } from './types';
 
 /** Below this, a spoken sentence is a fragment, and no deck is better than one of such cards. */
-const MIN_SPEECH_USABILITY = 0.05;
+const MIN_SPEECH_USABILITY = 0.08;
 
 function generateCards({ kind, text, attempt }: GenerationRequest): GeneratedCard[] {
   const material = analyzeText(text, kind);
@@ -15,7 +15,7 @@ function generateCards({ kind, text, attempt }: GenerationRequest): GeneratedCar
   const drafts = selectDrafts(rankDrafts(variantsByCandidate, material), {
     textLength: text.length,
     minFillerUsability: material.isSpeech ? MIN_SPEECH_USABILITY : 0,
-    canShareWords: attempt > 1,
+    canShareWords: attempt > 1 && !material.isSpeech,
   });
   return [...mixCardTypes(drafts)].map(([{ candidate }, card]) => ({
     ...card,
