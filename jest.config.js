@@ -45,6 +45,8 @@ const nodeProject = {
 
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  // The default leaves one core idle, which is half of a small machine.
+  maxWorkers: '100%',
   // The first test of a file also transpiles the routes that it opens.
   testTimeout: 180_000,
 };
