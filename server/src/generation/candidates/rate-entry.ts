@@ -66,7 +66,7 @@ export function isBarePhrase(fact: Fact): boolean {
   );
 }
 
-/** Returns the probability that a note on `term` makes a usable card. */
+/** Returns the confidence that a note is an entry for `term`. */
 export function rateEntry(
   term: Term,
   fact: Fact,

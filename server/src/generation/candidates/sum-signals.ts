@@ -4,7 +4,7 @@ const MAX_CONFIDENCE = 0.95;
 /** A condition, and what it adds to a confidence when it holds. */
 export type Signal = [isPresent: boolean, weight: number];
 
-/** Returns a probability, rounded so that a floating-point error cannot cross a threshold. */
+/** Returns a confidence, rounded so that a floating-point error cannot cross a threshold. */
 export function sumSignals(baseConfidence: number, signals: Signal[]): number {
   const confidence = signals.reduce(
     (sum, [isPresent, weight]) => sum + (isPresent ? weight : 0),
