@@ -1,5 +1,6 @@
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
 import { countUses } from '../text/lexicon';
+import { hasPluralEnding } from '../text/words';
 import { formatSubject } from './labels';
 import type { Material, Term } from './types';
 
@@ -17,5 +18,5 @@ export function askForAttribute(
   const head = name.split(' ').at(-1) ?? '';
   if (countUses(head, 'noun') === 0) return null;
   if (!hasMatch(ATTRIBUTE_NAME, material.tokenize(`the ${name}`))) return null;
-  return `What ${/[^sui]s$/.test(name) ? 'are' : 'is'} the ${name} of ${formatSubject(subject)}?`;
+  return `What ${hasPluralEnding(name) ? 'are' : 'is'} the ${name} of ${formatSubject(subject)}?`;
 }

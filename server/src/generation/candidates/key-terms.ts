@@ -65,7 +65,6 @@ function createKeyTerm(
     term: { ...term, aliases: occurrences.flatMap((occurrence) => occurrence.term.aliases) },
     importance: 1 - mentions.reduce((product, { probability }) => product * (1 - probability), 1),
     mentions,
-    offsets: mentions.map(({ clause }) => clause.sentence.offset),
     siblingKeys: new Set(),
   };
 }

@@ -6,7 +6,7 @@ import {
 import type { Captures } from '../grammar/token-pattern';
 import { hasTag, isNoun, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
-import { countWords } from '../text/words';
+import { countWords, hasPluralEnding } from '../text/words';
 import type { Term } from './types';
 
 const ALIAS_INTRODUCTION = /^(?:or|(?:also|sometimes) (?:called|known as)) (?:the |an? )?/;
@@ -49,7 +49,7 @@ function getCategory(tokens: Token[], article: string | null): Term['category'] 
 export function createTerm(tokens: Token[], article: string | null): Term {
   const head = getHead(tokens);
   const category = getCategory(tokens, article);
-  const isPluralName = category !== 'person' && head?.tag === 'NAME' && /[^sui]s$/.test(head.text);
+  const isPluralName = category !== 'person' && head?.tag === 'NAME' && hasPluralEnding(head.text);
   return {
     text: tokens.map(({ text }) => text).join(' '),
     article,

@@ -133,8 +133,6 @@ export interface KeyTerm {
   /** The probability that the term belongs in a glossary of the source. */
   importance: number;
   mentions: RatedMention[];
-  /** The offset of each sentence that mentions the term. */
-  offsets: number[];
   /** The keys of the terms with which the source lists it: "acids and bases". */
   siblingKeys: Set<string>;
 }

@@ -69,7 +69,9 @@ export function mayBeCorrect(option: PoolTerm, answer: PoolTerm, material: Mater
   const isRelated =
     (/^(?:statement|which does|mention)$/.test(answer.rule) ||
       (answer.genus !== '' && answer.key.endsWith(answer.genus))) &&
-    answerTerm?.offsets.some((offset) => optionTerm?.offsets.includes(offset));
+    answerTerm?.mentions.some(({ clause }) =>
+      optionTerm?.mentions.some((other) => other.clause.sentence === clause.sentence),
+    );
   return (
     isSynonym(option, answer, material) ||
     isBroaderOrNarrower(option, answer) ||

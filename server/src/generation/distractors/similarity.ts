@@ -1,3 +1,4 @@
+import { getImportance } from '../candidates/key-terms';
 import type { Material, Term } from '../candidates/types';
 import { listSenses } from '../text/lexicon';
 import { memoizeResults } from '../text/memoize';
@@ -78,15 +79,12 @@ export function isSameKind(option: PoolTerm, answer: PoolTerm, { isEnglish }: Ma
 }
 
 /** Rates how easily a student who does not know the answer would take the option for it. */
-export function measureSimilarity(
-  option: PoolTerm,
-  answer: PoolTerm,
-  { keyTerms }: Material,
-): number {
+export function measureSimilarity(option: PoolTerm, answer: PoolTerm, material: Material): number {
+  const { keyTerms } = material;
   const [optionHead, answerHead] = [getHeadWord(option.term), getHeadWord(answer.term)];
 
   const isTaught =
-    option.rule !== 'key term' || (keyTerms.get(option.key)?.importance ?? 0) >= TAUGHT_IMPORTANCE;
+    option.rule !== 'key term' || getImportance(option.term.text, material) >= TAUGHT_IMPORTANCE;
   const sharesCategory = compareCategories(option.term, answer.term);
   const signals: [boolean, number][] = [
     [haveSameHead(option.term, answer.term), 2.5],
@@ -104,7 +102,7 @@ export function measureSimilarity(
     [countWords(option.term.text) === countWords(answer.term.text), 0.5],
     // "the liver", "an enzyme" and "saliva" are different kinds of thing.
     [option.term.article?.[0] === answer.term.article?.[0], 0.5],
-    [!isTaught && keyTerms.get(option.key)?.offsets.length === 1, -1],
+    [!isTaught && keyTerms.get(option.key)?.mentions.length === 1, -1],
   ];
   return signals.reduce((sum, [isPresent, weight]) => sum + (isPresent ? weight : 0), 0);
 }

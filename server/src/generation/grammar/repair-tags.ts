@@ -1,5 +1,6 @@
 import { listSenses } from '../text/lexicon';
 import { getWordRarity, isDictionaryWord } from '../text/word-rarity';
+import { hasPluralEnding } from '../text/words';
 import { FUNCTION_WORD_TAGS } from './function-words';
 import { TAG_RULES } from './tag-rules';
 import type { TagRule } from './tag-rules/conditions';
@@ -37,7 +38,7 @@ function startsWithName(tokens: Token[], usage: WordUsage): boolean {
 }
 
 function resolveTag(tag: TagRule['tag'], token: Token): Tag {
-  if (tag === 'noun') return /[^sui]s$/.test(token.word) ? 'PLURAL' : 'NOUN';
+  if (tag === 'noun') return hasPluralEnding(token.word) ? 'PLURAL' : 'NOUN';
   if (tag === 'verb') return token.tag === 'PLURAL' ? 'PRESENT' : 'VERB';
   return tag;
 }

@@ -4,6 +4,7 @@ import createWink from 'wink-nlp';
 
 import { countUses, type WordClass } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
+import { hasPluralEnding } from '../text/words';
 import type { Tag, Token } from './types';
 
 interface CompromiseTerm {
@@ -62,7 +63,7 @@ function listWinkWords(sentence: string): { start: number; wordClass?: WordClass
 function tagByEnding(word: string, wordClass: WordClass): Tag {
   if (wordClass === 'adjective') return 'ADJECTIVE';
   if (wordClass === 'adverb') return 'ADVERB';
-  const endsInS = /[^sui]s$/.test(word);
+  const endsInS = hasPluralEnding(word);
   if (wordClass === 'noun') return endsInS ? 'PLURAL' : 'NOUN';
   if (endsInS) return 'PRESENT';
   return countUses(word, 'verb') > 0 ? 'VERB' : 'PAST';

@@ -30,6 +30,11 @@ export function hasNoun(nouns: ReadonlySet<string>, word: string): boolean {
   ].some((form) => nouns.has(form));
 }
 
+/** "cells" has one; "glass", "virus" and "basis" do not. */
+export function hasPluralEnding(word: string): boolean {
+  return /[^sui]s$/.test(word);
+}
+
 export function capitalizeText(text: string): string {
   // Leaves mRNA and pH as they are.
   return /^\p{Ll}\p{Lu}/u.test(text)
