@@ -3,11 +3,13 @@ import path from 'node:path';
 
 import { readCorpus } from '../bench/generation/read-corpus';
 import { analyzeText } from '../src/generation/candidates/find-candidates';
+import { CARD_MODELS, type CardModel } from '../src/generation/weights/fitted-weights';
 import type { Weights } from '../src/generation/weights/linear-model';
 import { listCardExamples, readVerdicts } from './weights/card-examples';
 import { fitLogisticRegression } from './weights/fit-logistic-regression';
 import { listMentionExamples } from './weights/mention-examples';
 
+const MODELS = ['mention', ...CARD_MODELS] as const;
 const WEIGHTS_DIRECTORY = path.join(import.meta.dirname, '../src/generation/weights');
 
 async function fitMentionWeights(corpusDirectory: string): Promise<Weights> {
@@ -18,23 +20,27 @@ async function fitMentionWeights(corpusDirectory: string): Promise<Weights> {
   return fitLogisticRegression(examples, { minOriginCount: 9, penalty: 15 });
 }
 
-async function fitCardWeights(corpusDirectory: string): Promise<Weights> {
+async function fitCardWeights(corpusDirectory: string, model: CardModel): Promise<Weights> {
   const verdicts = await readVerdicts(corpusDirectory);
   const examples = (await readCorpus(corpusDirectory)).flatMap((source) =>
-    listCardExamples(source, analyzeText(source.text, source.kind), verdicts),
+    listCardExamples(source, analyzeText(source.text, source.kind), verdicts, model),
   );
   console.log(`${examples.length} cards`);
   return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 15 });
 }
 
-const [modelName, corpusArgument] = process.argv.slice(2);
-if ((modelName !== 'mention' && modelName !== 'card') || !corpusArgument) {
-  console.error('Usage: npm run fit:generation -- <mention | card> <corpus directory>');
+const [modelArgument, corpusArgument] = process.argv.slice(2);
+const modelName = MODELS.find((name) => name === modelArgument);
+if (!modelName || !corpusArgument) {
+  console.error(`Usage: npm run fit:generation -- <${MODELS.join(' | ')}> <corpus directory>`);
   process.exit(2);
 }
 
-const fitWeights = modelName === 'mention' ? fitMentionWeights : fitCardWeights;
-const weights = await fitWeights(path.resolve(process.env.INIT_CWD ?? '.', corpusArgument));
+const corpusDirectory = path.resolve(process.env.INIT_CWD ?? '.', corpusArgument);
+const weights =
+  modelName === 'mention'
+    ? await fitMentionWeights(corpusDirectory)
+    : await fitCardWeights(corpusDirectory, modelName);
 if (weights.size === 0)
   throw new Error(`Corpus ${corpusArgument} has too few origins for any weight`);
 const filePath = path.join(WEIGHTS_DIRECTORY, `${modelName}-weights.json`);

@@ -7,7 +7,8 @@ import type { CorpusText } from '../../bench/generation/read-corpus';
 import { findCandidates } from '../../src/generation/candidates/find-candidates';
 import type { Material } from '../../src/generation/candidates/types';
 import { writeAllVariants } from '../../src/generation/questions/write-variants';
-import { listCardFeatures } from '../../src/generation/ranking/rank-drafts';
+import { getCardModel, listCardFeatures } from '../../src/generation/ranking/rank-drafts';
+import type { CardModel } from '../../src/generation/weights/fitted-weights';
 import type { Example } from './fit-logistic-regression';
 
 /** A false card does more harm than one that is merely weak. */
@@ -33,17 +34,18 @@ export async function readVerdicts(corpusDirectory: string): Promise<Verdicts> {
   return new Map(cards.map((card) => [getCardKey(card), card.verdict]));
 }
 
-/** Labels each card that the generator can write for `material` and that has a verdict. */
+/** Labels each card of `model` that the generator can write for `material` and that has a verdict. */
 export function listCardExamples(
   { origin }: CorpusText,
   material: Material,
   verdicts: Verdicts,
+  model: CardModel,
 ): Example[] {
   return [...writeAllVariants(findCandidates(material), material)].flatMap(
     ([candidate, variants]) =>
       variants.flatMap((variant) => {
         const verdict = verdicts.get(getCardKey(variant.card));
-        if (!verdict) return [];
+        if (!verdict || getCardModel(candidate, material) !== model) return [];
         const [features = []] = listCardFeatures([variant], candidate, material);
         const count = verdict === 'false' ? FALSE_CARD_WEIGHT : 1;
         return { features, isPositive: verdict === 'usable', count, origin };

@@ -1,4 +1,4 @@
-import { readLabel } from '../candidates/labels';
+import { readLabel } from '../layout/labels';
 import type { Candidate, Material } from '../candidates/types';
 import { measureOverlap } from '../text/stems';
 import { countWords } from '../text/words';

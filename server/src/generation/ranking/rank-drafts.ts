@@ -2,9 +2,9 @@ import type { CardContent } from '@riffle/domain';
 
 import type { Candidate, Material } from '../candidates/types';
 import type { Variant } from '../questions/write-variants';
-import { CARD_WEIGHTS } from '../weights/fitted-weights';
+import { CARD_WEIGHTS, type CardModel } from '../weights/fitted-weights';
 import { type Features, sumWeights, toProbability } from '../weights/linear-model';
-import { listLayoutFeatures } from './layout-features';
+import { listLayoutFeatures } from '../layout/layout-features';
 import { ratePriority } from './rate-priority';
 import { listFactFeatures } from './sentence-features';
 import { listVariantFeatures } from './variant-features';
@@ -26,6 +26,11 @@ export interface Draft {
   priority: number;
 }
 
+export function getCardModel(candidate: Candidate, { isSpeech }: Material): CardModel {
+  if ('confidence' in candidate) return 'layout';
+  return isSpeech ? 'speech' : 'sentence';
+}
+
 /** Returns the features of each of `variants`. */
 export function listCardFeatures(
   variants: Variant[],
@@ -35,11 +40,7 @@ export function listCardFeatures(
   if ('confidence' in candidate)
     return variants.map((variant) => listLayoutFeatures(variant, candidate, material));
   const factFeatures = listFactFeatures(candidate, material);
-  return variants.map((variant) => {
-    const features = [...factFeatures, ...listVariantFeatures(variant, candidate)];
-    // The second weight of a feature is how much more it counts in speech.
-    return material.isSpeech ? features.flatMap((name) => [name, `speech ${name}`]) : features;
-  });
+  return variants.map((variant) => [...factFeatures, ...listVariantFeatures(variant, candidate)]);
 }
 
 /** Stage 5, ranking: rates each way to ask each fact, and orders the facts, best first. */
@@ -51,9 +52,10 @@ export function rankDrafts(
     .filter(([, variants]) => variants.length > 0)
     .map(([candidate, variants]) => {
       const features = listCardFeatures(variants, candidate, material);
+      const weights = CARD_WEIGHTS[getCardModel(candidate, material)];
       const cards = variants.map(({ card }, index) => ({
         card,
-        usability: toProbability(sumWeights(features[index] ?? [], CARD_WEIGHTS)),
+        usability: toProbability(sumWeights(features[index] ?? [], weights)),
       }));
       const usability = Math.max(...cards.map((card) => card.usability));
       const conceptKey = material.resolveConceptKey(candidate.concept);

@@ -8,7 +8,7 @@ import { addSentence } from './create-block';
 import { removeMarkup } from './inline-markup';
 import { linkBlocks } from './link-blocks';
 import { parseLines } from './parse-lines';
-import { parseSpeech } from './parse-speech';
+import { parseSpeech } from '../speech/parse-speech';
 import { splitSentences } from './split-sentences';
 import type { Block, SourceDocument } from './types';
 

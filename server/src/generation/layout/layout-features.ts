@@ -29,7 +29,7 @@ function listEnglishFeatures(
   ];
 }
 
-/** Describes a card that a layout rule found. Its features are apart from those of sentences. */
+/** Describes a card that a layout rule found. */
 export function listLayoutFeatures(
   { card: { type, prompt, answer }, distractorSimilarity }: Variant,
   candidate: LayoutCandidate,
@@ -39,7 +39,6 @@ export function listLayoutFeatures(
   const language = material.isEnglish ? 'English' : 'other';
   const cardText = `${prompt} ${answer}`;
   return [
-    'bias',
     ...listThresholds(
       'confidence',
       confidence,
@@ -58,5 +57,5 @@ export function listLayoutFeatures(
       hasDigits: /\d/.test(cardText),
       repeatsConcept: type === 'flash' && answer !== concept && measureOverlap(concept, answer) > 0,
     }),
-  ].map((feature) => `layout ${feature}`);
+  ];
 }

@@ -10,7 +10,7 @@ import { isVerbal, trimNote } from './note-text';
 import { findSubject, getTitle, isInExample } from './outline-context';
 import { parseEntry } from './parse-entry';
 import { sumSignals } from './sum-signals';
-import type { LayoutCandidate, Material } from './types';
+import type { LayoutCandidate, Material } from '../candidates/types';
 
 const MIN_ITEM_COUNT = 2;
 const MAX_ITEM_COUNT = 7;

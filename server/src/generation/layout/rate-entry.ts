@@ -2,7 +2,7 @@ import { countUses, listSenses } from '../text/lexicon';
 import { getWordRarity } from '../text/word-rarity';
 import { splitWords } from '../text/words';
 import { type Signal, sumSignals } from './sum-signals';
-import type { Fact, Material, Term } from './types';
+import type { Fact, Material, Term } from '../candidates/types';
 
 const CONFIDENCE_BY_PRECISION = { unique: 0.72, distinctive: 0.68, loose: 0.56 };
 /** Entries with less support than this are usable far less often than their signals add up to. */

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { listQuestions } from '../../../test/generation';
-import { analyzeText } from './find-candidates';
+import { analyzeText } from '../candidates/find-candidates';
 import { findOutlineFacts } from './find-outline-facts';
 import { findTableFacts } from './find-table-facts';
 import { findWordClozes } from './find-word-clozes';

@@ -13,7 +13,7 @@ import {
 } from './outline-context';
 import { parseEntry } from './parse-entry';
 import { isBarePhrase, rateEntry } from './rate-entry';
-import type { LayoutCandidate, Fact, Material, Term } from './types';
+import type { LayoutCandidate, Fact, Material, Term } from '../candidates/types';
 
 /** From this many titles with a definition under one parent, the section is a glossary. */
 const MIN_GLOSSARY_SIZE = 3;

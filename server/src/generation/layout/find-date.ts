@@ -7,8 +7,8 @@ import { isDictionaryWord } from '../text/word-rarity';
 import { capitalizeText, countWords, removeFinalPunctuation, splitWords } from '../text/words';
 import { isEditorialLabel } from './labels';
 import { isIncomplete, isVerbal } from './note-text';
-import { createLiteralTerm } from './terms';
-import type { LayoutCandidate, Material } from './types';
+import { createLiteralTerm } from '../candidates/terms';
+import type { LayoutCandidate, Material } from '../candidates/types';
 
 const YEAR = /^(?:1\d|20)\d\d\.?$/;
 

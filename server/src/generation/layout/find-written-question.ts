@@ -4,7 +4,7 @@ import { hasOutsideReference } from '../grammar/context-dependence';
 import { measureOverlap } from '../text/stems';
 import { readLabel } from './labels';
 import { rateQuestion } from './rate-question';
-import type { LayoutCandidate, Material } from './types';
+import type { LayoutCandidate, Material } from '../candidates/types';
 
 const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
 const ANSWER_LABEL = /^(?:A|Answer)\s?\d*:\s*/i;

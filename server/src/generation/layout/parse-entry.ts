@@ -6,7 +6,7 @@ import {
 } from '../structure/labelled-line';
 import { joinPassages } from '../structure/split-sentences';
 import type { Block, Passage } from '../structure/types';
-import type { Material } from './types';
+import type { Material } from '../candidates/types';
 
 export interface Entry extends LabelledLine {
   passage: Passage;

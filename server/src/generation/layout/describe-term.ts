@@ -11,11 +11,11 @@ import { isAbbreviationOf } from '../text/abbreviations';
 import { countUses } from '../text/lexicon';
 import { getContentStems } from '../text/stems';
 import { countWords } from '../text/words';
-import { removeComment } from './definition-phrase';
+import { removeComment } from '../candidates/definition-phrase';
 import { formatSubject } from './labels';
 import { isIncomplete, isMostlyCapitalized, isVerbal, lowerFirstWord, trimNote } from './note-text';
 import { readNoteDefinition } from './read-note-definition';
-import type { Fact, Material, Term } from './types';
+import type { Fact, Material, Term } from '../candidates/types';
 
 const MAX_DESCRIPTION_LENGTH = 300;
 const MIN_PREDICATE_SPECIFICITY = 1;

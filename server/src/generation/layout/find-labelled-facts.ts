@@ -11,7 +11,7 @@ import { findSubject, getTitle, isLongParagraph, listNeighbours } from './outlin
 import { type Entry, parseEntry } from './parse-entry';
 import { isBarePhrase, isTechnicalWord, rateEntry } from './rate-entry';
 import { type Signal, sumSignals } from './sum-signals';
-import type { LayoutCandidate, Material } from './types';
+import type { LayoutCandidate, Material } from '../candidates/types';
 
 /** Tagging takes most of the time, so a long glossary is read in part. */
 const MAX_ENTRY_COUNT = 300;

@@ -9,8 +9,8 @@ import type { Token } from '../grammar/types';
 import { countUses, listSenses } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
 import { countWords, createWordSet, hasNoun, splitWords } from '../text/words';
-import { createLiteralTerm, createTerm, isTermLike } from './terms';
-import type { Material, Term } from './types';
+import { createLiteralTerm, createTerm, isTermLike } from '../candidates/terms';
+import type { Material, Term } from '../candidates/types';
 
 const MAX_LABEL_LENGTH = 60;
 const MAX_TERM_WORD_COUNT = 5;

@@ -4,8 +4,8 @@ import { listSenses } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
 import { countWords, removeFinalPunctuation, splitWords } from '../text/words';
 import { isVerbal } from './note-text';
-import { createLiteralTerm } from './terms';
-import type { LayoutCandidate, Fact, Material } from './types';
+import { createLiteralTerm } from '../candidates/terms';
+import type { LayoutCandidate, Fact, Material } from '../candidates/types';
 
 const MIN_PAIR_COUNT = 5;
 const MAX_WORD_COUNT = 4;

@@ -6,10 +6,10 @@ import { containsPhrase } from '../text/contains-phrase';
 import { countUses, listSenses } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
 import { splitWords } from '../text/words';
-import { createDefinition } from './create-definition';
-import { extractDefinition } from './definition-phrase';
+import { createDefinition } from '../candidates/create-definition';
+import { extractDefinition } from '../candidates/definition-phrase';
 import { lowerFirstWord } from './note-text';
-import type { Fact, Material, Term } from './types';
+import type { Fact, Material, Term } from '../candidates/types';
 
 const MIN_WORD_COUNT = 3;
 const MIN_VERB_RATIO = 3;

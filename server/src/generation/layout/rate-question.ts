@@ -10,7 +10,7 @@ import { describeTerm } from './describe-term';
 import { isVerbal } from './note-text';
 import { isSlideTitle } from './outline-context';
 import { sumSignals } from './sum-signals';
-import type { Material, Term } from './types';
+import type { Material, Term } from '../candidates/types';
 
 const MIN_SPECIFICITY = 1;
 const MIN_SERIES_LENGTH = 3;

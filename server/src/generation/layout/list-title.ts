@@ -4,7 +4,7 @@ import { compilePattern, matchFirst } from '../grammar/token-pattern';
 import { isNoun, renderTokens } from '../grammar/tokens';
 import { isDictionaryWord } from '../text/word-rarity';
 import { isAspectNoun } from './labels';
-import type { Material } from './types';
+import type { Material } from '../candidates/types';
 
 const NUMBER_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven'];
 

@@ -4,8 +4,8 @@ import { sampleEvenly } from '../text/sample-evenly';
 import { countWords, incrementCount, UNSPACED_SCRIPT } from '../text/words';
 import { isVerbal } from './note-text';
 import { type Signal, sumSignals } from './sum-signals';
-import { createLiteralTerm } from './terms';
-import type { LayoutCandidate, Material } from './types';
+import { createLiteralTerm } from '../candidates/terms';
+import type { LayoutCandidate, Material } from '../candidates/types';
 
 const MAX_SENTENCE_COUNT = 1_000;
 const MAX_SENTENCE_LENGTH = 200;

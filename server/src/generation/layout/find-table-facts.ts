@@ -10,8 +10,8 @@ import { isVerbal } from './note-text';
 import { isInExample, isLongParagraph } from './outline-context';
 import { rateEntry } from './rate-entry';
 import { sumSignals } from './sum-signals';
-import { createLiteralTerm } from './terms';
-import type { LayoutCandidate, Material } from './types';
+import { createLiteralTerm } from '../candidates/terms';
+import type { LayoutCandidate, Material } from '../candidates/types';
 
 const MAX_VALUE_LENGTH = 200;
 const MAX_HEADER_WORD_COUNT = 4;

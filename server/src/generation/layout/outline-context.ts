@@ -4,7 +4,7 @@ import { PLAIN_HEADING_LEVEL } from '../structure/parse-lines';
 import type { Block } from '../structure/types';
 import { removeFinalPunctuation } from '../text/words';
 import { isAspectLabel, isEditorialLabel, readLabel } from './labels';
-import type { Material, Term } from './types';
+import type { Material, Term } from '../candidates/types';
 
 const MAX_NOTE_SENTENCE_COUNT = 3;
 

@@ -2,7 +2,7 @@ import { compilePattern, hasMatch } from '../grammar/token-pattern';
 import { countUses } from '../text/lexicon';
 import { hasPluralEnding } from '../text/words';
 import { formatSubject } from './labels';
-import type { Material, Term } from './types';
+import type { Material, Term } from '../candidates/types';
 
 const ATTRIBUTE_NAME = compilePattern('^ the #GERUND? COMPOUND (and COMPOUND)? $');
 

@@ -6,7 +6,7 @@ import { findListFacts } from './find-list-facts';
 import { findTranslations } from './find-translations';
 import { findWrittenQuestion, isQuestionOrAnswerLine } from './find-written-question';
 import { isInExample } from './outline-context';
-import type { LayoutCandidate, Material } from './types';
+import type { LayoutCandidate, Material } from '../candidates/types';
 
 /** A line that recurs this often is part of the template of the notes: "Answer", "Keywords". */
 const MIN_TEMPLATE_COUNT = 3;
