@@ -7,18 +7,8 @@ import { CARD_MODELS, type CardModel } from '../src/generation/weights/fitted-we
 import type { Weights } from '../src/generation/weights/linear-model';
 import { listCardExamples, readVerdicts } from './weights/card-examples';
 import { fitLogisticRegression } from './weights/fit-logistic-regression';
-import { listMentionExamples } from './weights/mention-examples';
 
-const MODELS = ['mention', ...CARD_MODELS] as const;
 const WEIGHTS_DIRECTORY = path.join(import.meta.dirname, '../src/generation/weights');
-
-async function fitMentionWeights(corpusDirectory: string): Promise<Weights> {
-  const examples = (await readCorpus(corpusDirectory))
-    .filter(({ keyTerms }) => keyTerms.length > 0)
-    .flatMap((source) => listMentionExamples(source, analyzeText(source.text, source.kind)));
-  console.log(`${examples.length} mentions`);
-  return fitLogisticRegression(examples, { minOriginCount: 9, penalty: 15 });
-}
 
 async function fitCardWeights(corpusDirectory: string, model: CardModel): Promise<Weights> {
   const verdicts = await readVerdicts(corpusDirectory);
@@ -26,21 +16,18 @@ async function fitCardWeights(corpusDirectory: string, model: CardModel): Promis
     listCardExamples(source, analyzeText(source.text, source.kind), verdicts, model),
   );
   console.log(`${examples.length} cards`);
-  return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 15 });
+  return fitLogisticRegression(examples, { minOriginCount: 8, penalty: 50 });
 }
 
 const [modelArgument, corpusArgument] = process.argv.slice(2);
-const modelName = MODELS.find((name) => name === modelArgument);
+const modelName = CARD_MODELS.find((name) => name === modelArgument);
 if (!modelName || !corpusArgument) {
-  console.error(`Usage: npm run fit:generation -- <${MODELS.join(' | ')}> <corpus directory>`);
+  console.error(`Usage: npm run fit:generation -- <${CARD_MODELS.join(' | ')}> <corpus directory>`);
   process.exit(2);
 }
 
 const corpusDirectory = path.resolve(process.env.INIT_CWD ?? '.', corpusArgument);
-const weights =
-  modelName === 'mention'
-    ? await fitMentionWeights(corpusDirectory)
-    : await fitCardWeights(corpusDirectory, modelName);
+const weights = await fitCardWeights(corpusDirectory, modelName);
 if (weights.size === 0)
   throw new Error(`Corpus ${corpusArgument} has too few origins for any weight`);
 const filePath = path.join(WEIGHTS_DIRECTORY, `${modelName}-weights.json`);

@@ -8,6 +8,7 @@ import { countWords } from '../text/words';
 import { findBackwardNamings } from './find-backward-namings';
 import { findContrast } from './find-contrast';
 import { findDefinitions, findNamedTerms } from './find-definitions';
+import { findExplanations } from './find-explanations';
 import { findGloss } from './find-glosses';
 import { findOutlineFacts } from '../layout/find-outline-facts';
 import { findQuestions } from './find-questions';
@@ -43,6 +44,14 @@ function isWholeClause({ fact, clause, content, concept }: SentenceCandidate): b
   return fact.kind === 'definition' && omittedCount <= 2;
 }
 
+function isSameFact(first: SentenceCandidate, second: SentenceCandidate): boolean {
+  return (
+    first.fact.kind === second.fact.kind &&
+    first.content[0] === second.content[0] &&
+    first.content.at(-1) === second.content.at(-1)
+  );
+}
+
 function findMentionFacts(
   mention: RatedMention,
   clauseFacts: SentenceCandidate[],
@@ -53,7 +62,10 @@ function findMentionFacts(
     ({ clause, concept }) => clause === mention.clause && concept === mention.term.text,
   );
   const patternFacts = [...definitions, ...namings];
-  if (patternFacts.some(isWholeClause)) return definitions;
+  const explanations = findExplanations(mention, material).filter(
+    (explanation) => !patternFacts.some((other) => isSameFact(explanation, other)),
+  );
+  if (patternFacts.some(isWholeClause)) return [...definitions, ...explanations];
 
   // These fit almost any mention, so it counts for them that a pattern matches too.
   const generalFacts = [
@@ -62,7 +74,11 @@ function findMentionFacts(
     ...findQuotations(mention, material),
   ];
   const supportingRule = patternFacts[0]?.rule ?? null;
-  return [...definitions, ...generalFacts.map((candidate) => ({ ...candidate, supportingRule }))];
+  return [
+    ...definitions,
+    ...explanations,
+    ...generalFacts.map((candidate) => ({ ...candidate, supportingRule })),
+  ];
 }
 
 function findSentenceFacts(material: Material): SentenceCandidate[] {

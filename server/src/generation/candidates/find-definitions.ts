@@ -15,7 +15,7 @@ import { removeComment } from './definition-phrase';
 import { findSynonym } from './find-synonym';
 import { readDefinition } from './read-definition';
 import type { ReadMatch } from './term-match';
-import { readCapturedTerm } from './terms';
+import { agreesWithVerb, readCapturedTerm } from './terms';
 import type { RatedMention, SentenceCandidate } from './types';
 
 const MIN_SPECIFICITY = 2;
@@ -26,8 +26,6 @@ const MAX_DESCRIPTION_TOKEN_COUNT = 30;
 const MIN_CONDITION_SPECIFICITY = 1;
 
 const NAMING_VERB = /^(?:call|called|known|referred|termed)$/;
-const SINGULAR_VERB = compilePattern('^ #ADVERB? (#PRESENT | is)');
-const PLURAL_VERB = compilePattern('^ #ADVERB? (#VERB | are)');
 const OBJECT_PRONOUN = compilePattern('(it | them) ($ | #PREPOSITION | #PUNCTUATION)');
 
 const readDescription: ReadMatch = ({ captures, term }) => {
@@ -38,7 +36,7 @@ const readDescription: ReadMatch = ({ captures, term }) => {
       ? description
       : removeComment(description ?? predicate);
   // After "rods, cones and nerve, which detect ...", the verb shows that the subject is the list.
-  if (hasMatch(term.isPlural ? SINGULAR_VERB : PLURAL_VERB, predicate)) return null;
+  if (!agreesWithVerb(term, predicate)) return null;
   // The term is the antecedent of a possessive, but not of an object: "refused to support it".
   const antecedent = description || hasMatch(OBJECT_PRONOUN, content) ? [] : subject;
   if (

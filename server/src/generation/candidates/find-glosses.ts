@@ -19,7 +19,8 @@ export function findGloss(
   const content = hasMatch(GLOSS, gloss) && extractDefinition(gloss);
   if (!content || isComment(content) || !agreesInNumber(content, term)) return [];
   // A gloss of "an armature" does not start with "the": that is a remark on the clause.
-  if (/^an?$/.test(term.article ?? '') && content[0]?.word === 'the') return [];
+  const mayBeIndefinite = term.article === null || /^an?$/.test(term.article);
+  if (mayBeIndefinite && content[0]?.word === 'the') return [];
 
   const fact = limitPrecision(createDefinition(term, content));
   return [{ concept: term.text, fact, clause, content, passage: clause.passage, rule: 'gloss' }];

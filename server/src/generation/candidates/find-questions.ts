@@ -8,7 +8,7 @@ import type { Clause, Token } from '../grammar/types';
 import { EVENT_PATTERNS } from '../patterns/event-patterns';
 import { QUESTION_PATTERNS } from '../patterns/question-patterns';
 import { getImportance } from './key-terms';
-import { findAlternativeMentions, findMentions } from './mentions';
+import { createMention, findMentions } from './mentions';
 import { isMinorName } from './terms';
 import type { Material, SentenceCandidate, Term } from './types';
 
@@ -19,10 +19,10 @@ type ChooseConcept = (topic: Token[], material: Material) => Term | undefined;
 const chooseSubject: ChooseConcept = (topic, material) => {
   const [subject] = findMentions(topic);
   if (!subject) return undefined;
-  const readings = findAlternativeMentions([subject], topic).filter(
-    ({ span, tokens }) => span === 'end' && tokens.length > 1,
-  );
-  return [subject, ...readings]
+  const endings = [subject.tokens.slice(1), subject.tokens.slice(2)]
+    .filter((tokens) => tokens.length > 1)
+    .map((tokens) => createMention(tokens, topic));
+  return [subject, ...endings]
     .map(({ term }) => term)
     .reduce((best, term) =>
       getImportance(term.text, material) > getImportance(best.text, material) ? term : best,

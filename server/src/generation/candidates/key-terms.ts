@@ -1,79 +1,44 @@
 import type { Clause } from '../grammar/types';
+import { mayBeTerm, rateClauses, type RatedSpan } from '../network/rate-clauses';
 import type { SourceDocument } from '../structure/types';
 import type { ResolveConceptKey } from '../text/abbreviations';
-import { incrementCount } from '../text/words';
-import { sumWeights, toProbability } from '../weights/linear-model';
-import { MENTION_WEIGHTS } from '../weights/fitted-weights';
-import { listContextFeatures } from './context-features';
-import { findAlternativeMentions, findMentions } from './mentions';
-import { type DocumentContext, listTermFeatures } from './term-features';
-import { isBold } from './terms';
-import type { KeyTerm, Material, Mention, Occurrence } from './types';
+import { toProbability } from '../weights/linear-model';
+import { createMention, findMentions, renderWordsBetween } from './mentions';
+import { isBold, isNotation } from './terms';
+import type { KeyTerm, Material, Mention, RatedMention } from './types';
 
-/** The weights are fitted on text without bold type. */
+/** The network is fitted on text without bold type. */
 const BOLD_LOG_ODDS = 3;
+const LISTING_WORDS = /^(?:, )?(?:and|or|than|versus)(?: the| an?)?$|^,$/;
 
-type OccurrencesByKey = Map<string, [Occurrence, ...Occurrence[]]>;
-
-export function describeDocument(
-  { blocks }: SourceDocument,
-  clauses: Clause[],
-  resolveConceptKey: ResolveConceptKey,
-): DocumentContext {
-  const headings = blocks.filter(({ kind }) => kind === 'heading').map(({ text }) => text);
-  const headingParts = headings.flatMap((text) => text.split(/[,:?]| (?:and|vs\.?|versus) /i));
-  const wordCounts = new Map<string, number>();
-  for (const { word } of clauses.flatMap(({ tokens }) => tokens)) incrementCount(wordCounts, word);
-  return {
-    headingKeys: new Set(headingParts.map((part) => resolveConceptKey(part.trim()))),
-    headingText: headings.join('\n'),
-    wordCounts,
-  };
-}
-
-function groupOccurrences(
-  mentionsByClause: Map<Clause, Mention[]>,
-  resolveConceptKey: ResolveConceptKey,
-): OccurrencesByKey {
-  const occurrencesByKey: OccurrencesByKey = new Map();
-  for (const [clause, mentions] of mentionsByClause) {
-    for (const mention of [...mentions, ...findAlternativeMentions(mentions, clause.tokens)]) {
-      const key = resolveConceptKey(mention.term.text);
-      const occurrences = occurrencesByKey.get(key);
-      if (occurrences) occurrences.push({ ...mention, clause });
-      else occurrencesByKey.set(key, [{ ...mention, clause }]);
-    }
-  }
-  return occurrencesByKey;
-}
-
-function createKeyTerm(
-  key: string,
-  occurrences: [Occurrence, ...Occurrence[]],
-  context: DocumentContext,
-): KeyTerm {
-  const termFeatures = listTermFeatures(key, occurrences, context);
-  const mentions = occurrences.map((occurrence) => {
-    const features = [...termFeatures, ...listContextFeatures(occurrence, occurrences)];
-    const emphasis = isBold(occurrence.term, occurrence.clause) ? BOLD_LOG_ODDS : 0;
-    const probability = toProbability(sumWeights(features, MENTION_WEIGHTS) + emphasis);
-    return { ...occurrence, probability };
+/** Keeps the spans that are compound nouns or that the network takes for terms. */
+function listRatedMentions(spans: RatedSpan[], compounds: Mention[]): RatedMention[] {
+  return spans.flatMap((span) => {
+    const { clause, start, end, rating } = span;
+    const compound = compounds.find(
+      (mention) => mention.start === start && mention.tokens.length === end - start,
+    );
+    const tokens = clause.tokens.slice(start, end);
+    if (!compound && (!mayBeTerm(span) || isNotation(tokens))) return [];
+    const mention = compound ?? createMention(tokens, clause.tokens);
+    const mean = (rating.introduction + rating.explanation) / 2;
+    const emphasis = isBold(mention.term, clause) ? BOLD_LOG_ODDS : 0;
+    const probability = toProbability(Math.log(mean / (1 - mean)) + emphasis);
+    return { ...mention, clause, isCompound: compound !== undefined, rating, probability };
   });
-  const [first] = occurrences;
-  const { term } = occurrences.find(({ term: { article } }) => article !== null) ?? first;
+}
+
+function createKeyTerm(mentions: [RatedMention, ...RatedMention[]]): KeyTerm {
+  const { term } = mentions.find(({ term: { article } }) => article !== null) ?? mentions[0];
+  const teaching =
+    1 - mentions.reduce((product, { probability }) => product * (1 - probability), 1);
+  const glossary = Math.max(...mentions.map(({ rating }) => rating.glossary));
   return {
-    term: { ...term, aliases: occurrences.flatMap((occurrence) => occurrence.term.aliases) },
-    importance: 1 - mentions.reduce((product, { probability }) => product * (1 - probability), 1),
+    term: { ...term, aliases: mentions.flatMap((mention) => mention.term.aliases) },
+    importance: (2 * teaching + glossary) / 3,
     mentions,
     siblingKeys: new Set(),
   };
-}
-
-function areListedTogether(first: Mention, second: Mention, { tokens }: Clause): boolean {
-  const between = tokens.slice(first.start + first.tokens.length, second.start);
-  return /^(?:, )?(?:and|or|than|versus)(?: the| an?)?$|^,$/.test(
-    between.map(({ word }) => word).join(' '),
-  );
 }
 
 /** Collects the terms of a document, and rates how probably each mention explains a key term. */
@@ -82,18 +47,25 @@ export function collectKeyTerms(
   clauses: Clause[],
   resolveConceptKey: ResolveConceptKey,
 ): Map<string, KeyTerm> {
-  const context = describeDocument(document, clauses, resolveConceptKey);
-  const mentionsByClause = new Map(clauses.map((clause) => [clause, findMentions(clause.tokens)]));
-  const keyTerms = new Map(
-    [...groupOccurrences(mentionsByClause, resolveConceptKey)].map(([key, occurrences]) => [
-      key,
-      createKeyTerm(key, occurrences, context),
-    ]),
+  const mentionsByClause = [...rateClauses(document.blocks, clauses)].map(([clause, spans]) =>
+    listRatedMentions(spans, findMentions(clause.tokens)),
   );
-  for (const [clause, mentions] of mentionsByClause) {
-    for (const [index, mention] of mentions.entries()) {
-      const previous = mentions[index - 1];
-      if (!previous || !areListedTogether(previous, mention, clause)) continue;
+  const mentionsByKey = new Map<string, [RatedMention, ...RatedMention[]]>();
+  for (const mention of mentionsByClause.flat()) {
+    const key = resolveConceptKey(mention.term.text);
+    const mentions = mentionsByKey.get(key);
+    if (mentions) mentions.push(mention);
+    else mentionsByKey.set(key, [mention]);
+  }
+  const keyTerms = new Map(
+    [...mentionsByKey].map(([key, mentions]) => [key, createKeyTerm(mentions)]),
+  );
+
+  for (const mentions of mentionsByClause) {
+    const compounds = mentions.filter(({ isCompound }) => isCompound);
+    for (const [index, mention] of compounds.entries()) {
+      const previous = compounds[index - 1];
+      if (!previous || !LISTING_WORDS.test(renderWordsBetween(previous, mention))) continue;
       const key = resolveConceptKey(mention.term.text);
       const previousKey = resolveConceptKey(previous.term.text);
       keyTerms.get(key)?.siblingKeys.add(previousKey);

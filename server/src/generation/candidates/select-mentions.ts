@@ -2,14 +2,10 @@ import { listSenses } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
 import type { KeyTerm, Material, RatedMention } from './types';
 
-const BASE_MENTION_COUNT = 50;
-const MENTIONS_PER_CLAUSE = 0.3;
-/** A piece of a phrase makes a broken card unless it is the term, so it must be clearly ahead. */
-const PIECE_FACTOR = 0.6;
-
-function rateSpan({ span, probability }: RatedMention): number {
-  return probability * (span === 'start' || span === 'end' ? PIECE_FACTOR : 1);
-}
+const BASE_MENTION_COUNT = 30;
+const MENTIONS_PER_CLAUSE = 0.25;
+/** Enough to choose a full deck from. */
+const MAX_MENTION_COUNT = 160;
 
 /** Text recognition and typing errors make short words that occur once and in no dictionary. */
 function mayBeMisread({ term, mentions }: KeyTerm): boolean {
@@ -33,12 +29,15 @@ function shareTokens(first: RatedMention, second: RatedMention): boolean {
 
 /** Returns the mentions that most probably explain a key term, and one reading of each phrase. */
 export function selectMentions({ keyTerms, clauses }: Material): RatedMention[] {
-  const maxCount = BASE_MENTION_COUNT + clauses.length * MENTIONS_PER_CLAUSE;
+  const maxCount = Math.min(
+    BASE_MENTION_COUNT + clauses.length * MENTIONS_PER_CLAUSE,
+    MAX_MENTION_COUNT,
+  );
   const mentions = [...keyTerms.values()]
     .filter((keyTerm) => !mayBeMisread(keyTerm))
     .flatMap((keyTerm) => keyTerm.mentions)
     .filter((mention) => !isLabel(mention))
-    .sort((first, second) => rateSpan(second) - rateSpan(first));
+    .sort((first, second) => second.probability - first.probability);
   const selection: RatedMention[] = [];
   for (const mention of mentions) {
     if (selection.length >= maxCount) break;

@@ -3,9 +3,10 @@ import {
   isDefinableNoun,
   isSubjectiveAdjective,
 } from '../grammar/general-vocabulary';
-import type { Captures } from '../grammar/token-pattern';
+import { type Captures, compilePattern, hasMatch } from '../grammar/token-pattern';
 import { hasTag, isNoun, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
+import { isBoldIn } from '../structure/is-bold';
 import { countWords, hasPluralEnding } from '../text/words';
 import type { Term } from './types';
 
@@ -17,6 +18,13 @@ const CLASSIFIER =
   /^(?:process|policy|strategy|practice|idea|concept|notion|doctrine|field|presence|situation)$/;
 const TITLE =
   /^(?:president|general|senator|governor|king|queen|emperor|pope|lord|sir|dr\.|premier)$/;
+
+const SINGULAR_VERB = compilePattern('^ #ADVERB? (#PRESENT | is)');
+const PLURAL_VERB = compilePattern('^ #ADVERB? (#VERB | are)');
+
+export function agreesWithVerb({ isPlural }: Term, predicate: Token[]): boolean {
+  return !hasMatch(isPlural ? SINGULAR_VERB : PLURAL_VERB, predicate);
+}
 
 function findAliases(tokens: Token[]): string[] {
   return (tokens.at(-1)?.aside?.split(', ') ?? [])
@@ -53,7 +61,7 @@ export function createTerm(tokens: Token[], article: string | null): Term {
   return {
     text: tokens.map(({ text }) => text).join(' '),
     article,
-    isPlural: head?.tag === 'PLURAL' || isPluralName,
+    isPlural: hasTag(head, 'PLURAL', 'PRESENT') || isPluralName,
     category,
     aliases: findAliases(tokens),
   };
@@ -106,16 +114,20 @@ export function createLiteralTerm(text: string, category: Term['category'] = 'co
   return { text, article: null, isPlural: false, category, aliases: [] };
 }
 
+/** Whether the words are a symbol, a measurement or a month rather than a name for a concept. */
+export function isNotation(tokens: Token[]): boolean {
+  const text = renderTokens(tokens);
+  return (
+    /^(?:.|\p{Lu}.|\p{Ll}{2})$/u.test(text) ||
+    MONTH.test(text) ||
+    tokens.some((token) => /^[\d⁰¹²³⁴-⁹]+\D|[/=°%()]|^etc\b/.test(token.text))
+  );
+}
+
 /** Whether the noun phrase can name a concept, as "surface tension" can and "main reason" cannot. */
 export function isTermLike(tokens: Token[]): boolean {
   const [first] = tokens;
-  if (
-    !first ||
-    (tokens.length === 1 &&
-      (/^(?:.|\p{Lu}.|\p{Ll}{2})$/u.test(first.text) || MONTH.test(first.text)))
-  )
-    return false;
-  if (tokens.some(({ text }) => /^[\d⁰¹²³⁴-⁹]+\D|[/=°%()]|^etc\b/.test(text))) return false;
+  if (!first || isNotation(tokens)) return false;
   return (
     !isSubjectiveAdjective(first) &&
     !tokens.every((token) => isAbstractNoun(token) || hasTag(token, 'LINK', 'PREPOSITION'))
@@ -129,7 +141,7 @@ export function getPrecedingArticle(tokens: Token[], index: number): string {
 }
 
 export function isBold(term: Term, { sentence }: Clause): boolean {
-  return sentence.boldTerms.some((boldTerm) => boldTerm.toLowerCase() === term.text.toLowerCase());
+  return isBoldIn(sentence, term.text);
 }
 
 /** A person, a place or a one-word name, which a text mentions more often than it teaches. */

@@ -1,5 +1,6 @@
 import type { Analysis } from '../grammar/analyze-sentences';
 import type { Clause, Token } from '../grammar/types';
+import type { SpanRating } from '../network/rate-clauses';
 import type { Passage, SourceDocument } from '../structure/types';
 import type { ResolveConceptKey } from '../text/abbreviations';
 
@@ -115,16 +116,14 @@ export interface Mention {
   tokens: Token[];
   /** The index of the term's first token in the clause. */
   start: number;
-  /** How `tokens` relate to the compound noun at their position. */
-  span: 'whole' | 'start' | 'end' | 'extended' | 'coordinated' | 'adjective';
 }
 
-export interface Occurrence extends Mention {
+export interface RatedMention extends Mention {
   clause: Clause;
-}
-
-export interface RatedMention extends Occurrence {
-  /** The probability that the term belongs in a glossary and that this clause explains it. */
+  /** Whether the tags make `tokens` a whole compound noun. */
+  isCompound: boolean;
+  rating: SpanRating;
+  /** The probability that the clause teaches the term, with bold type taken into account. */
   probability: number;
 }
 

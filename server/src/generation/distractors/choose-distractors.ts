@@ -22,7 +22,7 @@ function matchNumber(term: Term, answer: Term, { text }: Material): string | nul
   if (term.category !== 'common' || / (?:of|to|and) /.test(term.text)) return null;
   const inflectedText = term.text.replace(/[a-z]+$/, answer.isPlural ? toPlural : toSingular);
   // Only the source can confirm that the form exists: "pons" has no singular.
-  const isAttested = text.includes(` ${inflectedText} `) || /^an?$/.test(term.article ?? '');
+  const isAttested = /^an?$/.test(term.article ?? '') || text.includes(` ${inflectedText} `);
   return isAttested && inflectedText !== term.text ? inflectedText : null;
 }
 
@@ -52,8 +52,9 @@ function chooseTerms(answer: PoolTerm, pool: PoolTerm[], material: Material): Di
       similarity < bestSimilarity - MAX_SIMILARITY_SPREAD
     )
       break;
+    if (mayBeCorrect(option, answer, material)) continue;
     const text = matchNumber(option.term, answer.term, material);
-    if (text === null || mayBeCorrect(option, answer, material)) continue;
+    if (text === null) continue;
     if (
       distractors.some(
         ({ text: other }) =>

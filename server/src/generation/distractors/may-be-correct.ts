@@ -1,3 +1,4 @@
+import { renderWordsBetween } from '../candidates/mentions';
 import type { Material } from '../candidates/types';
 import { containsPhrase } from '../text/contains-phrase';
 import { isKindOf } from '../text/meanings';
@@ -10,7 +11,28 @@ const MAX_CLUE_OVERLAP = { short: 0.7, long: 0.6 };
 const LONG_CLUE_WORD_COUNT = 6;
 const MIN_TOPIC_MENTION_RATIO = 2.5;
 const GENUS_WORD_COUNT = 7;
+const INTERCHANGEABLE_HEAD = / (?:theory|model|hypothesi?|principle|approach|perspective)$/;
+const EQUATING_WORDS = /^(?:, or|.*\b(?:called|known as|referred to as|termed))(?: the| an?)?$/;
 const LEADING_ADJECTIVE = /^\S+(?:al|ic|ive|[ao]ry|ous|ar|ing|ed|[ae]nt|-term) /;
+
+/** "the atomic theory" and "the atomic model" have one stem. */
+function getStem({ key }: PoolTerm): string {
+  return key.replace(INTERCHANGEABLE_HEAD, '');
+}
+
+/** Whether a sentence gives one term as another name of the other: "the windpipe, or trachea". */
+function areEquated(option: PoolTerm, answer: PoolTerm, { keyTerms }: Material): boolean {
+  const [optionMentions = [], answerMentions = []] = [option, answer].map(
+    ({ key }) => keyTerms.get(key)?.mentions,
+  );
+  return optionMentions.some((optionMention) =>
+    answerMentions
+      .filter(({ clause }) => clause === optionMention.clause)
+      .some((answerMention) =>
+        EQUATING_WORDS.test(renderWordsBetween(optionMention, answerMention)),
+      ),
+  );
+}
 
 function isSynonym(option: PoolTerm, answer: PoolTerm, material: Material): boolean {
   const listNames = ({ key, term }: PoolTerm): string[] => [
@@ -19,7 +41,11 @@ function isSynonym(option: PoolTerm, answer: PoolTerm, material: Material): bool
       material.resolveConceptKey,
     ),
   ];
-  return listNames(option).some((name) => listNames(answer).includes(name));
+  return (
+    listNames(option).some((name) => listNames(answer).includes(name)) ||
+    getStem(option) === getStem(answer) ||
+    areEquated(option, answer, material)
+  );
 }
 
 function isBroaderOrNarrower(option: PoolTerm, answer: PoolTerm): boolean {

@@ -33,16 +33,19 @@ export function haveSameHead(first: Term, second: Term): boolean {
   return measureOverlap(getHeadWord(first), getHeadWord(second)) === 1;
 }
 
-function listCategories(term: Term): number[] {
-  return [...listSenses(term.text), ...listSenses(getHeadWord(term))]
+const listCategories = memoizeResults((text): readonly number[] =>
+  [...listSenses(text), ...listSenses(findHeadWord(text))]
     .filter(({ wordClass }) => wordClass === 'noun')
     .slice(0, USUAL_SENSE_COUNT)
-    .map(({ category }) => category);
-}
+    .map(({ category }) => category),
+);
 
 /** Whether both terms are, say, substances or both acts; null if the dictionary lacks one. */
 function compareCategories(first: Term, second: Term): boolean | null {
-  const [firstCategories, secondCategories] = [listCategories(first), listCategories(second)];
+  const [firstCategories, secondCategories] = [
+    listCategories(first.text),
+    listCategories(second.text),
+  ];
   if (firstCategories.length === 0 || secondCategories.length === 0) return null;
   return firstCategories.some((category) => secondCategories.includes(category));
 }

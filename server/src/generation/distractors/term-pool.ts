@@ -93,7 +93,7 @@ function listKeyTerms({ keyTerms }: Material): [string, KeyTerm][] {
   return [...keyTerms]
     .filter(
       ([, { mentions, importance }]) =>
-        importance >= MIN_PART_IMPORTANCE || mentions.some(({ span }) => span === 'whole'),
+        importance >= MIN_PART_IMPORTANCE || mentions.some(({ isCompound }) => isCompound),
     )
     .sort(([, first], [, second]) => second.importance - first.importance)
     .filter(([, { term, importance }], index) => {

@@ -33,7 +33,7 @@ const NON_ASSERTION = compilePattern(`
 
 /** "at that speed" and "these cells" are clear only after an earlier mention of the noun. */
 const DEMONSTRATIVE_PHRASE = compilePattern(
-  '(this | these | those | (#PREPOSITION | #LINK) that) (?<phrase> COMPOUND)',
+  '(this | these | those (?! COMPOUND #RELATIVE) | (#PREPOSITION | #LINK) that) (?<phrase> COMPOUND)',
 );
 
 const PRONOUN = compilePattern(`

@@ -16,6 +16,8 @@ const NAMING_ASIDE = / \(((?:called|known as) [\p{L} -]{1,40})\)/gu;
 /** "the pressure, P, is" */
 const SYMBOL_INSERTION =
   /(?<=[a-z]), (\p{sc=Greek}\p{L}{0,3}|[a-zA-Z]|[A-Z][a-z]),(?= (?:is|are|that|of|which)\b)/gu;
+/** A full stop inside a citation has ended the sentence early. */
+const UNCLOSED_ASIDE = / \([^()]*$/;
 const ASIDE = /\s[([]((?:[^()[\]]|\([^()]*\))*)[)\]]/g;
 const TOKEN = /(\s*["“‘]*)([,;:—!?]|(?<= )[-–](?= )|[^\s,;:—!?"“”]+(?:[,:]\d+)*)(["”]*)/g;
 
@@ -52,6 +54,7 @@ export function tokenizeSentence(sentence: string): Token[] {
       .replace(OPENING_CROSS_REFERENCE, '')
       .replace(CROSS_REFERENCE, '')
       .replace(REFERENCE_INSERTION, '')
+      .replace(UNCLOSED_ASIDE, '')
       .replace(NAMING_ASIDE, ', $1,')
       .replace(SYMBOL_INSERTION, ' ($1)')
       .replace(/,([,.])/g, '$1')

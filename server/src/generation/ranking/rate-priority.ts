@@ -3,11 +3,11 @@ import type { Candidate, Fact, Material, SentenceCandidate } from '../candidates
 import { countDefiningWords, isKindOf } from '../text/meanings';
 
 /** From this priority, a draft becomes a card. */
-export const MIN_CARD_PRIORITY = 0.64;
+export const MIN_CARD_PRIORITY = 0.85;
 
 /** A deck should cover the key terms, even where their cards are less surely usable. */
 const IMPORTANCE_WEIGHT = 0.8;
-const MAX_IMPORTANCE = 0.4;
+const MAX_IMPORTANCE = 0.5;
 /** Between equally usable cards, a question is better than a blank, and a blank than a quotation. */
 const FORM_PENALTIES: Partial<Record<Fact['kind'], number>> = { cloze: 0.06, quotation: 0.08 };
 /** A term has many mentions that no pattern matches, so the best-rated of them is overrated. */

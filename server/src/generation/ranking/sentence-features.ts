@@ -1,23 +1,24 @@
 import { findHeadIndex, isComment } from '../candidates/definition-phrase';
-import { describeToken } from '../candidates/context-features';
 import { getImportance } from '../candidates/key-terms';
 import { findMentions } from '../candidates/mentions';
 import { getHead, isBold } from '../candidates/terms';
 import type { Material, RatedMention, SentenceCandidate } from '../candidates/types';
 import {
   countVagueReferences,
+  hasUnresolvedPronoun,
   isIllustration,
   measureSpecificity,
 } from '../grammar/context-dependence';
 import { isAbstractNoun, isSubjectiveAdjective } from '../grammar/general-vocabulary';
 import { compilePattern, hasMatch, matchAll } from '../grammar/token-pattern';
-import { hasTag, isNarrative, renderTokens } from '../grammar/tokens';
+import { hasTag, isNarrative, isNoun, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import { listSenses } from '../text/lexicon';
 import { countDefiningWords, isKindOf } from '../text/meanings';
 import { measureOverlap } from '../text/stems';
 import { getWordRarity } from '../text/word-rarity';
 import { type Features, listFeatures, listThresholds } from '../weights/linear-model';
+import { listRatingFeatures } from './rating-features';
 
 const PROBABILITY_THRESHOLDS = [0.005, 0.015, 0.04, 0.1, 0.2, 0.35, 0.5, 0.7];
 
@@ -54,6 +55,16 @@ const DEFINITE_PHRASE = compilePattern(
 );
 const NOUN_AND_PREPOSITION = compilePattern('HEAD (#PREPOSITION | #LINK) DETERMINER? $');
 
+/** Nouns, adjectives and rare words count only by their class, so that no feature names a subject. */
+function describeToken(token: Token | undefined): string {
+  if (!token) return 'none';
+  const isTopical =
+    isNoun(token) ||
+    hasTag(token, 'ADJECTIVE', 'GENITIVE', 'NUMBER') ||
+    (token.word.length > 3 && getWordRarity(token.word) > 1);
+  return isTopical ? token.tag : token.word;
+}
+
 /** Whether the term is one of several listed items, any of which could fill its blank. */
 function isListed({ tokens, start, clause }: RatedMention): boolean {
   const previous = clause.tokens.slice(0, start).findLast(({ tag }) => tag !== 'ARTICLE');
@@ -65,7 +76,7 @@ function isListed({ tokens, start, clause }: RatedMention): boolean {
 }
 
 function listMentionFeatures(mention: RatedMention, kind: string): Features {
-  const { term, tokens, start, span, clause, probability } = mention;
+  const { term, tokens, start, isCompound, clause, probability } = mention;
   const left = describeToken(clause.tokens[start - (term.article ? 2 : 1)]);
   const next = clause.tokens[start + tokens.length];
   const size = tokens.length === 1 ? 'word' : 'phrase';
@@ -73,7 +84,7 @@ function listMentionFeatures(mention: RatedMention, kind: string): Features {
     ...listThresholds('probability', probability, PROBABILITY_THRESHOLDS),
     ...listThresholds(`${kind} probability`, probability, [0.015, 0.1, 0.35]),
     ...listFeatures({
-      span,
+      isCompound,
       category: term.category,
       article: `${size} ${term.article?.[0] ?? 'none'}`,
       [`${size} rarity`]: Math.max(...tokens.map(({ word }) => getWordRarity(word))),
@@ -116,6 +127,7 @@ function listContentFeatures(content: Token[], concept: string, kind: string): F
       [`${kind} isNarrative`]: isNarrative(content),
       [`${kind} repeatsTerm`]: newWords.length < content.length,
       isSubjective: content.some(isSubjectiveAdjective),
+      hasUnresolvedPronoun: hasUnresolvedPronoun(content),
       hasDigits: content.some(({ text }) => /\d/.test(text)),
       hasSymbol: content.some(({ text }) => /^[b-zB-HJ-Z]$|[=+×\p{sc=Greek}]/u.test(text)),
     }),
@@ -145,7 +157,9 @@ export function listFactFeatures(candidate: SentenceCandidate, material: Materia
   const lastIndex = clause.tokens.findIndex((token) => token === content.at(-1));
   const genus = fact.kind === 'definition' ? content[findHeadIndex(content)] : undefined;
   return [
-    ...(mention ? listMentionFeatures(mention, fact.kind) : ['lacksMention']),
+    ...(mention
+      ? [...listMentionFeatures(mention, fact.kind), ...listRatingFeatures(candidate, mention)]
+      : ['lacksMention']),
     ...listThresholds(
       `${isGeneral ? 'general' : 'pattern'} probability`,
       mention?.probability ?? 0,

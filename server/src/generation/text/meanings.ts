@@ -33,12 +33,12 @@ const readMeaning = memoizeResults((meaningId): Meaning => {
   };
 });
 
-function listMeaningIds(noun: string): string[] {
-  return listSenses(noun)
+const listMeaningIds = memoizeResults((noun): readonly string[] =>
+  listSenses(noun)
     .filter(({ wordClass }) => wordClass === 'noun')
     .slice(0, USUAL_SENSE_COUNT)
-    .map(({ meaningId }) => meaningId);
-}
+    .map(({ meaningId }) => meaningId),
+);
 
 function listAncestorIds(meaningId: string): string[] {
   return [meaningId, ...readMeaning(meaningId).broaderIds.flatMap(listAncestorIds)];
@@ -65,10 +65,10 @@ const listDefiningStems = memoizeResults((meaningId): readonly string[] => {
  * that fits best. Returns undefined if the dictionary lacks the noun.
  */
 export function countDefiningWords(noun: string, text: string): number | undefined {
+  const meaningIds = listMeaningIds(noun);
+  if (meaningIds.length === 0) return undefined;
   const nounStems = getContentStems(noun);
-  const textStems = getContentStems(text).filter((stem) => !nounStems.includes(stem));
-  const counts = listMeaningIds(noun).map((meaningId) => {
-    return listDefiningStems(meaningId).filter((stem) => textStems.includes(stem)).length;
-  });
-  return counts.length > 0 ? Math.max(...counts) : undefined;
+  const textStems = new Set(getContentStems(text));
+  const isShared = (stem: string): boolean => textStems.has(stem) && !nounStems.includes(stem);
+  return Math.max(...meaningIds.map((id) => listDefiningStems(id).filter(isShared).length));
 }
