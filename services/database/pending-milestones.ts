@@ -1,13 +1,20 @@
 import { calculateLevel, type AchievementCode } from '@riffle/domain';
 
 import { readAchievements } from './achievements';
-import type { LocalDatabase } from './local-database';
+import { JSON_LIST } from './sql-fragments';
 import type { SqliteConnection } from './sqlite-connection';
 import { readLifetimeTotals } from './totals';
 
 /** A milestone that no answer on this phone earned, such as a level from a generated deck's XP. */
 export type SyncedMilestone =
   { kind: 'level'; level: number } | { kind: 'achievement'; code: AchievementCode };
+
+/** A stored milestone whose page no feed has shown yet. */
+export interface PendingMilestone {
+  /** The stored JSON text. `sequence` cannot identify a row: SQLite reuses it after a deletion. */
+  id: string;
+  milestone: SyncedMilestone;
+}
 
 interface ReachedMilestones {
   level: number;
@@ -39,15 +46,22 @@ export async function addPendingMilestones(
   );
 }
 
-/** Returns the stored milestones, oldest first, and deletes them. */
-export function takePendingMilestones(database: LocalDatabase): Promise<SyncedMilestone[]> {
-  return database.write(async (connection) => {
-    const rows = await connection.getAllAsync<{ value: string }>(
-      'SELECT value FROM pending_milestones ORDER BY sequence',
-      [],
-    );
-    // A transaction that writes nothing needs no fsync.
-    if (rows.length > 0) await connection.runAsync('DELETE FROM pending_milestones', []);
-    return rows.map(({ value }) => JSON.parse(value) as SyncedMilestone);
-  });
+/** Returns the oldest first. */
+export async function readPendingMilestones(
+  connection: SqliteConnection,
+): Promise<PendingMilestone[]> {
+  const rows = await connection.getAllAsync<{ value: string }>(
+    'SELECT value FROM pending_milestones GROUP BY value ORDER BY min(sequence)',
+    [],
+  );
+  return rows.map(({ value }) => ({ id: value, milestone: JSON.parse(value) as SyncedMilestone }));
+}
+
+export async function deletePendingMilestones(
+  connection: SqliteConnection,
+  ids: readonly string[],
+): Promise<void> {
+  await connection.runAsync(`DELETE FROM pending_milestones WHERE value IN ${JSON_LIST}`, [
+    JSON.stringify(ids),
+  ]);
 }

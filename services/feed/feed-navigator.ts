@@ -2,6 +2,7 @@ import { type FeedEntry, type RandomSource } from '@riffle/domain';
 
 import { getDeviceDate } from '@/lib/device-date';
 import { readCards, type LocalCard } from '@/services/database/cards';
+import { readPendingMilestones } from '@/services/database/pending-milestones';
 import type { SqliteConnection } from '@/services/database/sqlite-connection';
 import { readDailySummary } from '@/services/database/totals';
 
@@ -40,6 +41,7 @@ export class FeedNavigator {
   /** Shown before the next card. */
   milestones: readonly MilestonePage[] = [];
   emptyReason: 'noCards' | 'allPaused' | null = null;
+  private shownPendingIds: string[] = [];
 
   constructor(
     private readonly scope: FeedScope,
@@ -93,6 +95,25 @@ export class FeedNavigator {
     this.milestones = [...this.milestones, ...milestones];
   }
 
+  /** Adds a page for each stored milestone, and removes the pages that another feed has shown. */
+  async reloadPendingMilestones(connection: SqliteConnection): Promise<void> {
+    // An empty feed renders no pages.
+    const stored = this.emptyReason ? [] : await readPendingMilestones(connection);
+    this.milestones = this.milestones.filter(
+      ({ pendingId }) => pendingId === undefined || stored.some(({ id }) => id === pendingId),
+    );
+    const added = stored.filter(({ id }) => !this.milestones.some((page) => page.pendingId === id));
+    if (added.length === 0) return;
+    // Filling the current page first keeps the feed opening on a card.
+    await this.planPages(connection);
+    this.addMilestones(added.map((pending) => this.factory.createPendingMilestonePage(pending)));
+  }
+
+  /** Returns the ids of the stored milestones whose pages were visited since the previous call. */
+  takeShownPendingIds(): string[] {
+    return this.shownPendingIds.splice(0);
+  }
+
   removeMilestones(logId: string): void {
     this.milestones = this.milestones.filter((page) => page.logId !== logId);
     this.pages.removePages((page) => 'logId' in page && page.logId === logId);
@@ -119,6 +140,7 @@ export class FeedNavigator {
       this.queue.presentSummary();
     } else {
       this.milestones = this.milestones.filter((milestone) => milestone !== page);
+      if (page?.pendingId !== undefined) this.shownPendingIds.push(page.pendingId);
     }
   }
 

@@ -49,10 +49,15 @@ export interface SummaryPage {
   key: string;
 }
 
-/** Undoing the review `logId` removes the page. It is null for a milestone that a sync brought. */
-export type MilestonePage = { key: string; logId: string | null } & (
-  SyncedMilestone | { kind: 'streak'; streakDays: number } | { kind: 'paceOffer' }
-);
+interface MilestoneOrigin {
+  /** Undoing this review removes the page. Null for a milestone that a sync brought. */
+  logId: string | null;
+  /** The `PendingMilestone.id` of a milestone that a sync brought. */
+  pendingId?: string;
+}
+
+export type MilestonePage = { key: string } & MilestoneOrigin &
+  (SyncedMilestone | { kind: 'streak'; streakDays: number } | { kind: 'paceOffer' });
 
 export type FeedPage = CardPage | SummaryPage | MilestonePage;
 

@@ -315,14 +315,58 @@ describe('milestones from a sync', () => {
     expect(listPageNames()).toBe('c0 level c1 summary');
   });
 
-  it('inserts the level into one feed only', async () => {
+  async function openFeedWithPendingLevel(): Promise<void> {
     database = await openSeededDatabase(buildXpPage(80));
     await seedLocalDatabase(database, buildXpPage(130));
     await startSession();
+  }
+
+  it('keeps the level when the feed closes before its page is shown', async () => {
+    await openFeedWithPendingLevel();
+
+    await startSession();
+
+    expect(listPageNames()).toBe('c0 level c1 summary');
+  });
+
+  it('does not insert a shown level into the next feed', async () => {
+    await openFeedWithPendingLevel();
+    await turnPage();
 
     await startSession();
 
     expect(listPageNames()).toBe('c0 c1 summary');
+  });
+
+  it('inserts the level once however often the feed refreshes', async () => {
+    await openFeedWithPendingLevel();
+
+    await session.refresh();
+
+    expect(listPageNames()).toBe('c0 level c1 summary');
+  });
+
+  it('removes the level from an open feed after another feed has shown it', async () => {
+    await openFeedWithPendingLevel();
+    const coveredSession = session;
+    await startSession();
+    await turnPage();
+
+    session = coveredSession;
+    await session.open();
+
+    expect(listPageNames()).toBe('c0 c1 summary');
+  });
+
+  it('keeps the level when the last cards are deleted before its page is shown', async () => {
+    await openFeedWithPendingLevel();
+    await seedLocalDatabase(database, { deletedCardIds: ['c0', 'c1'] });
+    await session.refresh();
+
+    await seedLocalDatabase(database, { cards: buildChoiceCards(2) });
+    await startSession();
+
+    expect(listPageNames()).toBe('c0 level c1 summary');
   });
 
   it('inserts an achievement that the server unlocked', async () => {

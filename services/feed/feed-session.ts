@@ -10,7 +10,7 @@ import { createStore } from 'zustand/vanilla';
 import { getUtcOffsetMinutes } from '@/lib/device-date';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { LocalDatabase } from '@/services/database/local-database';
-import { takePendingMilestones } from '@/services/database/pending-milestones';
+import { deletePendingMilestones } from '@/services/database/pending-milestones';
 import {
   isReviewUndoable,
   recordReview,
@@ -235,15 +235,13 @@ export class FeedSession {
     navigator.addMilestones([navigator.factory.createPaceOfferPage(logId)]);
   }
 
-  private async insertPendingMilestones(): Promise<void> {
-    const { navigator } = this;
-    // An empty feed renders no pages.
-    if (navigator.emptyReason) return;
-    const milestones = await takePendingMilestones(this.options.database);
-    if (milestones.length === 0) return;
-    // Filling the current page first keeps the feed opening on a card.
-    await this.planPages();
-    navigator.addMilestones(navigator.factory.createSyncedMilestonePages(milestones));
+  /** Never rejects: after a failure the milestones stay stored, and their pages appear again. */
+  private async deleteShownMilestones(): Promise<void> {
+    const ids = this.navigator.takeShownPendingIds();
+    if (ids.length === 0) return;
+    await this.options.database
+      .write((connection) => deletePendingMilestones(connection, ids))
+      .catch(() => undefined);
   }
 
   private findCardPage(key: string): CardPage | undefined {
@@ -272,7 +270,9 @@ export class FeedSession {
     return this.runOperation(async () => {
       await this.reload();
       onReloaded();
-      await this.insertPendingMilestones();
+      await this.options.database.read((connection) =>
+        this.navigator.reloadPendingMilestones(connection),
+      );
     }).catch(() => this.store.setState({ status: 'failed' }));
   }
 
@@ -281,6 +281,7 @@ export class FeedSession {
       const result = await operation();
       await this.planPages();
       this.publishState();
+      await this.deleteShownMilestones();
       return result;
     });
   }

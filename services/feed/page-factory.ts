@@ -1,7 +1,7 @@
 import { shuffleOptionIndexes, type FeedCard, type RandomSource } from '@riffle/domain';
 
 import type { LocalCard } from '@/services/database/cards';
-import type { SyncedMilestone } from '@/services/database/pending-milestones';
+import type { PendingMilestone } from '@/services/database/pending-milestones';
 import type { ReviewOutcome } from '@/services/database/reviews';
 
 import type { CardPage, MilestonePage, SummaryPage } from './feed-page';
@@ -72,8 +72,8 @@ export class PageFactory {
     return pages;
   }
 
-  createSyncedMilestonePages(milestones: readonly SyncedMilestone[]): MilestonePage[] {
-    return milestones.map((milestone) => ({ ...milestone, key: this.createKey(), logId: null }));
+  createPendingMilestonePage({ id, milestone }: PendingMilestone): MilestonePage {
+    return { ...milestone, key: this.createKey(), logId: null, pendingId: id };
   }
 
   createPaceOfferPage(logId: string): MilestonePage {
