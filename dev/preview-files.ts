@@ -2,6 +2,7 @@ import type { Files, MultipartUpload } from '@/services/device/files';
 
 /** Lives until the page reloads. */
 export const previewBlobs = new Map<string, Blob>();
+const exportFileNames = new Map<string, string>();
 
 async function fetchBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
@@ -48,10 +49,15 @@ export const previewFiles: Files = {
   deleteFile: (path) => void previewBlobs.delete(path),
   readBase64,
   uploadFile,
-  async shareText({ fileName, mimeType, text }) {
+  async saveExport(fileName, content) {
+    const uri = URL.createObjectURL(await new Response(content).blob());
+    exportFileNames.set(uri, fileName);
+    return uri;
+  },
+  async shareFile(uri) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    link.download = fileName;
+    link.href = uri;
+    link.download = exportFileNames.get(uri) ?? '';
     link.click();
   },
   // The preview has no cache directory.

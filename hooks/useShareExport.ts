@@ -1,14 +1,26 @@
-import type { TextFile } from '@/services/device/files';
+import type { ExportContent } from '@/services/device/files';
 
 import { isCurrentSessionToken } from './auth/useSessionStore';
 import { useAccount } from './useAccount';
 import { useServices } from './useServices';
 
-/** Returns a function that shares a downloaded file, or drops it if the session ended meanwhile. */
-export function useShareExport(): (file: TextFile) => Promise<void> {
+interface ExportFile {
+  fileName: string;
+  mimeType: string;
+  content: ExportContent;
+}
+
+/** Returns a function that saves and shares a download, or drops it if the session ends first. */
+export function useShareExport(): (file: ExportFile) => Promise<void> {
   const { token } = useAccount();
   const { files } = useServices();
-  return async (file) => {
-    if (isCurrentSessionToken(token)) await files.shareText(file);
+  return async ({ fileName, mimeType, content }) => {
+    if (!isCurrentSessionToken(token)) {
+      if (typeof content !== 'string') await content.cancel();
+      return;
+    }
+    const uri = await files.saveExport(fileName, content);
+    // A session that ended during the download has deleted the file with the other cached files.
+    if (isCurrentSessionToken(token)) await files.shareFile(uri, mimeType);
   };
 }

@@ -29,7 +29,8 @@ export function createTestFiles(
         pdf: null,
       }),
     }),
-    shareText: jest.fn(async () => undefined),
+    saveExport: jest.fn(async (fileName) => `exports/${fileName}`),
+    shareFile: jest.fn(async () => undefined),
     deleteCachedFiles: jest.fn(async () => undefined),
     ...overrides,
   };

@@ -7,6 +7,7 @@ import { recordReview } from '@/services/database/reviews';
 import { addPendingImport } from '@/services/uploads/pending-imports';
 import { createApiFake, FakeApiError } from '@/test/api-fake';
 import { buildCurrentUser } from '@/test/api-fake/auth';
+import { createTestFiles } from '@/test/capture-services';
 import { buildReviewLog, buildSyncedCard, buildSyncedDeck } from '@/test/local-data';
 import { advanceTime, renderApp } from '@/test/render-app';
 import { openTestConnection } from '@/test/sqlite-connection';
@@ -294,11 +295,34 @@ describe('Settings', () => {
     await pressButton(/Export my data/);
 
     await advanceTime(1_000);
-    expect(services.files.shareText).toHaveBeenCalledWith({
-      fileName: 'riffle-2027-05-12.json',
-      mimeType: 'application/json',
-      text: expect.stringContaining('"tables"'),
-    });
+    expect(services.files.shareFile).toHaveBeenCalledWith(
+      'exports/riffle-2027-05-12.json',
+      'application/json',
+    );
+  });
+
+  it('saves the exported data as a stream', async () => {
+    const { services } = await renderApp({ initialUrl: '/settings' });
+
+    await pressButton(/Export my data/);
+
+    await advanceTime(1_000);
+    const [, content] = jest.mocked(services.files.saveExport).mock.lastCall;
+    const { value } = await content.getReader().read();
+    expect(new TextDecoder().decode(value)).toContain('"tables"');
+  });
+
+  it('does not share an export whose download ends after signing out', async () => {
+    const saveExport = jest.fn(() => new Promise((resolve) => setTimeout(resolve, 30_000, 'uri')));
+    const files = createTestFiles({ saveExport });
+    await renderApp({ initialUrl: '/settings', services: { files } });
+    await pressButton(/Export my data/);
+    await submitSignOut();
+
+    await advanceTime(30_000);
+
+    expect(saveExport).toHaveBeenCalledTimes(1);
+    expect(files.shareFile).not.toHaveBeenCalled();
   });
 
   it('deletes cached files on signing out', async () => {
@@ -321,7 +345,7 @@ describe('Settings', () => {
     await advanceTime(60_000);
 
     expect(fake.listBodies('/me/export')).toHaveLength(1);
-    expect(services.files.shareText).not.toHaveBeenCalled();
+    expect(services.files.saveExport).not.toHaveBeenCalled();
   });
 
   it('warns before signing out with an unsent review', async () => {

@@ -14,7 +14,7 @@ export function useExportDeck(): UseMutationResult<void, Error, { id: string; ti
         api.GET('/decks/{id}/export', { params: { path: { id } } }),
       );
       const baseName = title.replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ').trim() || 'Deck';
-      await shareExport({ fileName: `${baseName}.txt`, mimeType: 'text/plain', text });
+      await shareExport({ fileName: `${baseName}.txt`, mimeType: 'text/plain', content: text });
     },
   });
 }

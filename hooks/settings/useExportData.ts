@@ -4,9 +4,11 @@ import { format } from 'date-fns/format';
 import { useAccount } from '@/hooks/useAccount';
 import { useServices } from '@/hooks/useServices';
 import { useShareExport } from '@/hooks/useShareExport';
+import { ApiError } from '@/lib/api-error';
 import { unwrapResponse } from '@/services/api/client';
+import { addStallTimeout } from '@/services/api/stall-timeout';
 
-/** Downloads everything that the server holds about the user and offers it as a JSON file. */
+/** Streams everything that the server holds about the user into a JSON file, and shares that. */
 export function useExportData(): UseMutationResult<void, Error, void> {
   const { api, sync } = useAccount();
   const { clock } = useServices();
@@ -15,9 +17,10 @@ export function useExportData(): UseMutationResult<void, Error, void> {
   return useMutation({
     async mutationFn() {
       await sync.flushOutbox();
-      const text = await unwrapResponse(api.GET('/me/export', { parseAs: 'text' }));
+      const body = await unwrapResponse(api.GET('/me/export', { parseAs: 'stream' }));
+      if (!body) throw new ApiError('server', 'The response to GET /me/export has no body');
       const fileName = `riffle-${format(clock.now(), 'yyyy-MM-dd')}.json`;
-      await shareExport({ fileName, mimeType: 'application/json', text });
+      await shareExport({ fileName, mimeType: 'application/json', content: addStallTimeout(body) });
     },
   });
 }

@@ -41,6 +41,25 @@ describe('a request', () => {
     expect(await unwrapResponse(api.GET('/me'))).toEqual({ handle: 'maya_k' });
   });
 
+  it('resolves to the body of the data export before the body has ended', async () => {
+    const body = new ReadableStream({
+      start: (controller) => controller.enqueue(Uint8Array.of(1)),
+    });
+    const api = createClient(async () => new Response(body));
+
+    const stream = await unwrapResponse(api.GET('/me/export', { parseAs: 'stream' }));
+
+    expect((await stream.getReader().read()).value).toEqual(Uint8Array.of(1));
+  });
+
+  it('rejects a refused data export with the code of its body', async () => {
+    const api = createClient(respondWith(429, 'rate_limited'));
+
+    await expect(api.GET('/me/export', { parseAs: 'stream' })).rejects.toMatchObject({
+      code: 'rate_limited',
+    });
+  });
+
   it('reports a session that the server no longer knows', async () => {
     const onSessionRejected = jest.fn();
     const api = createClient(respondWith(401, 'unauthenticated'), onSessionRejected);

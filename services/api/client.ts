@@ -10,6 +10,8 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const FILE_REQUEST_TIMEOUT_MS = 300_000;
 /** The routes whose request or response holds a whole file. */
 const FILE_PATH_PATTERN = /\/(card-files|card-files\/preview|export)$/;
+/** Its response can exceed the phone's memory, so the caller reads it with `parseAs: 'stream'`. */
+const STREAMED_PATH_PATTERN = /\/me\/export$/;
 const SESSION_REJECTED_CODE = 'unauthenticated';
 
 /** Every method rejects with an `ApiError` unless the server answers with a 2xx status. */
@@ -24,7 +26,7 @@ interface ApiClientOptions {
   onSessionRejected?: () => void;
 }
 
-/** Reads the whole response, so that the timeout also covers a body that stalls. */
+/** Reads the whole response unless it is streamed, so that the timeout also covers a body that stalls. */
 async function sendWithTimeout(request: Request, sendRequest: SendRequest): Promise<Response> {
   const { pathname } = new URL(request.url);
   const requestLine = `${request.method} ${pathname}`;
@@ -39,6 +41,7 @@ async function sendWithTimeout(request: Request, sendRequest: SendRequest): Prom
       body: (await request.text()) || undefined,
       signal: timeoutController.signal,
     });
+    if (response.ok && STREAMED_PATH_PATTERN.test(pathname)) return response;
     const { status, headers } = response;
     return new Response((await response.text()) || null, { status, headers });
   } catch (cause) {

@@ -16,10 +16,36 @@ function createFile(directory: Directory, path: string): File {
 }
 
 async function shareDeck(): Promise<File> {
-  await deviceFiles.shareText({ fileName: 'Deck.txt', mimeType: 'text/plain', text: 'Ion' });
+  await deviceFiles.shareFile(await deviceFiles.saveExport('Deck.txt', 'Ion'), 'text/plain');
   const [uri] = jest.mocked(shareAsync).mock.lastCall;
   return new File(uri);
 }
+
+/** Returns a stream of `texts` that then ends, or fails with `error`. */
+function createTextStream(texts: string[], error?: Error): ReadableStream<Uint8Array> {
+  const chunks = texts.map((text) => new TextEncoder().encode(text));
+  return new ReadableStream({
+    pull(controller) {
+      if (chunks.length > 0) controller.enqueue(chunks.shift());
+      else if (error) controller.error(error);
+      else controller.close();
+    },
+  });
+}
+
+it('writes every chunk of a streamed export', async () => {
+  const uri = await deviceFiles.saveExport('data.json', createTextStream(['{"tables":', '{}}']));
+
+  expect(await new File(uri).text()).toBe('{"tables":{}}');
+});
+
+it('deletes an export whose stream fails', async () => {
+  const content = createTextStream(['{"tables":'], new Error('Connection reset'));
+
+  await expect(deviceFiles.saveExport('data.json', content)).rejects.toThrow('Connection reset');
+
+  expect(new File(Paths.cache, 'exports/data.json').exists).toBe(false);
+});
 
 it('keeps a shared file for its recipient', async () => {
   const file = await shareDeck();

@@ -5,20 +5,18 @@ import { shareAsync } from 'expo-sharing';
 
 const UPLOAD_DIRECTORY = 'uploads';
 const EXPORT_DIRECTORY = 'exports';
+/** The subdirectory of the cache into which expo-document-picker copies. */
+export const DOCUMENT_PICKER_DIRECTORY = 'DocumentPicker';
 /** The cache's subdirectories that hold a user's files. The rest holds assets, such as fonts. */
 const USER_CACHE_DIRECTORIES = [
   EXPORT_DIRECTORY,
-  'DocumentPicker', // expo-document-picker
+  DOCUMENT_PICKER_DIRECTORY,
   'ImagePicker', // expo-image-picker
   'ImageManipulator', // expo-image-manipulator
   'uploads', // expo-file-system on iOS: the request body of an interrupted upload
 ];
 
-export interface TextFile {
-  fileName: string;
-  mimeType: string;
-  text: string;
-}
+export type ExportContent = string | ReadableStream<Uint8Array>;
 
 export interface MultipartUpload {
   uri: string;
@@ -44,8 +42,10 @@ export interface Files {
   readBase64(uri: string): Promise<string>;
   /** Sends the file as the multipart field `file`. Resolves for any HTTP status. */
   uploadFile(upload: MultipartUpload): Promise<{ status: number; body: string }>;
-  /** Opens the system's share sheet. `file` stays in the cache: its recipient may read it later. */
-  shareText(file: TextFile): Promise<void>;
+  /** Writes a file into the cache, a stream chunk by chunk, and returns its URI. */
+  saveExport(fileName: string, content: ExportContent): Promise<string>;
+  /** Opens the system's share sheet. The file stays in the cache: its recipient may read it later. */
+  shareFile(uri: string, mimeType: string): Promise<void>;
   /** Deletes exports and the cached copies of documents and images. Files with a `path` stay. */
   deleteCachedFiles(): Promise<void>;
 }
@@ -89,12 +89,19 @@ export const deviceFiles: Files = {
       fieldName: 'file',
       onProgress: ({ bytesSent }) => onProgress(bytesSent),
     }),
-  async shareText({ fileName, mimeType, text }) {
+  async saveExport(fileName, content) {
     const file = new File(Paths.cache, EXPORT_DIRECTORY, fileName);
     file.create({ intermediates: true, overwrite: true });
-    file.write(text);
-    await shareAsync(file.uri, { mimeType });
+    try {
+      if (typeof content === 'string') file.write(content);
+      else await content.pipeTo(file.writableStream());
+    } catch (error) {
+      if (file.exists) file.delete();
+      throw error;
+    }
+    return file.uri;
   },
+  shareFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
   async deleteCachedFiles() {
     for (const name of USER_CACHE_DIRECTORIES) {
       const directory = new Directory(Paths.cache, name);

@@ -1,5 +1,10 @@
+import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { DOCUMENT_PICKER_DIRECTORY } from './files';
 
 export interface PickedDocument {
   uri: string;
@@ -23,6 +28,16 @@ export interface Pickers {
 
 function listUris(result: ImagePicker.ImagePickerResult): string[] {
   return result.assets?.map((asset) => asset.uri) ?? [];
+}
+
+/** Returns the file's new URI, in the directory that `Files.deleteCachedFiles` deletes. */
+async function moveToCache(uri: string): Promise<string> {
+  const file = new File(uri);
+  const directory = new Directory(Paths.cache, DOCUMENT_PICKER_DIRECTORY);
+  directory.create({ idempotent: true });
+  const destination = new File(directory, `${randomUUID()}${file.extension}`);
+  await file.move(destination);
+  return destination.uri;
 }
 
 export const devicePickers: Pickers = {
@@ -50,8 +65,16 @@ export const devicePickers: Pickers = {
     return result.assets?.[0] ?? null;
   },
   async pickDocument(mimeTypes) {
-    const { assets } = await getDocumentAsync({ type: mimeTypes, copyToCacheDirectory: true });
+    // iOS delivers a copy in the app's temporary directory, which `copyToCacheDirectory` would
+    // copy again and leave behind. Android delivers the user's own file, which must not be moved.
+    const isTemporaryCopy = Platform.OS === 'ios';
+    const { assets } = await getDocumentAsync({
+      type: mimeTypes,
+      copyToCacheDirectory: !isTemporaryCopy,
+    });
     const [asset] = assets ?? [];
-    return asset ? { uri: asset.uri, name: asset.name, byteCount: asset.size ?? null } : null;
+    if (!asset) return null;
+    const uri = isTemporaryCopy ? await moveToCache(asset.uri) : asset.uri;
+    return { uri, name: asset.name, byteCount: asset.size ?? null };
   },
 };

@@ -2,8 +2,8 @@ import { isApiError } from '@/lib/api-error';
 
 import type { Account } from '../account';
 import { createResponseError } from '../api/response-error';
+import { runWithStallTimeout } from '../api/stall-timeout';
 import type { Services } from '../services';
-import { runWithStallTimeout } from './stall-timeout';
 
 const CHUNK_BYTE_COUNT = 512 * 1024;
 

@@ -4,9 +4,9 @@ import { ApiError } from '@/lib/api-error';
 
 import type { Account } from '../account';
 import { createResponseError } from '../api/response-error';
+import { runWithStallTimeout } from '../api/stall-timeout';
 import type { Schemas } from '../api/types';
 import type { Services } from '../services';
-import { runWithStallTimeout } from './stall-timeout';
 
 interface MediaUpload {
   uri: string;
