@@ -6,5 +6,8 @@ import { useSyncedMutation, type MutationRequest } from '@/hooks/sync/useSyncedM
 export function useGroupMutation<Result, Variables>(
   sendRequest: MutationRequest<Result, Variables>,
 ): UseMutationResult<Result, Error, Variables> {
-  return useSyncedMutation(sendRequest, [['groups'], ['conversations']]);
+  return useSyncedMutation(sendRequest, {
+    staleQueryKeys: [['groups'], ['conversations']],
+    awaitedQueryKeys: [['groups']],
+  });
 }
