@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { colors, sizes, spacing } from '@/constants/theme';
 
 import { FooterFade } from './FooterFade';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useToastControls } from './ToastProvider';
 import { useRefreshControl } from './useRefreshControl';
 
 interface Props extends ScreenHeaderProps {
@@ -25,6 +27,13 @@ interface Props extends ScreenHeaderProps {
   keyboardClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
+}
+
+/** Keeps toasts above the footer, which grows with an error line or a second button. */
+function ToastClearance({ footerHeight }: { footerHeight: number }): null {
+  const { registerFooter } = useToastControls();
+  useFocusEffect(useCallback(() => registerFooter(footerHeight), [footerHeight, registerFooter]));
+  return null;
 }
 
 export function Screen({
@@ -68,7 +77,9 @@ export function Screen({
         )}
         {Boolean(footer) && (
           <KeyboardStickyView offset={{ opened: bottomPadding - spacing.sm }}>
+            <ToastClearance footerHeight={footerHeight} />
             <View
+              testID="screen-footer"
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
               style={[styles.footer, { paddingBottom: bottomPadding }]}
             >

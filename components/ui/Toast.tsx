@@ -22,19 +22,22 @@ const TONES = {
   success: { icon: 'checkCircle', color: colors.success },
   error: { icon: 'error', color: colors.danger },
 } as const;
-/** Keeps the toast above a screen's footer button, whose height can double with large text. */
-const FOOTER_CLEARANCE = sizes.control + spacing.md;
+/** Keeps the toast above a control at the bottom, whose height can double with large text. */
+const CONTROL_CLEARANCE = sizes.control + spacing.md;
 
 interface Props {
   content: ToastContent;
+  /** The measured height of the focused screen's footer, including the bottom inset. */
+  footerHeight: number;
   onDismiss: () => void;
 }
 
-export function Toast({ content, onDismiss }: Props): ReactElement {
+export function Toast({ content, footerHeight, onDismiss }: Props): ReactElement {
   const { message, tone, action } = content;
   const backgroundColor = tone ? TONES[tone].color : colors.textPrimary;
-  const clearance = useIsLargeText() ? 2 * FOOTER_CLEARANCE : FOOTER_CLEARANCE;
-  const bottom = Math.max(useSafeAreaInsets().bottom, spacing.lg) + clearance;
+  const clearance = useIsLargeText() ? 2 * CONTROL_CLEARANCE : CONTROL_CLEARANCE;
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, spacing.lg);
+  const bottom = Math.max(bottomInset + clearance, footerHeight + spacing.xs);
   const visibleFraction = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: visibleFraction.get(),
@@ -47,7 +50,10 @@ export function Toast({ content, onDismiss }: Props): ReactElement {
   }, [content, visibleFraction]);
 
   return (
-    <View style={[styles.container, action ? styles.interactive : styles.inert, { bottom }]}>
+    <View
+      testID="toast"
+      style={[styles.container, action ? styles.interactive : styles.inert, { bottom }]}
+    >
       <KeyboardStickyView style={styles.sticky}>
         <Animated.View role="alert" style={[styles.toast, { backgroundColor }, animatedStyle]}>
           {tone && <Icon name={TONES[tone].icon} color={colors.onPrimary} />}
