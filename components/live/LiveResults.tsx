@@ -7,6 +7,7 @@ import { ChatAvatar } from '@/components/chat/ChatAvatar';
 import { Podium, type PodiumEntry } from '@/components/groups/Podium';
 import {
   Button,
+  ConfettiBurst,
   Panel,
   RequestError,
   Row,
@@ -35,6 +36,7 @@ function WinnerPanel({ session }: Props): ReactElement {
   const { userId } = useAccount();
   const winner = session.scores.find((score) => score.correctCount > 0);
   const ownScore = session.scores.find((score) => score.userId === userId);
+  const hasWon = winner !== undefined && ownScore?.rank === 1;
 
   function listPodiumEntries(): PodiumEntry[] {
     return session.scores.flatMap(({ userId: scorerId, rank, correctCount }) => {
@@ -47,7 +49,7 @@ function WinnerPanel({ session }: Props): ReactElement {
 
   function getTitle(): string {
     if (!winner) return t('live.results.noWinner');
-    if (ownScore?.rank === 1) return t('live.results.won');
+    if (hasWon) return t('live.results.won');
     return t('live.results.winner', {
       name: getParticipantName(t, session, winner.userId, userId),
     });
@@ -63,6 +65,7 @@ function WinnerPanel({ session }: Props): ReactElement {
           {session.deckTitle}
         </Text>
       </View>
+      {hasWon && <ConfettiBurst />}
       {winner && <Podium entries={listPodiumEntries()} />}
       {ownScore && (
         <StatRow

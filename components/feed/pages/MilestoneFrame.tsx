@@ -2,14 +2,13 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
-import { Text } from '@/components/ui';
+import { ConfettiBurst, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { playHaptic } from '@/hooks/feed/haptics';
 
 import { CardFrame } from '../card/CardFrame';
 import { CardScrollView } from '../card/CardScrollView';
 import { PageFocusTarget } from '../PageFocusTarget';
-import { ConfettiBurst } from './ConfettiBurst';
 
 interface Props {
   color: string;
