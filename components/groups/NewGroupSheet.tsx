@@ -1,11 +1,11 @@
 import { MAX_GROUP_MEMBER_COUNT } from '@riffle/domain';
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Sheet, useDraftClosing } from '@/components/ui';
 import { useCreateGroup } from '@/hooks/groups/useCreateGroup';
+import { useRequestId } from '@/hooks/useRequestId';
 import { getErrorMessage } from '@/i18n/error-message';
 
 import { GroupNameField, useGroupNameForm } from './GroupNameField';
@@ -18,25 +18,26 @@ interface Props {
 export function NewGroupSheet({ isVisible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const createGroup = useCreateGroup();
-  const [groupId, setGroupId] = useState(randomUUID);
+  const { getRequestId, clearRequestIds } = useRequestId();
   const { control, formState, handleSubmit, reset } = useGroupNameForm('');
 
   function closeSheet(): void {
     reset();
     createGroup.reset();
-    setGroupId(randomUUID());
+    clearRequestIds();
     onClose();
   }
 
-  function openCreatedGroup(): void {
+  function openCreatedGroup(groupId: string): void {
     closeSheet();
     router.push(`/groups/${groupId}`);
   }
 
   function submitName(): void {
-    void handleSubmit(({ name }) =>
-      createGroup.mutate({ id: groupId, name }, { onSuccess: openCreatedGroup }),
-    )();
+    void handleSubmit(({ name }) => {
+      const id = getRequestId({ name });
+      createGroup.mutate({ id, name }, { onSuccess: () => openCreatedGroup(id) });
+    })();
   }
 
   const requestClose = useDraftClosing(formState.isDirty, closeSheet);

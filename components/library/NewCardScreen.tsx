@@ -7,6 +7,7 @@ import {
   Button,
   Screen,
   useDiscardGuard,
+  useDismissToast,
   useGoBack,
   useOfflineBanner,
   useToast,
@@ -23,10 +24,11 @@ import { CardFormError } from './CardFormError';
 export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
+  const dismissToast = useDismissToast();
   const goBack = useGoBack();
   const offlineBanner = useOfflineBanner();
   const createCard = useCreateCard();
-  const getRequestId = useRequestId();
+  const { getRequestId, clearRequestIds } = useRequestId();
   const form = useCardForm(createEmptyCardDraft('flash'));
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
@@ -40,11 +42,14 @@ export function NewCardScreen({ deckId }: { deckId: string }): ReactElement {
   }
 
   function saveCard(onSaved: (content: CardContent) => void): void {
+    // The previous card's toast would contradict an error of this one.
+    dismissToast();
     void form.handleSubmit((content) =>
       createCard.mutate(
         { ...content, id: getRequestId(content), deckId },
         {
           onSuccess() {
+            clearRequestIds();
             showToast({ message: t('library.editor.added'), tone: 'success' });
             onSaved(content);
           },

@@ -14,7 +14,7 @@ const INITIAL_DETAILS: DeckDetails = { title: '', color: 'mint', icon: 'book' };
 export function NewDeckButton(): ReactElement {
   const { t } = useTranslation();
   const createDeck = useCreateDeck();
-  const getRequestId = useRequestId();
+  const { getRequestId, clearRequestIds } = useRequestId();
   const [createdCount, setCreatedCount] = useState(0);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -25,6 +25,7 @@ export function NewDeckButton(): ReactElement {
 
   function openCreatedDeck({ id }: { id: string }): void {
     closeSheet();
+    clearRequestIds();
     setCreatedCount(createdCount + 1);
     router.push(`/decks/${id}`);
   }
@@ -48,7 +49,7 @@ export function NewDeckButton(): ReactElement {
         saveError={createDeck.error}
         onSubmit={(details) =>
           createDeck.mutate(
-            { ...details, id: getRequestId({ details, createdCount }) },
+            { ...details, id: getRequestId(details) },
             { onSuccess: openCreatedDeck },
           )
         }

@@ -11,7 +11,7 @@ export type ShareRecipient = { conversationId: string } | { userId: string };
 export function useShareDeck(deckId: string): UseMutationResult<void, Error, ShareRecipient> {
   const account = useAccount();
   const { api } = account;
-  const getRequestId = useRequestId();
+  const { getRequestId, clearRequestIds } = useRequestId();
 
   async function getConversationId(recipient: ShareRecipient): Promise<string> {
     if ('conversationId' in recipient) return recipient.conversationId;
@@ -25,5 +25,6 @@ export function useShareDeck(deckId: string): UseMutationResult<void, Error, Sha
       const body = { ...message, id: getRequestId(message) };
       cacheMessage(account, await unwrapResponse(api.POST('/messages', { body })));
     },
+    onSuccess: clearRequestIds,
   });
 }

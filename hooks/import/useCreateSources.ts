@@ -23,7 +23,7 @@ export function useCreateSources(): UseMutationResult<
   CreateSourcesInput
 > {
   const { api } = useAccount();
-  const getRequestId = useRequestId();
+  const { getRequestId, clearRequestIds } = useRequestId();
   const trackSource = useTrackSource();
 
   return useMutation({
@@ -39,5 +39,6 @@ export function useCreateSources(): UseMutationResult<
       }
       return sources;
     },
+    onSuccess: clearRequestIds,
   });
 }

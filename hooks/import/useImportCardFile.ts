@@ -16,10 +16,12 @@ interface ImportOptions {
 export function useImportCardFile(
   file: CardFile,
 ): UseMutationResult<ResponseBody<'/card-files', 'post'>, Error, ImportOptions> {
-  const getRequestId = useRequestId();
-  return useStudyDataMutation((api, options: ImportOptions) => {
+  const { getRequestId, clearRequestIds } = useRequestId();
+  return useStudyDataMutation(async (api, options: ImportOptions) => {
     const id = getRequestId({ ...options, fileId: file.id });
     const body = { ...options, id, file: file.content };
-    return unwrapResponse(api.POST('/card-files', { body }));
+    const result = await unwrapResponse(api.POST('/card-files', { body }));
+    clearRequestIds();
+    return result;
   });
 }

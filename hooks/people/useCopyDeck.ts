@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 
 import { useStudyDataMutation } from '@/hooks/library/useStudyDataMutation';
 import { useAccount } from '@/hooks/useAccount';
+import { useRequestId } from '@/hooks/useRequestId';
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
+
+const OWN_DECKS_QUERY_KEY = ['people', 'ownDecks'];
 
 interface CopyCallbacks {
   onCopied: (copy: Schemas['Deck']) => void;
@@ -21,21 +22,22 @@ interface DeckCopy {
 
 export function useCopyDeck(deckId: string, { onCopied, onError }: CopyCallbacks): DeckCopy {
   const { api } = useAccount();
-  // A retry after a lost response sends the same id, and so makes no second copy.
-  const pendingCopyId = useRef<string>(undefined);
+  const { getRequestId, clearRequestIds } = useRequestId();
 
   const ownCopy = useQuery({
-    queryKey: ['people', 'ownDecks'],
+    queryKey: OWN_DECKS_QUERY_KEY,
     queryFn: () => unwrapResponse(api.GET('/decks')),
     select: ({ decks }) => decks.find((deck) => deck.copiedFromDeckId === deckId)?.id,
   });
   const mutation = useStudyDataMutation(async () => {
-    pendingCopyId.current ??= randomUUID();
-    const request = { params: { path: { id: deckId } }, body: { copyId: pendingCopyId.current } };
+    const request = {
+      params: { path: { id: deckId } },
+      body: { copyId: getRequestId({ deckId }) },
+    };
     const copy = await unwrapResponse(api.POST('/decks/{id}/copy', request));
-    pendingCopyId.current = undefined;
+    clearRequestIds();
     return copy;
-  });
+  }, [OWN_DECKS_QUERY_KEY]);
 
   return {
     ownCopyId: ownCopy.data,
