@@ -127,6 +127,17 @@ describe('acceptance checks', () => {
 });
 
 describe('answering', () => {
+  it('keeps the grades outside the scrolling text of a flashcard', async () => {
+    await renderFeed({ cards: buildChoiceCards(1, { type: 'flash' }) });
+
+    await pressButton('Tap to flip');
+    await advanceTime(300);
+
+    const scrollingText = within(getCurrentPage().getByTestId('card-scroll-view'));
+    expect(getCurrentPage().getByRole('button', { name: /^Easy/ })).toBeOnTheScreen();
+    expect(scrollingText.queryByRole('button', { name: /^Easy/ })).toBeNull();
+  });
+
   it('ignores grades during the flip and records only the first one after it', async () => {
     const app = await renderFeed({ cards: buildChoiceCards(1, { type: 'flash' }) });
     await pressButton('Tap to flip');

@@ -77,8 +77,10 @@ function FlashcardBack({
             isCompact={page.answer !== null}
           />
         </View>
-        {feedback ?? <GradeButtons reviewState={page.reviewState} onGrade={onGrade} />}
+        {feedback}
       </CardScrollView>
+      {/* Outside the scroll view, so that a long answer cannot hide some of the grades. */}
+      {!feedback && <GradeButtons reviewState={page.reviewState} onGrade={onGrade} />}
     </CardFrame>
   );
 }

@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PressableScale, Text, useIsLargeText } from '@/components/ui';
-import { colors, radii, spacing, withOpacity } from '@/constants/theme';
+import { PressableScale, Text, useIsLargeText, useIsShortWindow } from '@/components/ui';
+import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing, withOpacity } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useServices } from '@/hooks/useServices';
 import { getUtcOffsetMinutes } from '@/lib/device-date';
@@ -27,11 +27,20 @@ const GRADE_COLORS: Record<ReviewResult, string> = {
   easy: colors.info,
 };
 
+const SINGLE_ROW_LABEL_PROPS = {
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+  numberOfLines: 1,
+  adjustsFontSizeToFit: true,
+};
+
 export function GradeButtons({ reviewState, onGrade }: Props): ReactElement {
   const { t } = useTranslation();
   const { reviewPace } = useCurrentUser();
   const now = useServices().clock.now();
-  const isSingleRow = !useIsLargeText();
+  const isLargeText = useIsLargeText();
+  // In a short window, a second row would leave no room for the answer.
+  const isSingleRow = useIsShortWindow() || !isLargeText;
+  const labelProps = isSingleRow ? SINGLE_ROW_LABEL_PROPS : undefined;
   const intervals = previewIntervals(reviewState, {
     now: now.getTime(),
     utcOffsetMinutes: getUtcOffsetMinutes(now),
@@ -40,9 +49,11 @@ export function GradeButtons({ reviewState, onGrade }: Props): ReactElement {
 
   return (
     <View style={styles.container}>
-      <Text variant="caption" color={colors.textSecondary} align="center">
-        {t('feed.card.gradeQuestion')}
-      </Text>
+      {!isLargeText && (
+        <Text variant="caption" color={colors.textSecondary} align="center">
+          {t('feed.card.gradeQuestion')}
+        </Text>
+      )}
       <View style={styles.buttons}>
         {REVIEW_RESULTS.map((result) => {
           const grade = t(`feed.grades.${result}`);
@@ -56,10 +67,10 @@ export function GradeButtons({ reviewState, onGrade }: Props): ReactElement {
               onPress={() => onGrade(result)}
               style={[styles.button, { backgroundColor, flexBasis: isSingleRow ? 0 : '40%' }]}
             >
-              <Text variant="bodyStrong" color={GRADE_COLORS[result]}>
+              <Text variant="bodyStrong" color={GRADE_COLORS[result]} {...labelProps}>
                 {grade}
               </Text>
-              <Text variant="caption" color={colors.textSecondary} align="center">
+              <Text variant="caption" color={colors.textSecondary} align="center" {...labelProps}>
                 {interval}
               </Text>
             </PressableScale>
@@ -71,7 +82,7 @@ export function GradeButtons({ reviewState, onGrade }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 10 },
+  container: { gap: 10, paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: {
     flexGrow: 1,
