@@ -14,6 +14,7 @@ import {
   PressableScale,
   Text,
   useGoBack,
+  useIsLargeText,
 } from '@/components/ui';
 import { colors, sourceKindColors, spacing } from '@/constants/theme';
 import { openTab } from '@/hooks/feed/open-tab';
@@ -29,6 +30,7 @@ import { isSourceRunning } from '@/lib/sources';
 import { FeedSkeleton } from './FeedSkeleton';
 
 const ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT = 0.27;
+const LARGE_TEXT_ILLUSTRATION_WIDTH = 112;
 
 function SourceKindButtons(): ReactElement {
   const { t } = useTranslation();
@@ -50,7 +52,8 @@ function SourceKindButtons(): ReactElement {
 /** Asks for the first material, or shows the imports that have not yielded cards yet. */
 function FirstMaterialPrompt(): ReactElement {
   const { t } = useTranslation();
-  const illustrationWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
+  const fullWidth = useWindowDimensions().height * ILLUSTRATION_WIDTH_PER_WINDOW_HEIGHT;
+  const illustrationWidth = useIsLargeText() ? LARGE_TEXT_ILLUSTRATION_WIDTH : fullWidth;
   const pendingImports = usePendingImports().data ?? [];
   const sources = useSourceList().data ?? [];
   const hasImports = pendingImports.length + sources.length > 0;

@@ -10,6 +10,7 @@ import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
 import { DeckVisibilityButton } from './DeckVisibilityButton';
 import { MasteryRing } from './MasteryRing';
 
+/** A longer title takes the panel's full width, above the mastery ring. */
 const LONG_TITLE_LENGTH = 24;
 
 function StudyButton({ deck }: { deck: LocalDeck }): ReactElement {
@@ -36,14 +37,18 @@ interface Props {
 
 export function DeckSummary({ deck, isOwner }: Props): ReactElement {
   const { t } = useTranslation();
-  const titleVariant = deck.title.length > LONG_TITLE_LENGTH ? 'heading' : 'prompt';
+  const isLongTitle = deck.title.length > LONG_TITLE_LENGTH;
+  const title = (
+    <FittedTitle variant={isLongTitle ? 'heading' : 'prompt'} role="heading">
+      {deck.title}
+    </FittedTitle>
+  );
   return (
     <Panel tint={deckColors[deck.color]} radius={radii.card} style={styles.panel}>
+      {isLongTitle && title}
       <View style={styles.row}>
         <View style={styles.text}>
-          <FittedTitle variant={titleVariant} role="heading">
-            {deck.title}
-          </FittedTitle>
+          {!isLongTitle && title}
           <View style={styles.facts}>
             {isOwner ? (
               <DeckVisibilityButton deck={deck} />
@@ -55,7 +60,7 @@ export function DeckSummary({ deck, isOwner }: Props): ReactElement {
             </Text>
           </View>
         </View>
-        <MasteryRing deck={deck} isLarge />
+        <MasteryRing deck={deck} isLarge={!isLongTitle} />
       </View>
       {deck.isPaused && (
         <Text variant="caption" color={colors.warning}>
