@@ -58,7 +58,7 @@ test('hosting', async ({ openApp }) => {
   await page.getByRole('button', { name: 'See final results' }).click();
   await expect(page.getByText('Cards to review')).toBeVisible();
   await captureScreen(page, 'results');
-  await page.getByRole('button', { name: 'Study this deck' }).scrollIntoViewIfNeeded();
+  await page.getByText('Cards to review').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(page, 'missed-cards');
 });
 

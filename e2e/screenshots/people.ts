@@ -35,7 +35,7 @@ test('people', async ({ openApp }) => {
   await page.goto('/ranking');
   await captureAtText(page, 'Lena', 'ranking');
   await page.goto('/activity');
-  await expect(page.getByText('Yesterday')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: /^Cheer/ }).first()).toBeVisible();
   await captureScreen(page, 'activity');
 });
 
