@@ -106,3 +106,20 @@ test('pasted cards become a deck', async ({ openApp }) => {
   await page.waitForURL(/\/decks\//);
   await expect(page.getByText('neutral')).toBeVisible();
 });
+
+test('the unwanted cards of an import are deleted with one confirmation', async ({ openApp }) => {
+  const user = await createUser();
+  const page = await openApp(user, '/import/note');
+  await page.getByRole('textbox', { name: 'Your note' }).fill(SAMPLE_NOTE);
+  await makeCards(page);
+  await page.getByRole('alert').getByRole('button', { name: 'Check' }).click();
+  const [generatedDeck] = await listDecks(user);
+
+  for (const index of [0, 1, 2]) await page.getByRole('checkbox').nth(index).click();
+  await page.getByRole('button', { name: 'Delete 3 cards' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('3 cards deleted')).toBeVisible();
+  const [prunedDeck] = await listDecks(user);
+  expect(prunedDeck?.cardCount).toBe(Number(generatedDeck?.cardCount) - 3);
+});

@@ -11,6 +11,10 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressElement('button', name);
 }
 
+export function pressCheckbox(name: string | RegExp): Promise<void> {
+  return pressElement('checkbox', name);
+}
+
 export function pressRadio(name: string | RegExp): Promise<void> {
   return pressElement('radio', name);
 }

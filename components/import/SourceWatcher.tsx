@@ -3,6 +3,7 @@ import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openCardCheck } from '@/components/library/open-card-check';
 import { useToast } from '@/components/ui';
 import { sourceKeys } from '@/hooks/import/source-keys';
 import { useImportStore } from '@/hooks/import/useImportStore';
@@ -38,10 +39,14 @@ export function SourceWatcher({ sourceId }: { sourceId: string }): null {
         source.awardedXp > 0
           ? t('import.job.readyToastWithXp', { message: cards, xp: source.awardedXp })
           : cards;
+      const checkAction = {
+        label: t('library.check.open'),
+        onPress: () => openCardCheck(source.deckId, source.id),
+      };
       showToast({
         message,
         tone: 'success',
-        action: isJobOpen ? undefined : createAction(deckPath),
+        action: isJobOpen ? checkAction : createAction(deckPath),
       });
       if (isJobOpen) router.dismissTo(deckPath);
     } else if (!isJobOpen) {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createApiFake, FakeApiError } from '@/test/api-fake';
 import { buildSource } from '@/test/api-fake/import';
 import { createTestFiles, createTestPickers, createTestRecorder } from '@/test/capture-services';
+import { buildSyncedCard, buildSyncedDeck } from '@/test/local-data';
 import { advanceTime, renderApp } from '@/test/render-app';
 import { pressButton, typeInto } from '@/test/user-actions';
 
@@ -27,6 +28,23 @@ describe('note', () => {
     await advanceTime(1000);
 
     expect(app.getPathname()).toBe('/decks/deck-1');
+  });
+
+  it("offers to check the job's own cards", async () => {
+    const { fake } = await renderApp({ initialUrl: '/import/note' });
+    await submitNote('Cells divide.');
+    const [source] = fake.import.sources;
+    fake.study.decks = [buildSyncedDeck({ ownerId: fake.auth.user.id })];
+    fake.study.cards = [
+      buildSyncedCard({ id: 'earlier', prompt: 'What is cytosol?' }),
+      buildSyncedCard({ id: 'generated', prompt: 'What is mitosis?', sourceId: source.id }),
+    ];
+    Object.assign(source, { status: 'ready', deckId: 'deck-1', cardCount: 1 });
+    await advanceTime(1000);
+
+    await pressButton('Check');
+
+    expect(await screen.findByRole('checkbox')).toHaveTextContent(/^What is mitosis\?/);
   });
 
   it('announces a job that finishes after the user left', async () => {

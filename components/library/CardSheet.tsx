@@ -82,7 +82,7 @@ export function CardSheet({ cardId, deck, isVisible, onClose }: Props): ReactEle
     label: t('library.card.delete'),
     icon: 'trash',
     isDestructive: true,
-    onPress: () => void confirmDeletion(cardId),
+    onPress: () => void confirmDeletion([cardId]),
   };
   const isOwner = deck.ownerId === userId;
 

@@ -9,6 +9,7 @@ import {
   EmptyState,
   SearchField,
   SectionHeader,
+  TextButton,
   useRefreshControl,
 } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
@@ -19,6 +20,7 @@ import { useSyncNow } from '@/hooks/sync/useSyncNow';
 import { useDebouncedText } from '@/hooks/useDebouncedText';
 
 import { CardList } from './CardList';
+import { openCardCheck } from './open-card-check';
 
 const MIN_SEARCHABLE_CARD_COUNT = 20;
 
@@ -70,6 +72,18 @@ export function DeckCards({ deck, isOwner, children }: Props): ReactElement {
         title={t('library.deck.cards')}
         actionLabel={isOwner ? t('library.deck.newCard') : undefined}
         onAction={() => router.push(`/decks/${deck.id}/new-card`)}
+        trailing={
+          isOwner &&
+          hasCards && (
+            <TextButton
+              label={t('library.deck.select')}
+              accessibilityLabel={t('library.deck.selectLabel')}
+              variant="captionStrong"
+              onPress={() => openCardCheck(deck.id)}
+              style={styles.selectButton}
+            />
+          )
+        }
       />
       {(deck.cardCount >= MIN_SEARCHABLE_CARD_COUNT || searchText !== '') && (
         <SearchField
@@ -109,4 +123,6 @@ export function DeckCards({ deck, isOwner, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  // The right margin keeps its touch target apart from that of the header's action.
+  selectButton: { marginVertical: -spacing.md, marginRight: spacing.md },
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExcerptLink } from '@/components/feed/answer/ExcerptLink';
 import {
   Button,
   ErrorState,
@@ -62,7 +63,7 @@ function CardEditor({ card }: { card: LocalCard }): ReactElement {
           icon="trash"
           accessibilityLabel={t('library.card.delete')}
           isBusy={isDeleting}
-          onPress={() => void confirmDeletion(card.id, closeEditor)}
+          onPress={() => void confirmDeletion([card.id], closeEditor)}
         />
       }
       footer={
@@ -72,6 +73,7 @@ function CardEditor({ card }: { card: LocalCard }): ReactElement {
         </>
       }
     >
+      <ExcerptLink card={card} />
       <CardFields form={form} />
     </Screen>
   );

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { createApiFake, FakeApiError, type ApiFake } from '@/test/api-fake';
 import { buildSyncedCard, buildSyncedDeck, buildSyncedReviewState } from '@/test/local-data';
 import { advanceTime, renderApp } from '@/test/render-app';
-import { pressButton, pressRadio, typeInto } from '@/test/user-actions';
+import { pressButton, pressCheckbox, pressRadio, typeInto } from '@/test/user-actions';
 
 const NOW = Date.parse('2027-01-10T09:00:00Z');
 
@@ -140,6 +141,86 @@ describe('Deck', () => {
   });
 });
 
+describe('Check cards', () => {
+  async function openCardCheck() {
+    const app = await openScreen('/decks/deck-1');
+    await pressButton('Select cards');
+    return app;
+  }
+
+  async function deleteBothCards(): Promise<void> {
+    await pressCheckbox(/Which organelle/);
+    await pressCheckbox(/What is cytosol/);
+    await pressButton('Delete 2 cards');
+    await pressButton('Delete');
+  }
+
+  it('deletes the selected cards after one confirmation', async () => {
+    const { fake } = await openCardCheck();
+
+    await deleteBothCards();
+
+    expect(await screen.findByText('No cards to check')).toBeOnTheScreen();
+    expect(fake.study.cards).toEqual([]);
+  });
+
+  it('keeps a card that was deselected', async () => {
+    const { fake } = await openCardCheck();
+    await pressCheckbox(/Which organelle/);
+    await pressCheckbox(/What is cytosol/);
+
+    await pressCheckbox(/Which organelle/);
+    await pressButton('Delete 1 card');
+    await pressButton('Delete');
+
+    expect(fake.study.cards.map(({ id }) => id)).toEqual(['golgi']);
+  });
+
+  it('keeps only the remaining card selected after a deletion fails partway', async () => {
+    const { fake } = await openCardCheck();
+    fake.on('delete', '/cards/{id}', ({ params }) => {
+      if (params.id === 'cytosol') throw new FakeApiError(500, 'internal_error');
+      fake.study.cards = fake.study.cards.filter(({ id }) => id !== params.id);
+    });
+
+    await deleteBothCards();
+
+    expect(await screen.findByRole('button', { name: 'Delete 1 card' })).toBeOnTheScreen();
+    expect(screen.getByText(/Something went wrong/)).toBeOnTheScreen();
+  });
+
+  it('counts a card that another phone has deleted as deleted', async () => {
+    const { fake } = await openCardCheck();
+    fake.fail('delete', '/cards/{id}', new FakeApiError(404, 'not_found'));
+
+    await deleteBothCards();
+
+    expect(await screen.findByText('2 cards deleted')).toBeOnTheScreen();
+  });
+
+  it('keeps the selection while another card is corrected', async () => {
+    await openCardCheck();
+    await pressCheckbox(/Which organelle/);
+
+    await pressButton('Edit: What is cytosol?');
+    await typeInto('Front', 'What fills a cell?');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('checkbox', { name: /What fills a cell/ })).not.toBeChecked();
+    expect(screen.getByRole('checkbox', { name: /Which organelle/ })).toBeChecked();
+  });
+
+  it("is not offered in a group member's deck", async () => {
+    const fake = createFilledFake();
+    fake.study.decks = [buildSyncedDeck({ ownerId: 'another-user' })];
+
+    await openScreen('/decks/deck-1', fake);
+
+    await screen.findByRole('button', { name: /Which organelle/ });
+    expect(screen.queryByRole('button', { name: 'Select cards' })).toBeNull();
+  });
+});
+
 describe('Card Editor', () => {
   async function openEditor() {
     const app = await openScreen('/decks/deck-1');
@@ -156,6 +237,18 @@ describe('Card Editor', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: /Lysosome/ })).toBeOnTheScreen();
+  });
+
+  it("opens a generated card's passage", async () => {
+    const fake = createFilledFake();
+    fake.study.cards[1].excerpt = 'Cytosol fills the cell.';
+    await openScreen('/decks/deck-1', fake);
+    await pressButton(/What is cytosol/);
+    await pressButton('Edit card');
+
+    await pressButton(/^See it in your material/);
+
+    expect(screen.getByText('Cytosol fills the cell.')).toBeOnTheScreen();
   });
 
   it('refuses a repeated option', async () => {
@@ -221,14 +314,62 @@ describe('Card Editor', () => {
     expect(new Set(ids).size).toBe(2);
   });
 
-  it('empties the form after "Save and add another"', async () => {
-    const { fake } = await openScreen('/decks/deck-1/new-card');
+  async function addCard(): Promise<void> {
     await typeInto('Front', 'ATP');
     await typeInto('Back', 'Adenosine triphosphate');
-
     await pressButton('Save and add another');
+  }
+
+  it('empties the form after "Save and add another"', async () => {
+    const { fake } = await openScreen('/decks/deck-1/new-card');
+
+    await addCard();
 
     expect(fake.study.cards[2]).toMatchObject({ prompt: 'ATP', answer: 'Adenosine triphosphate' });
     expect(screen.getByLabelText('Front')).toHaveDisplayValue('');
+  });
+
+  it("empties the form while another screen's query is still refetching", async () => {
+    const { fake } = await openScreen('/decks/deck-1');
+    await pressButton('New card');
+    fake.on('get', '/sources', () => new Promise(() => undefined));
+
+    await addCard();
+
+    expect(screen.getByLabelText('Front')).toHaveDisplayValue('');
+  });
+
+  it('gives a new id to a card that equals a saved one', async () => {
+    const { fake } = await openScreen('/decks/deck-1/new-card');
+    await addCard();
+
+    await addCard();
+
+    const ids = fake.listBodies('/cards').map((body) => body.id);
+    expect(new Set(ids).size).toBe(2);
+  });
+
+  it('withdraws "Card added" when the next card is refused', async () => {
+    await openScreen('/decks/deck-1/new-card');
+    await addCard();
+    await screen.findByText('Card added');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Fix what is marked in red to save.')).toBeOnTheScreen();
+    expect(screen.queryByText('Card added')).toBeNull();
+  });
+
+  it('shows a toast above a footer that has grown', async () => {
+    const footerHeight = 240;
+    await openScreen('/decks/deck-1/new-card');
+    await addCard();
+
+    fireEvent(screen.getByTestId('screen-footer'), 'layout', {
+      nativeEvent: { layout: { x: 0, y: 0, width: 390, height: footerHeight } },
+    });
+
+    const { bottom } = StyleSheet.flatten(screen.getByTestId('toast').props.style);
+    expect(bottom).toBeGreaterThan(footerHeight);
   });
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirmation, useErrorToast, useToast } from '@/components/ui';
-import { useDeleteCard } from '@/hooks/library/useDeleteCard';
+import { useDeleteCards } from '@/hooks/library/useDeleteCards';
 import { useSuspendCard } from '@/hooks/library/useSuspendCard';
 
 interface CardActions {
-  confirmDeletion: (cardId: string, onDeleted?: () => void) => Promise<void>;
+  confirmDeletion: (cardIds: readonly string[], onDeleted?: () => void) => Promise<void>;
   isDeleting: boolean;
   setSuspended: (cardId: string, isSuspended: boolean) => void;
 }
@@ -16,20 +16,27 @@ export function useCardActions(): CardActions {
   const showToast = useToast();
   const showError = useErrorToast();
   const requestConfirmation = useConfirmation();
-  const deleteCard = useDeleteCard();
+  const deleteCards = useDeleteCards();
   const suspendCard = useSuspendCard();
 
-  async function confirmDeletion(cardId: string, onDeleted?: () => void): Promise<void> {
+  async function confirmDeletion(
+    cardIds: readonly string[],
+    onDeleted?: () => void,
+  ): Promise<void> {
+    const count = cardIds.length;
     const isConfirmed = await requestConfirmation({
-      title: t('library.card.deleteTitle'),
-      message: t('library.card.deleteMessage'),
+      title: t('library.card.deleteTitle', { count }),
+      message: t('library.card.deleteMessage', { count }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteCard
-      .mutateAsync(cardId, { onSuccess: () => onDeleted?.() })
-      .then(() => showToast({ message: t('library.card.deleted'), tone: 'success' }), showError);
+    await deleteCards
+      .mutateAsync(cardIds, { onSuccess: () => onDeleted?.() })
+      .then(
+        () => showToast({ message: t('library.card.deleted', { count }), tone: 'success' }),
+        showError,
+      );
   }
 
   function setSuspended(cardId: string, isSuspended: boolean): void {
@@ -39,5 +46,5 @@ export function useCardActions(): CardActions {
       .then(() => showToast({ message, tone: 'success' }), showError);
   }
 
-  return { confirmDeletion, isDeleting: deleteCard.isPending, setSuspended };
+  return { confirmDeletion, isDeleting: deleteCards.isPending, setSuspended };
 }

@@ -49,6 +49,16 @@ test('a note', async ({ openApp }) => {
 
   await pressButton(page, /^Cell Biology\s*\d+ cards/);
   await captureScreen(page, 'source');
+
+  await pressButton(page, /^Check cards/);
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await captureScreen(page, 'check-cards');
+  for (const index of [1, 2]) await page.getByRole('checkbox').nth(index).click();
+  await captureScreen(page, 'check-cards-selected');
+  await pressButton(page, 'Delete 2 cards');
+  await pressButton(page, 'Delete');
+  await pressButton(page, 'Done');
+
   await pressButton(page, 'Edit');
   await captureScreen(page, 'source-text');
 });

@@ -212,6 +212,7 @@ export const importMessages = {
   },
   source: {
     truncated: 'This is the beginning. Choose Edit to see all of it.',
+    checkDescription: 'Delete or fix the weak ones',
     text: 'What Riffle read',
     edit: 'Edit',
     correctText: 'Correct the text',

@@ -40,6 +40,22 @@ async function listCardIds(filter: Partial<CardListFilter>, limit = 10): Promise
 }
 
 describe('readCardList', () => {
+  it('returns the cards of one source', async () => {
+    await storeCard({ id: 'generated', sourceId: 'source-1' });
+
+    expect(await listCardIds({ deckId: 'deck-1', sourceId: 'source-1' })).toEqual(['generated']);
+  });
+
+  it('ends a shortened prompt with an ellipsis', async () => {
+    await storeCard({ id: 'long', prompt: 'z'.repeat(241) });
+
+    const [card] = await database.read((connection) =>
+      readCardList(connection, { status: 'all', searchText: 'zzz' }, 1),
+    );
+
+    expect(card?.prompt).toBe(`${'z'.repeat(240)}…`);
+  });
+
   it('returns the first cards of a deck in their order', async () => {
     expect(await listCardIds({ deckId: 'deck-1' }, 2)).toEqual(['array', 'school']);
   });

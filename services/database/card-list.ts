@@ -7,6 +7,8 @@ export type CardStatusFilter = 'all' | 'suspended' | CardState;
 export interface CardListFilter {
   /** Every deck is searched when this is omitted. */
   deckId?: string;
+  /** Only the cards that were generated from this source match. */
+  sourceId?: string;
   status: CardStatusFilter;
   searchText: string;
 }
@@ -20,8 +22,13 @@ export interface CardListEntry {
   isSuspended: boolean;
 }
 
-/** More characters than a list row can show. */
+/** A longer prompt or answer is cut to this many characters and an ellipsis. */
 const PREVIEW_LENGTH = 240;
+
+function selectPreview(column: 'prompt' | 'answer'): string {
+  const ellipsis = `iif(length(${column}) > ${PREVIEW_LENGTH}, '…', '')`;
+  return `substr(${column}, 1, ${PREVIEW_LENGTH}) || ${ellipsis} AS ${column}`;
+}
 
 type Condition = [sql: string, ...parameters: string[]];
 
@@ -48,6 +55,7 @@ function buildCondition(filter: CardListFilter): Condition {
     ['instr(search_text, ?) > 0', normalizeSearchText(filter.searchText)],
   ];
   if (filter.deckId !== undefined) conditions.push(['card_search.deck_id = ?', filter.deckId]);
+  if (filter.sourceId !== undefined) conditions.push(['source_id = ?', filter.sourceId]);
   if (filter.status !== 'all') conditions.push(buildStatusCondition(filter));
   return joinConditions(conditions);
 }
@@ -63,8 +71,8 @@ export async function readCardList(
   const rows = await connection.getAllAsync<
     Omit<CardListEntry, 'isSuspended'> & { isSuspended: number }
   >(
-    `SELECT id, cards.deck_id AS deckId, substr(prompt, 1, ${PREVIEW_LENGTH}) AS prompt,
-       substr(answer, 1, ${PREVIEW_LENGTH}) AS answer, state, is_suspended AS isSuspended
+    `SELECT id, cards.deck_id AS deckId, ${selectPreview('prompt')},
+       ${selectPreview('answer')}, state, is_suspended AS isSuspended
      FROM card_search CROSS JOIN review_states USING (card_id) CROSS JOIN cards ON id = card_id
      WHERE ${condition}
      ORDER BY card_search.deck_id, card_search.position LIMIT ?`,

@@ -31,7 +31,7 @@ export function CardMenu({ page: { card, deck }, isVisible, onClose }: Props): R
       label: t('feed.menu.delete'),
       icon: 'trash',
       isDestructive: true,
-      onPress: () => void confirmDeletion(card.id),
+      onPress: () => void confirmDeletion([card.id]),
     },
   ];
   return (

@@ -2,10 +2,14 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openCardCheck } from '@/components/library/open-card-check';
 import {
   Button,
   FieldError,
+  IconTile,
   Panel,
+  Row,
+  RowGroup,
   Screen,
   SectionHeader,
   Text,
@@ -25,7 +29,7 @@ const SHOWN_TEXT_LENGTH = 6000;
 
 export function ReadySourceView({ source }: { source: SourceDetail }): ReactElement {
   const { t } = useTranslation();
-  const { id, kind, extractedText, unreadablePageNumbers } = source;
+  const { id, deckId, cardCount, kind, extractedText, unreadablePageNumbers } = source;
   const regeneration = useRegenerateSource(id);
   const showErrorToast = useErrorToast();
 
@@ -50,6 +54,16 @@ export function ReadySourceView({ source }: { source: SourceDetail }): ReactElem
         title={getSourceName(source)}
         message={describeSourceStatus(source)}
       />
+      {cardCount > 0 && (
+        <RowGroup>
+          <Row
+            title={t('library.check.title')}
+            subtitle={t('import.source.checkDescription')}
+            leading={<IconTile icon="cards" />}
+            onPress={() => openCardCheck(deckId, id)}
+          />
+        </RowGroup>
+      )}
       {unreadablePageNumbers.length > 0 && (
         <FieldError
           message={t('import.source.unreadablePages', {
