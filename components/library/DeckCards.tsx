@@ -10,6 +10,7 @@ import {
   SearchField,
   SectionHeader,
   TextButton,
+  useIsLargeText,
   useRefreshControl,
 } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
@@ -64,7 +65,17 @@ export function DeckCards({ deck, isOwner, children }: Props): ReactElement {
   const [searchText, setSearchText] = useState('');
   const searchTerm = useDebouncedText(searchText);
   const hasCards = deck.cardCount > 0;
+  const isLargeText = useIsLargeText();
 
+  const selectButton = isOwner && hasCards && (
+    <TextButton
+      label={t(isLargeText ? 'library.deck.selectLabel' : 'library.deck.select')}
+      accessibilityLabel={t('library.deck.selectLabel')}
+      variant="captionStrong"
+      onPress={() => openCardCheck(deck.id)}
+      style={isLargeText ? styles.stackedSelectButton : styles.selectButton}
+    />
+  );
   const header = (
     <View style={styles.header}>
       {children}
@@ -72,19 +83,9 @@ export function DeckCards({ deck, isOwner, children }: Props): ReactElement {
         title={t('library.deck.cards')}
         actionLabel={isOwner ? t('library.deck.newCard') : undefined}
         onAction={() => router.push(`/decks/${deck.id}/new-card`)}
-        trailing={
-          isOwner &&
-          hasCards && (
-            <TextButton
-              label={t('library.deck.select')}
-              accessibilityLabel={t('library.deck.selectLabel')}
-              variant="captionStrong"
-              onPress={() => openCardCheck(deck.id)}
-              style={styles.selectButton}
-            />
-          )
-        }
+        trailing={!isLargeText && selectButton}
       />
+      {isLargeText && selectButton}
       {(deck.cardCount >= MIN_SEARCHABLE_CARD_COUNT || searchText !== '') && (
         <SearchField
           value={searchText}
@@ -125,4 +126,5 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
   // The right margin keeps its touch target apart from that of the header's action.
   selectButton: { marginVertical: -spacing.md, marginRight: spacing.md },
+  stackedSelectButton: { alignSelf: 'flex-end' },
 });
