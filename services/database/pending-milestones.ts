@@ -1,6 +1,7 @@
 import { calculateLevel, type AchievementCode } from '@riffle/domain';
 
 import { readAchievements } from './achievements';
+import type { LocalDatabase } from './local-database';
 import { JSON_LIST } from './sql-fragments';
 import type { SqliteConnection } from './sqlite-connection';
 import { readLifetimeTotals } from './totals';
@@ -58,10 +59,12 @@ export async function readPendingMilestones(
 }
 
 export async function deletePendingMilestones(
-  connection: SqliteConnection,
+  database: LocalDatabase,
   ids: readonly string[],
 ): Promise<void> {
-  await connection.runAsync(`DELETE FROM pending_milestones WHERE value IN ${JSON_LIST}`, [
-    JSON.stringify(ids),
-  ]);
+  await database.write((connection) =>
+    connection.runAsync(`DELETE FROM pending_milestones WHERE value IN ${JSON_LIST}`, [
+      JSON.stringify(ids),
+    ]),
+  );
 }

@@ -239,9 +239,7 @@ export class FeedSession {
   private async deleteShownMilestones(): Promise<void> {
     const ids = this.navigator.takeShownPendingIds();
     if (ids.length === 0) return;
-    await this.options.database
-      .write((connection) => deletePendingMilestones(connection, ids))
-      .catch(() => undefined);
+    await deletePendingMilestones(this.options.database, ids).catch(() => undefined);
   }
 
   private findCardPage(key: string): CardPage | undefined {
