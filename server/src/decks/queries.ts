@@ -1,3 +1,5 @@
+import { createHash, randomUUID } from 'node:crypto';
+
 import { DECK_COLORS } from '@riffle/domain';
 import { eq } from 'drizzle-orm';
 
@@ -6,30 +8,39 @@ import type { Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { detachDeckFromAllGroups } from '../groups/shared-decks';
 import { recordDeckCreated } from '../reviews/rewards';
-import { decks, type DeckRow } from './tables';
+import { decks, usedDeckIds, type DeckRow } from './tables';
 
 type DeckSettings = Partial<Pick<DeckRow, 'title' | 'visibility' | 'color' | 'icon' | 'isPaused'>>;
 type NewDeck = DeckSettings &
   Pick<DeckRow, 'ownerId' | 'title'> &
   Partial<Pick<DeckRow, 'id' | 'copiedFromDeckId'>>;
 
-/** Creates a deck, or returns the owner's existing deck when `deck.id` is a retry. */
+/** Returns false if a deck has or had `deckId`. Links to a deleted deck must open no other one. */
+async function claimDeckId(transaction: Transaction, deckId: string): Promise<boolean> {
+  const claims = await transaction
+    .insert(usedDeckIds)
+    .values({ idHash: createHash('sha256').update(deckId).digest('hex') })
+    .onConflictDoNothing()
+    .returning();
+  return claims.length > 0;
+}
+
+/**
+ * Creates a deck, or returns the owner's existing deck when `deck.id` is a retry. The id of a
+ * deleted deck fails with `not_found`.
+ */
 export async function createDeck(
   transaction: Transaction,
   deck: NewDeck,
   now: Date,
 ): Promise<DeckRow> {
-  const deckCount = await transaction.$count(decks, eq(decks.ownerId, deck.ownerId));
+  const { id = randomUUID(), ownerId } = deck;
+  if (!(await claimDeckId(transaction, id))) return requireOwnedDeck(transaction, ownerId, id);
+
+  const deckCount = await transaction.$count(decks, eq(decks.ownerId, ownerId));
   const color = deck.color ?? DECK_COLORS[deckCount % DECK_COLORS.length] ?? DECK_COLORS[0];
-  const createdDecks = await transaction
-    .insert(decks)
-    .values({ ...deck, color, createdAt: now, updatedAt: now })
-    .onConflictDoNothing()
-    .returning();
-  if (deck.id && createdDecks.length === 0) {
-    return requireOwnedDeck(transaction, deck.ownerId, deck.id);
-  }
-  const createdDeck = getOnlyRow(createdDecks);
+  const values = { ...deck, id, color, createdAt: now, updatedAt: now };
+  const createdDeck = getOnlyRow(await transaction.insert(decks).values(values).returning());
   await recordDeckCreated(transaction, createdDeck, now);
   return createdDeck;
 }

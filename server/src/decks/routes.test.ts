@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createTestCard, createTestDeck, createTestUser } from '../../test/factories';
 import { startTestServer } from '../../test/test-server';
+import { deleteAccount } from '../accounts/delete-account';
 
 const server = await startTestServer();
 
@@ -31,6 +32,38 @@ describe('POST /decks', () => {
     const response = await user.api.post('/decks').send({ id: deck.id, title: 'Mine' });
 
     expect(response.status).toBe(403);
+  });
+});
+
+describe("a deleted deck's id", () => {
+  it.each([
+    ['a deck', (id) => ['/decks', { id, title: 'Mine', visibility: 'public' }]],
+    ['a copy', (id, ownDeck) => [`/decks/${ownDeck.id}/copy`, { copyId: id }]],
+    [
+      'a card file import',
+      (id) => ['/card-files', { id, file: { text: 'Ion,charged' }, deck: { deckTitle: 'Mine' } }],
+    ],
+  ])('is refused for %s', async (_description, buildRequest) => {
+    const owner = await createTestUser(server);
+    const deck = await createTestDeck(server, owner);
+    await owner.api.delete(`/decks/${deck.id}`).expect(204);
+    const user = await createTestUser(server);
+    const [path, body] = buildRequest(deck.id, await createTestDeck(server, user));
+
+    const response = await user.api.post(path).send(body);
+
+    expect(response.body.code).toBe('not_found');
+  });
+
+  it("is refused after its owner's account is deleted", async () => {
+    const owner = await createTestUser(server);
+    const deck = await createTestDeck(server, owner);
+    await deleteAccount(server.context, owner.id);
+    const user = await createTestUser(server);
+
+    const response = await user.api.post('/decks').send({ id: deck.id, title: 'Mine' });
+
+    expect(response.body.code).toBe('not_found');
   });
 });
 

@@ -36,3 +36,8 @@ export const decks = pgTable(
 );
 
 export type DeckRow = typeof decks.$inferSelect;
+
+/** Every deck id that was ever in use. A row outlives its deck and account, so it holds a hash. */
+export const usedDeckIds = pgTable('used_deck_ids', {
+  idHash: text().primaryKey(),
+});

@@ -7,6 +7,8 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { dropDatabase } from '../../dev/databases';
 import { migrateDatabase } from '../../src/database/migrate';
+import { deleteDeck } from '../../src/decks/queries';
+import { createTestUser } from '../factories';
 import { createEmptyDatabase } from '../temporary-database';
 import { startTestServer } from '../test-server';
 
@@ -34,6 +36,8 @@ const storedRowCounts = await runSql(COUNT_ROWS);
 await migrateDatabase(databaseUrl);
 
 const server = await startTestServer({ templateUrl: databaseUrl });
+/** For tests that change the stored data. */
+const otherServer = await startTestServer({ templateUrl: databaseUrl });
 const credentials = { email: 'sam@example.com', password: 'correct horse' };
 const session = (await server.api.post('/auth/login').send(credentials).expect(200)).body;
 const api = supertest.agent(server.url).auth(session.token, { type: 'bearer' });
@@ -65,6 +69,17 @@ describe('a database of version 1, once migrated', () => {
       suspensions: [{ isSuspended: true }],
       dailySummaries: [{ date: '2027-03-01', reviewCount: 1, xp: 60 }],
     });
+  });
+
+  it('refuses the id of a stored deck once that deck is deleted', async () => {
+    const [{ id }] = await runSql("SELECT id FROM decks WHERE title = 'Cell Biology' LIMIT 1");
+    const { context } = otherServer;
+    await context.database.transaction((transaction) => deleteDeck(transaction, id));
+    const user = await createTestUser(otherServer);
+
+    const response = await user.api.post('/decks').send({ id, title: 'Mine' });
+
+    expect(response.body.code).toBe('not_found');
   });
 
   it('lists the chat with its last message', async () => {
