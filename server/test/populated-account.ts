@@ -87,6 +87,10 @@ export async function createPopulatedAccount(server: TestServer): Promise<Popula
 
   for (const createRequest of [
     () => user.api.delete(`/cards/${deletedCard.id}`),
+    () =>
+      user.api
+        .post('/card-files')
+        .send({ id: randomUUID(), file: { text: 'Ion,charged' }, deck: { deckId: source.deckId } }),
     () => user.api.put(`/cards/${cardId}/suspension`).send({ isSuspended: true }),
     () => user.api.post(`/groups/${group.id}/invitations`).send({ handle: invitee.handle }),
     () => user.api.post('/blocks').send({ userId: stranger.id }),

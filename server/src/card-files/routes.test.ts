@@ -28,6 +28,28 @@ it('stores the cards of a repeated import once', async () => {
   ]);
 });
 
+it("stores every card of an import whose id is that of another user's import", async () => {
+  const { id } = buildImport();
+  const otherUser = await createTestUser(server);
+  await otherUser.api.post('/card-files').send(buildImport({ id })).expect(200);
+  const user = await createTestUser(server);
+  const deck = await createTestDeck(server, user);
+
+  await user.api.post('/card-files').send(buildImport({ id, deck: { deckId: deck.id } }));
+
+  expect((await user.api.get(`/decks/${deck.id}`)).body.cardCount).toBe(2);
+});
+
+it('stores the cards of two simultaneous requests for one import once', async () => {
+  const user = await createTestUser(server);
+  const deck = await createTestDeck(server, user);
+  const body = buildImport({ deck: { deckId: deck.id } });
+
+  await Promise.all([1, 2].map(() => user.api.post('/card-files').send(body).expect(200)));
+
+  expect((await user.api.get(`/decks/${deck.id}`)).body.cardCount).toBe(2);
+});
+
 it('awards no XP for an import', async () => {
   const user = await createTestUser(server);
 

@@ -1,19 +1,16 @@
 import { deckTitleSchema } from '@riffle/domain';
 import type { Routing } from 'express-zod-api';
-import { v5 as createNameBasedUuid } from 'uuid';
 import { z } from 'zod';
 
 import { requireOwnedDeck } from '../access/decks';
-import { enforceCardQuota } from '../cards/card-quota';
 import { listCardContents } from '../cards/queries';
-import { insertCards } from '../cards/writes';
 import type { ServerContext } from '../context';
-import { createDeck } from '../decks/queries';
 import { ApiError } from '../http/api-error';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
 import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { consumeRateLimit } from '../rate-limits/rate-limiter';
+import { importCards } from './import-cards';
 import type { CardFile } from './read-card-file';
 import {
   cardFileInputSchema,
@@ -70,28 +67,14 @@ export const cardFileRoutes: Routing = {
     output: z.object({ deckId: z.uuid(), cardCount: z.int() }),
     handler: async ({ input, ctx }) => {
       await consumeRateLimit(ctx, 'import', ctx.userId);
-      const file = await readCardFileInThread(ctx, input);
-      // The ids repeat on a retry, and ascend like those that insertCards assigns.
-      const cardIds = file.cards
-        .map((_, index) => createNameBasedUuid(String(index), input.id))
-        .sort();
-      const newCards = file.cards.map((card, index) => ({ ...card, id: cardIds[index] }));
-      if (newCards.length === 0) throw new ApiError('no_cards_found', 'file has no complete row');
+      const { cards } = await readCardFileInThread(ctx, input);
+      if (cards.length === 0) throw new ApiError('no_cards_found', 'file has no complete row');
 
-      return ctx.database.transaction(async (transaction) => {
-        const now = ctx.getNow();
-        const deck =
-          'deckId' in input.deck
-            ? await requireOwnedDeck(transaction, ctx.userId, input.deck.deckId)
-            : await createDeck(
-                transaction,
-                { title: input.deck.deckTitle, id: input.id, ownerId: ctx.userId },
-                now,
-              );
-        await insertCards(transaction, deck.id, newCards, now);
-        await enforceCardQuota(transaction, ctx.userId);
-        return { deckId: deck.id, cardCount: newCards.length };
-      });
+      const cardImport = { id: input.id, ownerId: ctx.userId, deck: input.deck, cards };
+      const deckId = await ctx.database.transaction((transaction) =>
+        importCards(transaction, cardImport, ctx.getNow()),
+      );
+      return { deckId, cardCount: cards.length };
     },
   }),
 

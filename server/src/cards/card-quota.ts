@@ -7,7 +7,7 @@ import { ApiError } from '../http/api-error';
 
 const MAX_OWNED_CARD_COUNT = 500_000;
 
-/** Call after a bulk insert: a refusal rolls it back, and a retry that adds nothing passes. */
+/** Call after the insert: a refusal rolls it back, and a retry that adds nothing passes. */
 export async function enforceCardQuota(transaction: Transaction, ownerId: string): Promise<void> {
   const { cardCount } = getOnlyRow(
     await transaction

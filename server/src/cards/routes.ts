@@ -5,7 +5,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 
-import { redactCard, requireOwnedCard } from '../access/cards';
+import { isGuessableCardId, redactCard, requireOwnedCard } from '../access/cards';
 import { requireOwnedDeck, requireVisibleDeck } from '../access/decks';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
@@ -15,6 +15,11 @@ import { cards } from './tables';
 import { deleteCards, insertCards, updateCard } from './writes';
 
 const CARD_PAGE_SIZE = 200;
+
+const newCardIdSchema = idSchema.refine((id) => !isGuessableCardId(id), {
+  error: 'Expected a UUID of a version other than 5',
+  when: ({ issues }) => issues.length === 0,
+});
 
 export const cardRoutes: Routing = {
   'get /cards': userEndpoints.build({
@@ -44,7 +49,7 @@ export const cardRoutes: Routing = {
 
   'post /cards': createLimitedEndpoints('creation').build({
     operationId: 'createCard',
-    input: cardContentSchema.safeExtend({ id: idSchema.optional(), deckId: idSchema }),
+    input: cardContentSchema.safeExtend({ id: newCardIdSchema.optional(), deckId: idSchema }),
     output: cardSchema,
     handler: ({ input, ctx }) =>
       ctx.database.transaction(async (transaction) => {

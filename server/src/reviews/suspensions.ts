@@ -1,10 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { requireVisibleDeck } from '../access/decks';
+import { requireVisibleCard } from '../access/cards';
 import { cards } from '../cards/tables';
 import type { Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
-import { ApiError } from '../http/api-error';
 import { users } from '../users/tables';
 import { cardSuspensions } from './tables';
 
@@ -14,14 +13,13 @@ export async function setSuspension(
   userId: string,
   { cardId, isSuspended }: { cardId: string; isSuspended: boolean },
 ): Promise<void> {
-  const [card] = await transaction
-    .select({ deckId: cards.deckId })
+  // The card is locked before the user, as in a transaction that deletes it.
+  await transaction
+    .select({ id: cards.id })
     .from(cards)
     .where(eq(cards.id, cardId))
-    // The card is locked before the user, as in a transaction that deletes it.
     .for('key share');
-  if (!card) throw new ApiError('not_found', `Card ${cardId} does not exist`);
-  await requireVisibleDeck(transaction, userId, card.deckId);
+  await requireVisibleCard(transaction, userId, cardId);
 
   const { version } = getOnlyRow(
     await transaction
