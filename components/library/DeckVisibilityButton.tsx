@@ -30,12 +30,13 @@ export function DeckVisibilityButton({ deck }: { deck: LocalDeck }): ReactElemen
 
   async function changeVisibility(visibility: Visibility): Promise<void> {
     if (visibility === deck.visibility) return;
+    const isWidening = visibility === 'public' || deck.visibility === 'private';
     const isConfirmed =
-      visibility !== 'private' ||
+      isWidening ||
       (await requestConfirmation({
-        title: t('library.visibility.makePrivateTitle'),
-        message: t('library.visibility.makePrivateMessage'),
-        confirmLabel: t('library.visibility.makePrivate'),
+        title: t(`library.visibility.restrict.${visibility}.title`),
+        message: t(`library.visibility.restrict.${visibility}.message`),
+        confirmLabel: t(`library.visibility.restrict.${visibility}.confirm`),
       }));
     if (isConfirmed) updateDeck.mutate({ id: deck.id, visibility }, { onError: showError });
   }

@@ -107,6 +107,18 @@ describe('Deck', () => {
     expect(await screen.findByLabelText('Who sees this deck: Public')).toBeOnTheScreen();
   });
 
+  it('says that a public deck leaves its groups when it becomes friends-only', async () => {
+    await openScreen('/decks/deck-1');
+    await pressButton('Who sees this deck: Private');
+    await pressRadio(/^Public/);
+    await screen.findByLabelText('Who sees this deck: Public');
+    await pressButton('Who sees this deck: Public');
+
+    await pressRadio(/^Friends/);
+
+    expect(screen.getByText(/It leaves any group/)).toBeOnTheScreen();
+  });
+
   it('offers to change the visibility before sharing a private deck', async () => {
     await openScreen('/decks/deck-1');
     await pressButton('Deck options');

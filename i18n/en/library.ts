@@ -120,9 +120,18 @@ export const libraryMessages = {
       public: 'Anyone on Riffle',
     },
     sourcesNotice: 'Others can read and copy the cards. Your photos, files and notes stay private.',
-    makePrivateTitle: 'Make this deck private?',
-    makePrivateMessage: "It leaves any group you've shared it with, and its links stop working.",
-    makePrivate: 'Make private',
+    restrict: {
+      private: {
+        title: 'Make this deck private?',
+        message: "It leaves any group you've shared it with, and its links stop working.",
+        confirm: 'Make private',
+      },
+      friends: {
+        title: 'Show this deck to friends only?',
+        message: "It leaves any group you've shared it with. You can share it there again.",
+        confirm: 'Friends only',
+      },
+    },
     shareTitle: 'This deck is private',
     shareMessage:
       'To share it, let your friends see it. Your photos, files and notes stay private.',

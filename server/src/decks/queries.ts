@@ -1,12 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 
-import { DECK_COLORS } from '@riffle/domain';
+import { DECK_COLORS, type Visibility } from '@riffle/domain';
 import { eq } from 'drizzle-orm';
 
 import { requireOwnedDeck } from '../access/decks';
 import type { Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { detachDeckFromAllGroups } from '../groups/shared-decks';
+import { ApiError } from '../http/api-error';
 import { recordDeckCreated } from '../reviews/rewards';
 import { decks, usedDeckIds, type DeckRow } from './tables';
 
@@ -45,19 +46,27 @@ export async function createDeck(
   return createdDeck;
 }
 
+/** The owner of a public deck never confirmed that members who are not friends may keep seeing it. */
+function endsGroupShares(previousVisibility: Visibility, visibility: Visibility): boolean {
+  return visibility === 'private' || (visibility === 'friends' && previousVisibility === 'public');
+}
+
 export async function updateDeck(
   transaction: Transaction,
   deckId: string,
   changes: DeckSettings,
   now: Date,
 ): Promise<DeckRow> {
-  const updatedDecks = await transaction
-    .update(decks)
-    .set({ ...changes, updatedAt: now })
-    .where(eq(decks.id, deckId))
-    .returning();
-  if (changes.visibility === 'private') await detachDeckFromAllGroups(transaction, deckId);
-  return getOnlyRow(updatedDecks);
+  const hasId = eq(decks.id, deckId);
+  const [previousDeck] = await transaction.select().from(decks).where(hasId).for('no key update');
+  if (!previousDeck) throw new ApiError('not_found', `Deck ${deckId} does not exist`);
+
+  const values = { ...changes, updatedAt: now };
+  const deck = getOnlyRow(await transaction.update(decks).set(values).where(hasId).returning());
+  if (endsGroupShares(previousDeck.visibility, deck.visibility)) {
+    await detachDeckFromAllGroups(transaction, deckId);
+  }
+  return deck;
 }
 
 /** Foreign keys cascade to the deck's cards, sources and review states. */

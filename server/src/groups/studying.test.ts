@@ -144,6 +144,24 @@ describe('attaching a deck', () => {
   });
 });
 
+describe("changing a shared deck's visibility", () => {
+  it.each<[Visibility, Visibility, number]>([
+    ['public', 'friends', 403],
+    ['public', 'public', 200],
+    ['friends', 'friends', 200],
+    ['friends', 'public', 200],
+  ])('from %s to %s answers a member who is no friend with %i', async (from, to, status) => {
+    const { owner, member, path } = await createPair();
+    const deck = await createTestDeck(server, owner, { visibility: from });
+    const attachment = { deckId: deck.id, isAudienceConfirmed: from === 'friends' };
+    await owner.api.post(`${path}/decks`).send(attachment).expect(200);
+
+    await owner.api.patch(`/decks/${deck.id}`).send({ visibility: to }).expect(200);
+
+    expect((await member.api.get(`/decks/${deck.id}`)).status).toBe(status);
+  });
+});
+
 describe('studying a shared deck', () => {
   it("syncs its cards to a subscriber without the owner's excerpt", async () => {
     const { member, card } = await createSharedDeck();
