@@ -32,12 +32,9 @@ export function addMessageToConversation(
   ownUserId: string,
 ): Conversation {
   if (message.sequence <= (conversation.lastMessage?.sequence ?? 0)) return conversation;
-  const updated = {
-    ...conversation,
-    lastMessage: message,
-    unreadCount: conversation.unreadCount + 1,
-  };
-  return message.senderId === ownUserId ? markConversationRead(updated, message.sequence) : updated;
+  const updated = { ...conversation, lastMessage: message };
+  if (message.senderId !== ownUserId) return { ...updated, unreadCount: updated.unreadCount + 1 };
+  return message.kind === 'text' ? markConversationRead(updated, message.sequence) : updated;
 }
 
 /** Moves the message's conversation to the top. Returns null when the list does not have it. */

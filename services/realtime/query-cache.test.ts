@@ -69,6 +69,16 @@ describe('messages', () => {
     expect(account.queryClient.getQueryData(LIST_KEY)).toMatchObject([{ unreadCount: 0 }]);
   });
 
+  it('keeps the unread count when the user starts a live session', () => {
+    const account = createAccount();
+    const conversation = buildConversation({ lastMessage: buildMessage(), unreadCount: 1 });
+    account.queryClient.setQueryData(LIST_KEY, [conversation]);
+
+    cacheMessage(account, buildMessage({ sequence: 2, senderId: 'own-id', kind: 'liveSession' }));
+
+    expect(account.queryClient.getQueryData(LIST_KEY)).toMatchObject([{ unreadCount: 1 }]);
+  });
+
   it('refetches the list for a message in a new conversation', () => {
     const account = createAccount();
     account.queryClient.setQueryData(LIST_KEY, []);

@@ -21,6 +21,7 @@ const unreadCount = sql<number>`(
   WHERE unread.conversation_id = ${conversations.id}
     AND unread.sequence > greatest(
       ${lastReadSequence}, ${conversations.lastSequence} - ${MAX_UNREAD_COUNT})
+    AND unread.sender_id IS DISTINCT FROM conversation_member.user_id
     AND unread.sent_at >= conversation_member.joined_at)`;
 
 /** Creates the conversation of a new group and returns its id. */

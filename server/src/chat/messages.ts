@@ -40,7 +40,10 @@ export async function appendMessage(
     .values({ ...newMessage, sequence })
     .returning();
   const message = presentMessage(getOnlyRow(rows), findPerson(senderId));
-  await advanceReadMarker(transaction, { conversationId, userId: senderId, sequence });
+  // Only a text is always sent from the open chat, where its sender sees the earlier messages.
+  if (message.kind === 'text') {
+    await advanceReadMarker(transaction, { conversationId, userId: senderId, sequence });
+  }
   await publishEvents(transaction, [
     { audienceId: conversationId, payload: { type: 'message', message } },
   ]);

@@ -10,6 +10,7 @@ import {
   createTestUser,
   type TestUser,
 } from '../../test/factories';
+import { createLiveGroup, requestLiveSession } from '../../test/live-factories';
 import { startTestServer } from '../../test/test-server';
 import { connectTestUser, waitForDelivery } from '../../test/test-socket';
 import { groupMembers } from '../groups/tables';
@@ -216,6 +217,41 @@ describe('unread counts', () => {
 
     expect(await listConversations(chat.recipient)).toMatchObject([{ unreadCount: 2 }]);
     expect(await listConversations(chat.sender)).toMatchObject([{ unreadCount: 0 }]);
+  });
+
+  it('drops to 0 when the user replies', async () => {
+    const chat = await createDirectChat(server);
+    await sendText(chat, 'One');
+
+    await sendText({ ...chat, sender: chat.recipient }, 'Two');
+
+    expect(await listConversations(chat.recipient)).toMatchObject([{ unreadCount: 0 }]);
+  });
+
+  it('stays when the user shares a deck', async () => {
+    const { recipient, ...chat } = await createDirectChat(server);
+    const deck = await createTestDeck(server, recipient, { visibility: 'public' });
+    await sendText(chat, 'One');
+    const share = { conversationId: chat.conversationId, kind: 'deckShare', deckId: deck.id };
+
+    await recipient.api
+      .post('/messages')
+      .send({ ...share, id: randomUUID() })
+      .expect(200);
+
+    expect(await listConversations(recipient)).toMatchObject([
+      { unreadCount: 1, lastReadSequence: 0 },
+    ]);
+  });
+
+  it('stays when the user starts a live session', async () => {
+    const liveGroup = await createLiveGroup(server);
+    const { host, guest, group } = liveGroup;
+    await sendText({ sender: guest, conversationId: group.conversationId }, 'One');
+
+    await requestLiveSession(host, liveGroup).expect(200);
+
+    expect(await listConversations(host)).toMatchObject([{ unreadCount: 1, lastReadSequence: 0 }]);
   });
 
   it('does not move the read marker back', async () => {
