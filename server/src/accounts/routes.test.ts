@@ -22,8 +22,8 @@ const server = await startTestServer();
 const workerServer = await startTestServer({ adapters, environment: { SERVER_ROLE: 'all' } });
 afterAll(() => apple.server.stop());
 
-/** Tables of platform sign-in, which a password account never touches. */
-const PROVIDER_TABLES = ['authorization_codes', 'authorization_requests', 'identities'];
+/** Tables of platform sign-in and of running jobs, in which a password account has no row. */
+const UNUSED_TABLES = ['authorization_codes', 'authorization_requests', 'identities', 'job_leases'];
 
 /** Returns the names of the tables that have a row whose text matches `pattern`. */
 async function findTables({ context: { database } }, pattern) {
@@ -62,7 +62,7 @@ describe('an account that has used every feature', () => {
 
   // Fails for a new table until createPopulatedAccount fills it, so that the tests below cover it.
   it('has rows in every table', () => {
-    expect(emptyTableNames).toEqual(PROVIDER_TABLES);
+    expect(emptyTableNames).toEqual(UNUSED_TABLES);
   });
 
   it('is exported from every table but those of credentials and delivery', () => {

@@ -7,15 +7,16 @@ import type { Logger } from 'pino';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/client';
 import { withSchemaLock } from '../database/schema-lock';
+import { startRepeatingTask, type RepeatingTask } from '../repeating-task';
 import type { Job, JobHandler } from './job';
+import { deleteExpiredLeases, withJobLease } from './job-leases';
 
 const POLLING_INTERVAL_SECONDS = 0.5;
 const MAINTENANCE_INTERVAL_SECONDS = 10;
+const LEASE_CHECK_INTERVAL_MS = 5_000;
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 const RECONNECT_ATTEMPT_COUNT = 30;
 const RECONNECT_INTERVAL_MS = 1_000;
-
-type EnqueueOptions = Pick<PgBoss.JobOptions, 'priority' | 'startAfter'>;
 
 export interface JobQueue {
   /** Enqueues a job as part of `database`'s transaction, if it is one. */
@@ -23,7 +24,6 @@ export interface JobQueue {
     database: Queryable,
     job: Job<Payload>,
     payload: Payload,
-    options?: EnqueueOptions,
   ): Promise<void>;
   startWorkers: (context: ServerContext) => Promise<void>;
   stop: () => Promise<void>;
@@ -66,9 +66,11 @@ async function startWorker(
     async (jobs) => {
       // Skips the polling delay before the next fetch, since more jobs may be waiting.
       boss.notifyWorker(workerId);
-      for (const { data, retryCount, retryLimit } of jobs) {
+      for (const { id: jobId, data, retryCount, retryLimit } of jobs) {
         try {
-          await handler.handleJob(context, data, { isLastAttempt: retryCount >= retryLimit });
+          await withJobLease(context, { jobId, jobName: name }, () =>
+            handler.handleJob(context, data, { isLastAttempt: retryCount >= retryLimit }),
+          );
         } catch (error) {
           context.logger.error({ err: error, job: name, retryCount }, 'Job failed');
           // A failure that pg-boss cannot record is retried only when the job expires.
@@ -79,6 +81,17 @@ async function startWorker(
       }
     },
   );
+}
+
+/** Fails the jobs of dead workers, so that pg-boss delivers them again. */
+function failAbandonedJobs(boss: PgBoss, { database, logger }: ServerContext): Promise<void> {
+  return database.transaction(async (transaction) => {
+    for (const { jobId, jobName } of await deleteExpiredLeases(transaction)) {
+      logger.warn({ job: jobName }, 'Job lease expired');
+      const output = { message: 'The lease of the job expired' };
+      await boss.fail(jobName, jobId, output, { db: adaptDatabase(transaction) });
+    }
+  });
 }
 
 export async function startJobQueue(
@@ -97,10 +110,12 @@ export async function startJobQueue(
     for (const { job } of handlers) await boss.createQueue(job.name);
   });
 
+  let leaseCheck: RepeatingTask | undefined;
+
   return {
-    async enqueueJob(database, { name, expireInSeconds, retryLimit }, payload, options) {
+    async enqueueJob(database, { name, expireInSeconds, retryLimit }, payload) {
       const db = adaptDatabase(database);
-      const sendOptions = { ...options, db, expireInSeconds, retryLimit, retryDelay: 1 };
+      const sendOptions = { db, expireInSeconds, retryLimit, retryDelay: 1 };
       const jobId = await boss.send(name, payload, sendOptions);
       if (jobId === null) throw new Error(`Job ${name} has no entry in jobHandlers`);
     },
@@ -111,7 +126,17 @@ export async function startJobQueue(
         if (cron) await boss.schedule(name, cron, {}, { expireInSeconds, retryLimit });
         for (let index = 0; index < concurrency; index++) await startWorker(boss, handler, context);
       }
+      leaseCheck = startRepeatingTask({
+        name: 'fail-abandoned-jobs',
+        intervalMs: LEASE_CHECK_INTERVAL_MS,
+        logger,
+        runTask: () => failAbandonedJobs(boss, context),
+      });
+      leaseCheck.trigger();
     },
-    stop: () => boss.stop({ graceful: true, timeout: SHUTDOWN_TIMEOUT_MS }),
+    async stop() {
+      await leaseCheck?.stop();
+      await boss.stop({ graceful: true, timeout: SHUTDOWN_TIMEOUT_MS });
+    },
   };
 }

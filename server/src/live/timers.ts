@@ -3,7 +3,7 @@ import { subSeconds } from 'date-fns';
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
-import { startRepeatingTask } from '../realtime/repeating-task';
+import { startRepeatingTask } from '../repeating-task';
 import { announceAnswers } from './announce-answers';
 import { forEachLockedSession } from './locking';
 import {

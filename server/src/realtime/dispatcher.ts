@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import { createQueryBuilder, type QueryBuilder } from '../database/client';
 import { assignEventIds, createEventReader, DELIVERY_BATCH_SIZE } from './event-log';
 import { DISCONNECT_CHANNEL, EVENT_CHANNEL } from './publish';
-import { startRepeatingTask, type RepeatingTask } from './repeating-task';
+import { startRepeatingTask, type RepeatingTask } from '../repeating-task';
 import type { SubscriberRegistry } from './subscriber-registry';
 
 /** Polling only detects a lost connection; notifications trigger the delivery. */
