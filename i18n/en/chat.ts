@@ -61,5 +61,7 @@ export const chatMessages = {
   errors: {
     not_in_conversation: "You're not in this chat.",
     chat_needs_friend: 'You can message each other when you both follow each other.',
+    too_many_messages: "You've reached the limit of 1,000,000 messages.",
+    too_many_chats: 'One of you has reached the limit of 5,000 chats.',
   },
 } as const;

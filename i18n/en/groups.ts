@@ -120,6 +120,8 @@ export const groupsMessages = {
     already_group_member: "They're already in the group.",
     group_full: 'This group is full.',
     too_many_invitations: 'Too many invitations are waiting. Withdraw some first.',
+    too_many_groups: 'You can be in 500 groups. Leave one first.',
+    too_many_group_decks: 'A group can hold 500 decks. Remove one first.',
     deck_not_shareable: "A private deck can't be shared. Change who sees it first.",
     deck_audience_unconfirmed: 'This deck is now for friends only. Pick it again to confirm.',
     deck_not_in_group: 'This deck is no longer shared with your group.',

@@ -248,6 +248,8 @@ export const importMessages = {
     storage_full:
       'Your storage is full. Remove recordings, PDFs or photos you no longer need, then try again.',
     library_full: 'Your library can hold 500,000 cards. Delete a deck to make room.',
+    too_many_sources:
+      'Your library has no room for more material. Remove sources you no longer need: their cards can stay.',
     not_a_text_file: "This isn't a text file. Export your cards as plain text or CSV first.",
     unbalanced_quotes:
       'A quotation mark in this file is never closed. Export it again, or separate with tabs.',

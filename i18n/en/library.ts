@@ -194,5 +194,6 @@ export const libraryMessages = {
   },
   errors: {
     not_owner: "Only the deck's owner can do that.",
+    too_many_decks: 'Your library can hold 5,000 decks. Delete one to make room.',
   },
 } as const;

@@ -73,6 +73,7 @@ export const liveMessages = {
     live_already_running: 'Your group already has a live session.',
     live_already_answered: 'You already answered this one.',
     live_question_closed: "Time's up for this question.",
+    too_many_reviews: "You've reached today's limit for answers. Try again tomorrow.",
     live_cannot_advance: 'The session has already moved on.',
   },
 } as const;

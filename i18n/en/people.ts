@@ -90,6 +90,7 @@ export const peopleMessages = {
   },
   errors: {
     cannot_follow_self: "You can't follow yourself.",
+    too_many_follows: 'You can follow 2,000 people. Unfollow someone first.',
     deck_private: 'This deck is private.',
     deck_friends_only:
       "This deck is for its owner's friends. You're friends once you follow each other.",

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import {
+  buildCardContent,
   createTestCard,
   createTestDeck,
   createTestUser,
@@ -48,6 +49,15 @@ it('refuses a copy that passes 500,000 cards', async () => {
   await createTestCard(server, deck);
 
   const response = await user.api.post(`/decks/${deck.id}/copy`);
+
+  expect(response.body.code).toBe('library_full');
+});
+
+it('refuses a single card after 500,000', async () => {
+  const user = await createUserWithCardCount(500_000);
+  const deck = await createTestDeck(server, user);
+
+  const response = await user.api.post('/cards').send({ ...buildCardContent(), deckId: deck.id });
 
   expect(response.body.code).toBe('library_full');
 });

@@ -3,11 +3,8 @@ import { eq, sum } from 'drizzle-orm';
 import type { Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { decks } from '../decks/tables';
-import { ApiError } from '../http/api-error';
+import { enforceQuota } from '../quotas/quotas';
 
-const MAX_OWNED_CARD_COUNT = 500_000;
-
-/** Call after the insert: a refusal rolls it back, and a retry that adds nothing passes. */
 export async function enforceCardQuota(transaction: Transaction, ownerId: string): Promise<void> {
   const { cardCount } = getOnlyRow(
     await transaction
@@ -15,7 +12,5 @@ export async function enforceCardQuota(transaction: Transaction, ownerId: string
       .from(decks)
       .where(eq(decks.ownerId, ownerId)),
   );
-  if (Number(cardCount) > MAX_OWNED_CARD_COUNT) {
-    throw new ApiError('library_full', `The account would exceed ${MAX_OWNED_CARD_COUNT} cards`);
-  }
+  enforceQuota('ownedCards', Number(cardCount));
 }

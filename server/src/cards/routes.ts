@@ -10,6 +10,7 @@ import { requireOwnedDeck, requireVisibleDeck } from '../access/decks';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
 import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
+import { enforceCardQuota } from './card-quota';
 import { cardSchema } from './schemas';
 import { cards } from './tables';
 import { deleteCards, insertCards, updateCard } from './writes';
@@ -56,6 +57,7 @@ export const cardRoutes: Routing = {
         await requireOwnedDeck(transaction, ctx.userId, input.deckId);
         const card = { ...normalizeCardContent(input), id: input.id ?? randomUUID() };
         await insertCards(transaction, input.deckId, [card], ctx.getNow());
+        await enforceCardQuota(transaction, ctx.userId);
         return requireOwnedCard(transaction, ctx.userId, card.id);
       }),
   }),

@@ -2,10 +2,11 @@ import { and, desc, eq, gt, isNotNull, isNull, or, sql, type SQL } from 'drizzle
 
 import { canSendCondition, conversationMembers } from '../access/chat';
 import { buildBlockedCondition } from '../access/relationships';
-import type { Queryable } from '../database/client';
+import type { Queryable, Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { groups } from '../groups/tables';
 import { loadPeople } from '../people/people-by-id';
+import { enforceQuota } from '../quotas/quotas';
 import { presentMessage } from './messages';
 import type { Conversation } from './schemas';
 import { conversations, messages, readMarkers } from './tables';
@@ -32,23 +33,33 @@ export async function createGroupConversation(
   return getOnlyRow(await database.insert(conversations).values({ groupId }).returning()).id;
 }
 
+function buildDirectMemberCondition(userId: string): SQL | undefined {
+  return or(eq(conversations.firstUserId, userId), eq(conversations.secondUserId, userId));
+}
+
 /** Returns the id of the two users' conversation, creating it if they have none. */
 export async function openDirectConversation(
-  database: Queryable,
+  transaction: Transaction,
   userId: string,
   otherUserId: string,
 ): Promise<string> {
-  const [firstUserId, secondUserId] = [userId, otherUserId].sort();
-  const rows = await database
+  const userIds = [userId, otherUserId].sort();
+  const [firstUserId, secondUserId] = userIds;
+  const [conversation] = await transaction
     .insert(conversations)
     .values({ firstUserId, secondUserId })
-    .onConflictDoUpdate({
-      target: [conversations.firstUserId, conversations.secondUserId],
-      // Changes nothing, but makes RETURNING yield the existing row.
-      set: { firstUserId },
-    })
+    .onConflictDoNothing()
     .returning();
-  return getOnlyRow(rows).id;
+  if (!conversation) {
+    const isPair = and(...userIds.map(buildDirectMemberCondition));
+    return getOnlyRow(await transaction.select().from(conversations).where(isPair)).id;
+  }
+
+  for (const memberId of userIds) {
+    const chatCount = await transaction.$count(conversations, buildDirectMemberCondition(memberId));
+    enforceQuota('directChats', chatCount);
+  }
+  return conversation.id;
 }
 
 /** Deletes the direct conversations of which both accounts are deleted. */
@@ -71,10 +82,7 @@ export async function deleteBlockedConversations(
   await database
     .delete(conversations)
     .where(
-      and(
-        or(eq(firstUserId, userId), eq(secondUserId, userId)),
-        buildBlockedCondition(firstUserId, secondUserId),
-      ),
+      and(buildDirectMemberCondition(userId), buildBlockedCondition(firstUserId, secondUserId)),
     );
 }
 

@@ -5,8 +5,10 @@ import { isUniqueViolation } from '../database/errors';
 import { getOnlyRow } from '../database/rows';
 import { ApiError } from '../http/api-error';
 import { loadPeople } from '../people/people-by-id';
-import type { Person } from '../people/person';
+import { personColumns, type Person } from '../people/person';
+import { enforceQuota } from '../quotas/quotas';
 import { publishEvents } from '../realtime/publish';
+import { users } from '../users/tables';
 import { advanceReadMarker } from './read-markers';
 import type { Message } from './schemas';
 import { conversations, messages, type MessageRow } from './tables';
@@ -25,7 +27,12 @@ export async function appendMessage(
   newMessage: NewMessage,
 ): Promise<Message> {
   const { conversationId, senderId } = newMessage;
-  const findPerson = await loadPeople(transaction, [senderId]);
+  const [sender] = await transaction
+    .update(users)
+    .set({ sentMessageCount: sql`${users.sentMessageCount} + 1` })
+    .where(eq(users.id, senderId))
+    .returning({ person: personColumns, sentMessageCount: users.sentMessageCount });
+  if (!sender) throw new ApiError('unauthenticated', `User ${senderId} was deleted`);
   // The row lock orders concurrent senders until they commit.
   const [conversation] = await transaction
     .update(conversations)
@@ -39,7 +46,8 @@ export async function appendMessage(
     .insert(messages)
     .values({ ...newMessage, sequence })
     .returning();
-  const message = presentMessage(getOnlyRow(rows), findPerson(senderId));
+  enforceQuota('sentMessages', sender.sentMessageCount);
+  const message = presentMessage(getOnlyRow(rows), sender.person);
   // Only a text is always sent from the open chat, where its sender sees the earlier messages.
   if (message.kind === 'text') {
     await advanceReadMarker(transaction, { conversationId, userId: senderId, sequence });

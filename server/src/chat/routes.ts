@@ -43,7 +43,9 @@ export const chatRoutes: Routing = {
     output: conversationSchema,
     handler: async ({ input, ctx: { database, userId } }) => {
       await requireChatPartner(database, userId, input.userId);
-      const conversationId = await openDirectConversation(database, userId, input.userId);
+      const conversationId = await database.transaction((transaction) =>
+        openDirectConversation(transaction, userId, input.userId),
+      );
       return getConversation(database, userId, conversationId);
     },
   }),

@@ -9,6 +9,7 @@ import { getOnlyRow } from '../database/rows';
 import { detachDeckFromAllGroups } from '../groups/shared-decks';
 import { ApiError } from '../http/api-error';
 import { recordDeckCreated } from '../reviews/rewards';
+import { enforceDeckQuota } from './deck-quota';
 import { decks, usedDeckIds, type DeckRow } from './tables';
 
 type DeckSettings = Partial<Pick<DeckRow, 'title' | 'visibility' | 'color' | 'icon' | 'isPaused'>>;
@@ -42,6 +43,7 @@ export async function createDeck(
   const color = deck.color ?? DECK_COLORS[deckCount % DECK_COLORS.length] ?? DECK_COLORS[0];
   const values = { ...deck, id, color, createdAt: now, updatedAt: now };
   const createdDeck = getOnlyRow(await transaction.insert(decks).values(values).returning());
+  await enforceDeckQuota(transaction, ownerId);
   await recordDeckCreated(transaction, createdDeck, now);
   return createdDeck;
 }

@@ -7,7 +7,7 @@ import type { Transaction } from '../database/client';
 import { decks } from '../decks/tables';
 import { ApiError } from '../http/api-error';
 import { users } from '../users/tables';
-import { deleteGroup, publishGroupChange } from './queries';
+import { deleteGroup, insertMember, publishGroupChange } from './queries';
 import { deleteDeckShares } from './shared-decks';
 import { groupDecks, groupInvitations, groupMembers, groups, type GroupRow } from './tables';
 
@@ -74,7 +74,7 @@ export async function addMember(
   now: Date,
 ): Promise<void> {
   await requireVacancy(transaction, groupId);
-  await transaction.insert(groupMembers).values({ groupId, userId, joinedAt: now });
+  await insertMember(transaction, { groupId, userId, joinedAt: now });
   await deleteInvitation(transaction, groupId, userId);
 }
 

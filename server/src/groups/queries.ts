@@ -7,12 +7,15 @@ import type { Queryable, Transaction } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { ApiError } from '../http/api-error';
 import { personColumns } from '../people/person';
+import { enforceQuota } from '../quotas/quotas';
 import { publishRefresh } from '../realtime/publish';
 import type { RefreshTopic } from '../realtime/schemas';
 import { users } from '../users/tables';
 import type { GroupInvitation, GroupSummary } from './schemas';
 import { groupDecks, groupInvitations, groupMembers, groups, type GroupRow } from './tables';
 
+/** Others decide how many there are. Older ones appear as the newest are answered. */
+const MAX_LISTED_INVITATION_COUNT = 100;
 const REFRESH_TOPICS: RefreshTopic[] = ['groups', 'conversations', 'live-sessions'];
 
 const summaryColumns = {
@@ -54,6 +57,15 @@ export async function publishGroupChange(
   await publishRefresh(transaction, { userIds: otherUserIds }, REFRESH_TOPICS);
 }
 
+export async function insertMember(
+  transaction: Transaction,
+  member: typeof groupMembers.$inferInsert,
+): Promise<void> {
+  await transaction.insert(groupMembers).values(member);
+  const groupCount = await transaction.$count(groupMembers, eq(groupMembers.userId, member.userId));
+  enforceQuota('groups', groupCount);
+}
+
 /** Creates a group, or returns the owner's existing group when `group.id` is a retry. */
 export async function createGroup(
   transaction: Transaction,
@@ -73,9 +85,7 @@ export async function createGroup(
 
   const group = getOnlyRow(createdGroups);
   await requireUnusedAudienceId(transaction, group.id);
-  await transaction
-    .insert(groupMembers)
-    .values({ groupId: group.id, userId: ownerId, joinedAt: now });
+  await insertMember(transaction, { groupId: group.id, userId: ownerId, joinedAt: now });
   await createGroupConversation(transaction, group.id);
   await publishGroupChange(transaction, group.id);
   return group;
@@ -126,5 +136,6 @@ export function listInvitations(database: Queryable, userId: string): Promise<Gr
     .innerJoin(groups, eq(groups.id, groupInvitations.groupId))
     .innerJoin(users, eq(users.id, groupInvitations.inviterId))
     .where(and(eq(groupInvitations.inviteeId, userId), invitationVisibleCondition))
-    .orderBy(desc(groupInvitations.createdAt), groups.id);
+    .orderBy(desc(groupInvitations.createdAt), groups.id)
+    .limit(MAX_LISTED_INVITATION_COUNT);
 }

@@ -195,10 +195,11 @@ export const groupRoutes: Routing = {
     operationId: 'subscribeToDeck',
     description: 'Adds a deck of one of the caller’s groups to the decks that a sync returns.',
     input: idInputSchema,
-    handler: async ({ input, ctx }) => {
-      await requireDeckSharedWithUser(ctx.database, ctx.userId, input.id);
-      await subscribeToDeck(ctx.database, ctx.userId, input.id);
-    },
+    handler: ({ input, ctx }) =>
+      ctx.database.transaction(async (transaction) => {
+        await requireDeckSharedWithUser(transaction, ctx.userId, input.id);
+        await subscribeToDeck(transaction, ctx.userId, input.id);
+      }),
   }),
 
   'delete /decks/:id/subscription': userEndpoints.buildVoid({

@@ -1,7 +1,9 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { Queryable, Transaction } from '../database/client';
+import { enforceDeckQuota } from '../decks/deck-quota';
 import { decks } from '../decks/tables';
+import { enforceQuota } from '../quotas/quotas';
 import { redactResourceEvents } from '../realtime/redact-events';
 import { publishGroupChange } from './queries';
 import { deckSubscriptions, groupDecks } from './tables';
@@ -16,6 +18,8 @@ export async function attachDeck(
     .insert(groupDecks)
     .values({ groupId, deckId, attachedAt: now })
     .onConflictDoNothing();
+  const deckCount = await transaction.$count(groupDecks, eq(groupDecks.groupId, groupId));
+  enforceQuota('decksPerGroup', deckCount);
   await publishGroupChange(transaction, groupId);
 }
 
@@ -69,11 +73,12 @@ export async function detachDeckFromAllGroups(
 }
 
 export async function subscribeToDeck(
-  database: Queryable,
+  transaction: Transaction,
   userId: string,
   deckId: string,
 ): Promise<void> {
-  await database.insert(deckSubscriptions).values({ userId, deckId }).onConflictDoNothing();
+  await transaction.insert(deckSubscriptions).values({ userId, deckId }).onConflictDoNothing();
+  await enforceDeckQuota(transaction, userId);
 }
 
 /** The user's review states stay, so subscribing again resumes the schedule. */

@@ -7,6 +7,7 @@ export const STATUS_BY_ERROR_CODE = {
   unbalanced_quotes: 400,
   no_cards_found: 400,
   too_many_cards: 400,
+  too_many_reviews: 400,
 
   unauthenticated: 401,
   invalid_credentials: 401,
@@ -48,6 +49,13 @@ export const STATUS_BY_ERROR_CODE = {
   source_busy: 409,
   storage_full: 409,
   library_full: 409,
+  too_many_decks: 409,
+  too_many_sources: 409,
+  too_many_messages: 409,
+  too_many_chats: 409,
+  too_many_follows: 409,
+  too_many_groups: 409,
+  too_many_group_decks: 409,
 
   message_id_taken: 409,
   live_deck_empty: 409,
@@ -87,6 +95,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ApiErrorCode,
     message: string,
+    readonly fields?: string[],
   ) {
     super(message);
   }

@@ -19,7 +19,9 @@ function describeInvalidInput(error: ZodError): ErrorBody {
 }
 
 function describeError(error: unknown): ErrorBody {
-  if (error instanceof ApiError) return { code: error.code, message: error.message };
+  if (error instanceof ApiError) {
+    return { code: error.code, message: error.message, fields: error.fields };
+  }
   if (error instanceof InputValidationError) return describeInvalidInput(error.cause);
   if (createHttpError.isHttpError(error) && error.status < 500) {
     return { code: error.status === 413 ? 'too_large' : 'invalid_input', message: error.message };

@@ -3,6 +3,7 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { requireVisiblePerson } from '../access/people';
 import type { Transaction } from '../database/client';
 import { ApiError } from '../http/api-error';
+import { enforceQuota } from '../quotas/quotas';
 import { publishRefresh } from '../realtime/publish';
 import { evaluateAchievements } from '../reviews/achievements';
 import { users } from '../users/tables';
@@ -43,6 +44,7 @@ export async function followUser(
     .onConflictDoNothing()
     .returning();
   if (insertedFollows.length === 0) return;
+  enforceQuota('followees', await transaction.$count(follows, eq(follows.followerId, followerId)));
 
   const reverseFollowCount = await transaction.$count(
     follows,

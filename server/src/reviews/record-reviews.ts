@@ -2,6 +2,7 @@ import { calculateLevel, findNewAchievements, RECOVERED_CARD_LAPSE_COUNT } from 
 
 import type { Queryable } from '../database/client';
 import { normalizeLogs, type ReviewLog } from './review-log';
+import { requireStoredLogs } from './review-quota';
 import { updateMilestones } from './rewards';
 import { writeLogs, type WriteResult } from './write-logs';
 
@@ -46,6 +47,7 @@ export async function recordReviews(
   if (!latestLog) return logs;
 
   const written = await writeLogs(database, userId, logs);
+  if (!written) await requireStoredLogs(database, userId, uncheckedLogs);
   const isRepeatedBatch = written?.addedLogCount !== logs.length;
   if (isRepeatedBatch || mayReachMilestone(written, logs)) {
     await database.transaction((transaction) =>

@@ -10,6 +10,7 @@ import { buildDeckVisibleCondition } from '../access/decks';
 import type { Queryable } from '../database/client';
 import { defineNamedQuery } from '../database/named-query';
 import type { ReviewLog } from './review-log';
+import { buildReviewQuotaReachedCondition } from './review-quota';
 
 export interface WriteResult {
   addedLogCount: number;
@@ -42,7 +43,7 @@ const queryWriteLogs = defineNamedQuery<{ userId: string; logs: string }, WriteR
       state, ease, interval_days, reps, lapses)
     SELECT ${userId}, id, card_id, result, ms_to_answer, at, utc_offset_minutes,
       state, ease, interval_days, reps, lapses
-    FROM batch
+    FROM batch WHERE NOT ${buildReviewQuotaReachedCondition(userId)}
     ON CONFLICT DO NOTHING RETURNING id
   ), new_logs AS MATERIALIZED (
     SELECT batch.*, (
@@ -131,7 +132,8 @@ function toBatchRow(log: ReviewLog): Record<string, string | number> {
 
 /**
  * Appends the logs that are new and adds them to the states, daily totals, `studied` activities
- * and user's totals, in one statement. Returns undefined when every log was already stored.
+ * and user's totals, in one statement. Returns undefined when it adds no log, because all were
+ * already stored or the user has reached the review quota.
  */
 export async function writeLogs(
   database: Queryable,

@@ -14,6 +14,7 @@ import type { PageRange } from '../extraction/types';
 import { ApiError } from '../http/api-error';
 import { claimMedia } from '../media/queries';
 import type { NewSource } from './schemas';
+import { enforceSourceQuota } from './source-quota';
 import { normalizeText, requireEnoughContent } from './source-text';
 import { startExtraction, startGeneration } from './start-source';
 import { type SourceRow, sources } from './tables';
@@ -103,6 +104,7 @@ export function createSource(
         .values({ ...values, status: 'uploading', createdAt: now, updatedAt: now })
         .returning(),
     );
+    await enforceSourceQuota(transaction, ownerId);
     if (kind === 'note') await startGeneration(context, transaction, source);
     else await startExtraction(context, transaction, source);
     return id;

@@ -12,6 +12,7 @@ import {
   type SourceSummary,
   updateSource,
 } from './queries';
+import { enforceSourceQuota } from './source-quota';
 import {
   hasEnoughContent,
   normalizeText,
@@ -86,6 +87,7 @@ export async function regenerateSource(
       const { text: extractedText, segments } = correction;
       const changes = { extractedText, segments, unreadablePageNumbers: [] };
       await updateSource(transaction, source.id, changes, context.getNow());
+      await enforceSourceQuota(transaction, source.ownerId);
     }
     await restartSource(context, transaction, source);
   });

@@ -31,6 +31,8 @@ export const users = pgTable(
      * most uploads the count. Null until the first count.
      */
     masteredCardBound: integer(),
+    /** Also counts the messages of deleted conversations. */
+    sentMessageCount: integer().notNull().default(0),
     /** Raised by every transaction that changes a review state, suspension or daily total. */
     syncVersion: integer().notNull().default(1),
     createdAt: createTimestampColumn().notNull().defaultNow(),
