@@ -67,6 +67,34 @@ describe('resetting a password', () => {
     expect((await user.api.get('/me')).status).toBe(401);
   });
 
+  it('names the account in the mail', async () => {
+    const user = await createUserWithCode();
+
+    const unwrappedMail = mailsByRecipient.get(user.email).replaceAll('=\r\n', '');
+
+    expect(unwrappedMail).toContain(`@${user.handle}`);
+  });
+
+  it("leaves a provider's account with the same address alone", async () => {
+    const user = await createUserWithCode();
+    const providerUser = await createTestUser(server, { email: user.email, signInMethod: 'apple' });
+
+    const response = await resetPassword(user);
+
+    expect(response.body.user.id).toBe(user.id);
+    expect((await providerUser.api.get('/me')).status).toBe(200);
+  });
+
+  it("mails no code for a provider's account", async () => {
+    const { email } = await createTestUser(server, { signInMethod: 'apple' });
+
+    await server.api.post('/auth/reset-code').send({ email }).expect(204);
+
+    // Mails leave in the order of their requests.
+    await createUserWithCode();
+    expect(mailsByRecipient.has(email)).toBe(false);
+  });
+
   it('refuses a code the second time', async () => {
     const user = await createUserWithCode();
     await resetPassword(user);

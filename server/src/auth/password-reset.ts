@@ -21,10 +21,12 @@ interface PasswordReset {
   password: string;
 }
 
-function buildMailText(code: string): string {
+/** Names the account, which someone else may have registered with the recipient's address. */
+function buildMailText(code: string, handle: string | null): string {
+  const accountName = handle === null ? 'your account' : `@${handle}`;
   return [
     `Your Riffle code is ${code}`,
-    `Enter it in the app within ${RESET_CODE_LIFETIME_MINUTES} minutes to set a new password.`,
+    `Enter it in the app within ${RESET_CODE_LIFETIME_MINUTES} minutes to set a new password for ${accountName}.`,
     "If you didn't ask for it, you can ignore this e-mail. Your password hasn't changed.",
   ].join('\n\n');
 }
@@ -34,7 +36,7 @@ export const resetCodeMailHandler: JobHandler<{ userId: string | null }> = {
   job: { name: 'mail-reset-code', expireInSeconds: 120, retryLimit: 3 },
   async handleJob({ database, getNow, sendMail }, { userId }) {
     if (userId === null) return;
-    const { email } = await getUser(database, userId);
+    const { email, handle } = await getUser(database, userId);
     const code = String(randomInt(10 ** RESET_CODE_LENGTH)).padStart(RESET_CODE_LENGTH, '0');
     const values = {
       codeHash: await hashSecret(code),
@@ -45,7 +47,7 @@ export const resetCodeMailHandler: JobHandler<{ userId: string | null }> = {
       .insert(passwordResetCodes)
       .values({ userId, ...values })
       .onConflictDoUpdate({ target: passwordResetCodes.userId, set: values });
-    await sendMail?.({ to: email, subject: 'Your Riffle code', text: buildMailText(code) });
+    await sendMail?.({ to: email, subject: 'Your Riffle code', text: buildMailText(code, handle) });
   },
 };
 

@@ -77,6 +77,15 @@ describe('platform sign-in', () => {
     expect([response.status, response.body.user.id === passwordUser.id]).toEqual([200, false]);
   });
 
+  it('keeps its account apart from a later sign-up with the same address', async () => {
+    const providerUser = await createTestUser(server, { signInMethod: 'apple' });
+    const credentials = { email: providerUser.email, password: 'correct horse' };
+
+    const response = await server.api.post('/auth/signup').send(credentials).expect(200);
+
+    expect(response.body.user.id).not.toBe(providerUser.id);
+  });
+
   it("returns the app's state with the code", async () => {
     const result = await authorizeWithProvider(server, 'apple');
 
