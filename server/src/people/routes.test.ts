@@ -100,9 +100,12 @@ describe('GET /people', async () => {
     expect(handles.slice(2).sort()).toEqual(['ann_b', 'annab']);
   });
 
-  it('ignores the accents of a query', async () => {
-    expect(await listHandles(viewer, '/people', { query: 'Joánn' })).toEqual(['joann']);
-  });
+  it.each(['Joánn', 'Jøann', 'ｊｏａｎｎ'])(
+    'ignores the accents and width of %s',
+    async (query) => {
+      expect(await listHandles(viewer, '/people', { query })).toEqual(['joann']);
+    },
+  );
 
   it('matches an underscore literally', async () => {
     expect(await listHandles(viewer, '/people', { query: 'ann_' })).toEqual(['ann_b']);

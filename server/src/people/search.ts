@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@riffle/domain';
 import { and, desc, eq, like, ne } from 'drizzle-orm';
 
 import { buildPersonVisibleCondition } from '../access/people';
@@ -14,12 +15,8 @@ export async function searchPeople(
   viewerId: string,
   query: string,
 ): Promise<RelatedPerson[]> {
-  // A handle has no diacritics, so "Zoë" is looked up as "zoe".
-  const prefix = query
-    .normalize('NFKD')
-    .trim()
-    .toLowerCase()
-    .replace(/^@|\p{Mark}/gu, '');
+  // A handle has no diacritics, so "Zoë" is looked up as "zoe". NFKC narrows full-width letters.
+  const prefix = normalizeSearchText(query.normalize('NFKC')).replace(/^@/, '');
   if (!HANDLE_PREFIX_PATTERN.test(prefix)) return [];
 
   const columns = buildRelatedPersonColumns(viewerId);
