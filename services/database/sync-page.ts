@@ -85,7 +85,9 @@ export function applySyncPage(
     const runBulk = (sql: string, rows: readonly unknown[]): Promise<boolean> =>
       runBulkStatement(connection, sql, rows);
     const isFirstPull = (await readSyncState(connection)).lastSyncedAt === null;
-    const previousMilestones = await readReachedMilestones(connection);
+    const mayReachMilestone =
+      !isFirstPull && page.dailySummaries.length + page.achievements.length > 0;
+    const previousMilestones = mayReachMilestone ? await readReachedMilestones(connection) : null;
 
     if (await replaceDecks(connection, page.decks)) markChanged('decks');
     if (await runBulk(DELETE_CARDS, page.deletedCardIds)) markChanged('cards');
@@ -102,7 +104,7 @@ export function applySyncPage(
     if (acknowledgedLogs.length + page.dailySummaries.length > 0)
       await refreshStreakRecord(connection);
     if (await runBulk(UPSERT_ACHIEVEMENTS, page.achievements)) markChanged('totals');
-    if (!isFirstPull) await addPendingMilestones(connection, previousMilestones);
+    if (previousMilestones) await addPendingMilestones(connection, previousMilestones);
 
     await runBulk(UPDATE_SYNCED_STATES, page.reviewStates);
     const affectedCardIds = new Set([
