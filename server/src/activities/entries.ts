@@ -28,23 +28,21 @@ function buildMergedCondition(viewerId: string): SQL {
     AND ${buildDeckHiddenCondition(viewerId, parts.deckId)})`;
 }
 
-/** A subquery with the latest `entryCount` entries of the user `authors.id`. */
-function buildAuthorEntriesQuery(viewerId: string, entryCount: number, cursor?: TimeCursor): SQL {
+/** Condition on `activities`: the row stands for an entry of the user `authors.id`. */
+function buildAuthorEntryCondition(viewerId: string, cursor?: TimeCursor): SQL | undefined {
   const isLatestPart = sql`NOT EXISTS (SELECT FROM ${activities} AS parts
-    WHERE ${buildMergedCondition(viewerId)}
+    WHERE ${buildMergedCondition(viewerId)} AND ${parts.at} >= ${activities.at}
       AND (${parts.at}, ${parts.id}) > (${activities.at}, ${activities.id}))`;
   const isOwnOnlyWithReaction = sql`(authors.id <> ${viewerId}
     OR (SELECT true FROM ${reactions} WHERE ${reactions.activityId} = ${activities.id}
       AND NOT ${buildBlockedCondition(viewerId, reactions.userId)} LIMIT 1))`;
-  const conditions = and(
+  return and(
     sql`${activities.userId} = authors.id`,
     buildAfterCursorCondition(activities, cursor),
     isOwnOnlyWithReaction,
     buildActivityShownCondition(viewerId),
     isLatestPart,
   );
-  return sql`(SELECT ${activities.id}, ${activities.at} FROM ${activities} WHERE ${conditions}
-    ORDER BY ${activities.at} DESC, ${activities.id} DESC LIMIT ${entryCount})`;
 }
 
 export interface EntryFilter {
@@ -64,18 +62,23 @@ export async function listEntryIds(
   const followeeIds = sql`SELECT ${follows.followeeId} FROM ${follows}
     WHERE ${follows.followerId} = ${viewerId}`;
   const authorIds = scope === 'own' ? ownId : sql`${ownId} UNION ALL ${followeeIds}`;
-  // A page has at most `pageSize` authors, so finding those first bounds the rows that are read.
+  const isEntry = buildAuthorEntryCondition(viewerId, cursor);
+  // The latest entries of `pageSize` followees would fill the page, so nothing older is read.
   const { rows } = await database.execute<{ id: string }>(sql`
     WITH visible_authors AS MATERIALIZED (
       SELECT ${users.id} FROM ${users}
       WHERE ${buildProgressVisibleCondition(viewerId)} AND ${users.id} IN (${authorIds})
-    ), page_authors AS (
-      SELECT authors.id FROM visible_authors AS authors,
-        LATERAL ${buildAuthorEntriesQuery(viewerId, 1, cursor)} AS entries
-      ORDER BY entries.at DESC, entries.id DESC LIMIT ${pageSize}
+    ), lower_bound AS (
+      SELECT latest_entry.at FROM visible_authors AS authors, LATERAL (
+        SELECT ${activities.at} FROM ${activities} WHERE ${isEntry}
+        ORDER BY ${activities.at} DESC LIMIT 1) AS latest_entry
+      WHERE authors.id <> ${viewerId}
+      ORDER BY latest_entry.at DESC OFFSET ${pageSize - 1} LIMIT 1
     )
-    SELECT entries.id FROM page_authors AS authors,
-      LATERAL ${buildAuthorEntriesQuery(viewerId, pageSize, cursor)} AS entries
+    SELECT entries.id FROM visible_authors AS authors, LATERAL (
+      SELECT ${activities.id}, ${activities.at} FROM ${activities}
+      WHERE ${isEntry} AND ${activities.at} >= coalesce((SELECT at FROM lower_bound), '-infinity')
+      ORDER BY ${activities.at} DESC, ${activities.id} DESC LIMIT ${pageSize}) AS entries
     ORDER BY entries.at DESC, entries.id DESC LIMIT ${pageSize}`);
   return rows.map((row) => row.id);
 }

@@ -124,6 +124,24 @@ describe('GET /activities', () => {
     expect(third.nextCursor).toBeNull();
   });
 
+  it("fills a page with one author's entries when they are the latest of many", async () => {
+    const { viewer, friend } = await createTestFriends(server);
+    const dates = listLocalDates('2025-03-01', 20);
+    for (let index = 0; index < 20; index++) {
+      const otherFriend = await createTestUser(server);
+      await createTestFriendship(server, viewer, otherFriend);
+      await syncReviews(otherFriend, [buildLogBody({ at: '2024-01-01T10:00:00Z' })]);
+    }
+    await syncReviews(
+      friend,
+      dates.map((date) => buildLogBody({ at: `${date}T10:00:00Z` })),
+    );
+
+    const { activities } = await getPage(viewer);
+
+    expect(activities.map(({ person }) => person.id)).toEqual(Array(20).fill(friend.id));
+  });
+
   it('leaves out a friend who blocks the viewer', async () => {
     const { viewer, friend } = await createStudiedEntry();
 

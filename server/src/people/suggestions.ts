@@ -1,8 +1,7 @@
-import { and, desc, eq, inArray, ne, not, sql } from 'drizzle-orm';
+import { and, eq, ne, not, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { buildPersonVisibleCondition } from '../access/people';
-import { buildFollowsCondition } from '../access/relationships';
 import type { Queryable } from '../database/client';
 import { users } from '../users/tables';
 import { buildFriendIdsQuery } from './friend-ids';
@@ -10,6 +9,7 @@ import { buildRelatedPersonColumns, relatedPersonSchema } from './related-person
 import { follows } from './tables';
 
 const SUGGESTION_COUNT = 10;
+const CANDIDATE_ORDER = sql`is_follower DESC, mutual_friend_count DESC, user_id`;
 
 export const suggestionSchema = z
   .object({ ...relatedPersonSchema.shape, mutualFriendCount: z.int() })
@@ -20,31 +20,29 @@ export function listSuggestions(
   database: Queryable,
   viewerId: string,
 ): Promise<z.output<typeof suggestionSchema>[]> {
-  const friendsOfFriends = database
-    .select({ userId: follows.followeeId, weight: sql<number>`1`.as('weight') })
-    .from(follows)
-    .where(
-      and(
-        inArray(follows.followerId, buildFriendIdsQuery(viewerId)),
-        buildFollowsCondition(follows.followeeId, follows.followerId),
-      ),
-    );
-  const followers = database
-    .select({ userId: follows.followerId, weight: sql<number>`0`.as('weight') })
-    .from(follows)
-    .where(eq(follows.followeeId, viewerId));
-  const links = friendsOfFriends.unionAll(followers).as('links');
+  // Candidates are ranked before the join, so that only the first few users are read.
+  const candidates = sql`(
+    SELECT user_id, bool_or(is_follower) AS is_follower,
+      count(*) FILTER (WHERE NOT is_follower)::int AS mutual_friend_count
+    FROM (
+      SELECT candidate.id, false
+      FROM ${buildFriendIdsQuery(viewerId)} AS friend (id),
+        LATERAL ${buildFriendIdsQuery(sql`friend.id`)} AS candidate (id)
+      UNION ALL
+      SELECT follower_id, true FROM ${follows} WHERE followee_id = ${viewerId}
+    ) AS link (user_id, is_follower)
+    GROUP BY user_id
+    ORDER BY ${CANDIDATE_ORDER}
+  ) AS candidates`;
 
   const columns = buildRelatedPersonColumns(viewerId);
-  const mutualFriendCount = sql<number>`sum(${links.weight})::int`;
   return database
-    .select({ ...columns, mutualFriendCount })
-    .from(links)
-    .innerJoin(users, eq(users.id, links.userId))
+    .select({ ...columns, mutualFriendCount: sql<number>`mutual_friend_count` })
+    .from(users)
+    .innerJoin(candidates, eq(users.id, sql`user_id`))
     .where(
       and(ne(users.id, viewerId), not(columns.isFollowing), buildPersonVisibleCondition(viewerId)),
     )
-    .groupBy(users.id)
-    .orderBy(desc(columns.isFollower), desc(mutualFriendCount), users.handle)
+    .orderBy(CANDIDATE_ORDER)
     .limit(SUGGESTION_COUNT);
 }
