@@ -5,10 +5,10 @@ import { startTestServer } from '../../test/test-server';
 import { connectDatabase } from './client';
 import { createLogger } from '../logger';
 
-const { config } = (await startTestServer()).context;
+const { context } = await startTestServer();
 
 it('frees a connection that is lost before its transaction begins', async () => {
-  const database = connectDatabase(config.DATABASE_URL, createLogger('silent'));
+  const database = connectDatabase(context.config.DATABASE_URL, createLogger('silent'));
   database.$client.once('acquire', (client) => client.connection.stream.destroy());
 
   await expect(
@@ -16,4 +16,10 @@ it('frees a connection that is lost before its transaction begins', async () => 
   ).rejects.toThrow();
 
   expect(database.$client.totalCount).toBe(0);
+});
+
+it('runs queries without just-in-time compilation', async () => {
+  const { rows } = await context.database.execute(sql`SHOW jit`);
+
+  expect(rows).toEqual([{ jit: 'off' }]);
 });

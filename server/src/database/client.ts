@@ -65,6 +65,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // The access conditions inflate a plan's cost, and compiling it takes far longer than running it.
+    onConnect: (client) => client.query('SET jit = off'),
   });
   // An 'error' event without a listener ends the process when PostgreSQL restarts.
   // The pool emits it for idle clients; a client in a transaction emits its own.
