@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type supertest from 'supertest';
 
+import { activities } from '../src/activities/tables';
 import { hashSecret } from '../src/auth/secrets';
 import { passwordResetCodes } from '../src/auth/tables';
 import { getOnlyRow } from '../src/database/rows';
-import { activities } from '../src/reviews/tables';
 import { users } from '../src/users/tables';
 import { sendText } from './chat-factories';
 import { createTestCard, createTestFriendship, createTestUser, type TestUser } from './factories';

@@ -1,9 +1,9 @@
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
+import { activities } from '../activities/tables';
 import type { Queryable } from '../database/client';
 import { decks } from '../decks/tables';
 import { ApiError } from '../http/api-error';
-import { activities } from '../reviews/tables';
 import { buildDeckVisibleCondition } from './decks';
 import { requireVisibleProgress } from './people';
 
@@ -18,6 +18,11 @@ export function buildDeckHiddenCondition(viewerId: string, deckId: SQLWrapper): 
 export function buildActivityShownCondition(viewerId: string): SQL<boolean> {
   return sql`(${activities.kind} <> 'deckCreated'
     OR NOT ${buildDeckHiddenCondition(viewerId, activities.deckId)})`;
+}
+
+/** Joins `decks` to `activities` only where the viewer may see the deck. */
+export function buildVisibleDeckJoin(viewerId: string): SQL | undefined {
+  return and(eq(decks.id, activities.deckId), buildDeckVisibleCondition(viewerId));
 }
 
 /** Returns the id of the activity's owner. */

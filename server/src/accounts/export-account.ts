@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 import { eq, getTableColumns, getTableName, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 
-import { reactions } from '../activities/tables';
+import { activities, reactions } from '../activities/tables';
 import { identities } from '../auth/tables';
 import { cards } from '../cards/tables';
 import { conversations, messages } from '../chat/tables';
@@ -16,7 +16,6 @@ import { media } from '../media/tables';
 import { reports } from '../moderation/tables';
 import { blocks, follows } from '../people/tables';
 import {
-  activities,
   cardSuspensions,
   dailySummaries,
   reviewLogs,

@@ -7,9 +7,8 @@ import { buildBlockedCondition } from '../access/relationships';
 import type { Queryable } from '../database/client';
 import { buildAfterCursorCondition, type TimeCursor } from '../http/time-cursor';
 import { follows } from '../people/tables';
-import { activities } from '../reviews/tables';
 import { users } from '../users/tables';
-import { reactions } from './tables';
+import { activities, reactions } from './tables';
 
 // An entry is what a viewer sees as one line: usually one activity. A user's `studied` activities
 // of one date whose decks are hidden from the viewer are the parts of a single entry, which takes

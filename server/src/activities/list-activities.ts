@@ -1,15 +1,15 @@
 import { desc, eq, inArray } from 'drizzle-orm';
 
+import { buildVisibleDeckJoin } from '../access/activities';
 import type { Queryable } from '../database/client';
 import { decks, type DeckRow } from '../decks/tables';
 import { getNextTimeCursor } from '../http/time-cursor';
 import { personColumns, type Person } from '../people/person';
-import { buildVisibleDeckJoin } from '../people/studying-now';
-import { activities } from '../reviews/tables';
 import { users } from '../users/tables';
 import { listEntryIds, listEntryParts, type EntryFilter, type EntryPart } from './entries';
 import { listReactions, type Reaction } from './reactions';
 import type { Activity } from './schemas';
+import { activities } from './tables';
 
 const ACTIVITY_PAGE_SIZE = 20;
 const NAMED_REACTOR_COUNT = 3;

@@ -66,6 +66,7 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // The access conditions inflate a plan's cost, and compiling it takes far longer than running it.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits this hook
     onConnect: (client) => client.query('SET jit = off'),
   });
   // An 'error' event without a listener ends the process when PostgreSQL restarts.

@@ -12,11 +12,12 @@ import { ez } from 'express-zod-api';
 import { z } from 'zod';
 
 import { buildDeckStudiedCondition, buildDeckVisibleCondition } from '../access/decks';
+import { activities } from '../activities/tables';
 import type { Queryable } from '../database/client';
 import { decks } from '../decks/tables';
 import { readAchievementStatistics } from '../reviews/achievements';
 import { dailySummarySchema } from '../reviews/schemas';
-import { activities, dailySummaries, reviewStates, userAchievements } from '../reviews/tables';
+import { dailySummaries, reviewStates, userAchievements } from '../reviews/tables';
 import { getDateInTimezone } from '../users/present-user';
 import type { UserRow } from '../users/tables';
 import { readCurrentStudies } from './studying-now';

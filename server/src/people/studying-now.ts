@@ -1,10 +1,10 @@
 import { subMinutes } from 'date-fns';
-import { and, desc, eq, gte, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray } from 'drizzle-orm';
 
-import { buildDeckVisibleCondition } from '../access/decks';
+import { buildVisibleDeckJoin } from '../access/activities';
+import { activities } from '../activities/tables';
 import type { Queryable } from '../database/client';
 import { decks } from '../decks/tables';
-import { activities } from '../reviews/tables';
 
 /** A user counts as studying for this long after their latest uploaded review. */
 const STUDYING_NOW_MINUTES = 5;
@@ -12,11 +12,6 @@ const STUDYING_NOW_MINUTES = 5;
 export interface CurrentStudy {
   /** Null when the viewer may not see the deck. */
   deckTitle: string | null;
-}
-
-/** Joins `decks` to `activities` only where the viewer may see the deck. */
-export function buildVisibleDeckJoin(viewerId: string): SQL | undefined {
-  return and(eq(decks.id, activities.deckId), buildDeckVisibleCondition(viewerId));
 }
 
 /** Returns what each of `userIds` is studying, by user id. The caller checks progress visibility. */

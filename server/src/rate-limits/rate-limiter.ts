@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import { getTableName } from 'drizzle-orm';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
+import { hashToken } from '../auth/secrets';
 import type { ServerContext } from '../context';
 import { RateLimitError } from '../http/api-error';
 import { RATE_LIMITS, type RateLimitName } from './limits';
@@ -28,7 +27,7 @@ function createLimiter(
 
 /** Keeps e-mail and network addresses out of the table. */
 function hashSubject(subject: string): string {
-  return createHash('sha256').update(subject).digest('base64url');
+  return hashToken(subject);
 }
 
 /**

@@ -8,11 +8,12 @@ import {
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { UserIdExpression } from '../access/relationships';
+import { activities } from '../activities/tables';
 import type { Queryable, Transaction } from '../database/client';
 import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
 import { users } from '../users/tables';
-import { activities, userAchievements } from './tables';
+import { userAchievements } from './tables';
 
 /**
  * Unlocks what `statistics` earn, as in `{ friendCount: 1 }`, and announces it as an activity.

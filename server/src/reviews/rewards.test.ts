@@ -16,10 +16,10 @@ import {
   type LogBody,
 } from '../../test/review-factories';
 import { startTestServer } from '../../test/test-server';
+import { activities } from '../activities/tables';
 import type { DeckRow } from '../decks/tables';
 import { sources } from '../sources/tables';
 import { recordSourceReady } from './rewards';
-import { activities } from './tables';
 import { writeLogs } from './write-logs';
 
 const server = await startTestServer();

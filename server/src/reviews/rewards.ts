@@ -9,6 +9,7 @@ import {
 } from '@riffle/domain';
 import { eq, sql } from 'drizzle-orm';
 
+import { activities } from '../activities/tables';
 import type { Transaction } from '../database/client';
 import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
@@ -19,7 +20,7 @@ import {
   evaluateAchievements,
   readAchievementStatistics,
 } from './achievements';
-import { activities, dailySummaries, deckXpAwards } from './tables';
+import { dailySummaries, deckXpAwards } from './tables';
 
 interface OwnedDeck {
   id: string;

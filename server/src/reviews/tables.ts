@@ -10,7 +10,6 @@ import {
   primaryKey,
   smallint,
   text,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -18,8 +17,6 @@ import { cards } from '../cards/tables';
 import { createTimestampColumn } from '../database/columns';
 import { decks } from '../decks/tables';
 import { users } from '../users/tables';
-
-const ACTIVITY_KINDS = ['studied', 'deckCreated', 'levelUp', 'achievement'] as const;
 
 const userColumns = {
   userId: uuid()
@@ -131,28 +128,3 @@ export const deckXpAwards = pgTable('deck_xp_awards', {
     .primaryKey()
     .references(() => decks.id, { onDelete: 'cascade' }),
 });
-
-export const activities = pgTable(
-  'activities',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    ...userColumns,
-    kind: text({ enum: ACTIVITY_KINDS }).notNull(),
-    /** For `studied`, the time of the latest review. */
-    at: createTimestampColumn().notNull(),
-    /** `studied` and `deckCreated`. Null once the deck is gone; a date can have several such rows. */
-    deckId: uuid().references(() => decks.id, { onDelete: 'set null' }),
-    /** `studied`: the user's local date. */
-    date: date(),
-    reviewCount: integer(),
-    correctCount: integer(),
-    /** `levelUp`. */
-    level: integer(),
-    /** `achievement`. */
-    achievementCode: text({ enum: ACHIEVEMENT_CODES }),
-  },
-  (table) => [
-    uniqueIndex().on(table.deckId, table.userId, table.date),
-    index().on(table.userId, table.at),
-  ],
-);

@@ -7,7 +7,7 @@ import type { Transaction } from '../database/client';
 import { deleteDeck } from '../decks/queries';
 import { decks } from '../decks/tables';
 import { scheduleMediaCleanup } from '../media/cleanup';
-import { lockSource, type SourceSummary } from './queries';
+import { lockSource, type SourceReference } from './queries';
 import { sources } from './tables';
 
 const NO_ORIGIN = { sourceId: null, excerpt: null, pageNumber: null, seconds: null };
@@ -21,7 +21,7 @@ async function isDeckEmpty(transaction: Transaction, deckId: string): Promise<bo
 /** Deletes a source with its text and media. Its cards stay unless `shouldDeleteCards` is set. */
 export function deleteSource(
   context: ServerContext,
-  reference: Pick<SourceSummary, 'id' | 'ownerId'>,
+  reference: SourceReference,
   shouldDeleteCards: boolean,
 ): Promise<{ isDeckDeleted: boolean }> {
   return context.database.transaction(async (transaction) => {

@@ -13,6 +13,8 @@ import { lockUserSources } from './tasks/scheduling';
 /** A source without its text, which can be a megabyte long. */
 export type SourceSummary = Omit<SourceRow, 'extractedText' | 'segments'>;
 
+export type SourceReference = Pick<SourceRow, 'id' | 'ownerId'>;
+
 const {
   extractedText: textColumn,
   segments: segmentsColumn,
@@ -68,7 +70,7 @@ export async function getSourceText(database: Queryable, sourceId: string): Prom
  */
 export async function lockSource(
   transaction: Transaction,
-  { id, ownerId }: Pick<SourceRow, 'id' | 'ownerId'>,
+  { id, ownerId }: SourceReference,
 ): Promise<SourceSummary | undefined> {
   await lockUserSources(transaction, ownerId);
   const deckId = transaction.select({ id: sources.deckId }).from(sources).where(eq(sources.id, id));

@@ -11,6 +11,7 @@ import {
   lockSource,
   type SourceSummary,
   updateSource,
+  type SourceReference,
 } from './queries';
 import { enforceSourceQuota } from './source-quota';
 import {
@@ -20,8 +21,6 @@ import {
   requireEnoughContent,
 } from './source-text';
 import { startExtraction, startGeneration } from './start-source';
-
-type SourceReference = Pick<SourceSummary, 'id' | 'ownerId'>;
 
 export function isRunning({ status }: Pick<SourceSummary, 'status'>): boolean {
   return status !== 'ready' && status !== 'failed';

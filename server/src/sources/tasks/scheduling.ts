@@ -5,7 +5,8 @@ import { acquireAdvisoryLock } from '../../database/advisory-lock';
 import type { Transaction } from '../../database/client';
 import { WORKER_CONCURRENCY } from '../../extraction/threads/thread-pool';
 import type { Job } from '../../jobs/job';
-import { type SourceRow, sourceTasks } from '../tables';
+import type { SourceReference } from '../queries';
+import { sourceTasks } from '../tables';
 import type { TaskInput, TaskStep } from './types';
 
 export interface TaskPayload {
@@ -47,7 +48,7 @@ export function lockUserSources(transaction: Transaction, ownerId: string): Prom
 
 export async function addTasks(
   transaction: Transaction,
-  { id: sourceId, ownerId }: Pick<SourceRow, 'id' | 'ownerId'>,
+  { id: sourceId, ownerId }: SourceReference,
   inputs: TaskInput[],
 ): Promise<void> {
   if (inputs.length === 0) return;
