@@ -13,7 +13,7 @@ const DAILY_REVIEW_ALLOWANCE = 20_000;
 
 export function buildReviewQuotaReachedCondition(userId: SQL): SQL<boolean> {
   return sql`EXISTS (SELECT FROM users WHERE id = ${userId} AND review_count >=
-    ${DAILY_REVIEW_ALLOWANCE} * (extract(day FROM now() - created_at) + 1))`;
+    ${DAILY_REVIEW_ALLOWANCE} * (greatest(extract(day FROM now() - created_at), 0) + 1))`;
 }
 
 /**
