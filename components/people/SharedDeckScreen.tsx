@@ -16,7 +16,7 @@ import { RowList } from './RowList';
 import { SharedCardRow } from './SharedCardRow';
 import { SharedDeckSummary } from './SharedDeckSummary';
 
-function SharedCards({ deck }: { deck: Schemas['Deck'] }): ReactElement {
+function SharedCards({ deck }: { deck: Schemas['ViewedDeck'] }): ReactElement {
   const { t } = useTranslation();
   return (
     <RowList

@@ -24,7 +24,7 @@ function OwnerLink({ ownerId }: { ownerId: string }): ReactElement {
   );
 }
 
-export function SharedDeckSummary({ deck }: { deck: Schemas['Deck'] }): ReactElement {
+export function SharedDeckSummary({ deck }: { deck: Schemas['ViewedDeck'] }): ReactElement {
   const { t } = useTranslation();
   const color = deckColors[deck.color];
   const facts = [
@@ -44,9 +44,13 @@ export function SharedDeckSummary({ deck }: { deck: Schemas['Deck'] }): ReactEle
         </FittedTitle>
         <Text color={colors.textSecondary}>{facts.join(' · ')}</Text>
       </View>
-      <CopyDeckButton deck={deck} size="regular" />
-      <Text variant="caption" color={colors.textSecondary} align="center">
-        {t('people.deck.copyNotice')}
+      {deck.canCopy && <CopyDeckButton deck={deck} size="regular" />}
+      <Text
+        variant="caption"
+        color={colors.textSecondary}
+        align={deck.canCopy ? 'center' : undefined}
+      >
+        {t(deck.canCopy ? 'people.deck.copyNotice' : 'people.deck.groupOnlyNotice')}
       </Text>
     </Panel>
   );

@@ -21,6 +21,7 @@ const geneticsDeck: Schemas['ProfileDeck'] = {
   copiedFromDeckId: null,
   cardCount: 1,
   copyCount: 0,
+  canCopy: true,
   updatedAt: now.toISOString(),
 };
 
@@ -278,6 +279,27 @@ describe("another user's deck", () => {
 
     expect(await screen.findByText('What is an allele?')).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Open my copy' })).toBeOnTheScreen();
+  });
+
+  it('offers no copy of a deck that only a group makes visible', async () => {
+    const fake = createFakeWithJonas();
+    fake.on('get', '/decks/{id}', () => ({ ...geneticsDeck, canCopy: false }));
+    fake.on('get', '/cards', () => ({ cards: [], nextCursor: null }));
+
+    await openApp(deckPath, fake);
+
+    expect(await screen.findByText('Genetics')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Copy to my library' })).toBeNull();
+  });
+
+  it("offers no copy of such a deck on its owner's profile", async () => {
+    const fake = createFakeWithJonas();
+    fake.people.decks = [{ ...geneticsDeck, canCopy: false }];
+
+    await openApp(`/people/${jonas.id}`, fake);
+
+    expect(await screen.findByText('Genetics')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Copy Genetics' })).toBeNull();
   });
 
   it('shows the reason for a refusal', async () => {

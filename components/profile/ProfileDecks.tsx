@@ -31,7 +31,7 @@ function DeckRow({ deck, isOwn, masteredCount = 0 }: DeckRowProps): ReactElement
       title={deck.title}
       subtitle={facts.filter(Boolean).join(', ')}
       leading={<IconTile icon={deck.icon} color={deckColors[deck.color]} />}
-      trailing={!isOwn && <CopyDeckButton deck={deck} size="small" />}
+      trailing={!isOwn && deck.canCopy && <CopyDeckButton deck={deck} size="small" />}
       onPress={() => router.push(isOwn ? `/decks/${deck.id}` : `/shared-decks/${deck.id}`)}
     />
   );

@@ -4,7 +4,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 
-export function useSharedDeck(deckId: string): UseQueryResult<Schemas['Deck']> {
+export function useSharedDeck(deckId: string): UseQueryResult<Schemas['ViewedDeck']> {
   const { api } = useAccount();
   return useQuery({
     queryKey: ['people', 'sharedDeck', deckId],

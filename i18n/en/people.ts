@@ -77,6 +77,7 @@ export const peopleMessages = {
     openCopy: 'Open my copy',
     copied: 'Copied to your library',
     copyNotice: 'Your copy is private and starts with fresh progress.',
+    groupOnlyNotice: "Shared with your group. You can study it from there, but you can't copy it.",
     cards: 'Cards',
     emptyTitle: 'No cards yet',
     emptyMessage: 'Cards appear here when its owner adds them.',

@@ -1,4 +1,4 @@
-import { eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../database/client';
 import { decks, type DeckRow } from '../decks/tables';
@@ -17,12 +17,16 @@ export function buildSharedWithCondition(userId: UserIdExpression): SQL<boolean>
     WHERE shared.deck_id = ${decks.id} AND member.user_id = ${userId}))`;
 }
 
-/** Condition on `decks`: the viewer may read the deck and its cards, and copy it. */
-export function buildDeckVisibleCondition(viewerId: UserIdExpression): SQL<boolean> {
+/** Condition on `decks`: the viewer may copy the deck. Group membership does not grant this. */
+export function buildDeckCopyableCondition(viewerId: UserIdExpression): SQL<boolean> {
   return sql`(${decks.ownerId} = ${viewerId}
     OR (${decks.visibility} = 'public' AND NOT ${buildBlockedCondition(viewerId, decks.ownerId)})
-    OR (${decks.visibility} = 'friends' AND ${buildFriendsCondition(viewerId, decks.ownerId)})
-    OR ${buildSharedWithCondition(viewerId)})`;
+    OR (${decks.visibility} = 'friends' AND ${buildFriendsCondition(viewerId, decks.ownerId)}))`;
+}
+
+/** Condition on `decks`: the viewer may read the deck and its cards. */
+export function buildDeckVisibleCondition(viewerId: UserIdExpression): SQL<boolean> {
+  return sql`(${buildDeckCopyableCondition(viewerId)} OR ${buildSharedWithCondition(viewerId)})`;
 }
 
 /** Condition on `decks`: the deck is the user's own, or a group's deck that they subscribed to. */
@@ -70,6 +74,26 @@ export async function requireVisibleDeck(
 
   const { visibility } = await getDeck(database, deckId);
   throw new ApiError(REFUSAL_BY_VISIBILITY[visibility], `Deck ${deckId} is hidden from the caller`);
+}
+
+export async function canCopyDeck(
+  database: Queryable,
+  viewerId: string,
+  deckId: string,
+): Promise<boolean> {
+  const condition = and(eq(decks.id, deckId), buildDeckCopyableCondition(viewerId));
+  return (await database.$count(decks, condition)) > 0;
+}
+
+export async function requireCopyableDeck(
+  database: Queryable,
+  viewerId: string,
+  deckId: string,
+): Promise<DeckRow> {
+  const deck = await getDeck(database, deckId);
+  if (await canCopyDeck(database, viewerId, deckId)) return deck;
+  const code = REFUSAL_BY_VISIBILITY[deck.visibility];
+  throw new ApiError(code, `Deck ${deckId} cannot be copied by the caller`);
 }
 
 export async function requireShareableDeck(

@@ -3,7 +3,12 @@ import { desc, eq } from 'drizzle-orm';
 import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 
-import { requireOwnedDeck, requireVisibleDeck } from '../access/decks';
+import {
+  canCopyDeck,
+  requireCopyableDeck,
+  requireOwnedDeck,
+  requireVisibleDeck,
+} from '../access/decks';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
 import { scheduleMediaCleanup } from '../media/cleanup';
@@ -11,7 +16,7 @@ import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
 import { copyDeck } from './copy-deck';
 import { presentDeck } from './present-deck';
 import { createDeck, deleteDeck, updateDeck } from './queries';
-import { deckSchema } from './schemas';
+import { deckSchema, viewedDeckSchema } from './schemas';
 import { decks } from './tables';
 
 const deckSettingsShape = {
@@ -47,9 +52,12 @@ export const deckRoutes: Routing = {
   'get /decks/:id': userEndpoints.build({
     operationId: 'getDeck',
     input: idInputSchema,
-    output: deckSchema,
-    handler: async ({ input, ctx }) =>
-      presentDeck(await requireVisibleDeck(ctx.database, ctx.userId, input.id), ctx.userId),
+    output: viewedDeckSchema,
+    handler: async ({ input, ctx }) => {
+      const deck = await requireVisibleDeck(ctx.database, ctx.userId, input.id);
+      const canCopy = await canCopyDeck(ctx.database, ctx.userId, input.id);
+      return { ...presentDeck(deck, ctx.userId), canCopy };
+    },
   }),
 
   'patch /decks/:id': userEndpoints.build({
@@ -80,7 +88,7 @@ export const deckRoutes: Routing = {
     output: deckSchema,
     handler: ({ input, ctx }) =>
       ctx.database.transaction(async (transaction) => {
-        const original = await requireVisibleDeck(transaction, ctx.userId, input.id);
+        const original = await requireCopyableDeck(transaction, ctx.userId, input.id);
         const copy = { id: input.copyId, ownerId: ctx.userId };
         return copyDeck(transaction, original, copy, ctx.getNow());
       }),

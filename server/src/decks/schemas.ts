@@ -17,3 +17,8 @@ export const deckSchema = z
     updatedAt: ez.dateOut(),
   })
   .meta({ id: 'Deck' });
+
+/** `canCopy` is false when only a group makes the deck visible to the caller. */
+export const viewedDeckSchema = z
+  .object({ ...deckSchema.shape, canCopy: z.boolean() })
+  .meta({ id: 'ViewedDeck' });

@@ -5,10 +5,12 @@ import {
   buildCardContent,
   createTestCard,
   createTestDeck,
+  createTestFriendship,
   createTestUser,
   type TestUser,
 } from '../../test/factories';
 import { createTestGroup } from '../../test/group-factories';
+import { insertTestBlock } from '../../test/people-factories';
 import { buildLogBodies, buildLogBody, syncReviews } from '../../test/review-factories';
 import { startTestServer } from '../../test/test-server';
 import { blocks } from '../people/tables';
@@ -220,6 +222,54 @@ describe('studying a shared deck', () => {
     const response = await member.api.delete(`${path}/decks/${deck.id}`);
 
     expect(response.status).toBe(403);
+  });
+});
+
+describe('copying a shared deck', () => {
+  type Relationship = 'friend' | 'stranger' | 'blocked';
+
+  async function createScenario(visibility: Visibility, relationship: Relationship) {
+    const shared = await createSharedDeck();
+    const { owner, member, deck } = shared;
+    await owner.api.patch(`/decks/${deck.id}`).send({ visibility }).expect(200);
+    if (relationship === 'friend') await createTestFriendship(server, owner, member);
+    if (relationship === 'blocked') await insertTestBlock(server, owner, member);
+    return shared;
+  }
+
+  describe.each<[Visibility, Relationship, string | undefined]>([
+    ['friends', 'friend', undefined],
+    ['friends', 'stranger', 'deck_friends_only'],
+    ['friends', 'blocked', 'deck_friends_only'],
+    ['public', 'stranger', undefined],
+    ['public', 'blocked', 'forbidden'],
+  ])('with visibility %s, for a %s member', (visibility, relationship, code) => {
+    it(code ? `fails with ${code}` : 'succeeds', async () => {
+      const { member, deck } = await createScenario(visibility, relationship);
+
+      const response = await member.api.post(`/decks/${deck.id}/copy`).send({});
+
+      expect([response.status, response.body.code]).toEqual([code ? 403 : 200, code]);
+    });
+
+    it(`returns the deck with canCopy ${!code}`, async () => {
+      const { member, deck } = await createScenario(visibility, relationship);
+
+      const response = await member.api.get(`/decks/${deck.id}`);
+
+      expect(response.body).toMatchObject({ id: deck.id, canCopy: !code });
+    });
+  });
+
+  it.each<[Relationship, boolean]>([
+    ['friend', true],
+    ['stranger', false],
+  ])("lists it on the owner's profile for a %s with canCopy %s", async (relationship, canCopy) => {
+    const { owner, member, deck } = await createScenario('friends', relationship);
+
+    const response = await member.api.get(`/people/${owner.id}/decks`);
+
+    expect(response.body).toMatchObject({ decks: [{ id: deck.id, canCopy }] });
   });
 });
 

@@ -1,11 +1,11 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { buildDeckVisibleCondition } from '../access/decks';
+import { buildDeckCopyableCondition, buildDeckVisibleCondition } from '../access/decks';
 import type { Queryable } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { presentDeck } from '../decks/present-deck';
-import { deckSchema } from '../decks/schemas';
+import { viewedDeckSchema } from '../decks/schemas';
 import { decks } from '../decks/tables';
 import { users } from '../users/tables';
 import { buildRelatedPersonColumns, relatedPersonSchema } from './related-person';
@@ -16,7 +16,7 @@ export const profileSchema = z
   .meta({ id: 'Profile' });
 
 export const profileDeckSchema = z
-  .object({ ...deckSchema.shape, copyCount: z.int() })
+  .object({ ...viewedDeckSchema.shape, copyCount: z.int() })
   .meta({ id: 'ProfileDeck' });
 
 export async function getProfile(
@@ -44,9 +44,9 @@ export async function listProfileDecks(
   const copyCount = sql<number>`(SELECT count(*)::int FROM ${decks} AS copy
     WHERE copy.copied_from_deck_id = ${decks}.id)`;
   const rows = await database
-    .select({ deck: decks, copyCount })
+    .select({ deck: decks, copyCount, canCopy: buildDeckCopyableCondition(viewerId) })
     .from(decks)
     .where(and(eq(decks.ownerId, userId), buildDeckVisibleCondition(viewerId)))
     .orderBy(desc(decks.createdAt));
-  return rows.map((row) => ({ ...presentDeck(row.deck, viewerId), copyCount: row.copyCount }));
+  return rows.map(({ deck, ...fields }) => ({ ...presentDeck(deck, viewerId), ...fields }));
 }
