@@ -8,7 +8,9 @@ import {
   getTimeAfter,
   requestLiveSession,
   startFirstQuestion,
+  type TestLiveSession,
 } from '../../test/live-factories';
+import { syncReviews } from '../../test/review-factories';
 import { startTestServer } from '../../test/test-server';
 import { connectTestUser, startSecondInstance, waitForDelivery } from '../../test/test-socket';
 import { reviewLogs, reviewStates, userAchievements } from '../reviews/tables';
@@ -289,5 +291,39 @@ describe('revealing', () => {
     expect(response.body).toMatchObject({
       cards: [{ answer: 'Nucleolus', ownAnswerText: 'Cytosol' }],
     });
+  });
+});
+
+describe('the daily limit of new cards', () => {
+  async function answerFirstQuestion(live: TestLiveSession): Promise<void> {
+    await live.sendAnswer(live.host, 'Nucleolus');
+    await live.sendAnswer(live.guest, 'Nucleolus');
+  }
+
+  it('does not count a card of a deck that the member does not study', async () => {
+    const live = await startFirstQuestion(server);
+
+    await answerFirstQuestion(live);
+
+    expect((await syncReviews(live.guest)).dailySummaries).toMatchObject([
+      { reviewCount: 1, xp: 10, newCardCount: 0 },
+    ]);
+  });
+
+  it('counts a card of a deck that the member subscribes to', async () => {
+    const live = await startFirstQuestion(server);
+    await live.guest.api.put(`/decks/${live.deck.id}/subscription`).expect(204);
+
+    await answerFirstQuestion(live);
+
+    expect((await syncReviews(live.guest)).dailySummaries).toMatchObject([{ newCardCount: 1 }]);
+  });
+
+  it("counts a card of the member's own deck", async () => {
+    const live = await startFirstQuestion(server);
+
+    await answerFirstQuestion(live);
+
+    expect((await syncReviews(live.host)).dailySummaries).toMatchObject([{ newCardCount: 1 }]);
   });
 });

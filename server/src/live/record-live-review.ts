@@ -10,9 +10,12 @@ import {
 } from '@riffle/domain';
 import { sql } from 'drizzle-orm';
 
+import { buildDeckStudiedCondition } from '../access/decks';
+import { cards } from '../cards/tables';
 import type { Transaction } from '../database/client';
 import { defineNamedQuery } from '../database/named-query';
 import { getOnlyRow } from '../database/rows';
+import { decks } from '../decks/tables';
 import { evaluateAchievements } from '../reviews/achievements';
 import { recordReviews } from '../reviews/record-reviews';
 
@@ -28,6 +31,7 @@ interface Learner {
   reviewPace: ReviewPace;
   /** Null for a new card. */
   storedState: ReviewState | null;
+  isOutsideFeed: boolean;
   hasAchievement: boolean;
 }
 
@@ -39,6 +43,9 @@ const queryLearner = defineNamedQuery<{ userId: string; cardId: string }, Learne
           'lastResult', last_result)
         FROM review_states
         WHERE user_id = users.id AND card_id = ${sql.placeholder('cardId')}) AS "storedState",
+      NOT EXISTS (SELECT FROM ${cards} JOIN ${decks} ON ${decks.id} = ${cards.deckId}
+        WHERE ${cards.id} = ${sql.placeholder('cardId')}
+          AND ${buildDeckStudiedCondition(sql`users.id`)}) AS "isOutsideFeed",
       EXISTS (SELECT FROM user_achievements
         WHERE user_id = users.id AND code = 'first_live_session') AS "hasAchievement"
     FROM users WHERE id = ${sql.placeholder('userId')}`,
@@ -50,7 +57,7 @@ export async function recordLiveReview(
   userId: string,
   { cardId, result, msToAnswer, now }: LiveReview,
 ): Promise<void> {
-  const { timezone, reviewPace, storedState, hasAchievement } = getOnlyRow(
+  const { timezone, reviewPace, storedState, isOutsideFeed, hasAchievement } = getOnlyRow(
     await queryLearner(transaction, { userId, cardId }),
   );
   const at = now.getTime();
@@ -58,7 +65,7 @@ export async function recordLiveReview(
   const currentState = storedState ?? NEW_REVIEW_STATE;
   const reviewState = applyReview(currentState, result, { now: at, utcOffsetMinutes, reviewPace });
   const log = { id: randomUUID(), cardId, result, msToAnswer, at, utcOffsetMinutes, reviewState };
-  await recordReviews(transaction, userId, [log], now);
+  await recordReviews(transaction, userId, [{ ...log, isOutsideFeed }], now);
   if (!hasAchievement)
     await evaluateAchievements(transaction, userId, { liveSessionCount: 1 }, now);
 }

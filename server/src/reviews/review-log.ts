@@ -10,6 +10,8 @@ export interface ReviewLog {
   utcOffsetMinutes: number;
   /** The state that the review produced. */
   reviewState: Omit<ReviewState, 'dueAt' | 'lastResult'>;
+  /** See `CountedReview`. An uploaded log never has it: a phone holds only studied decks. */
+  isOutsideFeed?: boolean;
 }
 
 /**

@@ -8,7 +8,7 @@ const MAX_COUNTED_ANSWER_MS = 60_000;
 export interface StudyTotals {
   reviewCount: number;
   correctCount: number;
-  /** Reviews that were the first of their card. */
+  /** First reviews of cards in decks that the user studies. The daily limit applies to it. */
   newCardCount: number;
   studyMs: number;
   /** Review XP plus deck generation XP. */
@@ -28,6 +28,8 @@ export interface CountedReview {
   utcOffsetMinutes: number;
   /** The state that the review produced. */
   reviewState: { reps: number };
+  /** True for a live answer on a deck that the user neither owns nor subscribes to. */
+  isOutsideFeed?: boolean;
 }
 
 const ZERO_TOTALS: StudyTotals = {
@@ -62,7 +64,7 @@ export function summarizeReview(review: CountedReview): DailySummary {
     date: getLocalDate(review.at, review.utcOffsetMinutes),
     reviewCount: 1,
     correctCount: isCorrectResult(review.result) ? 1 : 0,
-    newCardCount: review.reviewState.reps === 1 ? 1 : 0,
+    newCardCount: review.reviewState.reps === 1 && !review.isOutsideFeed ? 1 : 0,
     studyMs: Math.min(review.msToAnswer, MAX_COUNTED_ANSWER_MS),
     xp: getReviewXp(review.result),
   };
