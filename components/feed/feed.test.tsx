@@ -375,6 +375,20 @@ describe('rendering cost', () => {
   });
 });
 
+describe('the caught-up page', () => {
+  it('names the daily limit when new cards wait for tomorrow', async () => {
+    const dailySummaries = [buildDailySummary('2027-05-12', { newCardCount: 20 })];
+
+    await renderFeed({ cards: buildChoiceCards(3), dailySummaries }, { now: FEED_NOW });
+
+    expect(
+      await screen.findByText(
+        "You've reached today's limit of 20 new cards. 3 more wait for tomorrow.",
+      ),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe('reminders', () => {
   async function finishSession(notifications = createFakeNotifications()) {
     const app = await renderFeed({ cards: buildChoiceCards(1) }, { services: { notifications } });

@@ -1,3 +1,4 @@
+import { DAILY_NEW_CARD_LIMIT } from '@riffle/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, FittedTitle, Panel, Tag, Text } from '@/components/ui';
 import { colors, deckColors, radii, spacing } from '@/constants/theme';
 import type { LocalDeck } from '@/hooks/library/useLibraryDecks';
+import { useStudyTotals } from '@/hooks/sync/useStudyTotals';
 
 import { DeckVisibilityButton } from './DeckVisibilityButton';
 import { MasteryRing } from './MasteryRing';
@@ -13,20 +15,33 @@ import { MasteryRing } from './MasteryRing';
 /** A longer title takes the panel's full width, above the mastery ring. */
 const LONG_TITLE_LENGTH = 24;
 
-function StudyButton({ deck }: { deck: LocalDeck }): ReactElement {
+function StudyAction({ deck }: { deck: LocalDeck }): ReactElement {
   const { t } = useTranslation();
+  const introducedCount = useStudyTotals().data?.today.newCardCount ?? 0;
+  const hasNewCards = deck.stateCounts.new > 0;
+  const hasStudiedCards = deck.cardCount > deck.stateCounts.new;
+  const canLearnNewCards = hasNewCards && introducedCount < DAILY_NEW_CARD_LIMIT;
 
   function getLabel(): string {
     if (deck.dueCount > 0) return t('library.deck.studyDue', { count: deck.dueCount });
-    return t(deck.stateCounts.new > 0 ? 'library.deck.studyNew' : 'library.deck.study');
+    return t(canLearnNewCards ? 'library.deck.studyNew' : 'library.deck.study');
   }
 
   return (
-    <Button
-      label={getLabel()}
-      icon="play"
-      onPress={() => router.push({ pathname: '/study', params: { deckId: deck.id } })}
-    />
+    <>
+      {(canLearnNewCards || hasStudiedCards) && (
+        <Button
+          label={getLabel()}
+          icon="play"
+          onPress={() => router.push({ pathname: '/study', params: { deckId: deck.id } })}
+        />
+      )}
+      {hasNewCards && !canLearnNewCards && (
+        <Text variant="caption" color={colors.textSecondary}>
+          {t('library.deck.newCardLimitNotice', { limit: DAILY_NEW_CARD_LIMIT })}
+        </Text>
+      )}
+    </>
   );
 }
 
@@ -67,7 +82,7 @@ export function DeckSummary({ deck, isOwner }: Props): ReactElement {
           {t('library.deck.pausedNotice')}
         </Text>
       )}
-      {deck.cardCount > 0 && <StudyButton deck={deck} />}
+      {deck.cardCount > 0 && <StudyAction deck={deck} />}
     </Panel>
   );
 }

@@ -2,7 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { createApiFake, FakeApiError, type ApiFake } from '@/test/api-fake';
-import { buildSyncedCard, buildSyncedDeck, buildSyncedReviewState } from '@/test/local-data';
+import {
+  buildDailySummary,
+  buildSyncedCard,
+  buildSyncedDeck,
+  buildSyncedReviewState,
+} from '@/test/local-data';
 import { advanceTime, renderApp } from '@/test/render-app';
 import { pressButton, pressCheckbox, pressRadio, typeInto } from '@/test/user-actions';
 
@@ -150,6 +155,42 @@ describe('Deck', () => {
 
     expect(await screen.findByRole('button', { name: 'Suspend card' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Edit card' })).toBeNull();
+  });
+});
+
+describe('a deck with new cards', () => {
+  const limitNotice = "You've reached today's limit of 20 new cards. New cards start tomorrow.";
+
+  function createFakeWithNewCards(introducedCount: number): ApiFake {
+    const fake = createFilledFake();
+    fake.study.reviewStates = [];
+    fake.study.dailySummaries = [
+      buildDailySummary('2027-01-10', { newCardCount: introducedCount }),
+    ];
+    return fake;
+  }
+
+  it('offers them below the daily limit', async () => {
+    await openScreen('/decks/deck-1', createFakeWithNewCards(19));
+
+    expect(await screen.findByRole('button', { name: 'Learn new cards' })).toBeOnTheScreen();
+    expect(screen.queryByText(limitNotice)).toBeNull();
+  });
+
+  it('says that they start tomorrow at the daily limit', async () => {
+    await openScreen('/decks/deck-1', createFakeWithNewCards(20));
+
+    expect(await screen.findByText(limitNotice)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Learn new cards|Study this deck/ })).toBeNull();
+  });
+
+  it('still offers its studied cards at the daily limit', async () => {
+    const fake = createFakeWithNewCards(20);
+    fake.study.reviewStates = [buildSyncedReviewState({ cardId: 'golgi', dueAt: NOW + 1e9 })];
+
+    await openScreen('/decks/deck-1', fake);
+
+    expect(await screen.findByRole('button', { name: 'Study this deck' })).toBeOnTheScreen();
   });
 });
 

@@ -160,8 +160,10 @@ export const feedMessages = {
     atTime: 'at {{time}}',
     tomorrowAtTime: 'tomorrow at {{time}}',
     onDate: 'on {{date}}',
-    newCardsWait_one: '1 new card waits for tomorrow.',
-    newCardsWait_other: '{{count}} new cards wait for tomorrow.',
+    newCardsWait_one:
+      "You've reached today's limit of {{limit}} new cards. 1 more waits for tomorrow.",
+    newCardsWait_other:
+      "You've reached today's limit of {{limit}} new cards. {{count}} more wait for tomorrow.",
     cards_one: 'card',
     cards_other: 'cards',
     correct: 'correct',

@@ -40,6 +40,8 @@ export const libraryMessages = {
     menu: 'Deck options',
     studyDue: 'Study {{count, number}} due',
     studyNew: 'Learn new cards',
+    newCardLimitNotice:
+      "You've reached today's limit of {{limit}} new cards. New cards start tomorrow.",
     study: 'Study this deck',
     groupDeck: 'Group deck',
     pausedNotice: 'Paused: these cards stay out of your feed.',

@@ -37,7 +37,7 @@ function describeOutlook({ nextDue, newCardCount }: FeedOutlook, now: Date, t: T
   }
   if (newCardCount > 0) {
     const count = Math.min(newCardCount, DAILY_NEW_CARD_LIMIT);
-    sentences.push(t('feed.summary.newCardsWait', { count }));
+    sentences.push(t('feed.summary.newCardsWait', { count, limit: DAILY_NEW_CARD_LIMIT }));
   }
   return sentences.join('\n');
 }
