@@ -91,9 +91,9 @@ describe('recordReview', () => {
     expect(outcome.unlockedAchievementCodes).toEqual(['mastered_10']);
   });
 
-  it('dates a log after the previous one when the clock has moved back', async () => {
+  it("dates a log after its card's unsent log when the clock has moved back", async () => {
     const database = await openSeededDatabase({ cards });
-    await recordReview(database, buildReviewLog({ at: 5_000_000, cardId: 'card-2' }));
+    await recordReview(database, buildReviewLog({ at: 5_000_000 }));
 
     await recordReview(
       database,
@@ -110,6 +110,38 @@ describe('recordReview', () => {
     await recordReview(database, buildReviewLog({ at: 4_000_000 }));
 
     expect((await readCard(database))?.lastReviewedAt).toBe(5_000_001);
+  });
+});
+
+describe('a review that follows one dated a month ahead', () => {
+  const reviewedAt = Date.parse('2027-01-10T09:00:00Z');
+
+  async function recordBothReviews(): Promise<LocalDatabase> {
+    const database = await openDatabaseBeforeMilestones();
+    const at = Date.parse('2027-02-10T09:00:00Z');
+    await recordReview(database, buildReviewLog({ id: 'ahead', cardId: 'card-2', at }));
+    await recordReview(database, buildReviewLog({ id: 'later', at: reviewedAt }));
+    return database;
+  }
+
+  it('extends the streak on its own date', async () => {
+    const database = await recordBothReviews();
+
+    expect(await readTotals(database)).toMatchObject({ streakDays: 3, today: { reviewCount: 10 } });
+  });
+
+  it('is the one that can be undone', async () => {
+    const database = await recordBothReviews();
+
+    expect(await database.read(readUndoableLog)).toMatchObject({ id: 'later', at: reviewedAt });
+  });
+
+  it('is uploaded second', async () => {
+    const database = await recordBothReviews();
+
+    const logs = await startUpload(database, { maxLogCount: 2, releasedLogId: 'later' });
+
+    expect(logs.map(({ id }) => id)).toEqual(['ahead', 'later']);
   });
 });
 

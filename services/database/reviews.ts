@@ -34,17 +34,15 @@ export interface ReviewOutcome {
 const REVIEW_TOPICS: ChangeTopic[] = ['reviews', 'totals', 'outbox'];
 
 /**
- * The latest `at` wins on the server, so a log is dated after the previous unsent log and after
- * its card's last review, even when the clock has moved back.
+ * The latest `at` of a card wins on the server, so a log is dated after its card's last review,
+ * even when the clock has moved back. Undo and upload order follow `outbox.sequence`, not `at`.
  */
 async function normalizeLog(connection: SqliteConnection, log: ReviewLog): Promise<ReviewLog> {
-  const [previous] = await connection.getAllAsync<{ logAt: number | null; cardAt: number | null }>(
-    `SELECT
-       (SELECT at FROM outbox WHERE status <> 'rejected' ORDER BY sequence DESC LIMIT 1) AS logAt,
-       (SELECT last_reviewed_at FROM review_states WHERE card_id = ?) AS cardAt`,
+  const [card] = await connection.getAllAsync<{ lastReviewedAt: number | null }>(
+    'SELECT last_reviewed_at AS lastReviewedAt FROM review_states WHERE card_id = ?',
     [log.cardId],
   );
-  const at = Math.max(log.at, (previous?.logAt ?? 0) + 1, (previous?.cardAt ?? 0) + 1);
+  const at = Math.max(log.at, (card?.lastReviewedAt ?? 0) + 1);
   return {
     ...log,
     at,
