@@ -1,4 +1,9 @@
-import type { CardContent, ReviewState, SourceKind } from '@riffle/domain';
+import {
+  normalizeConcept,
+  type CardContent,
+  type ReviewState,
+  type SourceKind,
+} from '@riffle/domain';
 
 import { storeSearchTexts } from './card-search';
 import { JSON_LIST } from './sql-fragments';
@@ -63,7 +68,6 @@ export async function upsertCards(
   connection: SqliteConnection,
   cards: readonly SyncedCard[],
 ): Promise<void> {
-  const cardsJson = JSON.stringify(cards);
   // Without the WHERE clause, SQLite parses ON CONFLICT as a join constraint.
   await connection.runAsync(
     `INSERT INTO cards (id, deck_id, source_id, source_kind, source_name, type, prompt, options,
@@ -78,14 +82,20 @@ export async function upsertCards(
        options = excluded.options, correct_index = excluded.correct_index,
        answer = excluded.answer, explanation = excluded.explanation, concept = excluded.concept,
        excerpt = excluded.excerpt, page_number = excluded.page_number, seconds = excluded.seconds`,
-    [cardsJson],
+    [JSON.stringify(cards)],
   );
+  const stateRows = cards.map(({ id, deckId, concept, position }) => ({
+    id,
+    deckId,
+    conceptKey: normalizeConcept(concept),
+    position,
+  }));
   await connection.runAsync(
-    `INSERT INTO review_states (card_id, deck_id, concept, position)
-     SELECT value ->> 'id', value ->> 'deckId', value ->> 'concept', value ->> 'position'
+    `INSERT INTO review_states (card_id, deck_id, concept_key, position)
+     SELECT value ->> 'id', value ->> 'deckId', value ->> 'conceptKey', value ->> 'position'
      FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET concept = excluded.concept, position = excluded.position`,
-    [cardsJson],
+     ON CONFLICT DO UPDATE SET concept_key = excluded.concept_key, position = excluded.position`,
+    [JSON.stringify(stateRows)],
   );
   await storeSearchTexts(connection, cards);
 }

@@ -1,3 +1,5 @@
+import { normalizeConcept } from '@riffle/domain';
+
 import { storeSearchTexts, type SearchableCard } from './card-search';
 import { runTransaction, type SqliteConnection } from './sqlite-connection';
 
@@ -159,8 +161,23 @@ async function addCardSearch(connection: SqliteConnection): Promise<void> {
 const ADD_PENDING_MILESTONES =
   'CREATE TABLE pending_milestones (sequence INTEGER PRIMARY KEY, value TEXT NOT NULL)';
 
+/** SQLite's `lower` and NOCASE cover only ASCII, so the keys are computed here. */
+async function addConceptKeys(connection: SqliteConnection): Promise<void> {
+  await connection.execAsync('ALTER TABLE review_states RENAME COLUMN concept TO concept_key');
+  const cards = await connection.getAllAsync<{ id: string; concept: string }>(
+    'SELECT id, concept FROM cards',
+    [],
+  );
+  const keys = cards.map(({ id, concept }) => ({ id, conceptKey: normalizeConcept(concept) }));
+  await connection.runAsync(
+    `UPDATE review_states SET concept_key = value ->> 'conceptKey'
+     FROM json_each(?) WHERE card_id = value ->> 'id'`,
+    [JSON.stringify(keys)],
+  );
+}
+
 /** Append only. `PRAGMA user_version` is the number of entries that have been applied. */
-const MIGRATIONS = [INITIAL_SCHEMA, addCardSearch, ADD_PENDING_MILESTONES];
+const MIGRATIONS = [INITIAL_SCHEMA, addCardSearch, ADD_PENDING_MILESTONES, addConceptKeys];
 
 export async function applyMigrations(
   connection: SqliteConnection,

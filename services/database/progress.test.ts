@@ -68,3 +68,19 @@ it('lists weak concepts from the lowest accuracy', async () => {
     { concept: 'card-0', accuracy: 0.75 },
   ]);
 });
+
+it('lists concepts that differ in case once, as a card spells it', async () => {
+  const cards = ['Mitosis', 'mitosis'].map((concept, index) =>
+    buildSyncedCard({ id: `card-${index}`, concept }),
+  );
+
+  const progress = await readProgressFor(
+    [
+      { reps: 8, lapses: 2 },
+      { reps: 2, lapses: 2 },
+    ],
+    { cards },
+  );
+
+  expect(progress.weakConcepts).toEqual([{ deckId: 'deck-1', concept: 'Mitosis', accuracy: 0.6 }]);
+});

@@ -49,11 +49,12 @@ async function readDueForecast(
 /** Selects by lapses, so that one wrong first answer (0%) does not displace a lasting problem. */
 function readWeakConcepts(connection: SqliteConnection): Promise<WeakConcept[]> {
   return connection.getAllAsync<WeakConcept>(
-    `SELECT * FROM (
-       SELECT deck_id AS deckId, concept, 1 - total(lapses) / max(total(reps), 1) AS accuracy
+    `SELECT deckId, (SELECT concept FROM cards WHERE id = cardId) AS concept, accuracy FROM (
+       SELECT deck_id AS deckId, min(card_id) AS cardId,
+         1 - total(lapses) / max(total(reps), 1) AS accuracy
        FROM review_states INDEXED BY review_states_weak
        WHERE ${IS_WEAK} AND is_suspended = 0 AND ${IS_DECK_ACTIVE}
-       GROUP BY deck_id, concept ORDER BY sum(lapses) DESC, accuracy LIMIT ?
+       GROUP BY deck_id, concept_key ORDER BY sum(lapses) DESC, accuracy LIMIT ?
      ) ORDER BY accuracy, concept`,
     [MAX_WEAK_CONCEPT_COUNT],
   );

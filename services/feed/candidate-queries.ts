@@ -13,7 +13,7 @@ const RECENT_CARD_COUNT = 10;
 /** Bounds how far one Again can push the other due cards back. */
 const MAX_SIBLING_COUNT = 3;
 
-const CARD_COLUMNS = 'card_id AS id, deck_id AS deckId, concept';
+const CARD_COLUMNS = 'card_id AS id, deck_id AS deckId, concept_key AS concept';
 /** The unary plus keeps SQLite from choosing a deck index over the due-time index. */
 const IS_IN_DECKS = `+deck_id IN ${JSON_LIST}`;
 
@@ -69,20 +69,34 @@ export async function readNewCards(
   );
 }
 
-/** Returns the latest reviewed cards, newest first. */
+/**
+ * Returns the latest reviewed cards, newest first. Unsent reviews come first, in outbox order,
+ * because their times are out of order after the clock has moved back.
+ */
 export function readRecentCards(
   connection: SqliteConnection,
   { deckIds }: CandidateFilter,
 ): Promise<ReviewedCard[]> {
+  const unsentLogs = "outbox WHERE status <> 'rejected'";
+  const newestFirst = 'sequence DESC NULLS LAST, last_reviewed_at DESC';
   return connection.getAllAsync<ReviewedCard>(
-    `SELECT ${CARD_COLUMNS}, 'retry' AS reason, last_result AS lastResult
-     FROM (
-       SELECT * FROM review_states WHERE last_reviewed_at IS NOT NULL
-       ORDER BY last_reviewed_at DESC LIMIT ?
-     )
+    `WITH
+       latest_unsent AS (SELECT card_id FROM ${unsentLogs} ORDER BY sequence DESC LIMIT ?),
+       latest_by_time AS (
+         SELECT card_id FROM review_states WHERE last_reviewed_at IS NOT NULL
+         ORDER BY last_reviewed_at DESC LIMIT ?
+       ),
+       recent AS (
+         SELECT *,
+           (SELECT max(sequence) FROM ${unsentLogs} AND card_id = review_states.card_id) AS sequence
+         FROM review_states
+         WHERE card_id IN (SELECT card_id FROM latest_unsent UNION SELECT card_id FROM latest_by_time)
+         ORDER BY ${newestFirst} LIMIT ?
+       )
+     SELECT ${CARD_COLUMNS}, 'retry' AS reason, last_result AS lastResult FROM recent
      WHERE is_suspended = 0 AND ${IS_IN_DECKS}
-     ORDER BY last_reviewed_at DESC`,
-    [RECENT_CARD_COUNT, deckIds],
+     ORDER BY ${newestFirst}`,
+    [RECENT_CARD_COUNT, RECENT_CARD_COUNT, RECENT_CARD_COUNT, deckIds],
   );
 }
 
@@ -94,7 +108,7 @@ export function readSiblings(
 ): Promise<FeedCard[]> {
   return connection.getAllAsync<FeedCard>(
     `SELECT ${CARD_COLUMNS}, IIF(state = 'new', 'new', 'due') AS reason FROM review_states
-     WHERE deck_id = ? AND concept = ? AND card_id <> ? AND is_suspended = 0
+     WHERE deck_id = ? AND concept_key = ? AND card_id <> ? AND is_suspended = 0
        AND (state = 'new' OR due_at <= ?)
      ORDER BY state = 'new', due_at, position LIMIT ?`,
     [card.deckId, card.concept, card.id, now, MAX_SIBLING_COUNT],
@@ -107,8 +121,8 @@ export const AHEAD_ROWS = `review_states
 
 /** Studied rows of weak concepts; mastered ones only when due. Parameters: now, deck ids. */
 export const WEAK_ROWS = `review_states
-  WHERE ${IS_SCHEDULED} AND (state <> 'mastered' OR due_at <= ?) AND (deck_id, concept) IN (
-    SELECT deck_id, concept FROM review_states
+  WHERE ${IS_SCHEDULED} AND (state <> 'mastered' OR due_at <= ?) AND (deck_id, concept_key) IN (
+    SELECT deck_id, concept_key FROM review_states
     WHERE ${IS_WEAK} AND is_suspended = 0 AND deck_id IN ${JSON_LIST}
   )`;
 

@@ -66,6 +66,17 @@ describe('a database file of version 1, once migrated', () => {
     ]);
   });
 
+  it('has the lower-case concept of each card as its key', async () => {
+    const rows = await database.read((connection) =>
+      connection.getAllAsync(
+        "SELECT concept, concept_key AS conceptKey FROM cards JOIN review_states ON card_id = id WHERE id = 'card-2'",
+        [],
+      ),
+    );
+
+    expect(rows).toEqual([{ concept: 'Concept of card-2', conceptKey: 'concept of card-2' }]);
+  });
+
   it('finds its cards by their text', async () => {
     const filter = { status: 'all', searchText: 'ANSWER OF CARD-2' } as const;
 

@@ -35,6 +35,11 @@ export function countQueuedCards(queue: FeedQueue): number {
   return queue.cards.length + queue.retries.length;
 }
 
+/** The form in which concepts are compared. Phones store it, so a change needs a migration. */
+export function normalizeConcept(concept: string): string {
+  return concept.toLowerCase();
+}
+
 export function isSameConcept(concept: string, otherConcept: string | null): boolean {
-  return concept.toLowerCase() === otherConcept?.toLowerCase();
+  return otherConcept !== null && normalizeConcept(concept) === normalizeConcept(otherConcept);
 }
