@@ -68,6 +68,14 @@ export class FeedNavigator {
     });
   }
 
+  /** Ends study ahead with its unanswered pages, and forgets skips. Call `reload` afterwards. */
+  endVisit(): void {
+    const { pages, queue } = this;
+    pages.removePages((page) => isUnansweredCardPage(page) && page.feedCard.reason === 'ahead');
+    pages.upcoming = [];
+    queue.endVisit();
+  }
+
   /** Makes `index` the current page. An unanswered card that is passed on the way is skipped. */
   moveTo(index: number): void {
     const { pages } = this;

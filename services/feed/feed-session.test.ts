@@ -163,6 +163,34 @@ describe('order', () => {
     expect(listPageNames()).toBe('c0 c1 c199');
   });
 
+  it.each([
+    ['Mitosis', 'mitosis'],
+    ['Énergie', 'énergie'],
+  ])('moves a due card of concept %s forward after an Again on %s', async (concept, variant) => {
+    const concepts: Record<string, string> = { c0: variant, c9: concept };
+    const cards = buildChoiceCards(10).map((card) => ({
+      ...card,
+      concept: concepts[card.id] ?? card.concept,
+    }));
+    await openFeed({ cards, reviewStates: buildDueStates(cards) });
+
+    await submitResponse(WRONG);
+
+    expect(listPageNames()).toBe('c0 c1 c9');
+  });
+
+  it('returns an Again card on time after the clock has moved back', async () => {
+    await openDueFeed(30);
+    now += 30 * millisecondsInDay;
+    await studyPages(12);
+    now = FEED_NOW;
+    await submitResponse(WRONG);
+
+    await session.refresh();
+
+    expect(await studyPages(7)).toBe('c11 c12 c13 c14 c15 c16 c11');
+  });
+
   it('counts the new cards of another phone towards the daily limit', async () => {
     const dailySummaries = [buildDailySummary('2027-05-12', { newCardCount: 18 })];
 
@@ -574,6 +602,21 @@ describe('scopes', () => {
     expect(listPageNames()).toBe('summary');
   });
 
+  it('treats concepts that differ in case as one weak concept', async () => {
+    const cards = buildChoiceCards(2).map((card, index) => ({
+      ...card,
+      concept: index === 0 ? 'Mitosis' : 'mitosis',
+    }));
+    const reviewStates = [
+      ...buildDueStates(cards.slice(0, 1), { dueAt: TOMORROW, lapses: 2 }),
+      ...buildDueStates(cards.slice(1), { dueAt: TOMORROW }),
+    ];
+
+    await openFeed({ cards, reviewStates }, { scope: { deckId: null, mode: 'weak' } });
+
+    expect(listPageNames()).toBe('c0 summary c1');
+  });
+
   it('limits the weak-spot feed to the studied cards of weak concepts', async () => {
     const cards = [
       ...buildChoiceCards(3, { concept: 'Osmosis' }),
@@ -588,5 +631,68 @@ describe('scopes', () => {
     await openFeed({ cards, reviewStates }, { scope: { deckId: null, mode: 'weak' } });
 
     expect(await studyPages(4)).toBe('c1 summary c0 summary');
+  });
+});
+
+describe('reopening the feed', () => {
+  /** `c0` falls due tomorrow, `c1` and `c2` in a week. */
+  async function startStudyAhead(): Promise<void> {
+    const cards = buildChoiceCards(3);
+    const reviewStates = [
+      ...buildDueStates(cards.slice(0, 1), { dueAt: TOMORROW }),
+      ...buildDueStates(cards.slice(1), { dueAt: FEED_NOW + 7 * millisecondsInDay }),
+    ];
+    await openFeed({ cards, reviewStates });
+    await session.startStudyAhead();
+  }
+
+  it('ends study ahead on the next date', async () => {
+    await startStudyAhead();
+
+    now = TOMORROW;
+    await session.open();
+
+    expect(getState().isStudyingAhead).toBe(false);
+    expect(listPageNames()).toBe('c0 summary');
+  });
+
+  it('replaces a current card that is not due on the next date', async () => {
+    await startStudyAhead();
+    await turnPage();
+
+    now = TOMORROW;
+    await session.open();
+
+    expect(getCurrentPage()).toMatchObject({ feedCard: { id: 'c0', reason: 'due' } });
+  });
+
+  it('continues study ahead on the same date', async () => {
+    await startStudyAhead();
+
+    now += millisecondsInMinute;
+    await session.open();
+
+    expect(getState().isStudyingAhead).toBe(true);
+  });
+
+  it('continues study ahead that started after midnight', async () => {
+    await startStudyAhead();
+    await session.stopStudyAhead();
+    now = new Date('2027-05-13T00:10').getTime();
+    await session.startStudyAhead();
+
+    await session.open();
+
+    expect(getState().isStudyingAhead).toBe(true);
+  });
+
+  it('restores the priority of a skipped card on the next date', async () => {
+    await openDueFeed(4);
+    await turnPage();
+
+    now = TOMORROW;
+    await session.open();
+
+    expect(await studyPages(4)).toBe('c1 c0 c2 c3');
   });
 });

@@ -2,12 +2,13 @@ import {
   applyReview,
   gradeAnswer,
   shouldOfferRelaxedPace,
+  type LocalDate,
   type RandomSource,
   type ReviewPace,
 } from '@riffle/domain';
 import { createStore } from 'zustand/vanilla';
 
-import { getUtcOffsetMinutes } from '@/lib/device-date';
+import { getDeviceDate, getUtcOffsetMinutes } from '@/lib/device-date';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { LocalDatabase } from '@/services/database/local-database';
 import { deletePendingMilestones } from '@/services/database/pending-milestones';
@@ -62,26 +63,35 @@ export class FeedSession {
 
   private readonly navigator: FeedNavigator;
   private undoableLogId: string | null = null;
+  /** The local date on which the feed last came into view or study ahead last started. */
+  private visitDate: LocalDate;
   private readonly enqueueTask = createTaskQueue();
 
   constructor(private readonly options: FeedSessionOptions) {
     this.navigator = new FeedNavigator(options.scope, options.random);
+    this.visitDate = getDeviceDate(options.clock.now());
   }
 
   /** Loads the feed when it comes into view, replacing a summary page with a card if one is ready. */
   open(): Promise<void> {
-    return this.runReload(() => this.dismissSummary());
+    return this.runReload(async () => {
+      this.updateVisitDate();
+      await this.reload();
+      this.dismissSummary();
+    });
   }
 
   /** Applies database changes and the passage of time without moving off a valid page. */
   refresh(): Promise<void> {
-    return this.runReload(() => {
+    return this.runReload(async () => {
+      await this.reload();
       if (this.navigator.pages.visited.length === 1) this.dismissSummary();
     });
   }
 
   startStudyAhead(): Promise<void> {
     return this.runOperation(async () => {
+      this.updateVisitDate();
       this.navigator.queue.setPracticeKind('ahead');
       await this.reload();
       this.dismissSummary();
@@ -247,6 +257,13 @@ export class FeedSession {
     return page?.kind === 'card' ? page : undefined;
   }
 
+  /** Home's session lives as long as the process, so a new date has to end the previous visit. */
+  private updateVisitDate(): void {
+    const today = getDeviceDate(this.options.clock.now());
+    if (today !== this.visitDate) this.navigator.endVisit();
+    this.visitDate = today;
+  }
+
   private dismissSummary(): void {
     const { pages, queue } = this.navigator;
     const { currentPage } = pages;
@@ -264,10 +281,9 @@ export class FeedSession {
   }
 
   /** Never rejects: a failure becomes the `failed` status. */
-  private runReload(onReloaded: () => void): Promise<void> {
+  private runReload(reloadPages: () => Promise<void>): Promise<void> {
     return this.runOperation(async () => {
-      await this.reload();
-      onReloaded();
+      await reloadPages();
       await this.options.database.read((connection) =>
         this.navigator.reloadPendingMilestones(connection),
       );

@@ -96,6 +96,15 @@ export class SessionQueue {
     this.practicedIds.clear();
   }
 
+  /** Ends study ahead and forgets which cards were skipped. It takes effect with the next `load`. */
+  endVisit(): void {
+    this.deferredIds.clear();
+    if (this.practiceKind === 'ahead') this.setPracticeKind(null);
+    if (this.pendingCard?.reason !== 'ahead') return;
+    this.pendingCard = null;
+    this.queue = { ...this.queue, previousConcept: null };
+  }
+
   previewEntries(count: number): FeedEntry[] {
     return previewEntries(this.queue, count);
   }
