@@ -8,6 +8,7 @@ import {
   MAX_OPTION_LENGTH,
   MIN_OPTION_COUNT,
 } from '../limits';
+import { createDefaultConcept } from './default-concept';
 
 /** Marks the position of the answer in a cloze prompt. */
 export const CLOZE_BLANK = '_____';
@@ -76,7 +77,7 @@ export const cardContentSchema = cardFieldsSchema.superRefine((card, context) =>
 
 /**
  * Derives the dependent fields of a valid card: a choice card's `answer` is its correct option,
- * other types have no options, and an empty `concept` defaults to the prompt.
+ * other types have no options, and an empty `concept` is derived from the prompt.
  */
 export function normalizeCardContent(card: CardContent): CardContent {
   const isChoiceCard = card.type === 'mcq';
@@ -87,6 +88,6 @@ export function normalizeCardContent(card: CardContent): CardContent {
     correctIndex: isChoiceCard ? card.correctIndex : null,
     answer: isChoiceCard ? (card.options[card.correctIndex ?? 0] ?? card.answer) : card.answer,
     explanation: card.explanation || null,
-    concept: card.concept || [...card.prompt].slice(0, MAX_CONCEPT_LENGTH / 2).join(''),
+    concept: card.concept || createDefaultConcept(card.prompt),
   };
 }
