@@ -40,6 +40,8 @@ export const libraryMessages = {
     menu: 'Deck options',
     studyDue: 'Study {{count, number}} due',
     studyNew: 'Learn new cards',
+    newCardLimitNotice:
+      "You've reached today's limit of {{limit}} new cards. New cards start tomorrow.",
     study: 'Study this deck',
     groupDeck: 'Group deck',
     pausedNotice: 'Paused: these cards stay out of your feed.',
@@ -122,9 +124,18 @@ export const libraryMessages = {
       public: 'Anyone on Riffle',
     },
     sourcesNotice: 'Others can read and copy the cards. Your photos, files and notes stay private.',
-    makePrivateTitle: 'Make this deck private?',
-    makePrivateMessage: "It leaves any group you've shared it with, and its links stop working.",
-    makePrivate: 'Make private',
+    restrict: {
+      private: {
+        title: 'Make this deck private?',
+        message: "It leaves any group you've shared it with, and its links stop working.",
+        confirm: 'Make private',
+      },
+      friends: {
+        title: 'Show this deck to friends only?',
+        message: "It leaves any group you've shared it with. You can share it there again.",
+        confirm: 'Friends only',
+      },
+    },
     shareTitle: 'This deck is private',
     shareMessage:
       'To share it, let your friends see it. Your photos, files and notes stay private.',
@@ -199,5 +210,6 @@ export const libraryMessages = {
   },
   errors: {
     not_owner: "Only the deck's owner can do that.",
+    too_many_decks: 'Your library can hold 5,000 decks. Delete one to make room.',
   },
 } as const;

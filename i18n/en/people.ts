@@ -77,6 +77,7 @@ export const peopleMessages = {
     openCopy: 'Open my copy',
     copied: 'Copied to your library',
     copyNotice: 'Your copy is private and starts with fresh progress.',
+    groupOnlyNotice: "Shared with your group. You can study it from there, but you can't copy it.",
     cards: 'Cards',
     emptyTitle: 'No cards yet',
     emptyMessage: 'Cards appear here when its owner adds them.',
@@ -90,6 +91,7 @@ export const peopleMessages = {
   },
   errors: {
     cannot_follow_self: "You can't follow yourself.",
+    too_many_follows: 'You can follow 2,000 people. Unfollow someone first.',
     deck_private: 'This deck is private.',
     deck_friends_only:
       "This deck is for its owner's friends. You're friends once you follow each other.",

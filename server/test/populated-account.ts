@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type supertest from 'supertest';
 
+import { activities } from '../src/activities/tables';
 import { hashSecret } from '../src/auth/secrets';
 import { passwordResetCodes } from '../src/auth/tables';
 import { getOnlyRow } from '../src/database/rows';
-import { activities } from '../src/reviews/tables';
 import { users } from '../src/users/tables';
 import { sendText } from './chat-factories';
 import { createTestCard, createTestFriendship, createTestUser, type TestUser } from './factories';
@@ -87,6 +87,10 @@ export async function createPopulatedAccount(server: TestServer): Promise<Popula
 
   for (const createRequest of [
     () => user.api.delete(`/cards/${deletedCard.id}`),
+    () =>
+      user.api
+        .post('/card-files')
+        .send({ id: randomUUID(), file: { text: 'Ion,charged' }, deck: { deckId: source.deckId } }),
     () => user.api.put(`/cards/${cardId}/suspension`).send({ isSuspended: true }),
     () => user.api.post(`/groups/${group.id}/invitations`).send({ handle: invitee.handle }),
     () => user.api.post('/blocks').send({ userId: stranger.id }),

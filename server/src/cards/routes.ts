@@ -5,16 +5,22 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { Routing } from 'express-zod-api';
 import { z } from 'zod';
 
-import { redactCard, requireOwnedCard } from '../access/cards';
+import { isGuessableCardId, redactCard, requireOwnedCard } from '../access/cards';
 import { requireOwnedDeck, requireVisibleDeck } from '../access/decks';
 import { userEndpoints } from '../http/endpoints';
 import { idInputSchema, idSchema } from '../http/schemas';
 import { createLimitedEndpoints } from '../rate-limits/limited-endpoints';
+import { enforceCardQuota } from './card-quota';
 import { cardSchema } from './schemas';
 import { cards } from './tables';
 import { deleteCards, insertCards, updateCard } from './writes';
 
 const CARD_PAGE_SIZE = 200;
+
+const newCardIdSchema = idSchema.refine((id) => !isGuessableCardId(id), {
+  error: 'Expected a UUID of a version other than 5',
+  when: ({ issues }) => issues.length === 0,
+});
 
 export const cardRoutes: Routing = {
   'get /cards': userEndpoints.build({
@@ -44,13 +50,14 @@ export const cardRoutes: Routing = {
 
   'post /cards': createLimitedEndpoints('creation').build({
     operationId: 'createCard',
-    input: cardContentSchema.safeExtend({ id: idSchema.optional(), deckId: idSchema }),
+    input: cardContentSchema.safeExtend({ id: newCardIdSchema.optional(), deckId: idSchema }),
     output: cardSchema,
     handler: ({ input, ctx }) =>
       ctx.database.transaction(async (transaction) => {
         await requireOwnedDeck(transaction, ctx.userId, input.deckId);
         const card = { ...normalizeCardContent(input), id: input.id ?? randomUUID() };
         await insertCards(transaction, input.deckId, [card], ctx.getNow());
+        await enforceCardQuota(transaction, ctx.userId);
         return requireOwnedCard(transaction, ctx.userId, card.id);
       }),
   }),

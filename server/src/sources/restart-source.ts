@@ -11,7 +11,9 @@ import {
   lockSource,
   type SourceSummary,
   updateSource,
+  type SourceReference,
 } from './queries';
+import { enforceSourceQuota } from './source-quota';
 import {
   hasEnoughContent,
   normalizeText,
@@ -19,8 +21,6 @@ import {
   requireEnoughContent,
 } from './source-text';
 import { startExtraction, startGeneration } from './start-source';
-
-type SourceReference = Pick<SourceSummary, 'id' | 'ownerId'>;
 
 export function isRunning({ status }: Pick<SourceSummary, 'status'>): boolean {
   return status !== 'ready' && status !== 'failed';
@@ -86,6 +86,7 @@ export async function regenerateSource(
       const { text: extractedText, segments } = correction;
       const changes = { extractedText, segments, unreadablePageNumbers: [] };
       await updateSource(transaction, source.id, changes, context.getNow());
+      await enforceSourceQuota(transaction, source.ownerId);
     }
     await restartSource(context, transaction, source);
   });
