@@ -1,7 +1,7 @@
 import type { Paragraph } from './types';
 
 /** Symbol fonts map their bullets into the private use area. */
-export const BULLET_PATTERN = /^(?:[•◦▪▫■□●○‣⁃∙·➢➤►▶✓❖\uE000-\uF8FF]\s*|[-–*]\s+)/;
+export const BULLET_PATTERN = /^(?:[•◦▪▫■□●○‣⁃∙·➢➤►▶✓✔❖◼◾❑❒◆◇♦▸▹›»⋆➔\uE000-\uF8FF]\s*|[-–*]\s+)/;
 export const LIST_NUMBER_PATTERN = /^\(?(?:\d{1,2}|[a-h])[.)]\s+/;
 
 export function removeBold(text: string): string {

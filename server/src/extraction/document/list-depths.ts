@@ -17,15 +17,15 @@ function getListLevel({ lines: [{ text, indent, pageNumber }] }: Paragraph): Lis
   return { marker: /\d/.test(label) ? 'number' : 'letter', indent, pageNumber };
 }
 
+export function isIndentedUnder(line: { indent: number }, parent: { indent: number }): boolean {
+  const extraIndent = line.indent - parent.indent;
+  return extraIndent >= MIN_NESTING_INDENT && extraIndent <= MAX_NESTING_INDENT;
+}
+
 function isNestedUnder(item: ListLevel, parent: ListLevel): boolean {
-  if (item.marker === 'letter') return parent.marker === 'number';
+  if (item.marker === 'letter' && parent.marker === 'number') return true;
   // Margins differ between pages and columns, so indents are comparable only within one.
-  const extraIndent = item.indent - parent.indent;
-  return (
-    item.pageNumber === parent.pageNumber &&
-    extraIndent >= MIN_NESTING_INDENT &&
-    extraIndent <= MAX_NESTING_INDENT
-  );
+  return item.pageNumber === parent.pageNumber && item.marker !== 'letter' && isIndentedUnder(item, parent);
 }
 
 /** Returns the nesting depth of each paragraph, which is 0 for all but nested list items. */

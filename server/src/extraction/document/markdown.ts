@@ -1,6 +1,6 @@
 import type { ExtractedText, TextSegment } from '../../generation/types';
 import { collectVocabulary, resolveLineEnd } from './hyphenation';
-import { BULLET_PATTERN, removeBold } from './line-text';
+import { BULLET_PATTERN, LIST_NUMBER_PATTERN, removeBold } from './line-text';
 import { measureListDepths } from './list-depths';
 import type { Paragraph } from './types';
 
@@ -68,6 +68,12 @@ function formatCode({ lines }: Paragraph): string {
   return ['```', ...codeLines, '```'].join('\n');
 }
 
+function formatListItem(text: string): string {
+  // A marker inside the bold span would not be read as a marker.
+  const item = text.replace(/^\*\*(\(?\w{1,2}[.)] |[^\p{L}\d\s"“(] )/u, '$1**');
+  return LIST_NUMBER_PATTERN.test(item) ? item : `- ${item.replace(BULLET_PATTERN, '')}`;
+}
+
 function getSeparator(previous: Paragraph | undefined, paragraph: Paragraph): string {
   if (!previous) return '';
   const isSameList = previous.kind === 'listItem' && paragraph.kind === 'listItem';
@@ -89,7 +95,7 @@ export function writeMarkdown(paragraphs: Paragraph[]): ExtractedText {
       case 'heading':
         return `${'#'.repeat(headingLevels[index] ?? 1)} ${removeBold(text)}`;
       case 'listItem':
-        return '  '.repeat(listDepths[index] ?? 0) + text.replace(BULLET_PATTERN, '- ');
+        return '  '.repeat(listDepths[index] ?? 0) + formatListItem(text);
       case 'code':
         return formatCode(paragraph);
       default:

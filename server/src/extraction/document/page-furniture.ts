@@ -6,6 +6,10 @@ const MARGIN_HEIGHT = 0.14;
 const MAX_RUNNING_LINE_FONT_SCALE = 1.15;
 /** A slide's content reaches into its margins, so only small print counts there. */
 const MAX_SLIDE_FOOTER_FONT_SCALE = 0.75;
+const MIN_SLIDE_FOOTER_Y = 0.92;
+const MIN_FOOTER_SLIDE_COUNT = 4;
+const MIN_BANNER_SLIDE_COUNT = 6;
+const MIN_BANNER_SLIDE_SHARE = 0.6;
 const MAX_FOOTNOTE_FONT_SCALE = 0.75;
 const PAGE_NUMBER_PATTERN =
   /^(?:page\s)?[-–\s]*(?:\d{1,4}|(?=[ivx])x{0,3}(?:ix|iv|v?i{0,3}))(?:\s?(?:of|\/)\s?\d+)?[-–\s]*$/i;
@@ -28,7 +32,7 @@ function findMarginLines({ lines, isSlide }: DocumentPage): PageLine[] {
 
 function getRepetitionKey(line: PageLine): string {
   const edge = line.relativeY < 0.5 ? 'top' : 'bottom';
-  return `${edge} ${removeBold(line.text).replace(/\d+/g, '#').toLowerCase()}`;
+  return `${edge} ${removeBold(line.text).replace(/\p{N}+/gu, '#').toLowerCase()}`;
 }
 
 /** Returns the differences between `pageNumber` and the numbers that start or end `line`. */
@@ -63,8 +67,25 @@ function findRunningLines(pages: DocumentPage[]): Set<PageLine> {
   return new Set(runningLines.map(({ line }) => line));
 }
 
-function isFootnote(line: PageLine): boolean {
-  return line.fontScale <= MAX_FOOTNOTE_FONT_SCALE && line.relativeY > 0.8;
+/** Finds the text of a slide template, which may have any size: a banner or a footer. */
+function findTemplateLines(slides: DocumentPage[]): Set<PageLine> {
+  const getKey = (line: PageLine): string =>
+    `${Math.round(line.relativeY * 100)} ${getRepetitionKey(line)}`;
+  const slideCounts = new Map<string, number>();
+  for (const key of slides.flatMap(({ lines }) => [...new Set(lines.map(getKey))]))
+    slideCounts.set(key, (slideCounts.get(key) ?? 0) + 1);
+  const isTemplateLine = (line: PageLine): boolean => {
+    const slideCount = slideCounts.get(getKey(line)) ?? 0;
+    return line.relativeY > MIN_SLIDE_FOOTER_Y
+      ? slideCount >= MIN_FOOTER_SLIDE_COUNT
+      : slideCount >= Math.max(MIN_BANNER_SLIDE_COUNT, slides.length * MIN_BANNER_SLIDE_SHARE);
+  };
+  return new Set(slides.flatMap(({ lines }) => lines.filter(isTemplateLine)));
+}
+
+function isFootnote({ fontScale, relativeY }: PageLine, { isSlide }: DocumentPage): boolean {
+  // The nested bullets of a slide are as small as a footnote.
+  return fontScale <= MAX_FOOTNOTE_FONT_SCALE && relativeY > (isSlide ? MIN_SLIDE_FOOTER_Y : 0.8);
 }
 
 /** Removes tables of contents and indexes, including their untitled following pages. */
@@ -105,8 +126,9 @@ function removeLines(page: DocumentPage, isRemoved: (line: PageLine) => boolean)
 /** Removes running headers, page numbers, footnotes, contents pages and repeated slides. */
 export function removePageFurniture(pages: DocumentPage[]): DocumentPage[] {
   const runningLines = findRunningLines(pages);
+  const templateLines = findTemplateLines(pages.filter(({ isSlide }) => isSlide));
   const trimmedPages = pages.map((page) =>
-    removeLines(page, (line) => runningLines.has(line) || isFootnote(line)),
+    removeLines(page, (line) => runningLines.has(line) || templateLines.has(line) || isFootnote(line, page)),
   );
   return removeSlideOverlays(removeListingPages(trimmedPages)).map((page) =>
     removeLines(page, (line) => DOT_LEADER_PATTERN.test(removeBold(line.text))),

@@ -6,11 +6,11 @@ import {
   LIST_NUMBER_PATTERN,
   removeBold,
 } from './line-text';
+import { arrangeSlide, continuesSlideParagraph } from './slide-paragraphs';
 import type { DocumentPage, PageLine, Paragraph } from './types';
 
 const MIN_HEADING_FONT_SCALE = 1.15;
 const MAX_HEADING_LENGTH = 140;
-const MAX_SLIDE_TITLE_Y = 0.35;
 const CAPTION_PATTERN = /^(?:figure|fig\.|table)\s?\d+(?:\.\d+)*(?:[:.]|\s+\p{Lu})/iu;
 /** How many captions or notes may stand between the two halves of a paragraph. */
 const MAX_INTERRUPTION_COUNT = 3;
@@ -34,15 +34,10 @@ function continuesParagraph(line: PageLine, previous: PageLine): boolean {
   );
 }
 
-function isHeading(lines: Paragraph['lines'], page: DocumentPage): boolean {
+function isHeading(lines: Paragraph['lines']): boolean {
   const text = removeBold(lines.map((line) => line.text).join(' '));
   if (text.length > MAX_HEADING_LENGTH || !/\p{L}{2}/u.test(text)) return false;
-  const { fontScale, relativeY } = lines[0];
-  if (page.isSlide) {
-    const isLargest = page.lines.every((line) => line.fontScale <= fontScale);
-    const isTitlePosition = relativeY < MAX_SLIDE_TITLE_Y || page.lines.length <= 4;
-    return isLargest && isTitlePosition && fontScale > 1;
-  }
+  const { fontScale } = lines[0];
   if (fontScale >= MIN_HEADING_FONT_SCALE) return true;
   const isBold = lines.every((line) => isEntirelyBold(line.text));
   return isBold && fontScale >= 0.9 && !/[.,;]$/.test(text) && !CAPTION_PATTERN.test(text);
@@ -51,7 +46,7 @@ function isHeading(lines: Paragraph['lines'], page: DocumentPage): boolean {
 function classifyLines(lines: Paragraph['lines'], page: DocumentPage): Paragraph['kind'] {
   const firstText = removeBold(lines[0].text);
   if (BULLET_PATTERN.test(firstText)) return 'listItem';
-  if (isHeading(lines, page)) return 'heading';
+  if (!page.isSlide && isHeading(lines)) return 'heading';
   if (lines.every((line) => line.isMonospace)) return 'code';
   if (firstText.includes('\t')) return 'tableRow';
   return LIST_NUMBER_PATTERN.test(firstText) ? 'listItem' : 'text';
@@ -63,7 +58,11 @@ function splitPage(page: DocumentPage): Paragraph[] {
     const line = { ...pageLine, pageNumber: page.pageNumber };
     const group = groups.at(-1);
     const previous = group?.at(-1);
-    if (group && previous && continuesParagraph(line, previous)) group.push(line);
+    const isContinuation =
+      group &&
+      previous &&
+      (page.isSlide ? continuesSlideParagraph(line, group) : continuesParagraph(line, previous));
+    if (isContinuation) group.push(line);
     else groups.push([line]);
   }
   return groups.map((lines) => ({
@@ -71,14 +70,6 @@ function splitPage(page: DocumentPage): Paragraph[] {
     isOnSlide: page.isSlide,
     lines,
   }));
-}
-
-/** Puts the title first, and keeps one copy of a label that a diagram repeats. */
-function tidySlide(paragraphs: Paragraph[]): Paragraph[] {
-  const texts = paragraphs.map(getPlainText);
-  return paragraphs
-    .filter((item, index) => item.kind !== 'text' || texts.indexOf(getPlainText(item)) === index)
-    .toSorted((a, b) => Number(b.kind === 'heading') - Number(a.kind === 'heading'));
 }
 
 function isProse({ kind, isOnSlide }: Paragraph): boolean {
@@ -111,7 +102,7 @@ function findFirstHalf(paragraph: Paragraph, preceding: Paragraph[]): Paragraph 
 /** Groups lines into classified paragraphs, which may span columns and pages. */
 export function groupIntoParagraphs(pages: DocumentPage[]): Paragraph[] {
   const fragments = pages.flatMap((page) =>
-    page.isSlide ? tidySlide(splitPage(page)) : splitPage(page),
+    page.isSlide ? arrangeSlide(splitPage(page)) : splitPage(page),
   );
   const paragraphs: Paragraph[] = [];
   for (const fragment of fragments) {

@@ -7,6 +7,7 @@ import {
 
 import type { DocumentPage } from '../document/types';
 import type { PageRange } from '../types';
+import { restoreListMarkers } from './list-markers';
 import { layOutPages, type PdfPageText } from './page-layout';
 import { withPdfDocument } from './pdf-document';
 import type { TextRun } from './text-rows';
@@ -41,7 +42,7 @@ async function readPageText(page: PDFPageProxy): Promise<PdfPageText> {
   const fontNames = await loadFontNames(page, Object.keys(styles));
   const runs = items.flatMap((item): TextRun[] => {
     if (!('str' in item)) return [];
-    const text = item.str.replace(/\p{Cc}/gu, '').trim();
+    const text = item.str.trim();
     const [scaleX, skewY, , scaleY, left, baseline] = Util.transform(
       viewport.transform,
       item.transform,
@@ -57,12 +58,17 @@ async function readPageText(page: PDFPageProxy): Promise<PdfPageText> {
         right: left + item.width,
         baseline,
         fontSize: Math.abs(scaleY),
+        fontId: item.fontName,
         isBold: BOLD_FONT_PATTERN.test(fontName),
         isMonospace: MONOSPACE_FONT_PATTERN.test(fontName),
       },
     ];
   });
-  return { pageNumber: page.pageNumber, width: viewport.width, height: viewport.height, runs };
+  const { width, height } = viewport;
+  const printableRuns = (width > height ? restoreListMarkers(runs) : runs)
+    .map((run) => ({ ...run, text: run.text.replace(/\p{Cc}/gu, '').trim() }))
+    .filter(({ text }) => text !== '');
+  return { pageNumber: page.pageNumber, width, height, runs: printableRuns };
 }
 
 /**

@@ -8,12 +8,13 @@ export interface TextRun {
   right: number;
   baseline: number;
   fontSize: number;
+  fontId: string;
   isBold: boolean;
   isMonospace: boolean;
 }
 
 /** The runs of one printed line within one column. `text` is formatted as `PageLine.text`. */
-export type TextRow = Omit<TextRun, 'isBold'>;
+export type TextRow = Omit<TextRun, 'fontId' | 'isBold'>;
 
 // Gaps are in multiples of the font size.
 const MIN_WORD_GAP = 0.15;
@@ -23,6 +24,13 @@ const MIN_COLUMN_TEXT_LENGTH = 28;
 const MAX_SCRIPT_SCALE = 0.85;
 const LABEL_PATTERN = /^(?:\(?(?:\d+(?:\.\d+)*|[a-z])[.)]?)$/i;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const COMBINING_ACCENTS = new Map([
+  ['´', '\u0301'],
+  ['ˆ', '\u0302'],
+  ['˜', '\u0303'],
+  ['¨', '\u0308'],
+  ['¸', '\u0327'],
+]);
 
 function continuesRow(previous: TextRun, run: TextRun): boolean {
   const fontSize = Math.max(previous.fontSize, run.fontSize);
@@ -58,6 +66,13 @@ function formatRunText(run: TextRun, mainRun: TextRun): string {
     .replace(/[-−]/g, '⁻');
 }
 
+/** TeX draws an accent as a character of its own, before its letter. */
+function combineAccents(text: string): string {
+  return text.replace(/([´˜ˆ¨¸])([aeiouncı])/giu, (_, accent: string, letter: string) =>
+    `${letter.replace('ı', 'i')}${COMBINING_ACCENTS.get(accent) ?? ''}`.normalize('NFC'),
+  );
+}
+
 function createRow(runs: [TextRun, ...TextRun[]]): TextRow {
   const mainRun = findWeightedMode(runs.map((run) => [run, run.text.length])) ?? runs[0];
   const spans = runs.map((run, index) => {
@@ -67,7 +82,7 @@ function createRow(runs: [TextRun, ...TextRun[]]): TextRow {
     return (previous ? getSeparator(previous, run) : '') + (isBold ? `**${text}**` : text);
   });
   return {
-    text: spans.join('').replace(/\*\*( ?)\*\*/g, '$1'),
+    text: combineAccents(spans.join('').replace(/\*\*( ?)\*\*/g, '$1')),
     left: runs[0].left,
     right: runs.reduce((right, run) => Math.max(right, run.right), runs[0].right),
     baseline: mainRun.baseline,
