@@ -23,6 +23,10 @@ const MAX_LABEL_WORD_COUNT = 4;
 /** A comma, a hyphen or a short word such as a preposition. */
 const OPEN_ENDING_PATTERN = /(?:[,&/(-]|\s\p{Ll}{1,3}|\s(?:with|from|that))$/u;
 
+function isShortLabel(text: string): boolean {
+  return text.split(' ').length <= MAX_LABEL_WORD_COUNT;
+}
+
 function hasListMarker({ text }: PageLine): boolean {
   return BULLET_PATTERN.test(removeBold(text)) || LIST_NUMBER_PATTERN.test(removeBold(text));
 }
@@ -46,12 +50,19 @@ export function continuesSlideParagraph(line: PageLine, lines: Paragraph['lines'
   const isDisplayText =
     line.fontScale > 1.1 || (isEntirelyBold(previous.text) && isEntirelyBold(line.text));
   const continuesProse = lines.length > 1 || /[.!?]$/.test(previous.text);
-  return !line.startsParagraph && (isUnfinished || isDisplayText || continuesProse);
+  // The lines of a label are centred, and those of a list are aligned.
+  const isCentredLabel =
+    line.indent !== previous.indent && [previous.text, line.text].every(isShortLabel);
+  return (
+    !line.startsParagraph && (isUnfinished || isDisplayText || continuesProse || isCentredLabel)
+  );
 }
 
 /** The title is the largest text near the top, or anywhere on a slide that opens a section. */
 function findTitle(paragraphs: Paragraph[]): Paragraph | undefined {
-  const textParagraphs = paragraphs.filter((paragraph) => /\p{L}{2}/u.test(getPlainText(paragraph)));
+  const textParagraphs = paragraphs.filter((paragraph) =>
+    /\p{L}{2}/u.test(getPlainText(paragraph)),
+  );
   const isSectionSlide = textParagraphs.length <= MAX_SECTION_SLIDE_PARAGRAPH_COUNT;
   const sortBySize = (items: Paragraph[]): Paragraph[] =>
     items.toSorted(
@@ -72,7 +83,10 @@ function findTitle(paragraphs: Paragraph[]): Paragraph | undefined {
 }
 
 /** Whether `paragraph` stands closely below `previous`, aligned with it or indented. */
-function followsInColumn(paragraph: Paragraph | undefined, previous: Paragraph | undefined): boolean {
+function followsInColumn(
+  paragraph: Paragraph | undefined,
+  previous: Paragraph | undefined,
+): boolean {
   if (!paragraph || !previous) return false;
   const [line] = paragraph.lines;
   const distance = line.relativeY - (previous.lines.at(-1) ?? line).relativeY;
@@ -88,7 +102,7 @@ function followsInColumn(paragraph: Paragraph | undefined, previous: Paragraph |
 function isPictureLabel(paragraph: Paragraph, index: number, paragraphs: Paragraph[]): boolean {
   return (
     paragraph.kind === 'text' &&
-    getPlainText(paragraph).split(' ').length <= MAX_LABEL_WORD_COUNT &&
+    isShortLabel(getPlainText(paragraph)) &&
     !followsInColumn(paragraph, paragraphs[index - 1]) &&
     !followsInColumn(paragraphs[index + 1], paragraph)
   );

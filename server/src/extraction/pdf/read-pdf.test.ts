@@ -206,6 +206,79 @@ describe('what is left out', () => {
   });
 });
 
+describe('slides', () => {
+  const TITLE: PlacedText = ['Rivers', 40, 30, 36];
+
+  function extractSlide(...texts: PlacedText[]): Promise<string> {
+    return extractText([drawAt(TITLE, ...texts)], SLIDE);
+  }
+
+  it('reads a letter in another font at the start of a line as a bullet', async () => {
+    const text = await extractSlide(
+      ['v', 40, 120, 20, 'Times-Roman'],
+      ['Rivers erode their valleys', 60, 120, 20],
+    );
+
+    expect(text).toBe('# Rivers\n\n- Rivers erode their valleys');
+  });
+
+  it('reads a small digit at the start of a line as the number of an item', async () => {
+    const text = await extractSlide(
+      ['1', 40, 126, 11, 'Times-Roman'],
+      ['Rivers erode their valleys', 60, 120, 20],
+    );
+
+    expect(text).toBe('# Rivers\n\n1. Rivers erode their valleys');
+  });
+
+  it('reads indented lines without bullets as a list', async () => {
+    const text = await extractSlide(
+      ['Upper course', 40, 120, 20],
+      ['Steep and narrow valleys', 70, 145, 20],
+      ['Rapids and waterfalls', 70, 170, 20],
+    );
+
+    expect(text).toBe(
+      '# Rivers\n\nUpper course\n\n- Steep and narrow valleys\n- Rapids and waterfalls',
+    );
+  });
+
+  it('joins the widely spaced lines of a bullet', async () => {
+    const text = await extractSlide(
+      ['• They carry sediment from the', 40, 120, 20],
+      ['Alps to the sea', 54, 158, 20],
+    );
+
+    expect(text).toBe('# Rivers\n\n- They carry sediment from the Alps to the sea');
+  });
+
+  it('moves the label of a picture below the outline', async () => {
+    const text = await extractSlide(
+      ['River', 600, 90, 20],
+      ['Mouth', 596, 112, 20],
+      ['• They carry sediment from the mountains down to the sea, far away', 40, 200, 20],
+    );
+
+    expect(text).toMatch(/far away\n\nRiver Mouth$/);
+  });
+
+  it('removes a banner that is larger than the titles', async () => {
+    const slides = ['Source', 'Gorge', 'Meander', 'Levee', 'Delta', 'Estuary'].map((title) =>
+      drawAt(
+        ['College of Geography', 40, 10, 40],
+        [title, 40, 70, 30],
+        [`• The ${title} is one part of a long river`, 40, 150, 20],
+      ),
+    );
+
+    expect(await extractText(slides, SLIDE)).toMatch(/^# Source\n\n- The Source .*\n\n# Gorge/);
+  });
+
+  it('puts an accent that is drawn separately on its letter', async () => {
+    expect(await extractSlide(['• Le d´ebit de la Loire varie', 40, 120, 20])).toContain('débit');
+  });
+});
+
 describe('scanned pages', () => {
   it('lists pages that are a picture, stamped or not, but no blank or text page', async () => {
     const scan = drawScan(await buildBlankImage());
