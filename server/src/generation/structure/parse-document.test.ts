@@ -21,6 +21,28 @@ describe('parseDocument', () => {
     ]);
   });
 
+  it('does not split between an abbreviation and its number', () => {
+    expect(listSentences('Dive to max. 20 metres.', 'note')).toEqual(['Dive to max. 20 metres.']);
+  });
+
+  it('reads simple inline mathematics as text', () => {
+    expect(listSentences('Burning $\\to$ more $CO_2$.', 'note')).toEqual(['Burning → more CO2.']);
+  });
+
+  it.each(['==quota==', '<b>quota</b>', '<u>quota</u>'])('takes %s for a bold term', (term) => {
+    const [sentence] = parseDocument(`A ${term} limits trade.`, 'note').sentences;
+
+    expect(sentence?.boldTerms).toEqual(['quota']);
+  });
+
+  it.each([
+    ['a definition list', 'Tides\n: the rise and fall of the sea'],
+    ['a heading inside a list', '1. ### Tides\n   - the rise and fall of the sea'],
+    ['underlined headings', 'Tides\n=====\nSpring tides\n-----'],
+  ])('finds the parent in %s', (_, text) => {
+    expect(parseDocument(text, 'note').blocks[1]?.parent?.text).toBe('Tides');
+  });
+
   it('joins the lines of a wrapped sentence', () => {
     const text = 'A glacier is a mass of ice that moves under its own\nweight.';
 
@@ -39,6 +61,12 @@ describe('parseDocument', () => {
     });
   });
 
+  it('reads notes that are fenced like code', () => {
+    const lines = ['Ebb - the tide falls', 'Flood - the tide rises', 'Slack - the tide turns'];
+
+    expect(listSentences(['```', ...lines, '```'].join('\n'), 'note')).toEqual(lines);
+  });
+
   it('leaves out code and the list of references', () => {
     const text = 'Loops repeat work.\n```\nx is a list.\n```\n# References\nSmith wrote a book.';
 
@@ -52,6 +80,8 @@ describe('parseDocument', () => {
     ['a picture credit', 'Photo by A. Keller.\n\nTides rise twice a day.'],
     ['office hours', 'Office hours are on Monday.\n\nTides rise twice a day.'],
     ['announcements', '# Announcements\nThe quiz is online.\n# Tides\nTides rise twice a day.'],
+    ['a task', '- [ ] Read about tides.\n\nTides rise twice a day.'],
+    ['a footnote mark', 'Tides rise twice a day.[^moon]'],
     ['wiki markup', '> [!note] [[Ocean tides|Tides]] rise ==twice==&nbsp;a day. ^a1b2'],
   ])('leaves out %s', (_, text) => {
     expect(listSentences(text, 'note')).toEqual(['Tides rise twice a day.']);

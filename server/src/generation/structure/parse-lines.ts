@@ -1,16 +1,17 @@
 import { countWords } from '../text/words';
+import { markCodeLines } from './code-lines';
 import { createBlock } from './create-block';
 import { removeMarkup } from './inline-markup';
 import { parseLabelledLine } from './labelled-line';
 import { joinPassages, slicePassage } from './split-sentences';
 import type { Block, Passage } from './types';
 
-const HEADING_MARKER = /^(#{1,6})(?:\s+|(?<=##)(?=\p{L}))(?:\d+(?:\.\d+)*\.?\s+)?/u;
+const HEADING_MARKER =
+  /^(?:\s{0,16}(?:[-*]|\d{1,2}\.) (?=##))?(#{1,6})(?:\s+|(?<=##)(?=\p{L}))(?:\d+(?:\.\d+)*\.?\s+)?/u;
 const ITEM_MARKER =
-  /^\s*(?:[-*+–]\s+|-(?=\p{Lu}\p{Ll})|[•◦▪●○■➢►・]\s*|(\d{1,2}|[a-z]|[A-E](?=\)))[.)]\s+)/u;
+  /^\s*(?:[-*+–:]\s+|-(?=\p{Lu}\p{Ll})|[•◦▪●○■➢►・]\s*|(\d{1,2}|[a-z]|[A-E](?=\)))[.)]\s+)/u;
 const QUOTE_MARKER = /^\uFEFF?(?:>\s?)*/;
 const HEADING_UNDERLINE = /^(?:-{3,}|={3,})$/;
-const CODE_FENCE = /^\s*(?:```|~~~)/;
 /** Front matter, an HTML comment or a displayed formula. */
 const HIDDEN_SPAN =
   /^\uFEFF?---\r?\n(?=(?:#.*\r?\n)*[\w-]+:)[^]{0,2000}?\n---|<!--[^]{0,2000}?-->|(?<=^|\n)\$\$[^]{0,2000}?\$\$/g;
@@ -23,14 +24,13 @@ const MAX_PLAIN_HEADING_LENGTH = 80;
 const MIN_WRAPPED_LINE_LENGTH = 45;
 
 function splitLines(text: string): Passage[] {
-  let isCode = false;
   const visibleText = text.replace(HIDDEN_SPAN, (span) => span.replace(/./g, ' '));
-  return [...visibleText.matchAll(/^.*(?:\r?\n|$)/gm)].map(({ 0: line, index }) => {
-    const isFence = CODE_FENCE.test(line);
-    if (isFence) isCode = !isCode;
+  const lines = [...visibleText.matchAll(/^.*(?:\r?\n|$)/gm)];
+  const isCode = markCodeLines(lines.map(([line]) => line));
+  return lines.map(({ 0: line, index }, lineIndex) => {
     const markerLength = QUOTE_MARKER.exec(line)?.[0].length ?? 0;
     const offset = index + markerLength;
-    const excerpt = isCode || isFence ? '' : text.slice(offset, index + line.trimEnd().length);
+    const excerpt = isCode[lineIndex] ? '' : text.slice(offset, index + line.trimEnd().length);
     return { offset, excerpt };
   });
 }
@@ -85,7 +85,7 @@ function parseMarkedLine(line: Passage, nextLine: string): Block | null {
   const cells = splitCells(line.excerpt).map(removeMarkup);
   if (cells.length > 1) return createBlock('row', slicePassage(line, 0), { cells });
   return HEADING_UNDERLINE.test(nextLine)
-    ? createBlock('heading', slicePassage(line, 0), { level: 2 })
+    ? createBlock('heading', slicePassage(line, 0), { level: nextLine.startsWith('=') ? 1 : 2 })
     : null;
 }
 

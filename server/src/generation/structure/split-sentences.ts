@@ -1,10 +1,14 @@
 import type { Passage } from './types';
 
 /** A full-width terminator, or another terminator that is followed by a space. */
-const SENTENCE_END = /[。！？]+[」』）]?\s*|[.!?।؟]["”’)*]{0,4}\s+(?!\p{Ll}(?!\p{Lu}))/gu;
+const SENTENCE_END =
+  /[。！？]+[」』）]?\s*|[.!?।؟]["”’)*]{0,4}(?:\[\^[\w-]{1,40}\])?\s+(?!\p{Ll}(?!\p{Lu}))/gu;
 
 const ABBREVIATION_END =
-  /(?:(?:^|[\s(])\p{Lu}|\p{L}\.\p{L}|\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Gen|vs?|Figs?|No|al|approx|ca|cf|bzw|Evtl)|\. )\.\s+$/u;
+  /(?:(?:^|[\s(])\p{Lu}|\p{L}\.\p{L}|\b(?:Mrs?|Ms|Dr|Prof|St|Jr|Gen|vs?|Figs?|No|al|approx|ca|cf|bzw|Evtl|ggf|vgl|inkl|ej|np)|\. )\.\s+$/u;
+
+/** Abbreviations that are also words: "max. 20". */
+const UNIT_END = /\b(?:max|mind?|art|ch|pp?)\.\s+$/i;
 
 /** After an initial or an abbreviation, only such a word shows that a sentence begins. */
 const SENTENCE_START = /^(?:The|This|These|That|It|They|There|An|In|For|If|When|But|However)\b/;
@@ -37,7 +41,8 @@ export function splitSentences(passage: Passage): Passage[] {
     const ending = passage.excerpt.slice(Math.max(start, end - 200), end);
     const isAbbreviation =
       ABBREVIATION_END.test(ending) && !SENTENCE_START.test(passage.excerpt.slice(end, end + 10));
-    if (isAbbreviation || hasOpenParenthesis(ending)) continue;
+    const precedesNumber = UNIT_END.test(ending) && /\d/.test(passage.excerpt.charAt(end));
+    if (isAbbreviation || precedesNumber || hasOpenParenthesis(ending)) continue;
     sentences.push(slicePassage(passage, start, end));
     start = end;
   }
