@@ -1,6 +1,6 @@
 import {
   hasOutsideReference,
-  hasUnresolvedPronoun,
+  hasSourceReference,
   measureSpecificity,
 } from '../grammar/context-dependence';
 import { canBeVerb } from '../grammar/inflection';
@@ -10,20 +10,31 @@ import type { Token } from '../grammar/types';
 import { isAbbreviationOf } from '../text/abbreviations';
 import { countUses } from '../text/lexicon';
 import { getContentStems } from '../text/stems';
+import { getWordRarity } from '../text/word-rarity';
 import { countWords } from '../text/words';
 import { removeComment } from '../candidates/definition-phrase';
 import { formatSubject } from './labels';
-import { isIncomplete, isMostlyCapitalized, isVerbal, lowerFirstWord, trimNote } from './note-text';
+import {
+  isExampleLine,
+  isIncomplete,
+  isMostlyCapitalized,
+  isVerbal,
+  lowerFirstWord,
+  trimNote,
+} from './note-text';
+import { isModifier } from './rate-entry';
 import { readNoteDefinition } from './read-note-definition';
 import type { Fact, Material, Term } from '../candidates/types';
 
 const MAX_DESCRIPTION_LENGTH = 300;
 const MIN_PREDICATE_SPECIFICITY = 1;
-const MIN_REMARK_SPECIFICITY = 2;
+const MIN_REMARK_WORD_COUNT = 2;
 
 const SHORT_ITEM_LIST =
   /^(?![^,]* (?:of|in|for|that|with) )(?:[\w-]+(?: [\w-]+){0,2}, ){2,}[\w .-]{1,30}$/;
-const SUBJECT_PRONOUN = /^(?:it|this|these|they)$/i;
+const SUBJECT_PRONOUN = /^(?:it|this|these|they|he|she)$/i;
+const DEMONSTRATIVE =
+  /\b(?:this|these|the (?:former|latter))\b|^(?:those|that|he|she|his|her|another|also|but|so|now)\b/i;
 const DEFINING_VERB =
   /^(?:(?:is |are )?defined as|refers? to|means|describes(?= an? )|(?:an?|the) (?:\w+ )?(?:term|name|word) (?:for|given to|used to describe)) /i;
 
@@ -95,18 +106,29 @@ function createStatement(term: Term, tokens: Token[]): Fact | null {
   return { kind: 'statement', term, predicate, reverse };
 }
 
-function readRemark(
-  term: Term,
-  description: string,
-  topic: string,
-  material: Material,
-): Fact | null {
-  const tokens = material.tokenize(description);
-  const standsAlone =
-    measureSpecificity(tokens) >= MIN_REMARK_SPECIFICITY &&
-    !hasOutsideReference(tokens) &&
-    !hasUnresolvedPronoun(tokens);
-  return standsAlone ? { kind: 'description', term, description, topic } : null;
+function readWording(term: Term, description: string, material: Material): Fact | null {
+  const predicate = readPredicate(term, description, material);
+  if (!predicate) return readNoteDefinition(term, description, material);
+  return hasMatch(COPULA_BEFORE_NOUN, predicate)
+    ? readNoteDefinition(term, description.replace(/^\w+ /, ''), material)
+    : createStatement(term, predicate);
+}
+
+/** An everyday word or an adjective is a term only under its title, as is the subject of a claim. */
+function needsTopic(term: Term, fact: Fact): boolean {
+  if (fact.kind === 'statement' && !fact.reverse) return term.category !== 'person';
+  return isModifier(term) || getWordRarity(term.text.toLowerCase()) === 0;
+}
+
+/** A pronoun in the description stands for the term, but a demonstrative points elsewhere. */
+function readRemark(term: Term, text: string, topic: string, material: Material): Fact | null {
+  // In "lasts a week - see this graph", the first part stands alone.
+  const description = [text, text.replace(/ - .*/, '')].find(
+    (part) => !DEMONSTRATIVE.test(part) && !hasSourceReference(material.tokenize(part)),
+  );
+  return description !== undefined && countWords(description) >= MIN_REMARK_WORD_COUNT
+    ? { kind: 'description', term, description, topic, isRemark: true }
+    : null;
 }
 
 /**
@@ -124,6 +146,7 @@ export function describeTerm(
     note.length > MAX_DESCRIPTION_LENGTH ||
     /[?？]/.test(text) ||
     isIncomplete(text) ||
+    isExampleLine(text) ||
     !isVerbal(note)
   )
     return null;
@@ -135,17 +158,9 @@ export function describeTerm(
   if (term.isPlural && SHORT_ITEM_LIST.test(note)) {
     return { kind: 'open-question', prompt: `Give examples of ${term.text}.`, answer: note };
   }
-  if (isMostlyCapitalized(note)) return null;
 
   const description = removeSubject(term, note, material);
-  const predicate = readPredicate(term, description, material);
-  if (!predicate) {
-    return (
-      readNoteDefinition(term, description, material) ??
-      readRemark(term, description, topic, material)
-    );
-  }
-  return hasMatch(COPULA_BEFORE_NOUN, predicate)
-    ? readNoteDefinition(term, description.replace(/^\w+ /, ''), material)
-    : createStatement(term, predicate);
+  const fact = isMostlyCapitalized(note) ? null : readWording(term, description, material);
+  if (fact && !(topic !== '' && needsTopic(term, fact))) return fact;
+  return readRemark(term, description.replace(/^(?:is|are) /, ''), topic, material) ?? fact;
 }

@@ -7,6 +7,7 @@ import { isDictionaryWord } from '../text/word-rarity';
 import { capitalizeText, countWords, removeFinalPunctuation, splitWords } from '../text/words';
 import { isEditorialLabel } from './labels';
 import { isIncomplete, isVerbal } from './note-text';
+import { AUTHORED_CONFIDENCE } from './sum-signals';
 import { createLiteralTerm } from '../candidates/terms';
 import type { LayoutCandidate, Material } from '../candidates/types';
 
@@ -24,7 +25,13 @@ export function findDate(
 ): LayoutCandidate[] {
   const [year, event] = YEAR.test(label) ? [label, removeFinalPunctuation(value)] : [value, label];
   if (isEditorialLabel(event) || countWords(event) < 2 || !isVerbal(event)) return [];
-  if (isIncomplete(value) || (isEnglish && hasUnresolvedPronoun(tokenize(event)))) return [];
+  // A second year shows that two entries ran together.
+  if (
+    /\d{4}:/.test(event) ||
+    isIncomplete(value) ||
+    (isEnglish && hasUnresolvedPronoun(tokenize(event)))
+  )
+    return [];
   const term = createLiteralTerm(removeFinalPunctuation(year), 'year');
   const prompt = isEnglish
     ? `Which year goes with “${capitalizeText(event)}”?`
@@ -35,7 +42,7 @@ export function findDate(
     {
       concept: event.slice(0, MAX_CONCEPT_LENGTH),
       fact: { kind: 'term-question', term, prompt },
-      confidence: hasName ? 0.8 : 0.55,
+      confidence: hasName ? AUTHORED_CONFIDENCE : 0.55,
       passage,
       rule: 'date',
     },

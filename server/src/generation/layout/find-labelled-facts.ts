@@ -5,17 +5,24 @@ import { incrementCount, splitWords } from '../text/words';
 import { askForAttribute } from './ask-for-attribute';
 import { describeTerm } from './describe-term';
 import { findDate, isTimelineEntry } from './find-date';
-import { DEFINITION_LABEL, isAspectLabel, isEditorialLabel, readLabel } from './labels';
-import { isVerbal, lowerFirstWord } from './note-text';
-import { findSubject, getTitle, isLongParagraph, listNeighbours } from './outline-context';
+import { findFormula } from './find-formula';
+import { findTopic } from './find-topic';
+import { isAspectLabel, isDefinitionLabel, isEditorialLabel, readLabel } from './labels';
+import { isExampleLine, isVerbal, lowerFirstWord } from './note-text';
+import {
+  findSubject,
+  getSectionKind,
+  getTitle,
+  isLongParagraph,
+  listNeighbours,
+} from './outline-context';
 import { type Entry, parseEntry } from './parse-entry';
 import { isBarePhrase, isTechnicalWord, rateEntry } from './rate-entry';
-import { type Signal, sumSignals } from './sum-signals';
+import { AUTHORED_CONFIDENCE, type Signal, sumSignals } from './sum-signals';
 import type { LayoutCandidate, Material } from '../candidates/types';
 
 /** Tagging takes most of the time, so a long glossary is read in part. */
 const MAX_ENTRY_COUNT = 300;
-const MAX_TOPIC_LENGTH = 45;
 const MAX_ATTRIBUTE_LENGTH = 200;
 /** Below this share of lines that define or state something, the author's colons join any two thoughts. */
 const MIN_GLOSSARY_SHARE = 1 / 3;
@@ -23,17 +30,11 @@ const MIN_GLOSSARY_SHARE = 1 / 3;
 const CLEAR_GLOSSARY_SHARE = 0.6;
 const MIN_GLOSSARY_ENTRY_COUNT = 3;
 
-const CLASSIFICATION = /\b(?:types|kinds|forms|classes|categories) of\b/i;
+const GLOSSARY_TITLE =
+  /^(?:(?:key|basic|some) )?(?:definitions|glossary|vocabulary|terminology|terms)$/i;
 const QUANTITY = /^[<>~≈]?\s?[-−+$€£]?\d[\d.,:/–-]*\s?(?:%|\S{1,12})?$/;
 /** These labels usually continue an argument instead of describing the subject above. */
 const DISCOURSE_LABEL = /^(?:example|result|reason|problem|outcome|effect|goal|step|type)$/i;
-
-/** Returns the title above a list item if it is short and names a subject, or ''. */
-function getTopic({ kind, parent }: Block, material: Material): string {
-  const title = kind === 'item' && parent ? getTitle(parent) : '';
-  if (title.length > MAX_TOPIC_LENGTH || isEditorialLabel(title)) return '';
-  return readLabel(title, material) || (isAspectLabel(title) && / of /i.test(title)) ? title : '';
-}
 
 /** "Boiling point: 78 °C" and "Location: neck" describe the subject of the line above. */
 function findAttribute(block: Block, entry: Entry, material: Material): LayoutCandidate[] {
@@ -42,11 +43,19 @@ function findAttribute(block: Block, entry: Entry, material: Material): LayoutCa
   const subject = owner ? readLabel(owner, material) : findSubject(block, material);
   const prompt = subject && askForAttribute(subject, attribute, material);
   const isAnswer = (isVerbal(value) || QUANTITY.test(value)) && !/[?？:：]$/.test(value);
-  if (!prompt || !isAnswer || /^\w{1,2}$/.test(label) || value.length > MAX_ATTRIBUTE_LENGTH)
+  if (
+    !prompt ||
+    !isAnswer ||
+    isExampleLine(value) ||
+    /^\w{1,2}$/.test(label) ||
+    value.length > MAX_ATTRIBUTE_LENGTH
+  )
     return [];
   const isProperty = isAspectLabel(label) && (owner !== undefined || !DISCOURSE_LABEL.test(label));
   const isOneOfMany = /[^is]s$/.test(attribute) && !/[,;/]| and /.test(value);
-  if (!isProperty && isEditorialLabel(label)) return [];
+  // A lone figure under a subject is data from an example more often than a property.
+  const isFigure = QUANTITY.test(value) && !/\p{L}/u.test(value);
+  if (!isProperty && (isEditorialLabel(label) || isFigure)) return [];
   return [
     {
       concept: `${subject.text}: ${material.isEnglish ? lowerFirstWord(attribute) : attribute}`,
@@ -80,17 +89,19 @@ function findLabelledFact(
   if (!entry) return [];
   const { label, value, passage } = entry;
   if (isTimelineEntry(entry)) return findDate(entry, passage, material);
+  const formulas = findFormula(entry, material);
+  if (formulas.length > 0) return formulas;
 
-  const isAnnounced = DEFINITION_LABEL.test(label);
+  const isAnnounced = isDefinitionLabel(label);
   const term = isAnnounced ? findSubject(block, material) : readLabel(label, material);
   const fact =
-    term && describeTerm(term, value, isAnnounced ? '' : getTopic(block, material), material);
+    term && describeTerm(term, value, isAnnounced ? '' : findTopic(block, material), material);
   // Notes may define a term twice, but a label with more values is a property of several subjects.
   const isRecurring = (labelCounts.get(label) ?? 0) > (fact?.kind === 'definition' ? 2 : 1);
   const neighbourLabels = listNeighbourLabels(block, material);
   const isInSeries = neighbourLabels.length > 0;
   if (!isAnnounced && (isRecurring || isAspectLabel(label) || QUANTITY.test(value)))
-    return isInSeries ? findAttribute(block, entry, material) : [];
+    return isInSeries || block.kind === 'item' ? findAttribute(block, entry, material) : [];
   if (!term || !fact) return [];
 
   const isMarked = isAnnounced || hasEmphasizedLabel(passage);
@@ -100,11 +111,14 @@ function findLabelledFact(
     [isMarked && isInSeries, 0.06],
     [material.isEnglish && neighbourLabels.some((other) => areParallel(label, other)), 0.08],
     // The other kinds make good options for a sentence that describes one of them.
-    [fact.kind === 'description' && CLASSIFICATION.test(fact.topic), 0.4],
+    [fact.kind === 'description' && getSectionKind(block) === 'classification', 0.28],
+    [getSectionKind(block) === 'discussion', -0.3],
     // In prose, a colon or a dash follows many things other than a term.
     [isIsolated && block.sentences.length > 1, -0.25],
   ];
-  const confidence = rateEntry(term, fact, signals, material);
+  const isInGlossary =
+    isInSeries && GLOSSARY_TITLE.test(block.parent ? getTitle(block.parent) : '');
+  const confidence = isInGlossary ? AUTHORED_CONFIDENCE : rateEntry(term, fact, signals, material);
   return [{ concept: term.text, fact, confidence, passage, rule: 'labelled line' }];
 }
 
@@ -131,6 +145,7 @@ export function findLabelledFacts(blocks: Block[], material: Material): LayoutCa
     entryCount >= Math.max(lineCount * CLEAR_GLOSSARY_SHARE, MIN_GLOSSARY_ENTRY_COUNT);
   return candidates.map((candidate) => {
     const { fact, passage, rule, confidence } = candidate;
+    if (confidence === AUTHORED_CONFIDENCE) return candidate;
     const isExplicit =
       hasEmphasizedLabel(passage) ||
       (fact.kind === 'definition' && (!isBarePhrase(fact) || isTechnicalWord(fact.term)));
@@ -138,7 +153,7 @@ export function findLabelledFacts(blocks: Block[], material: Material): LayoutCa
       ...candidate,
       confidence: sumSignals(confidence, [
         [isLoose && rule === 'labelled line' && !isExplicit, -0.3],
-        [isGlossary && fact.kind === 'description', 0.46],
+        [isGlossary && fact.kind === 'description', 0.34],
       ]),
     };
   });

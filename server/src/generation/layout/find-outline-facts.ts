@@ -1,6 +1,8 @@
 import type { Block } from '../structure/types';
 import { incrementCount } from '../text/words';
+import { findAbbreviations } from './find-abbreviations';
 import { findBulletFacts } from './find-bullet-facts';
+import { findComparison } from './find-comparison';
 import { findLabelledFacts } from './find-labelled-facts';
 import { findListFacts } from './find-list-facts';
 import { findTranslations } from './find-translations';
@@ -31,11 +33,20 @@ export function findOutlineFacts(material: Material): LayoutCandidate[] {
   const notes = material.blocks.filter(
     (block) => isLesson(block) && !isQuestionOrAnswerLine(block),
   );
+  const bulletFacts = findBulletFacts(notes, material);
+  // The definition under "What is a delta?" is a better answer than all the lines under it.
+  const definedOffsets = new Set(
+    bulletFacts
+      .filter(({ fact }) => fact.kind === 'definition')
+      .map(({ passage }) => passage.offset),
+  );
   return [
-    ...questions,
+    ...questions.filter(({ passage }) => !definedOffsets.has(passage.offset)),
     ...findLabelledFacts(notes, material),
-    ...findBulletFacts(notes, material),
+    ...bulletFacts,
     ...notes.flatMap((block) => findListFacts(block, material)),
+    ...findAbbreviations(notes, material),
+    ...notes.flatMap((block) => findComparison(block, material)),
     ...findTranslations(material),
   ];
 }

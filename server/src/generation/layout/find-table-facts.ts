@@ -5,7 +5,7 @@ import { countWords, removeFinalPunctuation, splitWords } from '../text/words';
 import { askForAttribute } from './ask-for-attribute';
 import { describeTerm } from './describe-term';
 import { findDate, isTimelineEntry } from './find-date';
-import { DEFINITION_LABEL, readLabel } from './labels';
+import { isDefinitionLabel, readLabel } from './labels';
 import { isVerbal } from './note-text';
 import { isInExample, isLongParagraph } from './outline-context';
 import { rateEntry } from './rate-entry';
@@ -42,7 +42,7 @@ function listCells(header: Block, rows: Block[]): Cell[] {
   const isTransposed =
     header.cells.length > 2 &&
     (COMPARISON_CORNER.test(header.cells[0] ?? '') || areInTitle(header.cells.slice(1), header)) &&
-    !header.cells.some((cell) => DEFINITION_LABEL.test(cell));
+    !header.cells.some(isDefinitionLabel);
   return rows.flatMap((row) => {
     const [rowLabel = '', ...values] = row.cells;
     return values.map((value, index) => {
@@ -126,7 +126,7 @@ function findCellFacts(
   return cells.flatMap((cell) => {
     const line = { label: cell.subject, value: cell.value };
     if (hasTwoColumns && isTimelineEntry(line)) return findDate(line, cell.row, material);
-    return cell.attribute === '' || DEFINITION_LABEL.test(cell.attribute)
+    return cell.attribute === '' || isDefinitionLabel(cell.attribute)
       ? findGlossaryEntry(cell, material)
       : findProperty(cell, cells, isSupplement, material);
   });

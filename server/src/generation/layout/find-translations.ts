@@ -4,6 +4,7 @@ import { listSenses } from '../text/lexicon';
 import { isDictionaryWord } from '../text/word-rarity';
 import { countWords, removeFinalPunctuation, splitWords } from '../text/words';
 import { isVerbal } from './note-text';
+import { AUTHORED_CONFIDENCE } from './sum-signals';
 import { createLiteralTerm } from '../candidates/terms';
 import type { LayoutCandidate, Fact, Material } from '../candidates/types';
 
@@ -55,7 +56,7 @@ function findInList(pairs: Pair[], { isEnglish }: Material): LayoutCandidate[] {
     return {
       concept: word,
       fact,
-      confidence: hasEnglish ? 0.9 : 0.75,
+      confidence: hasEnglish ? AUTHORED_CONFIDENCE : 0.75,
       passage,
       rule: 'translation',
     };

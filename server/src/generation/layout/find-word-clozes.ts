@@ -1,50 +1,34 @@
+import { createLiteralTerm } from '../candidates/terms';
+import type { LayoutCandidate, Material } from '../candidates/types';
 import { parseLabelledLine } from '../structure/labelled-line';
 import type { Sentence } from '../structure/types';
 import { sampleEvenly } from '../text/sample-evenly';
-import { countWords, incrementCount, UNSPACED_SCRIPT } from '../text/words';
+import { countWords, UNSPACED_SCRIPT } from '../text/words';
+import { ARTICLE, DEFINING_VERB, NAMING_VERB, NON_TERM_START } from './foreign-vocabulary';
+import { isEditorialLabel } from './labels';
 import { isVerbal } from './note-text';
+import { getTitle } from './outline-context';
+import {
+  findKeywords,
+  isSubject,
+  type KeywordUsage,
+  measureKeywordUsage,
+  rateKeyword,
+} from './rate-keyword';
 import { type Signal, sumSignals } from './sum-signals';
-import { createLiteralTerm } from '../candidates/terms';
-import type { LayoutCandidate, Material } from '../candidates/types';
 
 const MAX_SENTENCE_COUNT = 1_000;
 const MAX_SENTENCE_LENGTH = 200;
 const MAX_ANSWER_WORD_COUNT = 3;
+const MAX_SUBJECT_LENGTH = 45;
+const MAX_SENTENCE_KEYWORD_COUNT = 2;
 const MIN_CONTEXT_WORD_COUNT = 4;
 const MIN_UNSPACED_CONTEXT_LENGTH = 10;
 const MIN_CLUE_WORD_COUNT = 8;
-const MAX_NAME_SHARE = 0.2;
+const TERM_CONFIDENCE = 0.75;
 const BOLD_CONFIDENCE = 0.56;
-const MAX_KEYWORD_CONFIDENCE = 0.75;
 /** From this many sentences with bold terms, the author has marked what matters. */
 const MIN_BOLD_SENTENCE_COUNT = 5;
-
-const WORD_FORMS = [
-  String.raw`\p{Lu}\p{Ll}{2,}(?:[ -]\p{Lu}\p{Ll}+)+`,
-  String.raw`\p{Lu}\p{Ll}{4,}`,
-  String.raw`[\p{Ll}\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Devanagari}\p{M}]{6,}`,
-  String.raw`\d{4}`,
-];
-
-/** Runs of kanji or katakana, names, years, and words that are too long to be particles. */
-const KEYWORD = new RegExp(
-  String.raw`\p{sc=Han}{2,}|[\p{sc=Katakana}ー]{3,}|\p{sc=Hangul}{3,}|(?<![\p{L}\p{M}\d'’-])(?:${WORD_FORMS.join('|')})(?![\p{L}\p{M}\d-])`,
-  'gu',
-);
-
-/** In these scripts, the last word of a sentence is its verb. */
-const VERB_FINAL_SCRIPT = /[\p{sc=Hangul}\p{sc=Devanagari}]/u;
-
-const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
-
-/** Chinese and Thai mark no word boundaries, so a dictionary has to find them. */
-function findKeywords(text: string): string[] {
-  if (!UNSPACED_SCRIPT.test(text) || /\p{sc=Hiragana}/u.test(text))
-    return text.match(KEYWORD) ?? [];
-  return [...wordSegmenter.segment(text)]
-    .filter(({ isWordLike, segment }) => isWordLike && segment.length > 1)
-    .map(({ segment }) => segment);
-}
 
 function createWordCloze(sentence: Sentence, word: string, confidence: number): LayoutCandidate[] {
   const [before = '', after, ...rest] = sentence.text.split(word);
@@ -53,44 +37,14 @@ function createWordCloze(sentence: Sentence, word: string, confidence: number): 
   const hasContext = UNSPACED_SCRIPT.test(context)
     ? context.length >= MIN_UNSPACED_CONTEXT_LENGTH
     : countWords(context) >= MIN_CONTEXT_WORD_COUNT;
-  if (!hasContext) return [];
+  const splitsWord = /\p{LC}/u.test(before.slice(-1) + after.charAt(0));
+  const isYear = /^\d{4}$/.test(word);
+  if (!hasContext || splitsWord || (!isYear && isEditorialLabel(word))) return [];
   // In many languages, the word before a noun shows its gender and case, as a distractor should.
   const article = before.trimEnd().split(' ').at(-1)?.toLowerCase() ?? '';
-  const term = { ...createLiteralTerm(word, /^\d{4}$/.test(word) ? 'year' : 'common'), article };
+  const term = { ...createLiteralTerm(word, isYear ? 'year' : 'common'), article };
   const fact = { kind: 'cloze', term, before, after, isUnambiguous: true } as const;
   return [{ concept: word, fact, confidence, passage: sentence, rule: 'keyword' }];
-}
-
-/** Whether at most an article precedes `word`. */
-function isSubject(word: string, text: string): boolean {
-  return /^\p{L}{0,3}[ '’]?$/u.test(text.slice(0, text.indexOf(word)));
-}
-
-/** In any language, a term tends to be long, and to be its sentence's subject or last word. */
-function rateKeyword(
-  word: string,
-  text: string,
-  sentenceCount: number,
-  capitalizesNouns: boolean,
-): number {
-  const index = text.indexOf(word);
-  const length = word.length * (UNSPACED_SCRIPT.test(word) ? 3 : 1);
-  const isLast = index + word.length >= text.length - 1;
-  const rating = sumSignals(0.34 + Math.min(length, 13) * 0.016, [
-    [isSubject(word, text), 0.1],
-    [isLast, VERB_FINAL_SCRIPT.test(word) ? -0.3 : 0.08],
-    [!capitalizesNouns && /^\p{Lu}/u.test(word) && (index > 0 || word.includes(' ')), 0.15],
-    [/^\d/.test(word), 0.3],
-    [/^[,;] /.test(text.slice(index + word.length)), 0.04],
-    [sentenceCount > 1, 0.04],
-  ]);
-  return Math.min(rating, MAX_KEYWORD_CONFIDENCE);
-}
-
-/** In German, a capital marks any noun and not only a name. */
-function hasCapitalizedNouns(sentences: Sentence[]): boolean {
-  const words = sentences.flatMap(({ text }) => text.split(' ').slice(1));
-  return words.filter((word) => /^\p{Lu}/u.test(word)).length > words.length * MAX_NAME_SHARE;
 }
 
 /** Lists what makes a blank in `sentence` hard to fill, whichever word it replaces. */
@@ -102,6 +56,44 @@ function listSentenceSignals({ text, block }: Sentence): Signal[] {
     [block.parent?.kind === 'item', -0.15],
     [!isVerbal(text), -0.5],
   ];
+}
+
+/** Returns the subject of a sentence such as "La erosión es un proceso ...". */
+function findDefinedTerm(text: string): string | undefined {
+  const start = ARTICLE.exec(text)?.[0].length ?? 0;
+  const end = text
+    .slice(0, MAX_SUBJECT_LENGTH)
+    .split('')
+    .findIndex((_, index) => index > start && DEFINING_VERB.test(text.slice(index)));
+  const subject = text.slice(start, Math.max(end, 0));
+  const isName = /^[\p{L}\p{M} -]{3,}$/u.test(subject) && !NON_TERM_START.test(subject);
+  return isName ? subject : undefined;
+}
+
+/** Returns the title above the sentence, as the sentence spells it, if it is the subject. */
+function findTitleSubject({ text, block }: Sentence): string | undefined {
+  const title = block.parent?.children[0] === block ? getTitle(block.parent) : '';
+  const index = text.toLowerCase().indexOf(title.toLowerCase());
+  const mention = text.slice(index, index + title.length);
+  return title !== '' && index >= 0 && isSubject(mention, text) ? mention : undefined;
+}
+
+/** Finds the term that a sentence defines or names. */
+function findTermCloze(sentence: Sentence): LayoutCandidate[] {
+  const { text, boldTerms } = sentence;
+  const words = [
+    findTitleSubject(sentence),
+    findDefinedTerm(text),
+    boldTerms.find((word) => NAMING_VERB.test(text.slice(0, text.indexOf(word)))),
+  ].filter((word) => word !== undefined);
+  const [word] = words;
+  if (word === undefined) return [];
+  const confidence = sumSignals(TERM_CONFIDENCE, [
+    ...listSentenceSignals(sentence),
+    [words.length > 1 || boldTerms.includes(word), 0.15],
+  ]);
+  const rule = 'defined word';
+  return createWordCloze(sentence, word, confidence).map((cloze) => ({ ...cloze, rule }));
 }
 
 function findBoldClozes(sentence: Sentence): LayoutCandidate[] {
@@ -116,43 +108,54 @@ function findBoldClozes(sentence: Sentence): LayoutCandidate[] {
       [block.sentences[0] === sentence, 0.08],
       // The sentence is complete without the word, so it gives no clue to it.
       [text.includes(`(${word})`) || text.includes(`, ${word},`), -0.2],
-      // The line is asked as a label with its value.
-      [parseLabelledLine(text)?.label === word, -0.3],
     ]);
     return createWordCloze(sentence, word, confidence);
   });
 }
 
-/** Finds clozes without grammar, for languages other than English: bold terms, then keywords. */
+function findKeywordClozes(
+  sentence: Sentence,
+  usage: KeywordUsage,
+  hasBoldTerms: boolean,
+): LayoutCandidate[] {
+  const { text, block } = sentence;
+  const signals: Signal[] = [
+    ...listSentenceSignals(sentence),
+    [block.kind !== 'paragraph' || hasBoldTerms, -0.12],
+  ];
+  return findKeywords(text)
+    .flatMap((word) =>
+      createWordCloze(sentence, word, sumSignals(rateKeyword(word, text, usage), signals)),
+    )
+    .sort((first, second) => second.confidence - first.confidence)
+    .slice(0, MAX_SENTENCE_KEYWORD_COUNT);
+}
+
+/** A line that starts with a short label is asked as a label with its value. */
+function isEntry({ text }: Sentence): boolean {
+  const label = parseLabelledLine(text)?.label;
+  return label !== undefined && countWords(label) <= MAX_ANSWER_WORD_COUNT && !/\d{4}/.test(label);
+}
+
+/** Finds clozes without grammar, for languages other than English. */
 export function findWordClozes({ sentences, isEnglish }: Material): LayoutCandidate[] {
   if (isEnglish) return [];
-  const shortSentences = sampleEvenly(
+  const statements = sampleEvenly(
     sentences.filter(
-      ({ text }) => text.length <= MAX_SENTENCE_LENGTH && !/[?？]|[:：]$/.test(text),
+      (sentence) =>
+        sentence.text.length <= MAX_SENTENCE_LENGTH &&
+        !/[?？]|[:：]$/.test(sentence.text) &&
+        !isEntry(sentence),
     ),
     MAX_SENTENCE_COUNT,
   );
-  const keywords = shortSentences.map(({ text }) => [...new Set(findKeywords(text))]);
-  const sentenceCounts = new Map<string, number>();
-  for (const word of keywords.flat()) incrementCount(sentenceCounts, word.toLowerCase());
-  const capitalizesNouns = hasCapitalizedNouns(shortSentences);
+  const usage = measureKeywordUsage(statements);
   const hasBoldTerms =
     sentences.filter(({ boldTerms }) => boldTerms.length > 0).length >= MIN_BOLD_SENTENCE_COUNT;
-
-  return shortSentences.flatMap((sentence, index) => {
-    const signals: Signal[] = [
-      ...listSentenceSignals(sentence),
-      [sentence.block.kind !== 'paragraph' || hasBoldTerms, -0.12],
-    ];
-    const keywordClozes = (keywords[index] ?? []).flatMap((word) => {
-      const rating = rateKeyword(
-        word,
-        sentence.text,
-        sentenceCounts.get(word.toLowerCase()) ?? 1,
-        capitalizesNouns,
-      );
-      return createWordCloze(sentence, word, sumSignals(rating, signals));
-    });
-    return [...findBoldClozes(sentence), ...keywordClozes];
+  return statements.flatMap((sentence) => {
+    const termClozes = findTermCloze(sentence);
+    return termClozes.length > 0
+      ? termClozes
+      : [...findBoldClozes(sentence), ...findKeywordClozes(sentence, usage, hasBoldTerms)];
   });
 }

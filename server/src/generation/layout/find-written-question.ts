@@ -2,14 +2,14 @@ import { joinPassages } from '../structure/split-sentences';
 import type { Block } from '../structure/types';
 import { hasOutsideReference } from '../grammar/context-dependence';
 import { measureOverlap } from '../text/stems';
-import { readLabel } from './labels';
+import { DEFINITION_QUESTION, readLabel } from './labels';
 import { rateQuestion } from './rate-question';
+import { AUTHORED_CONFIDENCE } from './sum-signals';
 import type { LayoutCandidate, Material } from '../candidates/types';
 
 const QUESTION_LABEL = /^(?:Q|Question)\s?\d*[:.]\s*/i;
 const ANSWER_LABEL = /^(?:A|Answer)\s?\d*:\s*/i;
 const QUESTION_END = /[?？]$/;
-const DEFINITION_QUESTION = /^(?:what|who) (?:is|are|was|were) (.+)\?$/i;
 const COPULA = /\b(?:is|are|was|were|means?|refers?)\b/i;
 const MAX_ANSWER_LENGTH = 320;
 
@@ -82,6 +82,40 @@ export function isQuestionOrAnswerLine({ text }: Block): boolean {
   return QUESTION_LABEL.test(text) || ANSWER_LABEL.test(text);
 }
 
+function createQuestionFact(
+  block: Block,
+  prompt: string,
+  writtenAnswer: string,
+  lastBlock: Block,
+  material: Material,
+): LayoutCandidate[] {
+  const answer = writtenAnswer.replace(ANSWER_LABEL, '');
+  const subject = readLabel(DEFINITION_QUESTION.exec(prompt)?.[1] ?? '', material);
+  const confidence =
+    QUESTION_LABEL.test(block.text) && ANSWER_LABEL.test(writtenAnswer)
+      ? AUTHORED_CONFIDENCE
+      : rateQuestion({ block, prompt, answer, subject }, material);
+  if (confidence === 0) return [];
+  return [
+    {
+      concept: subject?.text ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),
+      fact: { kind: 'open-question', prompt, answer },
+      confidence,
+      passage: joinPassages(material.text, block, lastBlock),
+      rule: 'written question',
+    },
+  ];
+}
+
+/** "Why is the sky blue? Air scatters blue light most." in one bullet. */
+function findInlineQuestion(block: Block, material: Material): LayoutCandidate[] {
+  const [question, reply, ...rest] = block.sentences;
+  if (block.kind !== 'item' || !question || !reply || rest.length > 0) return [];
+  if (!QUESTION_END.test(question.text) || QUESTION_END.test(reply.text)) return [];
+  const prompt = question.text.replace(QUESTION_LABEL, '');
+  return createQuestionFact(block, prompt, reply.text, block, material);
+}
+
 /** Finds a question that the author wrote as a heading or a line, with the answer below it. */
 export function findWrittenQuestion(
   block: Block,
@@ -89,6 +123,8 @@ export function findWrittenQuestion(
   nextBlock: Block | undefined,
   material: Material,
 ): LayoutCandidate[] {
+  const inlineQuestions = findInlineQuestion(block, material);
+  if (inlineQuestions.length > 0) return inlineQuestions;
   const isLabelled = QUESTION_LABEL.test(block.text);
   // The text after a run of questions does not answer the last one in particular.
   const isInRun = block.kind !== 'heading' && QUESTION_END.test(previousBlock?.text ?? '');
@@ -99,21 +135,5 @@ export function findWrittenQuestion(
 
   if (!isLabelled && isEssay(prompt, answer, lastBlock, material)) return [];
 
-  const answerText = answer.trim().replace(ANSWER_LABEL, '');
-  const subject = readLabel(DEFINITION_QUESTION.exec(prompt)?.[1] ?? '', material);
-  const isAnswerLabelled = ANSWER_LABEL.test(answer.trim());
-  const confidence =
-    isLabelled && isAnswerLabelled
-      ? 0.92
-      : rateQuestion({ block, prompt, answer: answerText, subject }, material);
-  if (confidence === 0) return [];
-  return [
-    {
-      concept: subject?.text ?? prompt.replace(QUESTION_END, '').slice(0, MAX_CONCEPT_LENGTH),
-      fact: { kind: 'open-question', prompt, answer: answerText },
-      confidence,
-      passage: joinPassages(material.text, block, lastBlock),
-      rule: 'written question',
-    },
-  ];
+  return createQuestionFact(block, prompt, answer.trim(), lastBlock, material);
 }

@@ -11,7 +11,7 @@ const NUMBER_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'sev
 const MEMBERS =
   '(?<modifiers> (most | MODIFIER | #GERUND | #PAST){0,3}) (?<head> #PLURAL | criteria)';
 const COMPLEMENT =
-  '(?<complement> (of | in | for | to | #LINK) (#ARTICLE | MODIFIER | HEAD | #GERUND | #PAST | #LINK | of | in | by | and)+ ((?! include | includes) #PRESENT $)?)';
+  '(?<complement> (of | in | for | to | #LINK) (#ARTICLE | MODIFIER | HEAD | #POSSESSIVE | #GERUND | #PAST | #LINK | of | in | by | and)+ ((?! include | includes) #PRESENT $)?)';
 const COUNTED_PHRASE = `(?<phrase> (?<count> #NUMBER) ${MEMBERS} ${COMPLEMENT}?)`;
 
 const LIST_TITLES = [

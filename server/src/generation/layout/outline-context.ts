@@ -8,22 +8,46 @@ import type { Material, Term } from '../candidates/types';
 
 const MAX_NOTE_SENTENCE_COUNT = 3;
 
-const NUMBERING = /^(?:\d{1,2}(?:\.\d+)*[.)]?|[IVX]+\.|[A-Z][.)]) (?=\p{Lu})/u;
-const EXAMPLE_TITLE = /\b(?:example|case study|scenario|exercise|demo|activity \d)\b|^case\b/i;
+const NUMBERING =
+  /^(?:(?:-|[Cc]h\. \d+|\d{1,2}(?:\.\d+)*[.)]|\d{1,2}(?:\.\d+)+|[IVX]+\.|[A-Za-z][.)]) |[(（]?[\d一二三四五六七八九十]{1,2}[、）)] ?)/u;
+const CONTINUATION_MARK = / ?[(–-]? ?\bcont(?:inued|['’]?d)?\.?\)?$| \(\d(?:\/\d)?\)$| notes$/i;
+const EXAMPLE_TITLE =
+  /\b(?:example|case study|scenario|exercise|practice|demo|activity \d)\b|^case\b/i;
+const SECTION_TITLES = {
+  glossary: /\b(?:definitions?|glossary|vocab\w*|terminology|terms|(?:key|basic|core) concepts)\b/i,
+  classification:
+    /\b(?:types|kinds|forms|classes|categories|stages|phases|components|parts|levels)\b/i,
+  /** "Farming: spraying crops" under "Uses of drones" does not define farming. */
+  discussion:
+    /\b(?:applications|uses|(?:dis)?advantages|benefits|challenges|factors|effects|impacts?|considerations|relationships?|examples|tips)\b/i,
+};
 
 /** Returns the text of a heading or a lead-in line without numbering such as "Unit 2:". */
 export function getTitle({ text }: Pick<Block, 'text'>): string {
-  const title = removeFinalPunctuation(text).replace(NUMBERING, '');
+  const title = removeFinalPunctuation(text).replace(NUMBERING, '').replace(CONTINUATION_MARK, '');
   const line = parseLabelledLine(title);
-  return line && isEditorialLabel(line.label) ? line.value : title.replace(/ notes$/i, '');
+  return line && isEditorialLabel(line.label) ? line.value : title;
+}
+
+const templateTitlesByDocument = new WeakMap<Block[], Set<string>>();
+
+function listTemplateTitles(blocks: Block[]): Set<string> {
+  const cachedTitles = templateTitlesByDocument.get(blocks);
+  if (cachedTitles) return cachedTitles;
+  const titles = new Set<string>();
+  const parentTexts = new Map<string, string>();
+  for (const { text, parent, children } of blocks) {
+    if (children.length === 0 || !parent) continue;
+    if ((parentTexts.get(text) ?? parent.text) !== parent.text) titles.add(text);
+    parentTexts.set(text, parent.text);
+  }
+  templateTitlesByDocument.set(blocks, titles);
+  return titles;
 }
 
 /** A title that recurs under several subjects, as "Habitat" does under each animal, names none. */
-export function isTemplateTitle({ text, parent }: Block, { blocks }: Material): boolean {
-  return blocks.some(
-    (other) =>
-      other.text === text && other.children.length > 0 && other.parent?.text !== parent?.text,
-  );
+export function isTemplateTitle({ text }: Block, { blocks }: Material): boolean {
+  return listTemplateTitles(blocks).has(text);
 }
 
 /** Heading levels that come from font sizes are unreliable, so a nearer title may be the subject. */
@@ -51,6 +75,12 @@ export function findSubject(block: Block, material: Material): Term | null {
   const isSkipped = isEditorialLabel(label) || (isAspectLabel(label) && !block.parent);
   if (isSkipped) return findSubject(parent, material);
   return isTemplateTitle(parent, material) ? null : readLabel(label, material);
+}
+
+/** What the title directly above `block` says about the labels under it. */
+export function getSectionKind({ parent }: Block): keyof typeof SECTION_TITLES | undefined {
+  const kinds = ['glossary', 'classification', 'discussion'] as const;
+  return kinds.find((kind) => SECTION_TITLES[kind].test(parent?.text ?? ''));
 }
 
 export function isLongParagraph({ kind, sentences }: Block): boolean {

@@ -249,7 +249,7 @@ describe('lists', () => {
   it('asks for the list under a singular aspect', () => {
     const text = '# Asthma\n## Treatment\n- inhalers\n- steroids';
 
-    expect(listQuestions(text, 'list')[0]?.[1]).toBe('What is the treatment of asthma?');
+    expect(listQuestions(text, 'aspect')[0]?.[1]).toBe('What is the treatment of asthma?');
   });
 
   it.each([

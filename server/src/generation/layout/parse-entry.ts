@@ -1,6 +1,7 @@
 import {
   hasEmphasizedLabel,
   type LabelledLine,
+  parseGlossedLine,
   parseLabelledLine,
   parseRunInHeading,
 } from '../structure/labelled-line';
@@ -9,7 +10,7 @@ import type { Block, Passage } from '../structure/types';
 import type { Material } from '../candidates/types';
 
 export interface Entry extends LabelledLine {
-  passage: Passage;
+  passage: Passage & { text: string };
 }
 
 /** Returns the label that starts `block`, and the first sentence after it. */
@@ -20,8 +21,10 @@ export function parseEntry(block: Block, material: Material): Entry | null {
   if (line) return { ...line, passage: first };
   // In other languages, a capital may start a noun instead of a sentence.
   if (!material.isEnglish) return null;
+  const gloss = block.kind === 'item' ? parseGlossedLine(first.text) : null;
+  if (gloss) return { ...gloss, passage: first };
   const passage =
     second && !hasEmphasizedLabel(first) ? joinPassages(material.text, first, second) : first;
   const heading = parseRunInHeading(passage);
-  return heading && { ...heading, passage };
+  return heading && { ...heading, passage: { ...passage, text: first.text } };
 }

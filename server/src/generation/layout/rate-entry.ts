@@ -5,8 +5,6 @@ import { type Signal, sumSignals } from './sum-signals';
 import type { Fact, Material, Term } from '../candidates/types';
 
 const CONFIDENCE_BY_PRECISION = { unique: 0.72, distinctive: 0.68, loose: 0.56 };
-/** Entries with less support than this are usable far less often than their signals add up to. */
-const MIN_SUPPORTED_CONFIDENCE = 0.7;
 /** WordNet's categories of animals, artifacts, food, natural objects, persons and plants. */
 const CONCRETE_CATEGORIES = [5, 6, 13, 17, 18, 20];
 /** In characters. A script without spaces or vowels says as much in fewer. */
@@ -21,7 +19,7 @@ function rateWording(fact: Fact, isEnglish: boolean): number {
     case 'definition':
       return CONFIDENCE_BY_PRECISION[fact.precision] - (fact.isFragment ? 0.04 : 0);
     case 'description': {
-      if (isEnglish) return 0.28;
+      if (isEnglish) return 0.4;
       const script = /\p{Lo}/u.test(fact.description) ? 'other' : 'alphabetic';
       return fact.description.length >= MIN_DESCRIPTION_LENGTH[script] ? 0.62 : 0.45;
     }
@@ -44,7 +42,7 @@ function isEstablishedTerm({ text, aliases }: Term, material: Material): boolean
 }
 
 /** "Physical" under "Kinds of weathering" is half of a term. */
-function isModifier({ text }: Term): boolean {
+export function isModifier({ text }: Term): boolean {
   return !text.includes(' ') && countUses(text, 'adjective') > countUses(text, 'noun');
 }
 
@@ -73,11 +71,10 @@ export function rateEntry(
   layoutSignals: Signal[],
   material: Material,
 ): number {
-  const confidence = sumSignals(rateWording(fact, material.isEnglish), [
+  return sumSignals(rateWording(fact, material.isEnglish), [
     [material.isEnglish && isEstablishedTerm(term, material), 0.08],
     [material.isEnglish && isModifier(term), -0.15],
-    [material.isEnglish && fact.kind === 'description' && NAMED_CLAIM.test(term.text), 0.3],
+    [material.isEnglish && fact.kind === 'description' && NAMED_CLAIM.test(term.text), 0.18],
     ...layoutSignals,
   ]);
-  return sumSignals(confidence, [[confidence < MIN_SUPPORTED_CONFIDENCE, -0.22]]);
 }

@@ -9,7 +9,7 @@ import { countWords } from '../text/words';
 import { describeTerm } from './describe-term';
 import { isVerbal } from './note-text';
 import { isSlideTitle } from './outline-context';
-import { sumSignals } from './sum-signals';
+import { AUTHORED_CONFIDENCE, sumSignals } from './sum-signals';
 import type { Material, Term } from '../candidates/types';
 
 const MIN_SPECIFICITY = 1;
@@ -69,13 +69,13 @@ export function rateQuestion(question: WrittenQuestion, material: Material): num
   if (!isVerbal(prompt) || /[:：]$/.test(answer)) return 0;
   if (material.isEnglish && !isAnswerable(question, material)) return 0;
   const isListed = !isSlideTitle(block) && isInQuestionList(block, material);
-  if (!isListed && !isVerbal(answer)) return 0;
+  if (isListed) return AUTHORED_CONFIDENCE;
+  if (!isVerbal(answer)) return 0;
   const isDirect = material.isEnglish
     ? hasExpectedForm(question, material)
     : block.kind === 'heading';
   return sumSignals(0.28, [
     [measureOverlap(prompt, answer) > 0, 0.1],
-    [isListed || isDirect, 0.44],
-    [isListed && isDirect, 0.1],
+    [isDirect, 0.44],
   ]);
 }

@@ -1,4 +1,7 @@
-/** No layout rules out an author's mistake. */
+/** A glossary, a timeline or a list of questions or vocabulary is a deck that its author wrote. */
+export const AUTHORED_CONFIDENCE = 1;
+
+/** No sum of signals is as certain. */
 const MAX_CONFIDENCE = 0.95;
 
 /** A condition, and what it adds to a confidence when it holds. */
