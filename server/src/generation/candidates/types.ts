@@ -39,6 +39,8 @@ interface Description {
   description: string;
   /** The title under which the description stands, or an empty string. */
   topic: string;
+  /** Set where the description may say something about the term other than what it means. */
+  isRemark?: true;
 }
 
 /** "Levers multiply force." */

@@ -1,6 +1,7 @@
 import { CLOZE_BLANK, type CardType } from '@riffle/domain';
 
 import type { Fact, Term } from '../candidates/types';
+import { containsPhrase } from '../text/contains-phrase';
 import { capitalizeText, countWords, formatSentence } from '../text/words';
 
 /** The wording of a card. The answer of an `mcq` or `short` question is the fact's term. */
@@ -14,6 +15,8 @@ type FactOfKind<Kind extends Fact['kind']> = Extract<Fact, { kind: Kind }>;
 
 const MAX_EMBEDDED_WORD_COUNT = 10;
 const MIN_CLUE_WORD_COUNT = 6;
+/** Notes leave out articles and verbs. */
+const MIN_NOTE_CLUE_WORD_COUNT = 4;
 
 const TYPES_BY_PRECISION: Record<FactOfKind<'definition'>['precision'], CardType[]> = {
   unique: ['mcq', 'short'],
@@ -76,30 +79,23 @@ function writeDefinitionQuestions(fact: FactOfKind<'definition'>): Question[] {
 }
 
 function writeDescriptionQuestions(
-  fact: FactOfKind<'description'>,
+  { term, description, topic, isRemark }: FactOfKind<'description'>,
   isEnglish: boolean,
 ): Question[] {
-  const { term, description, topic } = fact;
-  const prefix = topic === '' ? '' : `${topic}\n`;
+  const prefix = topic === '' || containsPhrase(topic, term.text) ? '' : `${topic}\n`;
   if (!isEnglish) {
     return [
       { type: 'flash', prompt: `${prefix}${term.text}`, answer: description },
       ...askForTerm(term, `${prefix}${CLOZE_BLANK}: ${description}`, ['mcq', 'short']),
     ];
   }
-  const prompt = askByDescription(description);
-  const choices = askForTerm(
-    term,
-    `${prefix}${prompt}`,
-    countWords(description) >= MIN_CLUE_WORD_COUNT ? ['mcq'] : [],
-  );
-  // Under a title, a description may be a remark on the term, which "What is meant by" would not elicit.
-  const flash: Question = {
-    type: 'flash',
-    prompt: askForMeaning({ ...term, article: null }),
-    answer: formatSentence(description),
-  };
-  return topic === '' ? [flash, ...choices] : choices;
+  const request = isRemark ? `Describe “${term.text}”.` : askForMeaning({ ...term, article: null });
+  const isClue =
+    countWords(description) >= (isRemark ? MIN_NOTE_CLUE_WORD_COUNT : MIN_CLUE_WORD_COUNT);
+  return [
+    { type: 'flash', prompt: prefix + request, answer: formatSentence(description) },
+    ...askForTerm(term, prefix + askByDescription(description), isClue ? ['mcq'] : []),
+  ];
 }
 
 function writeStatementQuestions({
@@ -158,9 +154,4 @@ export function writeQuestions(fact: Fact, isEnglish: boolean): Question[] {
     case 'open-question':
       return [{ type: 'flash', prompt: fact.prompt, answer: fact.answer }];
   }
-}
-
-/** Returns a flashcard for a description that has too few distractors. */
-export function writeFallbackQuestions(fact: Fact): Question[] {
-  return fact.kind === 'description' ? writeDescriptionQuestions({ ...fact, topic: '' }, true) : [];
 }

@@ -11,7 +11,7 @@ import { getContentStems } from '../text/stems';
 import { capitalizeText } from '../text/words';
 import { hasDefectiveAnswerFormat, hasDefectivePrompt } from '../validation/card-defects';
 import { addTopic } from './add-topic';
-import { type Question, writeFallbackQuestions, writeQuestions } from './write-questions';
+import { type Question, writeQuestions } from './write-questions';
 
 /** One way to ask a fact. */
 export interface Variant {
@@ -105,8 +105,7 @@ function writeVariants(candidate: Candidate, pool: PoolTerm[], material: Materia
       .map((question) => createCard(question, concept, distractors, material.isEnglish))
       .filter((card) => !hasDefectivePrompt(card) && !hasDefectiveAnswerFormat(card));
 
-  const cards = createCards(writeQuestions(fact, material.isEnglish));
-  return (cards.length > 0 ? cards : createCards(writeFallbackQuestions(fact))).map((card) => ({
+  return createCards(writeQuestions(fact, material.isEnglish)).map((card) => ({
     card,
     distractorSimilarity: card.type === 'mcq' ? (options[1]?.similarity ?? 0) : 0,
   }));
