@@ -1,5 +1,7 @@
 import { getImportance } from '../candidates/key-terms';
 import type { Candidate, Fact, Material, SentenceCandidate } from '../candidates/types';
+import { isNoteFragment } from '../layout/is-note-fragment';
+import { measureLayoutMargin } from '../layout/layout-margin';
 import { countDefiningWords, isKindOf } from '../text/meanings';
 
 /** From this priority, a draft becomes a card. */
@@ -13,7 +15,6 @@ const FORM_PENALTIES: Partial<Record<Fact['kind'], number>> = { cloze: 0.06, quo
 /** A term has many mentions that no pattern matches, so the best-rated of them is overrated. */
 const UNSUPPORTED_PENALTY = 0.11;
 
-const MIN_CERTAIN_CONFIDENCE = 0.7;
 const MIN_CONFIRMING_WORD_COUNT = 2;
 /** These patterns give sound cards whether or not their concept looks like a key term. */
 const CERTAIN_RULES = [
@@ -36,8 +37,7 @@ function isConfirmedByDictionary({ concept, fact }: SentenceCandidate): boolean 
 }
 
 /** Whether the author so plainly teaches the fact that a student would miss its card. */
-function isCertain(candidate: Candidate, { isSpeech }: Material): boolean {
-  if ('confidence' in candidate) return candidate.confidence >= MIN_CERTAIN_CONFIDENCE;
+function isCertain(candidate: SentenceCandidate, { isSpeech }: Material): boolean {
   const { fact, rule } = candidate;
   // A speaker rarely says "X is a ..." in full, except to define it.
   const isSpokenDefinition =
@@ -52,8 +52,12 @@ function isCertain(candidate: Candidate, { isSpeech }: Material): boolean {
 
 /** Adjusts the `usability` of a card for its form and for the importance of its concept. */
 export function ratePriority(candidate: Candidate, usability: number, material: Material): number {
+  if ('confidence' in candidate)
+    return MIN_CARD_PRIORITY + measureLayoutMargin(candidate, usability);
+  // Such a card only keeps a source from failing.
+  if (isNoteFragment(candidate)) return usability - 1;
   const importance = getImportance(candidate.concept, material);
-  const isUnsupported = 'clause' in candidate && candidate.supportingRule === null;
+  const isUnsupported = candidate.supportingRule === null;
   const priority =
     usability +
     Math.min(importance, MAX_IMPORTANCE) * IMPORTANCE_WEIGHT -
