@@ -1,0 +1,89 @@
+import { compilePattern, hasMatch, matchAll, matchFirst } from '../grammar/token-pattern';
+import type { Token } from '../grammar/types';
+import { CLAUSE_OPENING } from './fragments';
+import type { Utterance } from './types';
+
+const LIST_ITEM = '(DETERMINER? (MODIFIER | #GERUND){0,2} (HEAD | #ADJECTIVE | #GERUND | #VERB))';
+
+/** The word at which a speaker leaves the thought, for a comment, an example or a new clause. */
+const DIGRESSION = compilePattern(`(?<start>
+  — | ; | : | but | because | whereas | although | though | okay | ok | so (?! that | #ADJECTIVE | much | many)
+  | for (example | instance) | in (this | that) case | in other words | which (means | is why) | as (i | we | you | opposed)
+  | (and | or)? (et cetera | etc. | so on | so forth | whatever | (things | something | stuff) like)
+  | (and | or) (${CLAUSE_OPENING} | so | then | now | if | when | what | how | again | here | as | this | these | that #NOUN
+    | (?<! between ANY+ and) PHRASE OF_PHRASE? (#BE | #AUXILIARY) | #PREPOSITION (this | that | order))
+  | (?<= HEAD | #ADJECTIVE) (which #BE | (it | this | that | there | here) is (#ARTICLE | called | what | not) | (this | here) is | i | let's | i'm | we'll)
+  | , (?! called | (${LIST_ITEM} ,){0,4} ${LIST_ITEM}? (and | or) (?! ${CLAUSE_OPENING}) | (?<= #ADJECTIVE ,) #ADJECTIVE
+    | that (#PRESENT | #VERB | #AUXILIARY | are)))`);
+
+const CONDITION = compilePattern(`
+  ^ (that)? (if | when | whenever | (any | every) time | as | the more | (in | for | during) PHRASE (?= ,))`);
+
+/** A phrase that ends like this lacks its end. */
+const OPEN_END = compilePattern(`
+  (#ARTICLE | #POSSESSIVE | #GENITIVE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #NONFINITE | #LINK
+    | we | i | they | very | just | not | called | (?<! #VERB | #PRESENT | #PAST | #GERUND) #PREPOSITION
+    | (?<! (how | what | where) ANY+) (#BE | #AUXILIARY) | to | of | as | than | (#ARTICLE | some) #ADJECTIVE+
+    | (and | or) #ADVERB | (if | when) ((?! FINITE) ANY)*) $`);
+
+/** Words that point to the board, the course, the speaker or an earlier sentence. */
+const OUTSIDE_REFERENCE = compilePattern(`
+  this | these | here | those (?! that | who | which) | there (?! #BE | #AUXILIARY | exists)
+  | (^ | #PREPOSITION | #LINK) that (?! #ARTICLE | #PRONOUN) | that ($ | , | one | way | #PREPOSITION)
+  | (?= #PRONOUN) i | me | my | i'm | i'll | i've | i'd | let's | let us | we'll | you'll | we've | guy | guys | stuff | blah
+  | (we | you) (are going | will | just? (saw | did | had | were | said | talked | discussed | learned | looked) | can? see)
+  | (talk | talked | talking) about | slide | slides | lecture | lectures | video | videos | today | homework | quiz | exam
+  | (last | next) (time | week | class) | (the | our) (course | board | left | picture | figure | example | former | latter)
+  | going to | myself | earlier | again | yeah | oh | etc. | cetera`);
+
+/** A second main verb: "is a loss from a system inputs are ...". */
+const RUN_ON = compilePattern(`
+  ^ (?<head> ((?! #RELATIVE | #SUBORDINATOR) ANY)*? (^ | #BE | #AUXILIARY)
+    ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | #BE | #AUXILIARY) ANY){4,} HEAD) (is | are | can | will)`);
+
+/** A phrase that stops early is still grammatical, and one that runs on is not. */
+const MIN_END_PROBABILITY = 0.13;
+const MIN_PHRASE_TOKEN_COUNT = 4;
+const MAX_SUBJECT_TOKEN_COUNT = 5;
+
+function listDigressions(tokens: Token[]): number[] {
+  return matchAll(DIGRESSION, tokens).map(({ start = [] }) =>
+    tokens.findIndex((token) => token === start[0]),
+  );
+}
+
+function cutAtDigression(tokens: Token[]): Token[] {
+  const [firstEnd, secondEnd] = listDigressions(tokens);
+  const needsMainClause = hasMatch(CONDITION, tokens) && tokens[firstEnd ?? -1]?.word === ',';
+  const phrase = tokens.slice(0, needsMainClause ? secondEnd : firstEnd);
+  return phrase.at(-1)?.tag === 'PUNCTUATION' ? phrase.slice(0, -1) : phrase;
+}
+
+/** Cuts unpunctuated words where a sentence may end that `parseSpeech` did not detect. */
+function cutAtBoundary(tokens: Token[], { boundaryProbabilities }: Utterance): Token[] {
+  const probabilities = tokens.map((token, index) =>
+    index < MIN_PHRASE_TOKEN_COUNT ? 0 : (boundaryProbabilities.get(token) ?? 0),
+  );
+  const end = probabilities.findIndex(
+    (probability, index) =>
+      probability >= MIN_END_PROBABILITY && !hasMatch(OPEN_END, tokens.slice(0, index)),
+  );
+  const phrase = end < 0 ? tokens : tokens.slice(0, end);
+  const verbIndex = matchFirst(RUN_ON, phrase)?.head?.length ?? 0;
+  if (verbIndex <= MAX_SUBJECT_TOKEN_COUNT) return phrase;
+  const start = verbIndex - MAX_SUBJECT_TOKEN_COUNT;
+  const subjectProbabilities = probabilities.slice(start, verbIndex);
+  return phrase.slice(0, start + subjectProbabilities.indexOf(Math.max(...subjectProbabilities)));
+}
+
+/** Returns `tokens` up to the first digression. An opening condition keeps its main clause. */
+export function cutPhrase(tokens: Token[], utterance: Utterance): Token[] {
+  const phrase = cutAtDigression(tokens);
+  return utterance.isPunctuated ? phrase : cutAtBoundary(phrase, utterance);
+}
+
+/** Whether the phrase is complete, and clear to a student who did not attend the talk. */
+export function canStandAlone(phrase: Token[]): boolean {
+  const hasFullStop = phrase.some(({ word }) => word.endsWith('.'));
+  return phrase.length > 0 && !hasFullStop && !hasMatch(OPEN_END, phrase) && !hasMatch(OUTSIDE_REFERENCE, phrase);
+}
