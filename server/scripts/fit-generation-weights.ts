@@ -9,8 +9,9 @@ import { listBoundaryExamples } from './weights/boundary-examples';
 import { listCardExamples, readVerdicts } from './weights/card-examples';
 import { fitLogisticRegression } from './weights/fit-logistic-regression';
 import { listMentionExamples } from './weights/mention-examples';
+import { listSpeechExamples } from './weights/speech-examples';
 
-const MODELS = ['mention', 'boundary', ...CARD_MODELS] as const;
+const MODELS = ['mention', 'boundary', 'speech', ...CARD_MODELS] as const;
 const WEIGHTS_DIRECTORY = path.join(import.meta.dirname, '../src/generation/weights');
 
 async function fitMentionWeights(corpusDirectory: string): Promise<Weights> {
@@ -29,6 +30,13 @@ async function fitBoundaryWeights(corpusDirectory: string): Promise<Weights> {
   return fitLogisticRegression(examples, { minOriginCount: 15, penalty: 25 });
 }
 
+async function fitSpeechWeights(corpusDirectory: string): Promise<Weights> {
+  const verdicts = await readVerdicts(corpusDirectory);
+  const examples = (await readCorpus(corpusDirectory)).flatMap((source) => listSpeechExamples(source, verdicts));
+  console.log(`${examples.length} cards`);
+  return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 15 });
+}
+
 async function fitCardWeights(corpusDirectory: string, model: CardModel): Promise<Weights> {
   const verdicts = await readVerdicts(corpusDirectory);
   const examples = (await readCorpus(corpusDirectory)).flatMap((source) =>
@@ -41,6 +49,7 @@ async function fitCardWeights(corpusDirectory: string, model: CardModel): Promis
 function fitWeights(corpusDirectory: string, model: (typeof MODELS)[number]): Promise<Weights> {
   if (model === 'mention') return fitMentionWeights(corpusDirectory);
   if (model === 'boundary') return fitBoundaryWeights(corpusDirectory);
+  if (model === 'speech') return fitSpeechWeights(corpusDirectory);
   return fitCardWeights(corpusDirectory, model);
 }
 

@@ -1,4 +1,5 @@
 import { compilePattern, hasMatch, matchAll, matchFirst } from '../grammar/token-pattern';
+import { hasTag } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { CLAUSE_OPENING } from './fragments';
 import type { Utterance } from './types';
@@ -7,7 +8,7 @@ const LIST_ITEM = '(DETERMINER? (MODIFIER | #GERUND){0,2} (HEAD | #ADJECTIVE | #
 
 /** The word at which a speaker leaves the thought, for a comment, an example or a new clause. */
 const DIGRESSION = compilePattern(`(?<start>
-  — | ; | : | but | because | whereas | although | though | okay | ok | so (?! that | #ADJECTIVE | much | many)
+  — | ; | : | but | because | whereas | although | though | however | note that | , and (#BE | #AUXILIARY) | okay | ok | so (?! that | #ADJECTIVE | much | many)
   | for (example | instance) | in (this | that) case | in other words | which (means | is why) | as (i | we | you | opposed)
   | (and | or)? (et cetera | etc. | so on | so forth | whatever | (things | something | stuff) like)
   | (and | or) (${CLAUSE_OPENING} | so | then | now | if | when | what | how | again | here | as | this | these | that #NOUN
@@ -22,7 +23,7 @@ const CONDITION = compilePattern(`
 /** A phrase that ends like this lacks its end. */
 const OPEN_END = compilePattern(`
   (#ARTICLE | #POSSESSIVE | #GENITIVE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #NONFINITE | #LINK
-    | we | i | they | very | just | not | called | (?<! #VERB | #PRESENT | #PAST | #GERUND) #PREPOSITION
+    | we | i | they | very | just | times | plus | minus | not | called | (?<! #VERB | #PRESENT | #PAST | #GERUND) #PREPOSITION
     | (?<! (how | what | where) ANY+) (#BE | #AUXILIARY) | to | of | as | than | (#ARTICLE | some) #ADJECTIVE+
     | (and | or) #ADVERB | (if | when) ((?! FINITE) ANY)*) $`);
 
@@ -34,11 +35,11 @@ const OUTSIDE_REFERENCE = compilePattern(`
   | (we | you) (are going | will | just? (saw | did | had | were | said | talked | discussed | learned | looked) | can? see)
   | (talk | talked | talking) about | slide | slides | lecture | lectures | video | videos | today | homework | quiz | exam
   | (last | next) (time | week | class) | (the | our) (course | board | left | picture | figure | example | former | latter)
-  | going to | myself | earlier | again | yeah | oh | etc. | cetera`);
+  | going to | a little | myself | earlier | again | yeah | oh | etc. | cetera`);
 
 /** A second main verb: "is a loss from a system inputs are ...". */
 const RUN_ON = compilePattern(`
-  ^ (?<head> ((?! #RELATIVE | #SUBORDINATOR) ANY)*? (^ | #BE | #AUXILIARY)
+  ^ (?<head> (^ | ANY*? (FINITE | #GERUND))
     ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | #BE | #AUXILIARY) ANY){4,} HEAD) (is | are | can | will)`);
 
 /** A phrase that stops early is still grammatical, and one that runs on is not. */
@@ -66,7 +67,9 @@ function cutAtBoundary(tokens: Token[], { boundaryProbabilities }: Utterance): T
   );
   const end = probabilities.findIndex(
     (probability, index) =>
-      probability >= MIN_END_PROBABILITY && !hasMatch(OPEN_END, tokens.slice(0, index)),
+      probability >= MIN_END_PROBABILITY &&
+      !hasTag(tokens[index], 'CONJUNCTION', 'RELATIVE') &&
+      !hasMatch(OPEN_END, tokens.slice(0, index)),
   );
   const phrase = end < 0 ? tokens : tokens.slice(0, end);
   const verbIndex = matchFirst(RUN_ON, phrase)?.head?.length ?? 0;

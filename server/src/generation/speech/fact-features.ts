@@ -95,6 +95,7 @@ function listPositionFeatures({ clause, content, term }: SpokenFact, talk: Talk)
   const uses = talk.listUses(term.text).map(({ sentenceIndex }) => sentenceIndex - index);
   const laterUses = uses.filter((distance) => distance > 0 && distance <= NEARBY_SENTENCE_COUNT);
   const next = tokens[end];
+  const termStart = tokens.findIndex((token) => token === term.tokens[0]);
   const rateBoundary = (token?: Token): number => (token && boundaryProbabilities.get(token)) ?? 1;
   const boundaryFeatures = [
     ...listThresholds('start', rateBoundary(clause.tokens[0]), BOUNDARY_THRESHOLDS),
@@ -106,6 +107,7 @@ function listPositionFeatures({ clause, content, term }: SpokenFact, talk: Talk)
     ...listThresholds('earlierUseCount', uses.filter((distance) => distance < 0).length, [1, 3, 8]),
     ...listThresholds('laterUseCount', laterUses.length, [1, 3]),
     ...listFeatures({
+      tagBeforeTerm: term.tokens[0] !== clause.tokens[0] && tokens[termStart - (term.article ? 2 : 1)]?.tag,
       followsUse: uses.includes(-1),
       previousTag: lead.at(-1)?.tag ?? 'none',
       nextTag: next?.tag === 'PUNCTUATION' ? next.word : (next?.tag ?? 'none'),

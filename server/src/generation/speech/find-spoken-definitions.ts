@@ -25,7 +25,7 @@ const FOLLOW_UP = compilePattern(
   `^ (?<pointer> ${POINTER}) (${BE} (defined as)? | refers to | means) ${NOUN_MEANING}`,
 );
 const INTRODUCED_TERM = compilePattern(`
-  (?<cue> called | what (is | are) | mean by | (idea | concept | notion) of | (talk | talking) about | is | are)
+  (?<cue> called | what (is | are) | mean by | (idea | concept | notion) of | (talk | talking) about)
   ${TERM} (#PUNCTUATION | and | so | well)* $`);
 
 /** "The rock that forms from lava" is a subject; "rock forms from lava" is a clause. */
@@ -61,7 +61,7 @@ function findFollowUp(clause: SpokenClause): SpokenFact[] {
   if (!captures || !firstUtterance) return [];
   const introduction = matchFirst(INTRODUCED_TERM, lead.length > 0 ? lead : firstUtterance.tokens);
   const cue = renderTokens(introduction?.cue ?? []).replace('are', 'is');
-  const rule = `follow-up to ${/^(?:called|is|what is)$/.test(cue) ? cue : 'topic'}`;
+  const rule = `follow-up to ${/^(?:called|what is)$/.test(cue) ? cue : 'topic'}`;
   return createDefinition(rule, { ...introduction, ...captures }, clause, firstUtterance);
 }
 

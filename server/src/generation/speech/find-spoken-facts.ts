@@ -1,3 +1,4 @@
+import { isContentWord } from '../grammar/tokens';
 import { getWordRarity } from '../text/word-rarity';
 import { findSpokenDefinitions, findSpokenExplanations } from './find-spoken-definitions';
 import { findSpokenClozes, findSpokenDate, findSpokenNaming, findSpokenReason } from './find-spoken-statements';
@@ -13,6 +14,13 @@ function isRecurring({ text, tokens, article }: SpokenTerm, talk: Talk): boolean
   const isCommonWord = tokens.length === 1 && getWordRarity(text.toLowerCase()) === 0;
   if (isCommonWord && article === 'the') return false;
   return talk.listUses(text).length >= (isCommonWord ? MIN_COMMON_WORD_USE_COUNT : MIN_USE_COUNT);
+}
+
+/** Without punctuation, a clause can seem to start at "loop" in "feedback loop". */
+function isPartOfTerm({ term, clause: { lead, tokens } }: SpokenFact, talk: Talk): boolean {
+  const previous = lead.at(-1);
+  if (!previous || term.tokens[0] !== tokens[0] || !isContentWord(previous)) return false;
+  return talk.listUses(`${previous.word} ${term.text}`).length >= MIN_USE_COUNT;
 }
 
 function findClauseFacts(clause: SpokenClause, talk: Talk): SpokenFact[] {
@@ -31,5 +39,6 @@ function findClauseFacts(clause: SpokenClause, talk: Talk): SpokenFact[] {
 export function findSpokenFacts(talk: Talk): SpokenFact[] {
   return talk.utterances
     .flatMap(listClauses)
-    .flatMap((clause) => findClauseFacts(clause, talk));
+    .flatMap((clause) => findClauseFacts(clause, talk))
+    .filter((fact) => !isPartOfTerm(fact, talk));
 }

@@ -15,7 +15,7 @@ const MIN_STATEMENT_TOKEN_COUNT = 6;
 /** A subject that is no pronoun for something earlier, and its verb, perhaps after a condition. */
 const STATEMENT = compilePattern(`
   ^ ((if | when | whenever | as) (?! it | they | he | she) ANY{3,} | (in | for | during) PHRASE ,)?
-  (PHRASE OF_PHRASE{0,2} (and PHRASE)? (#RELATIVE ANY+)? | #GERUND ANY* | we | you | (?<= ANY) there | (?<= ,) (it | they | that)) #ADVERB? FINITE ANY`);
+  (PHRASE OF_PHRASE{0,2} (and PHRASE)? (#RELATIVE ANY+)? | #GERUND ANY* | we | you | (?<= ANY) there | (?<= ,) (it | they | that)) #ADVERB? (?! called) FINITE ANY`);
 
 const SUBJECT_TERM = compilePattern(`${SUBJECT} #ADVERB? FINITE`);
 const NAMED_TERM = compilePattern(`(called | ${SPEAKER} call (it | that | them)) ${TERM}`);

@@ -1,7 +1,7 @@
 // Parts of the token patterns for speech. The syntax is that of `compilePattern`.
 
-const TERM_MODIFIER = '(MODIFIER | (#PAST | #GERUND) (?= #NOUN | #PLURAL) | #PLURAL (?= #NOUN))';
-const COMPOUND_TERM = `(${TERM_MODIFIER}{0,3} (HEAD | #GERUND))`;
+const TERM_MODIFIER = '(?! called) (MODIFIER | (#PAST | #GERUND) (?= #NOUN | #PLURAL) | #PLURAL (?= #NOUN))';
+const COMPOUND_TERM = `((${TERM_MODIFIER}){0,3} (HEAD | #GERUND))`;
 
 /** Captures `article` and `term`. */
 export const TERM = `(?<article> #ARTICLE)?
@@ -18,7 +18,7 @@ export const SPEAKER = '(we | i | you | people | #PLURAL) (can | could | will | 
 export const POINTER = '(it | they | this | that | these | those)';
 
 /** How a noun phrase that can define a term starts. */
-export const NOUN_MEANING = `(?<meaning>
+export const NOUN_MEANING = `(?<meaning> (?! used | set (at | equal))
   (#ARTICLE | any | all | anything | something | everything | someone | how
     | what (you | we | happens | #PRESENT) | when | where | MODIFIER* HEAD) ANY+) $`;
 

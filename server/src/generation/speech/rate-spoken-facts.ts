@@ -1,7 +1,7 @@
 import type { Question } from '../questions/write-questions';
 import { getContentStems } from '../text/stems';
-import { CARD_WEIGHTS } from '../weights/fitted-weights';
-import { type Features, listFeatures, sumWeights, toProbability } from '../weights/linear-model';
+import { type Features, listFeatures, sumWeights, toProbability, type Weights } from '../weights/linear-model';
+import speechWeights from '../weights/speech-weights.json';
 import { listFactFeatures } from './fact-features';
 import { findSpokenFacts } from './find-spoken-facts';
 import type { Talk } from './talk';
@@ -19,6 +19,8 @@ export interface RatedFact extends SpokenFact {
   usability: number;
 }
 
+const SPEECH_WEIGHTS: Weights = new Map(Object.entries(speechWeights));
+
 function listQuestionFeatures({ type, prompt }: Question, { term, kind }: SpokenFact): Features {
   const promptStems = getContentStems(prompt);
   return listFeatures({
@@ -35,7 +37,7 @@ export function rateSpokenFacts(talk: Talk): RatedFact[] {
       const factFeatures = listFactFeatures(fact, talk);
       const questions = fact.questions.map((question) => {
         const features = [...factFeatures, ...listQuestionFeatures(question, fact)];
-        const usability = toProbability(sumWeights(features, CARD_WEIGHTS.speech));
+        const usability = toProbability(sumWeights(features, SPEECH_WEIGHTS));
         return { ...question, features, usability };
       });
       const usability = Math.max(...questions.map((question) => question.usability));

@@ -12,6 +12,7 @@ const NON_TERM_WORDS = createWordSet(`
   other overall own part particular previous question reason right same similar sort stuff thing
   things today top trick useful way ways whole yeah`);
 
+const ORDINALS = createWordSet('first second third fourth fifth');
 const MAX_WORD_COUNT = 4;
 
 /** Returns the captured `term`, or null if its words cannot name a concept. */
@@ -20,7 +21,8 @@ export function readTerm({ article = [], term: tokens = [] }: Captures): SpokenT
   const head = tokens.at(linkIndex < 0 ? -1 : linkIndex - 1);
   if (!head || tokens.length > MAX_WORD_COUNT) return null;
   const text = renderTokens(tokens);
-  const isVague = isAbstractNoun(head) && !isDefinableNoun(head) && tokens[0] === head;
+  const isVague =
+    ORDINALS.has(head.word) || (isAbstractNoun(head) && !isDefinableNoun(head) && tokens[0] === head);
   if (isVague || text.length < 3 || tokens.some(({ word }) => NON_TERM_WORDS.has(word)))
     return null;
   return { text, tokens, article: renderTokens(article), isPlural: head.tag === 'PLURAL' };

@@ -1,10 +1,12 @@
 import { getConceptKey } from '../concept-key';
 import { toPlural, toSingular } from '../grammar/inflection';
 import { renderTokens } from '../grammar/tokens';
+import type { ResolveConceptKey } from '../text/abbreviations';
 import { containsPhrase } from '../text/contains-phrase';
 import { listSenses } from '../text/lexicon';
 import { isKindOf } from '../text/meanings';
 import { measureOverlap } from '../text/stems';
+import type { RatedFact } from './rate-spoken-facts';
 import type { Talk } from './talk';
 import type { SpokenFact, SpokenTerm } from './types';
 
@@ -17,8 +19,24 @@ export interface OptionTerm {
 }
 
 const DISTRACTOR_COUNT = 3;
+const MIN_OPTION_USABILITY = 0.08;
+const MAX_OPTION_TERM_COUNT = 100;
 /** From this share of shared words, what the talk says about two terms fits either. */
 const MIN_CONFUSABLE_OVERLAP = 0.5;
+
+/** Lists the terms of `facts`, which come best first, with all that the talk says about each. */
+export function collectOptionTerms(facts: RatedFact[], resolveConceptKey: ResolveConceptKey): OptionTerm[] {
+  const termsByConcept = new Map<string, OptionTerm>();
+  for (const fact of facts) {
+    const { term, usability } = fact;
+    const conceptKey = resolveConceptKey(term.text);
+    const optionTerm = termsByConcept.get(conceptKey);
+    if (optionTerm) optionTerm.facts.push(fact);
+    else if (usability >= MIN_OPTION_USABILITY && termsByConcept.size < MAX_OPTION_TERM_COUNT && !/^\d/.test(term.text))
+      termsByConcept.set(conceptKey, { term, usability, facts: [fact] });
+  }
+  return [...termsByConcept.values()];
+}
 
 function getHead({ tokens }: SpokenTerm): string {
   return getConceptKey(tokens.at(-1)?.word ?? '');

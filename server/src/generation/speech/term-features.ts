@@ -60,6 +60,7 @@ export function listTermFeatures({ text, tokens, article, isPlural }: SpokenTerm
       termEnding: TERM_ENDING.exec(head)?.[0].replace(/s$/, ''),
       isAbbreviation: /^\p{Lu}{2,}s?$/u.test(text),
       hasAbstractNoun: tokens.some(isAbstractNoun),
+      hasOrdinal: /^(?:first|second|third|fourth|fifth|new)$/.test(tokens[0]?.word ?? ''),
       hasLink: tokens.some(({ word }) => FUNCTION_WORD_TAGS.has(word)),
       termHasSymbol: tokens.some(({ word }) => /^.$|^sub$|[\d.]/.test(word)),
       termRepeatsWord: new Set(tokens.map(({ word }) => word)).size < tokens.length,
