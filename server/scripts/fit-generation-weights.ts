@@ -32,9 +32,11 @@ async function fitBoundaryWeights(corpusDirectory: string): Promise<Weights> {
 
 async function fitSpeechWeights(corpusDirectory: string): Promise<Weights> {
   const verdicts = await readVerdicts(corpusDirectory);
-  const examples = (await readCorpus(corpusDirectory)).flatMap((source) => listSpeechExamples(source, verdicts));
+  const examples = (await readCorpus(corpusDirectory)).flatMap((source) =>
+    listSpeechExamples(source, verdicts),
+  );
   console.log(`${examples.length} cards`);
-  return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 15 });
+  return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 20 });
 }
 
 async function fitCardWeights(corpusDirectory: string, model: CardModel): Promise<Weights> {

@@ -35,7 +35,11 @@ export async function readVerdicts(corpusDirectory: string): Promise<Verdicts> {
   return new Map(cards.map((card) => [getCardKey(card), card.verdict]));
 }
 
-export function labelExample(features: Features, verdict: JudgedCard['verdict'], origin: string): Example {
+export function labelExample(
+  features: Features,
+  verdict: JudgedCard['verdict'],
+  origin: string,
+): Example {
   const count = verdict === 'false' ? FALSE_CARD_WEIGHT : 1;
   return { features, isPositive: verdict === 'usable', count, origin };
 }

@@ -6,7 +6,10 @@ import { getCardKey, labelExample, type Verdicts } from './card-examples';
 import type { Example } from './fit-logistic-regression';
 
 /** Labels each question that the generator can write for a talk and that has a verdict. */
-export function listSpeechExamples({ origin, text, kind }: CorpusText, verdicts: Verdicts): Example[] {
+export function listSpeechExamples(
+  { origin, text, kind }: CorpusText,
+  verdicts: Verdicts,
+): Example[] {
   const document = parseDocument(text, kind);
   if (!document.isSpeech) return [];
   return rateSpokenFacts(analyzeTalk(document))

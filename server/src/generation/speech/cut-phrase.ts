@@ -1,10 +1,8 @@
 import { compilePattern, hasMatch, matchAll, matchFirst } from '../grammar/token-pattern';
-import { hasTag } from '../grammar/tokens';
+import { isNoun } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
-import { CLAUSE_OPENING } from './fragments';
+import { CLAUSE_OPENING, LIST_ITEM } from './fragments';
 import type { Utterance } from './types';
-
-const LIST_ITEM = '(DETERMINER? (MODIFIER | #GERUND){0,2} (HEAD | #ADJECTIVE | #GERUND | #VERB))';
 
 /** The word at which a speaker leaves the thought, for a comment, an example or a new clause. */
 const DIGRESSION = compilePattern(`(?<start>
@@ -18,7 +16,7 @@ const DIGRESSION = compilePattern(`(?<start>
     | that (#PRESENT | #VERB | #AUXILIARY | are)))`);
 
 const CONDITION = compilePattern(`
-  ^ (that)? (if | when | whenever | (any | every) time | as | the more | (in | for | during) PHRASE (?= ,))`);
+  ^ (that)? (if | when | whenever | (any | every) time | as | the more | (in | for | during) (PHRASE | #NUMBER) (?= ,))`);
 
 /** A phrase that ends like this lacks its end. */
 const OPEN_END = compilePattern(`
@@ -28,33 +26,42 @@ const OPEN_END = compilePattern(`
     | (and | or) #ADVERB | (if | when) ((?! FINITE) ANY)*) $`);
 
 /** Words that point to the board, the course, the speaker or an earlier sentence. */
-const OUTSIDE_REFERENCE = compilePattern(`
+const OUTSIDE_REFERENCE = compilePattern(`(?<start>
   this | these | here | those (?! that | who | which) | there (?! #BE | #AUXILIARY | exists)
   | (^ | #PREPOSITION | #LINK) that (?! #ARTICLE | #PRONOUN) | that ($ | , | one | way | #PREPOSITION)
   | (?= #PRONOUN) i | me | my | i'm | i'll | i've | i'd | let's | let us | we'll | you'll | we've | guy | guys | stuff | blah
   | (we | you) (are going | will | just? (saw | did | had | were | said | talked | discussed | learned | looked) | can? see)
   | (talk | talked | talking) about | slide | slides | lecture | lectures | video | videos | today | homework | quiz | exam
   | (last | next) (time | week | class) | (the | our) (course | board | left | picture | figure | example | former | latter)
-  | going to | a little | myself | earlier | again | yeah | oh | etc. | cetera`);
+  | going to | a little | myself | earlier | again | yeah | oh | etc. | cetera)`);
 
 /** A second main verb: "is a loss from a system inputs are ...". */
 const RUN_ON = compilePattern(`
   ^ (?<head> (^ | ANY*? (FINITE | #GERUND))
     ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | #BE | #AUXILIARY) ANY){4,} HEAD) (is | are | can | will)`);
 
+/** A relative clause, or a conjunction that no new subject and verb follow. */
+const CONTINUATION = compilePattern(
+  '^ (#RELATIVE | #CONJUNCTION (?! PHRASE ((?! #RELATIVE) ANY){0,4} (#BE | #AUXILIARY | #PRESENT)))',
+);
+
+const OPTIONAL_PART = compilePattern(
+  '(?<= HEAD) (?<start> like | as | in | for | and | here | again | which | that (we | i | you) | we | i)',
+);
+
 /** A phrase that stops early is still grammatical, and one that runs on is not. */
 const MIN_END_PROBABILITY = 0.13;
 const MIN_PHRASE_TOKEN_COUNT = 4;
 const MAX_SUBJECT_TOKEN_COUNT = 5;
 
-function listDigressions(tokens: Token[]): number[] {
-  return matchAll(DIGRESSION, tokens).map(({ start = [] }) =>
+function listMatchIndexes(pattern: RegExp, tokens: Token[]): number[] {
+  return matchAll(pattern, tokens).map(({ start = [] }) =>
     tokens.findIndex((token) => token === start[0]),
   );
 }
 
 function cutAtDigression(tokens: Token[]): Token[] {
-  const [firstEnd, secondEnd] = listDigressions(tokens);
+  const [firstEnd, secondEnd] = listMatchIndexes(DIGRESSION, tokens);
   const needsMainClause = hasMatch(CONDITION, tokens) && tokens[firstEnd ?? -1]?.word === ',';
   const phrase = tokens.slice(0, needsMainClause ? secondEnd : firstEnd);
   return phrase.at(-1)?.tag === 'PUNCTUATION' ? phrase.slice(0, -1) : phrase;
@@ -68,7 +75,7 @@ function cutAtBoundary(tokens: Token[], { boundaryProbabilities }: Utterance): T
   const end = probabilities.findIndex(
     (probability, index) =>
       probability >= MIN_END_PROBABILITY &&
-      !hasTag(tokens[index], 'CONJUNCTION', 'RELATIVE') &&
+      !hasMatch(CONTINUATION, tokens.slice(index)) &&
       !hasMatch(OPEN_END, tokens.slice(0, index)),
   );
   const phrase = end < 0 ? tokens : tokens.slice(0, end);
@@ -79,14 +86,35 @@ function cutAtBoundary(tokens: Token[], { boundaryProbabilities }: Utterance): T
   return phrase.slice(0, start + subjectProbabilities.indexOf(Math.max(...subjectProbabilities)));
 }
 
+/** Drops a final part that points outside: "a ridge of sand like the one in this picture". */
+function cutBeforeReference(tokens: Token[]): Token[] {
+  const [referenceIndex] = listMatchIndexes(OUTSIDE_REFERENCE, tokens);
+  if (referenceIndex === undefined || canStandAlone(tokens)) return tokens;
+  const end = listMatchIndexes(OPTIONAL_PART, tokens).findLast((index) => index <= referenceIndex);
+  return end !== undefined && end > MIN_PHRASE_TOKEN_COUNT ? tokens.slice(0, end) : tokens;
+}
+
 /** Returns `tokens` up to the first digression. An opening condition keeps its main clause. */
 export function cutPhrase(tokens: Token[], utterance: Utterance): Token[] {
   const phrase = cutAtDigression(tokens);
-  return utterance.isPunctuated ? phrase : cutAtBoundary(phrase, utterance);
+  return cutBeforeReference(utterance.isPunctuated ? phrase : cutAtBoundary(phrase, utterance));
 }
 
 /** Whether the phrase is complete, and clear to a student who did not attend the talk. */
 export function canStandAlone(phrase: Token[]): boolean {
+  // In "a paper that lets the holder of this paper ...", the phrase itself says which one.
+  const words = phrase.map(({ word }) => word);
+  const checkedTokens = phrase.filter(
+    ({ tag }, index) =>
+      tag !== 'DEMONSTRATIVE' ||
+      !isNoun(phrase[index + 1]) ||
+      words.indexOf(words[index + 1] ?? '') > index,
+  );
   const hasFullStop = phrase.some(({ word }) => word.endsWith('.'));
-  return phrase.length > 0 && !hasFullStop && !hasMatch(OPEN_END, phrase) && !hasMatch(OUTSIDE_REFERENCE, phrase);
+  return (
+    phrase.length > 0 &&
+    !hasFullStop &&
+    !hasMatch(OPEN_END, phrase) &&
+    !hasMatch(OUTSIDE_REFERENCE, checkedTokens)
+  );
 }

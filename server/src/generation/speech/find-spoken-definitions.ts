@@ -1,4 +1,10 @@
-import { type Captures, compilePattern, hasMatch, matchAll, matchFirst } from '../grammar/token-pattern';
+import {
+  type Captures,
+  compilePattern,
+  hasMatch,
+  matchAll,
+  matchFirst,
+} from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { formatSentence } from '../text/words';
@@ -32,7 +38,11 @@ const INTRODUCED_TERM = compilePattern(`
 const NOUN_PHRASE = compilePattern(`
   ^ ((?! #BE | #AUXILIARY | #PRESENT | #PRONOUN) ANY)+ ($ | #RELATIVE | (?<= HEAD) (we | you))`);
 
-function readMeaning({ genus = [], meaning = [], list }: Captures, { utterance }: SpokenClause): Token[] | null {
+function readMeaning(
+  { genus = [], meaning = [], list, name }: Captures,
+  { utterance }: SpokenClause,
+): Token[] | null {
+  if (name) return name;
   const phrase = list ?? [...genus, ...cutPhrase(meaning, utterance)];
   const checkedTokens = phrase[0]?.word === 'that' ? phrase.slice(1) : phrase;
   return phrase.length >= MIN_MEANING_TOKEN_COUNT && canStandAlone(checkedTokens) ? phrase : null;
@@ -47,7 +57,7 @@ function createDefinition(
   const [term, content] = [readTerm(captures), readMeaning(captures, clause)];
   const { qualifier = [], meaning = [] } = captures;
   if (!term || !content || (qualifier.length > 0 && !canStandAlone(qualifier))) return [];
-  const precedesTerm = meaning[0] === clause.tokens[0];
+  const precedesTerm = rule === 'is called';
   if (precedesTerm && (content.length < meaning.length || !hasMatch(NOUN_PHRASE, content)))
     return [];
   const questions = writeDefinitionQuestions(term, content, captures);
@@ -91,7 +101,9 @@ export function findSpokenExplanations(clause: SpokenClause): SpokenFact[] {
         { type: 'flash' as const, prompt: fillPrompt(prompt, term, captures), answer },
       ];
       const firstUtterance = clause.utterance;
-      return [{ rule: name, kind: 'explanation', term, content, clause, firstUtterance, questions }];
+      return [
+        { rule: name, kind: 'explanation', term, content, clause, firstUtterance, questions },
+      ];
     }),
   );
 }

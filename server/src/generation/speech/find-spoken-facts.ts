@@ -1,7 +1,12 @@
 import { isContentWord } from '../grammar/tokens';
 import { getWordRarity } from '../text/word-rarity';
 import { findSpokenDefinitions, findSpokenExplanations } from './find-spoken-definitions';
-import { findSpokenClozes, findSpokenDate, findSpokenNaming, findSpokenReason } from './find-spoken-statements';
+import {
+  findSpokenClozes,
+  findSpokenDate,
+  findSpokenNaming,
+  findSpokenReason,
+} from './find-spoken-statements';
 import { listClauses } from './list-clauses';
 import type { Talk } from './talk';
 import type { SpokenClause, SpokenFact, SpokenTerm } from './types';
@@ -11,6 +16,7 @@ const MIN_COMMON_WORD_USE_COUNT = 6;
 
 /** A blank fits almost any clause, so its term must be one to which the speaker returns. */
 function isRecurring({ text, tokens, article }: SpokenTerm, talk: Talk): boolean {
+  if (talk.listUses(text).some(({ wordsBefore }) => wordsBefore.includes('called'))) return true;
   const isCommonWord = tokens.length === 1 && getWordRarity(text.toLowerCase()) === 0;
   if (isCommonWord && article === 'the') return false;
   return talk.listUses(text).length >= (isCommonWord ? MIN_COMMON_WORD_USE_COUNT : MIN_USE_COUNT);
@@ -30,10 +36,11 @@ function findClauseFacts(clause: SpokenClause, talk: Talk): SpokenFact[] {
     ...findSpokenNaming(clause),
   ];
   if (facts.length > 0) return facts;
-  return [...findSpokenClozes(clause), ...findSpokenReason(clause), ...findSpokenDate(clause)].filter(
-    ({ kind, term }) =>
-      kind !== 'statement' || isRecurring(term, talk),
-  );
+  return [
+    ...findSpokenClozes(clause),
+    ...findSpokenReason(clause),
+    ...findSpokenDate(clause),
+  ].filter(({ kind, term }) => kind !== 'statement' || isRecurring(term, talk));
 }
 
 export function findSpokenFacts(talk: Talk): SpokenFact[] {

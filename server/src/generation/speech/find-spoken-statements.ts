@@ -2,6 +2,7 @@ import { invertClause } from '../grammar/invert-clause';
 import { compilePattern, hasMatch, matchAll, matchFirst } from '../grammar/token-pattern';
 import { isNarrative, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
+import { containsPhrase } from '../text/contains-phrase';
 import { formatSentence } from '../text/words';
 import { canStandAlone, cutPhrase } from './cut-phrase';
 import { CALLED, POINTER, SPEAKER, SUBJECT, TERM } from './fragments';
@@ -23,14 +24,17 @@ const OBJECT_TERM = compilePattern(`(?<! ^ (we | you) ANY*) (?<= #PREPOSITION | 
 
 /** "That is called deposition." */
 const BACKWARD_NAMING = compilePattern(`
-  ^ (${POINTER} (#NOUN | #PLURAL)? ${CALLED} | which ${CALLED} | ${SPEAKER} (call | refer to) (${POINTER} | them) (process | phenomenon)? as?) ${TERM}`);
+  ^ (${POINTER} (process | phenomenon)? ${CALLED}
+    | ${SPEAKER} (call | refer to) (${POINTER} | them) (process | phenomenon)? as?) ${TERM} (?! of)`);
+/** "it" and "these" name one noun of the description, not what it says. */
+const CLAUSE_POINTER = compilePattern('^ ANY{0,4} (this | that)');
 const TRAILING_LINKS = compilePattern('(?<links> (#PUNCTUATION | and | so | then)*) $');
 const CONDITION = compilePattern('^ (if | when | whenever) (?! it | they) WORD{4,} $');
 
 /** Wording for a case at hand, a guess or an opinion. */
 const PARTICULAR_CLAIM = compilePattern(`
   would | might | could | should | maybe | probably | now | then | still | our | we | #BE #ADVERB? #GERUND
-  | #BE #ADVERB* (#ADJECTIVE | #NUMBER) $ | think | interesting | good | great | nice`);
+  | #BE #ADVERB* (#ADJECTIVE | #NUMBER) $ | the only | (wasn't | weren't | didn't) | think | interesting | good | great | nice`);
 const SYMBOL = /^(?:[b-zB-Z]|sub)$|[=+$]|^\d{1,3}$/;
 
 const OPENING_DATE = compilePattern('^ in (?<year> #NUMBER) ,? (?<event> ANY{4,}) $');
@@ -88,8 +92,11 @@ export function findSpokenNaming(clause: SpokenClause): SpokenFact[] {
   const end = tokens.length - (matchFirst(TRAILING_LINKS, tokens)?.links?.length ?? 0);
   const content = listClauses(firstUtterance)
     .map((description) => tokens.slice(description.lead.length, end))
-    .find((phrase) => isBareCondition(phrase) || isStatement(phrase));
-  if (!content) return [];
+    .find(
+      (phrase) =>
+        isBareCondition(phrase) || (hasMatch(CLAUSE_POINTER, clause.tokens) && isStatement(phrase)),
+    );
+  if (!content || containsPhrase(renderTokens(content), term.text)) return [];
   const isCondition = isBareCondition(content);
   const rule = isCondition ? 'condition is called' : 'that is called';
   const questions = writeNamingQuestions(term, content, isCondition);
@@ -99,16 +106,27 @@ export function findSpokenNaming(clause: SpokenClause): SpokenFact[] {
 /** "Ice floats because it is less dense than water." */
 export function findSpokenReason(clause: SpokenClause): SpokenFact[] {
   const effect = cutPhrase(clause.tokens, clause.utterance);
-  const rest = clause.tokens.slice(effect.length + (clause.tokens[effect.length]?.word === ',' ? 1 : 0));
+  const rest = clause.tokens.slice(
+    effect.length + (clause.tokens[effect.length]?.word === ',' ? 1 : 0),
+  );
   if (rest[0]?.word !== 'because') return [];
   const term = readTerm(matchFirst(SUBJECT_TERM, effect) ?? {});
   const content = cutPhrase(rest.slice(1), clause.utterance);
   const question = invertClause(effect);
-  if (!term || !question || isNarrative(effect) || !canStandAlone(effect) || !canStandAlone(content)) return [];
+  if (
+    !term ||
+    !question ||
+    isNarrative(effect) ||
+    !canStandAlone(effect) ||
+    !canStandAlone(content)
+  )
+    return [];
   const answer = formatSentence(`because ${renderTokens(content)}`);
   const questions = [{ type: 'flash' as const, prompt: `Why ${question}?`, answer }];
   const firstUtterance = clause.utterance;
-  return [{ rule: 'because', kind: 'explanation', term, content, clause, firstUtterance, questions }];
+  return [
+    { rule: 'because', kind: 'explanation', term, content, clause, firstUtterance, questions },
+  ];
 }
 
 /** "In 1869, Mendeleev published the periodic table." */

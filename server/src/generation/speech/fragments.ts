@@ -1,6 +1,7 @@
 // Parts of the token patterns for speech. The syntax is that of `compilePattern`.
 
-const TERM_MODIFIER = '(?! called) (MODIFIER | (#PAST | #GERUND) (?= #NOUN | #PLURAL) | #PLURAL (?= #NOUN))';
+const TERM_MODIFIER =
+  '(?! called) (MODIFIER | (#PAST | #GERUND) (?= #NOUN | #PLURAL) | #PLURAL (?= #NOUN))';
 const COMPOUND_TERM = `((${TERM_MODIFIER}){0,3} (HEAD | #GERUND))`;
 
 /** Captures `article` and `term`. */
@@ -8,7 +9,7 @@ export const TERM = `(?<article> #ARTICLE)?
   (?<term> ${COMPOUND_TERM} ((of | #LINK) ${COMPOUND_TERM})?) (?! HEAD | (?<= #GERUND) #ARTICLE)`;
 
 /** A term that opens a clause, with what restricts it: "the period of a pendulum". */
-export const SUBJECT = `^ (the (term | word | name))? ${TERM}
+export const SUBJECT = `^ (the (term | word | name) | your)? ${TERM}
   (?<qualifier> (of | for | in | between) PHRASE (and PHRASE)?)?
   (, (or | also? called) PHRASE (for short)? ,)? ,?`;
 
@@ -27,3 +28,6 @@ export const ANY_MEANING = '(?<meaning> ANY+) $';
 /** A subject with its verb. */
 export const CLAUSE_OPENING = `((it | they | we | you | i | he | she | there | this | these) #ADVERB? FINITE
   | that #BE | let's | we'll | you'll | i'm | i'll | we've | i've | you've)`;
+
+export const LIST_ITEM =
+  '(DETERMINER? (MODIFIER | #GERUND){0,2} (HEAD | #ADJECTIVE | #GERUND | #VERB))';

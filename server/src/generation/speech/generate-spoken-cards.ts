@@ -12,9 +12,11 @@ import { analyzeTalk, type Talk } from './talk';
 import { type SpokenDraft, writeSpokenDraft } from './write-spoken-draft';
 
 /** From this usability, a fact becomes a card. */
-const MIN_CARD_USABILITY = 0.55;
+const MIN_CARD_USABILITY = 0.5;
 /** From this usability, a fact may fill a deck up to its minimum size. */
-const MIN_FILLER_USABILITY = 0.25;
+const MIN_FILLER_USABILITY = 0.12;
+/** Below this mean usability, no deck is better than the deck. */
+const MIN_DECK_USABILITY = 0.33;
 
 function isRepetition(fact: RatedFact, other: RatedFact): boolean {
   return fact.content.some((token) => other.content.includes(token));
@@ -43,11 +45,18 @@ function selectDrafts(talk: Talk): SpokenDraft[] {
   return sampleEvenly(drafts, MAX_GENERATED_CARD_COUNT);
 }
 
-/** Generates the cards of an English talk. Too few cards mean that it states too few facts. */
+/** Generates the cards of an English talk. Returns none when most would be weak. */
 export function generateSpokenCards(document: SourceDocument): GeneratedCard[] {
   const drafts = selectDrafts(analyzeTalk(document));
-  return [...mixCardTypes(drafts)].map(([{ fact }, card]) => ({
+  const usabilitySum = drafts.reduce((sum, { fact }) => sum + fact.usability, 0);
+  if (usabilitySum < drafts.length * MIN_DECK_USABILITY) return [];
+  return [...mixCardTypes(drafts)].map(([{ fact, explanation }, card]) => ({
     ...card,
-    excerpt: joinPassages(document.text, fact.firstUtterance.sentence, fact.clause.utterance.sentence).excerpt,
+    explanation,
+    excerpt: joinPassages(
+      document.text,
+      (fact.clause.antecedent ?? fact.firstUtterance).sentence,
+      fact.clause.utterance.sentence,
+    ).excerpt,
   }));
 }

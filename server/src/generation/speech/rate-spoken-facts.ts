@@ -1,6 +1,12 @@
 import type { Question } from '../questions/write-questions';
 import { getContentStems } from '../text/stems';
-import { type Features, listFeatures, sumWeights, toProbability, type Weights } from '../weights/linear-model';
+import {
+  type Features,
+  listFeatures,
+  sumWeights,
+  toProbability,
+  type Weights,
+} from '../weights/linear-model';
 import speechWeights from '../weights/speech-weights.json';
 import { listFactFeatures } from './fact-features';
 import { findSpokenFacts } from './find-spoken-facts';

@@ -15,7 +15,8 @@ export interface OptionTerm {
   term: SpokenTerm;
   /** The usability of the best card about the term. */
   usability: number;
-  facts: SpokenFact[];
+  /** The best first. */
+  facts: RatedFact[];
 }
 
 const DISTRACTOR_COUNT = 3;
@@ -25,14 +26,21 @@ const MAX_OPTION_TERM_COUNT = 100;
 const MIN_CONFUSABLE_OVERLAP = 0.5;
 
 /** Lists the terms of `facts`, which come best first, with all that the talk says about each. */
-export function collectOptionTerms(facts: RatedFact[], resolveConceptKey: ResolveConceptKey): OptionTerm[] {
+export function collectOptionTerms(
+  facts: RatedFact[],
+  resolveConceptKey: ResolveConceptKey,
+): OptionTerm[] {
   const termsByConcept = new Map<string, OptionTerm>();
   for (const fact of facts) {
     const { term, usability } = fact;
     const conceptKey = resolveConceptKey(term.text);
     const optionTerm = termsByConcept.get(conceptKey);
     if (optionTerm) optionTerm.facts.push(fact);
-    else if (usability >= MIN_OPTION_USABILITY && termsByConcept.size < MAX_OPTION_TERM_COUNT && !/^\d/.test(term.text))
+    else if (
+      usability >= MIN_OPTION_USABILITY &&
+      termsByConcept.size < MAX_OPTION_TERM_COUNT &&
+      !/^\d/.test(term.text)
+    )
       termsByConcept.set(conceptKey, { term, usability, facts: [fact] });
   }
   return [...termsByConcept.values()];
@@ -56,7 +64,9 @@ function mayBeCorrect({ term, facts }: OptionTerm, fact: SpokenFact): boolean {
     containsPhrase(fact.clause.utterance.sentence.text, option) ||
     isKindOf(option, answer) ||
     isKindOf(answer, option) ||
-    facts.some(({ content }) => measureOverlap(clue, renderTokens(content)) >= MIN_CONFUSABLE_OVERLAP)
+    facts.some(
+      ({ content }) => measureOverlap(clue, renderTokens(content)) >= MIN_CONFUSABLE_OVERLAP,
+    )
   );
 }
 
@@ -75,7 +85,11 @@ function ratePlausibility({ term, usability }: OptionTerm, answer: SpokenTerm): 
 }
 
 /** Returns the option in the grammatical number of the answer, or null if the talk lacks that form. */
-function matchNumber({ text, isPlural, article }: SpokenTerm, answer: SpokenTerm, talk: Talk): string | null {
+function matchNumber(
+  { text, isPlural, article }: SpokenTerm,
+  answer: SpokenTerm,
+  talk: Talk,
+): string | null {
   if (isPlural === answer.isPlural) return text;
   const inflectedText = text.replace(/[a-z]+$/, answer.isPlural ? toPlural : toSingular);
   const isAttested = /^an?$/.test(article) || talk.text.includes(` ${inflectedText} `);
@@ -83,7 +97,11 @@ function matchNumber({ text, isPlural, article }: SpokenTerm, answer: SpokenTerm
 }
 
 /** Returns up to three other terms of the talk that are plausible, but wrong, answers to `fact`. */
-export function chooseSpokenDistractors(fact: SpokenFact, pool: OptionTerm[], talk: Talk): string[] {
+export function chooseSpokenDistractors(
+  fact: SpokenFact,
+  pool: OptionTerm[],
+  talk: Talk,
+): string[] {
   const rankedOptions = pool
     .map((option) => ({ option, plausibility: ratePlausibility(option, fact.term) }))
     .sort((first, second) => second.plausibility - first.plausibility);

@@ -1,4 +1,13 @@
-import { ANY_MEANING, BE, CALLED, NOUN_MEANING, SPEAKER, SUBJECT, TERM } from './fragments';
+import {
+  ANY_MEANING,
+  BE,
+  CALLED,
+  LIST_ITEM,
+  NOUN_MEANING,
+  SPEAKER,
+  SUBJECT,
+  TERM,
+} from './fragments';
 
 export interface SpokenPattern {
   name: string;
@@ -30,7 +39,7 @@ export const DEFINITION_PATTERNS: SpokenPattern[] = [
   {
     name: 'we define',
     example: 'We can think of a tariff as a tax on imported goods.',
-    source: `(${SPEAKER} | let's | going to | ^) (define | think of) ${TERM} (as | to be) ${ANY_MEANING}`,
+    source: `(${SPEAKER} | let's | going to | ^ | #NAME (?= defined | defines)) (define | defines | defined | think of) ${TERM} (as | to be) ${ANY_MEANING}`,
   },
   {
     name: 'by which we mean',
@@ -40,7 +49,7 @@ export const DEFINITION_PATTERNS: SpokenPattern[] = [
   },
   {
     name: 'the definition is',
-    example: 'The definition of a prime is a number with exactly two divisors.',
+    example: 'The definition of a polygon is a flat shape with straight sides.',
     source: `^ (the #ADJECTIVE? (definition | meaning) of | what (?= ANY+ (is | means) ,? is)) ${TERM} (means ,?)? is ${ANY_MEANING}`,
   },
   {
@@ -54,6 +63,23 @@ export const DEFINITION_PATTERNS: SpokenPattern[] = [
     source: `called ${TERM} (, | — | :) (?= #ARTICLE | where | when) ${NOUN_MEANING}`,
   },
   {
+    name: 'apposition',
+    example: 'For that you need a centrifuge -- a machine that spins samples at high speed.',
+    source: `(?<! MODIFIER | #ARTICLE | #PLURAL | called | , | and) ${TERM} (— | : | ,(?= a | an))
+      (?= (#ARTICLE MODIFIER* HEAD | MODIFIER* #PLURAL) (that | which | where | of | for | #PAST)) ${ANY_MEANING}`,
+  },
+  {
+    name: 'meaning',
+    example: 'Frogs are ectotherms, meaning that they take their heat from their surroundings.',
+    source: `(called | #BE) ${TERM} , (meaning | which means) ${ANY_MEANING}`,
+  },
+  {
+    name: 'where',
+    example:
+      "Then there's also commensalism, where one species benefits without harming the other.",
+    source: `(called | #BE also? | about | have | as | to) ${TERM} , (?<meaning> (where | in which | whereby) ANY+) $`,
+  },
+  {
     name: 'called, that',
     example: 'You have an enzyme called amylase that breaks starch into sugar.',
     source: `(?<! MODIFIER | #ARTICLE) ${CLASS_NOUN} ,? called ${TERM} ,? (?<meaning> (that | which | where) (?! #BE #ARTICLE) ANY+) $`,
@@ -61,7 +87,7 @@ export const DEFINITION_PATTERNS: SpokenPattern[] = [
   {
     name: 'is called',
     example: 'And the rock that forms from cooled lava is what we call basalt.',
-    source: `^ (?<meaning> (DETERMINER | MODIFIER | HEAD | #GERUND) ANY+?) ,? (?<! that | which | and | it | they | this) ${CALLED} ${TERM}`,
+    source: `^ (these (?= COMPOUND that))? (?<meaning> (DETERMINER | MODIFIER | HEAD | #GERUND) ANY+?) ,? (?<! that | which | and | it | they | this) ${CALLED} ${TERM}`,
   },
 ];
 
@@ -82,17 +108,43 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
   },
   {
     name: 'the idea is',
-    example: 'The whole idea behind crop rotation is that different plants restore different nutrients.',
-    source: `^ the (whole | basic | main | key | general | primary)?
-      (?<aspect> (idea | goal | purpose | point | aim | job | role | function | advantage | disadvantage | problem | benefit) (of | behind | with))
+    example:
+      'The whole idea behind crop rotation is that different plants restore different nutrients.',
+    source: `^ (?<determiner> #ARTICLE | one) (whole | basic | main | key | general | primary | big | major)?
+      (?<aspect> (idea | goal | purpose | aim | job | role | function | advantage | disadvantage | drawback | problem | benefit) (of | behind | with))
       ${TERM} is (?<meaning> (that | to) ANY+) $`,
-    prompt: 'What is the {aspect} {subject}?',
+    prompt: 'What is {determiner} {aspect} {subject}?',
+  },
+  {
+    name: 'is to',
+    example: 'So the first rule of rescue is to keep yourself out of danger.',
+    source: `${SUBJECT} is (?<meaning> to #VERB ANY+) $`,
+    prompt: 'What is {subject}?',
+  },
+  {
+    name: 'is caused by',
+    example: 'And tides are caused by the gravity of the moon.',
+    source: `${SUBJECT} (${BE} (caused by | due to) | results from | result from) ${ANY_MEANING}`,
+    prompt: 'What causes {subject}?',
+  },
+  {
+    name: 'is responsible for',
+    example: 'The cerebellum is responsible for coordinating fine movements.',
+    source: `${SUBJECT} ${BE} responsible for ${ANY_MEANING}`,
+    prompt: 'What {be} {subject} responsible for?',
   },
   {
     name: 'what it does',
     example: 'What a capacitor does is it stores charge on two metal plates.',
     source: `^ what ${TERM} (does | do) ,? is that? (?<meaning> (it | they) ANY+) $`,
     prompt: 'What {do} {subject} do?',
+  },
+  {
+    name: 'also called',
+    example: 'The windpipe, also known as the trachea, carries air to the lungs.',
+    source: `(?<! MODIFIER | #ARTICLE | #PLURAL) ${TERM} ,? (is | are)? (also | sometimes | often | commonly | otherwise)+ called
+      (?<name> #ARTICLE? COMPOUND) (?! HEAD | of)`,
+    prompt: 'What is another name for {subject}?',
   },
   {
     name: 'stands for',
@@ -114,7 +166,7 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
   },
   {
     name: 'depends on',
-    example: 'And the period of a pendulum depends on its length and the strength of gravity.',
+    example: 'And the frequency of a string depends on its length and the tension of the wire.',
     source: `${SUBJECT} (depends on | depend on | ${BE} determined by) ${ANY_MEANING}`,
     prompt: 'What {do} {subject} depend on?',
   },
@@ -144,21 +196,22 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
   },
   {
     name: 'the difference',
-    example: 'The difference between weather and climate is that climate is an average over decades.',
+    example:
+      'The difference between weather and climate is that climate is an average over decades.',
     source: `^ the (main | key | big)? difference between ${TERM} (?<other> and PHRASE) is that ${ANY_MEANING}`,
     prompt: 'What is the difference between {subject} {other}?',
   },
   {
     name: 'is ... if',
-    example: 'We say that a number is even if two divides it without a remainder.',
+    example: 'We say that a solution is neutral if it has as much acid as base.',
     source: `(^ | say that?) (?<other> (a | an) COMPOUND) is (said to be | called)? (?<term> #ADJECTIVE | #NOUN) ,? (if and only)? (?<meaning> (if | when) ANY+) $`,
     prompt: 'When is {other} called “{term}”?',
   },
   {
     name: 'there are kinds',
     example: 'There are three main types of rock: igneous, sedimentary and metamorphic.',
-    source: `^ there are (?<count> two | three | four | five) #ADJECTIVE? (?<aspect> #PLURAL (of | in | to)) ${TERM}
-      (, | : | —) (?<list> (WORD{1,4} ,){0,4} WORD{1,4}? ,? and WORD{1,4}) $`,
+    source: `^ (there are | we have | the) (?<count> two | three | four | five) #ADJECTIVE{0,2} (?<aspect> #PLURAL (of | in | to)) ${TERM}
+      (that WORD{1,3})? (, | : | — | ,? which? are) (?<list> (${LIST_ITEM} ,){0,4} ${LIST_ITEM} ,? and ${LIST_ITEM}) ($ | #PUNCTUATION)`,
     prompt: 'What are the {count} {aspect} {subject}?',
   },
 ];

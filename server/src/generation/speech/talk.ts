@@ -20,7 +20,10 @@ export interface Talk extends SourceDocument {
 const CONTEXT_WORD_COUNT = 3;
 
 function createPhraseIndex({ sentences }: SourceDocument): Talk['listUses'] {
-  const startsByKey = new Map<string, { sentenceIndex: number; words: string[]; start: number }[]>();
+  const startsByKey = new Map<
+    string,
+    { sentenceIndex: number; words: string[]; start: number }[]
+  >();
   sentences.forEach(({ text }, sentenceIndex) => {
     const words = splitWords(text);
     words.forEach((word, start) => {
@@ -35,12 +38,16 @@ function createPhraseIndex({ sentences }: SourceDocument): Talk['listUses'] {
     const keys = splitWords(phrase).map(removeInflection);
     return (startsByKey.get(keys[0] ?? '') ?? [])
       .filter(({ words, start }) =>
-        keys.every((key, index) => index === 0 || removeInflection(words[start + index] ?? '') === key),
+        keys.every(
+          (key, index) => index === 0 || removeInflection(words[start + index] ?? '') === key,
+        ),
       )
       .map(({ sentenceIndex, words, start }) => ({
         sentenceIndex,
         wordsBefore: words.slice(Math.max(start - CONTEXT_WORD_COUNT, 0), start).join(' '),
-        wordsAfter: words.slice(start + keys.length, start + keys.length + CONTEXT_WORD_COUNT).join(' '),
+        wordsAfter: words
+          .slice(start + keys.length, start + keys.length + CONTEXT_WORD_COUNT)
+          .join(' '),
       }));
   };
   return (phrase) => {

@@ -21,6 +21,8 @@ export interface SpokenClause {
   tokens: Token[];
   /** The tokens of the utterance before `tokens`. */
   lead: Token[];
+  /** The utterance whose term replaces an opening pronoun in `tokens`, or null. */
+  antecedent: Utterance | null;
 }
 
 export interface SpokenTerm {
