@@ -1,53 +1,46 @@
+import { FUNCTION_WORD_TAGS } from '../grammar/function-words';
 import { compilePattern, hasMatch, matchAll, matchFirst } from '../grammar/token-pattern';
-import { isNoun } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
+import { canStandAlone, OPEN_END, OUTSIDE_REFERENCE } from './can-stand-alone';
 import { CLAUSE_OPENING, LIST_ITEM } from './fragments';
 import type { Utterance } from './types';
 
 /** The word at which a speaker leaves the thought, for a comment, an example or a new clause. */
 const DIGRESSION = compilePattern(`(?<start>
-  — | ; | : | but | because | whereas | although | though | however | note that | , and (#BE | #AUXILIARY) | okay | ok | so (?! that | #ADJECTIVE | much | many)
-  | for (example | instance) | in (this | that) case | in other words | which (means | is why) | as (i | we | you | opposed)
+  — | ; | : | but | because | whereas | although | though | however | note that | , and (#BE
+  | #AUXILIARY) | okay | ok | so (?! that | #ADJECTIVE | much | many)
+  | for (example | instance) | in (this | that) case | in other words | which (means | is why)
+  | as (i | we | you | opposed)
   | (and | or)? (et cetera | etc. | so on | so forth | whatever | (things | something | stuff) like)
-  | (and | or) (${CLAUSE_OPENING} | so | then | now | if | when | what | how | again | here | as | this | these | that #NOUN
-    | (?<! between ANY+ and) PHRASE OF_PHRASE? (#BE | #AUXILIARY) | #PREPOSITION (this | that | order))
-  | (?<= HEAD | #ADJECTIVE) (which #BE | (it | this | that | there | here) is (#ARTICLE | called | what | not) | (this | here) is | i | let's | i'm | we'll)
-  | , (?! called | (${LIST_ITEM} ,){0,4} ${LIST_ITEM}? (and | or) (?! ${CLAUSE_OPENING}) | (?<= #ADJECTIVE ,) #ADJECTIVE
+  | (and | or) (${CLAUSE_OPENING} | so | then | now | if | when | what | how | again | here
+  | as | this | these | that #NOUN
+    | (?<! between ANY+ and) PHRASE OF_PHRASE? (#BE | #AUXILIARY) | #PREPOSITION (this | that
+    | order))
+  | (?<= HEAD | #ADJECTIVE) (which #BE | (it | this | that | there | here) is (#ARTICLE
+  | called | what | not) | (this | here) is | i | let's | i'm | we'll)
+  | , (?! called | (${LIST_ITEM} ,){0,4} ${LIST_ITEM}? (and | or) (?! ${CLAUSE_OPENING})
+  | (?<= #ADJECTIVE ,) #ADJECTIVE
     | that (#PRESENT | #VERB | #AUXILIARY | are)))`);
 
+/** An opening that a comma and the main clause follow. */
 const CONDITION = compilePattern(`
-  ^ (that)? (if | when | whenever | (any | every) time | as | the more | (in | for | during) (PHRASE | #NUMBER) (?= ,))`);
-
-/** A phrase that ends like this lacks its end. */
-const OPEN_END = compilePattern(`
-  (#ARTICLE | #POSSESSIVE | #GENITIVE | #CONJUNCTION | #SUBORDINATOR | #RELATIVE | #NONFINITE | #LINK
-    | we | i | they | very | just | times | plus | minus | not | called | (?<! #VERB | #PRESENT | #PAST | #GERUND) #PREPOSITION
-    | (?<! (how | what | where) ANY+) (#BE | #AUXILIARY) | to | of | as | than | (#ARTICLE | some) #ADJECTIVE+
-    | (and | or) #ADVERB | (if | when) ((?! FINITE) ANY)*) $`);
-
-/** Words that point to the board, the course, the speaker or an earlier sentence. */
-const OUTSIDE_REFERENCE = compilePattern(`(?<start>
-  this | these | here | those (?! that | who | which) | there (?! #BE | #AUXILIARY | exists)
-  | (^ | #PREPOSITION | #LINK) that (?! #ARTICLE | #PRONOUN) | that ($ | , | one | way | #PREPOSITION)
-  | (?= #PRONOUN) i | me | my | i'm | i'll | i've | i'd | let's | let us | we'll | you'll | we've | guy | guys | stuff | blah
-  | (we | you) (are going | will | just? (saw | did | had | were | said | talked | discussed | learned | looked) | can? see)
-  | (talk | talked | talking) about | slide | slides | lecture | lectures | video | videos | today | homework | quiz | exam
-  | (last | next) (time | week | class) | (the | our) (course | board | left | picture | figure | example | former | latter)
-  | going to | a little | myself | earlier | again | yeah | oh | etc. | cetera)`);
+  ^ (that)? (if | when | whenever | (any | every) time | as | the more | (in | for
+  | during) (PHRASE | #NUMBER) (?= ,))`);
 
 /** A second main verb: "is a loss from a system inputs are ...". */
 const RUN_ON = compilePattern(`
   ^ (?<head> (^ | ANY*? (FINITE | #GERUND))
-    ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | #BE | #AUXILIARY) ANY){4,} HEAD) (is | are | can | will)`);
+    ((?! #RELATIVE | #SUBORDINATOR | #PRONOUN | #BE | #AUXILIARY) ANY){4,} HEAD) (is | are
+    | can | will)`);
 
 /** A relative clause, or a conjunction that no new subject and verb follow. */
 const CONTINUATION = compilePattern(
   '^ (#RELATIVE | #CONJUNCTION (?! PHRASE ((?! #RELATIVE) ANY){0,4} (#BE | #AUXILIARY | #PRESENT)))',
 );
 
-const OPTIONAL_PART = compilePattern(
-  '(?<= HEAD) (?<start> like | as | in | for | and | here | again | which | that (we | i | you) | we | i)',
-);
+/** The start of a part without which a noun phrase is still complete. */
+const OPTIONAL_PART = compilePattern(`(?<= HEAD)
+  (?<start> like | as | in | for | and | here | again | which | that (we | i | you) | we | i)`);
 
 /** A phrase that stops early is still grammatical, and one that runs on is not. */
 const MIN_END_PROBABILITY = 0.13;
@@ -65,6 +58,15 @@ function cutAtDigression(tokens: Token[]): Token[] {
   const needsMainClause = hasMatch(CONDITION, tokens) && tokens[firstEnd ?? -1]?.word === ',';
   const phrase = tokens.slice(0, needsMainClause ? secondEnd : firstEnd);
   return phrase.at(-1)?.tag === 'PUNCTUATION' ? phrase.slice(0, -1) : phrase;
+}
+
+/** A captioner who omits a full stop often still writes the capital after it. */
+function cutAtCapital(tokens: Token[]): Token[] {
+  const end = tokens.findIndex(
+    ({ text, word }, index) =>
+      index > 0 && /^\p{Lu}\p{Ll}/u.test(text) && FUNCTION_WORD_TAGS.has(word),
+  );
+  return end < 0 ? tokens : tokens.slice(0, end);
 }
 
 /** Cuts unpunctuated words where a sentence may end that `parseSpeech` did not detect. */
@@ -96,25 +98,6 @@ function cutBeforeReference(tokens: Token[]): Token[] {
 
 /** Returns `tokens` up to the first digression. An opening condition keeps its main clause. */
 export function cutPhrase(tokens: Token[], utterance: Utterance): Token[] {
-  const phrase = cutAtDigression(tokens);
+  const phrase = cutAtDigression(cutAtCapital(tokens));
   return cutBeforeReference(utterance.isPunctuated ? phrase : cutAtBoundary(phrase, utterance));
-}
-
-/** Whether the phrase is complete, and clear to a student who did not attend the talk. */
-export function canStandAlone(phrase: Token[]): boolean {
-  // In "a paper that lets the holder of this paper ...", the phrase itself says which one.
-  const words = phrase.map(({ word }) => word);
-  const checkedTokens = phrase.filter(
-    ({ tag }, index) =>
-      tag !== 'DEMONSTRATIVE' ||
-      !isNoun(phrase[index + 1]) ||
-      words.indexOf(words[index + 1] ?? '') > index,
-  );
-  const hasFullStop = phrase.some(({ word }) => word.endsWith('.'));
-  return (
-    phrase.length > 0 &&
-    !hasFullStop &&
-    !hasMatch(OPEN_END, phrase) &&
-    !hasMatch(OUTSIDE_REFERENCE, checkedTokens)
-  );
 }

@@ -22,6 +22,8 @@ const WORDINGS = Object.entries({
   isVague: 'thing | things | something | way | ways | one | ones | kind | sort | like',
   isOrdinal: 'the (first | second | third | next | last | final | two | three | only)',
   isComparative: 'than | more | less',
+  isVagueChange:
+    '(increase | increases | decrease | decreases | change | changes | (go | goes) (up | down)) ($ | #PREPOSITION)',
   isFuture: 'will | going to',
   isModal: 'can | must',
   isProgressive: '#BE #ADVERB? #GERUND',
@@ -42,19 +44,24 @@ const WORDINGS = Object.entries({
   hasNumber: '#NUMBER',
   hasName: '#NAME',
   hasSpecificNoun: '(#PREPOSITION | FINITE) that #NOUN',
-  startsWithPraise: `^ DETERMINER? #ADVERB? (great | important | handy | nice | useful | powerful | wonderful | fancy | fundamental
-    | key | huge | big | good | major | real | central | valuable | popular | common | different | new | special | only | main)`,
+  startsWithPraise: `^ DETERMINER? #ADVERB? (great | important | handy | nice | useful
+    | powerful | wonderful | fancy | fundamental
+    | key | huge | big | good | major | real | central | valuable | popular | common
+    | different | new | special | only | main)`,
   namesConcept:
     '^ DETERMINER? MODIFIER* (concept | concepts | topic | example | part | name | issue | problem | case | same)',
   endsInModifier: '(#ADJECTIVE | #ADVERB | #GERUND | #PAST) $',
   endsInCondition: '(when | if | that | how | where | which) ((?! FINITE) ANY)* $',
   startsWithOf: '^ #ARTICLE MODIFIER* HEAD (of | between)',
-  startsWithMeasure: `^ #ARTICLE #ADJECTIVE? (measure | amount | number | ratio | rate | sum | difference | ability
-    | study | process | set | collection | group | type | form | method | technique | change | percentage | fraction) #PREPOSITION`,
+  startsWithMeasure: `^ #ARTICLE #ADJECTIVE? (measure | amount | number | ratio | rate | sum
+    | difference | ability
+    | study | process | set | collection | group | type | form | method | technique | change
+    | percentage | fraction) #PREPOSITION`,
 }).map(([name, source]) => [name, compilePattern(source)] as const);
 
 const FLAWS = createWordSet(`isNegated isHedged isAdditive isPartial isEvaluative isOrdinal isFuture
-  isProgressive startsWithPraise namesConcept endsInCondition hasSpeaker hasPerson hasNumber hasName hasSpecificNoun`);
+  isProgressive startsWithPraise namesConcept endsInCondition
+  hasSpeaker hasPerson hasNumber hasName hasSpecificNoun`);
 const RESTRICTED_NOUN = compilePattern(
   '^ DETERMINER? MODIFIER* HEAD (#PREPOSITION | #LINK | #RELATIVE | #PAST | #GERUND) ANY* HEAD',
 );
@@ -99,6 +106,7 @@ function listContentFeatures({ content, term, kind }: SpokenFact, talk: Talk): F
     ...wordings.flatMap(([name]) => [name, `${kind} ${name}`]),
     ...listThresholds(`${kind} tokenCount`, content.length, [5, 7, 10, 15, 22]),
     ...listThresholds('contentWordCount', words.length, [2, 3, 4, 6, 9]),
+    ...listThresholds(`${kind} contentWordCount`, words.length, [3, 4, 5]),
     ...listThresholds(
       'rareWordCount',
       countWords(({ word }) => getWordRarity(word) > 0),
@@ -123,6 +131,10 @@ function listContentFeatures({ content, term, kind }: SpokenFact, talk: Talk): F
       verbTag: verb?.tag,
       hasRestrictor: kind === 'definition' && hasMatch(RESTRICTED_NOUN, content),
       isClean: !wordings.some(([name]) => FLAWS.has(name)) && kind,
+      lacksStandard:
+        content.some(({ word, tag }) => tag === 'ADJECTIVE' && word.endsWith('er')) &&
+        !content.some(({ word }) => word === 'than'),
+      isBiography: genus && !term.isPlural && term.article === '' && isKindOf(genus.word, 'person'),
       lastTag: content.at(-1)?.tag,
       isNarrative: isNarrative(content),
       isSubjective: content.some(isSubjectiveAdjective),

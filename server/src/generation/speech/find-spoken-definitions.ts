@@ -8,7 +8,8 @@ import {
 import { renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { formatSentence } from '../text/words';
-import { canStandAlone, cutPhrase } from './cut-phrase';
+import { canStandAlone } from './can-stand-alone';
+import { cutPhrase } from './cut-phrase';
 import { BE, NOUN_MEANING, POINTER, TERM } from './fragments';
 import { readTerm } from './read-term';
 import { DEFINITION_PATTERNS, EXPLANATION_PATTERNS, type SpokenPattern } from './spoken-patterns';
@@ -28,10 +29,11 @@ const EXPLANATIONS = compileTable(EXPLANATION_PATTERNS);
 
 /** "What is a delta? It is a plain of sediment." */
 const FOLLOW_UP = compilePattern(
-  `^ (?<pointer> ${POINTER}) (${BE} (defined as)? | refers to | means) ${NOUN_MEANING}`,
+  `^ ${POINTER} (${BE} (defined as)? | refers to | means) ${NOUN_MEANING}`,
 );
 const INTRODUCED_TERM = compilePattern(`
-  (?<cue> called | what (is | are) | mean by | (idea | concept | notion) of | (talk | talking) about)
+  (?<cue> called | what (is | are) | mean by | (idea | concept | notion) of | (talk
+  | talking) about)
   ${TERM} (#PUNCTUATION | and | so | well)* $`);
 
 /** "The rock that forms from lava" is a subject; "rock forms from lava" is a clause. */
@@ -77,7 +79,8 @@ function findFollowUp(clause: SpokenClause): SpokenFact[] {
 
 /** A pattern that is not anchored would match again in each later clause of its utterance. */
 function matchOnce(expression: RegExp, { tokens, lead }: SpokenClause, source: string): Captures[] {
-  return lead.length === 0 || /^\(?\^/.test(source) ? matchAll(expression, tokens) : [];
+  const isAnchored = /^\(?\^/.test(source);
+  return isAnchored || lead.length === 0 ? matchAll(expression, tokens) : [];
 }
 
 export function findSpokenDefinitions(clause: SpokenClause): SpokenFact[] {

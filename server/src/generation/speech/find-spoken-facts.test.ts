@@ -118,6 +118,11 @@ describe('findSpokenFacts', () => {
       'What is a dune? => A ridge of loose sand.',
     ],
     [
+      'a definition whose full stop is missing',
+      'A geyser is a spring that erupts with steam It needs hot rock.',
+      'What is a geyser? => A spring that erupts with steam.',
+    ],
+    [
       'a definition in the middle of unpunctuated speech',
       "we saw that last week so a moraine is a ridge of rubble left by a glacier now let's move on",
       'What is a moraine? => A ridge of rubble left by a glacier.',

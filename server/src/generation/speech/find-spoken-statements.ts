@@ -4,7 +4,8 @@ import { isNarrative, renderTokens } from '../grammar/tokens';
 import type { Token } from '../grammar/types';
 import { containsPhrase } from '../text/contains-phrase';
 import { formatSentence } from '../text/words';
-import { canStandAlone, cutPhrase } from './cut-phrase';
+import { canStandAlone } from './can-stand-alone';
+import { cutPhrase } from './cut-phrase';
 import { CALLED, POINTER, SPEAKER, SUBJECT, TERM } from './fragments';
 import { listClauses } from './list-clauses';
 import { readTerm } from './read-term';
@@ -16,7 +17,8 @@ const MIN_STATEMENT_TOKEN_COUNT = 6;
 /** A subject that is no pronoun for something earlier, and its verb, perhaps after a condition. */
 const STATEMENT = compilePattern(`
   ^ ((if | when | whenever | as) (?! it | they | he | she) ANY{3,} | (in | for | during) PHRASE ,)?
-  (PHRASE OF_PHRASE{0,2} (and PHRASE)? (#RELATIVE ANY+)? | #GERUND ANY* | we | you | (?<= ANY) there | (?<= ,) (it | they | that)) #ADVERB? (?! called) FINITE ANY`);
+  (PHRASE OF_PHRASE{0,2} (and PHRASE)? (#RELATIVE ANY+)? | #GERUND ANY* | we | you
+  | (?<= ANY) there | (?<= ,) (it | they | that)) #ADVERB? (?! called) FINITE ANY`);
 
 const SUBJECT_TERM = compilePattern(`${SUBJECT} #ADVERB? FINITE`);
 const NAMED_TERM = compilePattern(`(called | ${SPEAKER} call (it | that | them)) ${TERM}`);
@@ -25,7 +27,8 @@ const OBJECT_TERM = compilePattern(`(?<! ^ (we | you) ANY*) (?<= #PREPOSITION | 
 /** "That is called deposition." */
 const BACKWARD_NAMING = compilePattern(`
   ^ (${POINTER} (process | phenomenon)? ${CALLED}
-    | ${SPEAKER} (call | refer to) (${POINTER} | them) (process | phenomenon)? as?) ${TERM} (?! of)`);
+    | ${SPEAKER} (call | refer to) (${POINTER} | them) (process
+    | phenomenon)? as?) ${TERM} (?! of)`);
 /** "it" and "these" name one noun of the description, not what it says. */
 const CLAUSE_POINTER = compilePattern('^ ANY{0,4} (this | that)');
 const TRAILING_LINKS = compilePattern('(?<links> (#PUNCTUATION | and | so | then)*) $');
@@ -33,8 +36,10 @@ const CONDITION = compilePattern('^ (if | when | whenever) (?! it | they) WORD{4
 
 /** Wording for a case at hand, a guess or an opinion. */
 const PARTICULAR_CLAIM = compilePattern(`
-  would | might | could | should | maybe | probably | now | then | still | our | we | #BE #ADVERB? #GERUND
-  | #BE #ADVERB* (#ADJECTIVE | #NUMBER) $ | the only | (wasn't | weren't | didn't) | think | interesting | good | great | nice`);
+  would | might | could | should | maybe | probably | now | then | still | our | we
+  | #BE #ADVERB? #GERUND
+  | #BE #ADVERB* (#ADJECTIVE | #NUMBER) $ | the only | (wasn't | weren't | didn't) | think
+  | interesting | good | great | nice`);
 const SYMBOL = /^(?:[b-zB-Z]|sub)$|[=+$]|^\d{1,3}$/;
 
 const OPENING_DATE = compilePattern('^ in (?<year> #NUMBER) ,? (?<event> ANY{4,}) $');

@@ -26,7 +26,8 @@ export const NOUN_MEANING = `(?<meaning> (?! used | set (at | equal))
 export const ANY_MEANING = '(?<meaning> ANY+) $';
 
 /** A subject with its verb. */
-export const CLAUSE_OPENING = `((it | they | we | you | i | he | she | there | this | these) #ADVERB? FINITE
+export const CLAUSE_OPENING = `((it | they | we | you | i | he | she | there | this
+  | these) #ADVERB? FINITE
   | that #BE | let's | we'll | you'll | i'm | i'll | we've | i've | you've)`;
 
 export const LIST_ITEM =

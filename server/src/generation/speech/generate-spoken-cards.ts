@@ -12,11 +12,11 @@ import { analyzeTalk, type Talk } from './talk';
 import { type SpokenDraft, writeSpokenDraft } from './write-spoken-draft';
 
 /** From this usability, a fact becomes a card. */
-const MIN_CARD_USABILITY = 0.5;
+const MIN_CARD_USABILITY = 0.4;
 /** From this usability, a fact may fill a deck up to its minimum size. */
-const MIN_FILLER_USABILITY = 0.12;
+const MIN_FILLER_USABILITY = 0.06;
 /** Below this mean usability, no deck is better than the deck. */
-const MIN_DECK_USABILITY = 0.33;
+const MIN_DECK_USABILITY = 0.25;
 
 function isRepetition(fact: RatedFact, other: RatedFact): boolean {
   return fact.content.some((token) => other.content.includes(token));

@@ -4,27 +4,30 @@ import { TERM } from './fragments';
 import type { SpokenClause, Utterance } from './types';
 
 /** Words after which a speaker may start to state a fact. */
-const INTRODUCTION =
-  compilePattern(`(, | — | : | ; | and | but | so | because | whereas | while | now | well | then | okay
-  | (know | remember | recall | note | notice | out | said | mentioned | learned | saw | seen | is | means | understand | realize) that
+const INTRODUCTION = compilePattern(`
+  (, | — | : | ; | and | but | so | because | whereas | while | now | well | then | okay
+  | (know | remember | recall | note | notice | out | said | mentioned | learned | saw | seen
+  | is | means | understand | realize) that
   | remember | recall | we know | in other words | in general) $`);
 
 /** After such words, the speaker does not assert the clause. */
 const SUPPOSITION = compilePattern(`
-  (if | unless | whether | suppose | imagine | assume | assuming | pretend | let's say | thought | believed | claim | argue | might (think | say)
+  (if | unless | whether | suppose | imagine | assume | assuming | pretend | let's say
+  | thought | believed | claim | argue | might (think | say)
     | misconception | myth | (not | don't | doesn't) (true | mean | think | say | saying))`);
 
 /** "the fruit and the seed are ...": the words after "and" are only a part of the subject. */
-const PARTIAL_SUBJECT = compilePattern(
-  '(^ | ,) ((?! FINITE | ,) ANY)* HEAD ,? and $ | between WORD+ and $ | (?<! #BE #ADVERB*) #ADJECTIVE $ | (#ARTICLE | #POSSESSIVE | #ADJECTIVE and) $',
-);
+const PARTIAL_SUBJECT = compilePattern(`
+  (^ | ,) ((?! FINITE | ,) ANY)* HEAD ,? and $ | between WORD+ and $
+  | (?<! #BE #ADVERB*) #ADJECTIVE $ | (#ARTICLE | #POSSESSIVE | #ADJECTIVE and) $`);
 
 /** Lower than for a sentence, since a pattern must also match at the position. */
 const MIN_START_PROBABILITY = 0.04;
 
 /** In "it turns out" and "it is hard to say", the pronoun stands for nothing. */
 const OPENING_PRONOUN = compilePattern(`
-  ^ (it | they | these (?= #VERB | #AUXILIARY)) (?! #ADVERB? (turns | seems | looks | means | depends | takes | is (#ADVERB? (#ADJECTIVE (to | that | for) | called | like))))`);
+  ^ (it | they | these (?= #VERB | #AUXILIARY)) (?! #ADVERB? (turns | seems | looks | means
+  | depends | takes | is (#ADVERB? (#ADJECTIVE (to | that | for) | called | like))))`);
 const FINAL_NAMED_TERM = compilePattern(
   `(called | (talk | talking) about) (?<subject> ${TERM}) (#PUNCTUATION | and)* $`,
 );
@@ -50,7 +53,8 @@ function resolvePronoun(clause: SpokenClause): SpokenClause {
 
 const RELATIVE_CLAUSE = compilePattern(`
   (called | (?<! #PREPOSITION | #LINK | MODIFIER | #ARTICLE | #PLURAL)) (?<subject> ${TERM})
-  (,? which | (?<= called ANY{1,5}) ,? that) (?! means | is why) (?<predicate> #ADVERB? (#PRESENT | #VERB | can | has | have) ANY+) $`);
+  (,? which | (?<= called ANY{1,5}) ,? that) (?! means
+  | is why) (?<predicate> #ADVERB? (#PRESENT | #VERB | can | has | have) ANY+) $`);
 
 /** Makes a clause of a term and its relative clause: "the liver, which stores sugar". */
 function listRelativeClauses(utterance: Utterance): SpokenClause[] {

@@ -20,7 +20,7 @@ export interface OptionTerm {
 }
 
 const DISTRACTOR_COUNT = 3;
-const MIN_OPTION_USABILITY = 0.08;
+const MIN_OPTION_USABILITY = 0.03;
 const MAX_OPTION_TERM_COUNT = 100;
 /** From this share of shared words, what the talk says about two terms fits either. */
 const MIN_CONFUSABLE_OVERLAP = 0.5;

@@ -24,12 +24,14 @@ export const DEFINITION_PATTERNS: SpokenPattern[] = [
   {
     name: 'is',
     example: 'So a glacier is basically just a mass of ice that moves under its own weight, okay?',
-    source: `${SUBJECT} (?<verb> is | are | was | were) (?! not | also | then | still | now | only | never) #ADVERB? ${NOUN_MEANING}`,
+    source: `${SUBJECT} (?<verb> is | are | was | were)
+      (?! not | also | then | still | now | only | never) #ADVERB? ${NOUN_MEANING}`,
   },
   {
     name: 'is defined as',
     example: 'Now, density is defined as the mass per unit of volume.',
-    source: `${SUBJECT} (${BE} | can be) (defined (as | to be) | (thought of | described | understood) as) ${ANY_MEANING}`,
+    source: `${SUBJECT} (${BE} | can be)
+      (defined (as | to be) | (thought of | described | understood) as) ${ANY_MEANING}`,
   },
   {
     name: 'means',
@@ -39,23 +41,27 @@ export const DEFINITION_PATTERNS: SpokenPattern[] = [
   {
     name: 'we define',
     example: 'We can think of a tariff as a tax on imported goods.',
-    source: `(${SPEAKER} | let's | going to | ^ | #NAME (?= defined | defines)) (define | defines | defined | think of) ${TERM} (as | to be) ${ANY_MEANING}`,
+    source: `(${SPEAKER} | let's | going to | ^ | #NAME (?= defined | defines))
+      (define | defines | defined | think of) ${TERM} (as | to be) ${ANY_MEANING}`,
   },
   {
     name: 'by which we mean',
     example: 'By erosion, I mean the removal of soil by wind or water.',
     source: `(by | when (we | i) (say | talk about)) ${TERM} ,?
-      (what? (we | i) (mean | are talking about | are referring to) is? | (?<= mean by ANY+) is) ${ANY_MEANING}`,
+      (what? (we | i) (mean | are talking about | are referring to) is? | (?<= mean by ANY+) is)
+      ${ANY_MEANING}`,
   },
   {
     name: 'the definition is',
     example: 'The definition of a polygon is a flat shape with straight sides.',
-    source: `^ (the #ADJECTIVE? (definition | meaning) of | what (?= ANY+ (is | means) ,? is)) ${TERM} (means ,?)? is ${ANY_MEANING}`,
+    source: `^ (the #ADJECTIVE? (definition | meaning) of | what (?= ANY+ (is | means) ,? is))
+      ${TERM} (means ,?)? is ${ANY_MEANING}`,
   },
   {
     name: 'which is',
     example: 'Then we get to the mantle, which is the layer of hot rock under the crust.',
-    source: `(?<! MODIFIER | #ARTICLE | #PLURAL) ${TERM} (, | —)? which (${BE} (defined as)? | refers to | (?<= called ANY+) means) ${NOUN_MEANING}`,
+    source: `(?<! MODIFIER | #ARTICLE | #PLURAL) ${TERM} (, | —)? which
+      (${BE} (defined as)? | refers to | (?<= called ANY+) means) ${NOUN_MEANING}`,
   },
   {
     name: 'called, apposition',
@@ -65,8 +71,10 @@ export const DEFINITION_PATTERNS: SpokenPattern[] = [
   {
     name: 'apposition',
     example: 'For that you need a centrifuge -- a machine that spins samples at high speed.',
-    source: `(?<! MODIFIER | #ARTICLE | #PLURAL | called | , | and) ${TERM} (— | : | ,(?= a | an))
-      (?= (#ARTICLE MODIFIER* HEAD | MODIFIER* #PLURAL) (that | which | where | of | for | #PAST)) ${ANY_MEANING}`,
+    source: `(?<! MODIFIER | #ARTICLE | #PLURAL | called | , | and) ${TERM}
+      (— | : | ,(?= a | an))
+      (?= (#ARTICLE MODIFIER* HEAD | MODIFIER* #PLURAL)
+      (that | which | where | of | for | #PAST)) ${ANY_MEANING}`,
   },
   {
     name: 'meaning',
@@ -77,17 +85,21 @@ export const DEFINITION_PATTERNS: SpokenPattern[] = [
     name: 'where',
     example:
       "Then there's also commensalism, where one species benefits without harming the other.",
-    source: `(called | #BE also? | about | have | as | to) ${TERM} , (?<meaning> (where | in which | whereby) ANY+) $`,
+    source: `(called | #BE also? | about | have | as | to) ${TERM} ,
+      (?<meaning> (where | in which | whereby) ANY+) $`,
   },
   {
     name: 'called, that',
     example: 'You have an enzyme called amylase that breaks starch into sugar.',
-    source: `(?<! MODIFIER | #ARTICLE) ${CLASS_NOUN} ,? called ${TERM} ,? (?<meaning> (that | which | where) (?! #BE #ARTICLE) ANY+) $`,
+    source: `(?<! MODIFIER | #ARTICLE) ${CLASS_NOUN} ,? called ${TERM} ,?
+      (?<meaning> (that | which | where) (?! #BE #ARTICLE) ANY+) $`,
   },
   {
     name: 'is called',
     example: 'And the rock that forms from cooled lava is what we call basalt.',
-    source: `^ (these (?= COMPOUND that))? (?<meaning> (DETERMINER | MODIFIER | HEAD | #GERUND) ANY+?) ,? (?<! that | which | and | it | they | this) ${CALLED} ${TERM}`,
+    source: `^ (these (?= COMPOUND that))?
+      (?<meaning> (DETERMINER | MODIFIER | HEAD | #GERUND) ANY+?) ,?
+      (?<! that | which | and | it | they | this) ${CALLED} ${TERM}`,
   },
 ];
 
@@ -96,13 +108,16 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
   {
     name: 'occurs when',
     example: 'So a shortage happens when buyers want more than sellers offer.',
-    source: `${SUBJECT} #ADVERB? (occurs | happens | arises | occur | happen | arise) (?<meaning> (when | whenever) ANY+) $`,
+    source: `${SUBJECT} #ADVERB? (occurs | happens | arises | occur | happen | arise)
+      (?<meaning> (when | whenever) ANY+) $`,
     prompt: 'When {do} {subject} occur?',
   },
   {
     name: 'states that',
     example: "And Boyle's law tells us that the pressure of a gas rises as its volume falls.",
-    source: `^ what? ${TERM} (?<= (law | theorem | principle | rule | hypothesis | theory | model | equation | approximation | assumption) (of ANY+)?) #ADVERB? (says | states | tells (us | you)) (is that? | that | (?= if | #ARTICLE)) ,?
+    source: `^ what? ${TERM} (?<= (law | theorem | principle | rule | hypothesis | theory
+      | model | equation | approximation | assumption) (of ANY+)?) #ADVERB?
+      (says | states | tells (us | you)) (is that? | that | (?= if | #ARTICLE)) ,?
       (?! (when | if | any time) WORD+ $) ${ANY_MEANING}`,
     prompt: 'What does {subject} state?',
   },
@@ -110,9 +125,11 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
     name: 'the idea is',
     example:
       'The whole idea behind crop rotation is that different plants restore different nutrients.',
-    source: `^ (?<determiner> #ARTICLE | one) (whole | basic | main | key | general | primary | big | major)?
-      (?<aspect> (idea | goal | purpose | aim | job | role | function | advantage | disadvantage | drawback | problem | benefit) (of | behind | with))
-      ${TERM} is (?<meaning> (that | to) ANY+) $`,
+    source: `^ (?<determiner> #ARTICLE | one)
+      (whole | basic | main | key | general | primary | big | major)?
+      (?<aspect> (idea | goal | purpose | aim | job | role | function | advantage | disadvantage
+      | drawback | problem | benefit) (of | behind | with)) ${TERM} is
+      (?<meaning> (that | to) ANY+) $`,
     prompt: 'What is {determiner} {aspect} {subject}?',
   },
   {
@@ -142,8 +159,9 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
   {
     name: 'also called',
     example: 'The windpipe, also known as the trachea, carries air to the lungs.',
-    source: `(?<! MODIFIER | #ARTICLE | #PLURAL) ${TERM} ,? (is | are)? (also | sometimes | often | commonly | otherwise)+ called
-      (?<name> #ARTICLE? COMPOUND) (?! HEAD | of)`,
+    source: `(?<! MODIFIER | #ARTICLE | #PLURAL) ${TERM} ,? (is | are)?
+      (also | sometimes | often | commonly | otherwise)+ called (?<name> #ARTICLE? COMPOUND)
+      (?! HEAD | of)`,
     prompt: 'What is another name for {subject}?',
   },
   {
@@ -161,7 +179,8 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
   {
     name: 'equals',
     example: 'So profit is just equal to total revenue minus total cost.',
-    source: `${SUBJECT} (equals | is equal to) (?<meaning> (?= ANY+ (plus | minus | times | divided | over | of)) ANY+) $`,
+    source: `${SUBJECT} (equals | is equal to)
+      (?<meaning> (?= ANY+ (plus | minus | times | divided | over | of)) ANY+) $`,
     prompt: 'What is {subject} equal to?',
   },
   {
@@ -179,7 +198,8 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
   {
     name: 'tells you',
     example: 'The slope tells you how fast the height changes with distance.',
-    source: `${SUBJECT} (tells | tell) (us | you) (?<meaning> (how | what | whether | the) ANY+) $`,
+    source: `${SUBJECT} (tells | tell) (us | you) (?<meaning> (how | what | whether | the) ANY+)
+      $`,
     prompt: 'What {do} {subject} tell us?',
   },
   {
@@ -198,20 +218,23 @@ export const EXPLANATION_PATTERNS: (SpokenPattern & { prompt: string })[] = [
     name: 'the difference',
     example:
       'The difference between weather and climate is that climate is an average over decades.',
-    source: `^ the (main | key | big)? difference between ${TERM} (?<other> and PHRASE) is that ${ANY_MEANING}`,
+    source: `^ the (main | key | big)? difference between ${TERM} (?<other> and PHRASE) is that
+      ${ANY_MEANING}`,
     prompt: 'What is the difference between {subject} {other}?',
   },
   {
     name: 'is ... if',
     example: 'We say that a solution is neutral if it has as much acid as base.',
-    source: `(^ | say that?) (?<other> (a | an) COMPOUND) is (said to be | called)? (?<term> #ADJECTIVE | #NOUN) ,? (if and only)? (?<meaning> (if | when) ANY+) $`,
+    source: `(^ | say that?) (?<other> (a | an) COMPOUND) is (said to be | called)?
+      (?<term> #ADJECTIVE | #NOUN) ,? (if and only)? (?<meaning> (if | when) ANY+) $`,
     prompt: 'When is {other} called “{term}”?',
   },
   {
     name: 'there are kinds',
     example: 'There are three main types of rock: igneous, sedimentary and metamorphic.',
-    source: `^ (there are | we have | the) (?<count> two | three | four | five) #ADJECTIVE{0,2} (?<aspect> #PLURAL (of | in | to)) ${TERM}
-      (that WORD{1,3})? (, | : | — | ,? which? are) (?<list> (${LIST_ITEM} ,){0,4} ${LIST_ITEM} ,? and ${LIST_ITEM}) ($ | #PUNCTUATION)`,
+    source: `^ (there are | we have | the) (?<count> two | three | four | five) #ADJECTIVE{0,2}
+      (?<aspect> #PLURAL (of | in | to)) ${TERM} (that WORD{1,3})? (, | : | — | ,? which? are)
+      (?<list> (${LIST_ITEM} ,){0,4} ${LIST_ITEM} ,? and ${LIST_ITEM}) ($ | #PUNCTUATION)`,
     prompt: 'What are the {count} {aspect} {subject}?',
   },
 ];

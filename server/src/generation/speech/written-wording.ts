@@ -33,6 +33,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   ],
   [/(?:,|(?<!\b(?:the|a|is|to|are))) (?:all right|right|ok|okay)[.?]?$/i, '.'],
   // Ways to introduce a name
+  [/\bso-called /g, ''],
   [
     /\bwhat (?:we|I|you|they|people|\p{L}+s) (?:\p{L}+ly |often |would |like to )?(?:call|refer to as)\b/giu,
     'what is called',
