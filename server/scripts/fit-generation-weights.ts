@@ -5,10 +5,35 @@ import { readCorpus } from '../bench/generation/read-corpus';
 import { analyzeText } from '../src/generation/candidates/find-candidates';
 import { CARD_MODELS, type CardModel } from '../src/generation/weights/fitted-weights';
 import type { Weights } from '../src/generation/weights/linear-model';
+import { listBoundaryExamples } from './weights/boundary-examples';
 import { listCardExamples, readVerdicts } from './weights/card-examples';
-import { fitLogisticRegression } from './weights/fit-logistic-regression';
+import { fitLogisticRegression, type FitOptions } from './weights/fit-logistic-regression';
+import { listSpeechExamples } from './weights/speech-examples';
 
+const MODELS = ['boundary', 'speech', ...CARD_MODELS] as const;
 const WEIGHTS_DIRECTORY = path.join(import.meta.dirname, '../src/generation/weights');
+
+const CARD_FIT_OPTIONS: Record<CardModel, FitOptions> = {
+  sentence: { minOriginCount: 8, penalty: 80 },
+  layout: { minOriginCount: 4, penalty: 15 },
+};
+
+async function fitBoundaryWeights(corpusDirectory: string): Promise<Weights> {
+  const examples = (await readCorpus(corpusDirectory))
+    .filter(({ category }) => category === 'captions')
+    .flatMap(listBoundaryExamples);
+  console.log(`${examples.length} gaps between words`);
+  return fitLogisticRegression(examples, { minOriginCount: 15, penalty: 25 });
+}
+
+async function fitSpeechWeights(corpusDirectory: string): Promise<Weights> {
+  const verdicts = await readVerdicts(corpusDirectory);
+  const examples = (await readCorpus(corpusDirectory)).flatMap((source) =>
+    listSpeechExamples(source, verdicts),
+  );
+  console.log(`${examples.length} cards`);
+  return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 20 });
+}
 
 async function fitCardWeights(corpusDirectory: string, model: CardModel): Promise<Weights> {
   const verdicts = await readVerdicts(corpusDirectory);
@@ -16,18 +41,24 @@ async function fitCardWeights(corpusDirectory: string, model: CardModel): Promis
     listCardExamples(source, analyzeText(source.text, source.kind), verdicts, model),
   );
   console.log(`${examples.length} cards`);
-  return fitLogisticRegression(examples, { minOriginCount: 8, penalty: 50 });
+  return fitLogisticRegression(examples, CARD_FIT_OPTIONS[model]);
+}
+
+function fitWeights(corpusDirectory: string, model: (typeof MODELS)[number]): Promise<Weights> {
+  if (model === 'boundary') return fitBoundaryWeights(corpusDirectory);
+  if (model === 'speech') return fitSpeechWeights(corpusDirectory);
+  return fitCardWeights(corpusDirectory, model);
 }
 
 const [modelArgument, corpusArgument] = process.argv.slice(2);
-const modelName = CARD_MODELS.find((name) => name === modelArgument);
+const modelName = MODELS.find((name) => name === modelArgument);
 if (!modelName || !corpusArgument) {
-  console.error(`Usage: npm run fit:generation -- <${CARD_MODELS.join(' | ')}> <corpus directory>`);
+  console.error(`Usage: npm run fit:generation -- <${MODELS.join(' | ')}> <corpus directory>`);
   process.exit(2);
 }
 
 const corpusDirectory = path.resolve(process.env.INIT_CWD ?? '.', corpusArgument);
-const weights = await fitCardWeights(corpusDirectory, modelName);
+const weights = await fitWeights(corpusDirectory, modelName);
 if (weights.size === 0)
   throw new Error(`Corpus ${corpusArgument} has too few origins for any weight`);
 const filePath = path.join(WEIGHTS_DIRECTORY, `${modelName}-weights.json`);
