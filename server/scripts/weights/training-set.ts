@@ -1,3 +1,5 @@
+import { deserialize, serialize } from 'node:v8';
+
 import type { TermExample } from './term-examples';
 
 /** As millions of small arrays, a corpus would make garbage collection most of the fit's time. */
@@ -5,7 +7,7 @@ export interface SerializedExample {
   positionCount: number;
   /** Whether the clause has neither a bold term nor an explanation label. */
   isPlain: boolean;
-  json: string;
+  bytes: Buffer;
 }
 
 /** The examples of a corpus, and the books in which each feature occurs. */
@@ -28,7 +30,7 @@ export class TrainingSet {
       isPlain: example.labels.every(
         ({ isIntroduced, isExplained }) => !isIntroduced && isExplained === null,
       ),
-      json: JSON.stringify(example),
+      bytes: serialize(example),
     });
   }
 
@@ -43,8 +45,8 @@ export class TrainingSet {
   }
 
   /** Returns the example with the indexes that `pruneFeatures` gave. */
-  parseExample({ json }: SerializedExample): TermExample {
-    const example = JSON.parse(json) as TermExample;
+  parseExample({ bytes }: SerializedExample): TermExample {
+    const example = deserialize(bytes) as TermExample;
     const renumberFeatures = (indexes: number[]): number[] =>
       indexes.map((index) => this.prunedIndexes.get(index)).filter((index) => index !== undefined);
     return {

@@ -37,17 +37,8 @@ function isConfirmedByDictionary({ concept, fact }: SentenceCandidate): boolean 
 }
 
 /** Whether the author so plainly teaches the fact that a student would miss its card. */
-function isCertain(candidate: SentenceCandidate, { isSpeech }: Material): boolean {
-  const { fact, rule } = candidate;
-  // A speaker rarely says "X is a ..." in full, except to define it.
-  const isSpokenDefinition =
-    isSpeech &&
-    rule === 'copula' &&
-    fact.kind === 'definition' &&
-    fact.precision !== 'loose' &&
-    fact.term.article !== 'the' &&
-    /^an? /.test(fact.definition);
-  return CERTAIN_RULES.includes(rule) || isSpokenDefinition || isConfirmedByDictionary(candidate);
+function isCertain(candidate: SentenceCandidate): boolean {
+  return CERTAIN_RULES.includes(candidate.rule) || isConfirmedByDictionary(candidate);
 }
 
 /** Adjusts the `usability` of a card for its form and for the importance of its concept. */
@@ -63,5 +54,5 @@ export function ratePriority(candidate: Candidate, usability: number, material: 
     Math.min(importance, MAX_IMPORTANCE) * IMPORTANCE_WEIGHT -
     (FORM_PENALTIES[candidate.fact.kind] ?? 0) -
     (isUnsupported ? UNSUPPORTED_PENALTY : 0);
-  return isCertain(candidate, material) ? Math.max(priority, MIN_CARD_PRIORITY) : priority;
+  return isCertain(candidate) ? Math.max(priority, MIN_CARD_PRIORITY) : priority;
 }

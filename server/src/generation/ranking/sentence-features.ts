@@ -181,9 +181,8 @@ export function listFactFeatures(candidate: SentenceCandidate, material: Materia
       isBestMention: keyTerm?.mentions.every(
         ({ probability }) => probability <= (mention?.probability ?? 0),
       ),
-      isSpeech: material.isSpeech && (isGeneral ? 'general' : 'pattern'),
       isInListItem: clause.sentence.block.kind === 'item',
-      isUnterminated: !material.isSpeech && !/[.!]["”’)]?$/.test(clause.sentence.text),
+      isUnterminated: !/[.!]["”’)]?$/.test(clause.sentence.text),
       isIllustration: isIllustration(clause.tokens),
       hasResolvedReference: clause.passage !== clause.sentence,
       hasLaterClause: clause.next?.sentence === clause.sentence,
