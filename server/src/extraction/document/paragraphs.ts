@@ -1,7 +1,6 @@
 import {
   BULLET_PATTERN,
   endsSentence,
-  getPlainText,
   isEntirelyBold,
   LIST_NUMBER_PATTERN,
   removeBold,

@@ -1,8 +1,4 @@
-import {
-  hasOutsideReference,
-  hasSourceReference,
-  measureSpecificity,
-} from '../grammar/context-dependence';
+import { hasOutsideReference, measureSpecificity } from '../grammar/context-dependence';
 import { canBeVerb } from '../grammar/inflection';
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
 import { renderTokens } from '../grammar/tokens';
@@ -33,8 +29,9 @@ const MIN_REMARK_WORD_COUNT = 2;
 const SHORT_ITEM_LIST =
   /^(?![^,]* (?:of|in|for|that|with) )(?:[\w-]+(?: [\w-]+){0,2}, ){2,}[\w .-]{1,30}$/;
 const SUBJECT_PRONOUN = /^(?:it|this|these|they|he|she)$/i;
-const DEMONSTRATIVE =
-  /\b(?:this|these|the (?:former|latter))\b|^(?:those|that|he|she|his|her|another|also|but|so|now)\b/i;
+/** Matched on the text, since tagging every remark would take most of the time. */
+const OUTSIDE_REFERENCE =
+  /\b(?:this|these|here|my|let['’]s|(?:we|you)(?:['’]ll| will)|the (?:former|latter|following|above|figure|diagram|graph|picture)|(?:figure|table|chapter|slide|page) \d+)\b|\b(?:above|below|earlier)$|^(?:those|that|he|she|his|her|another|also|but|so|now|i)\b/i;
 const DEFINING_VERB =
   /^(?:(?:is |are )?defined as|refers? to|means|describes(?= an? )|(?:an?|the) (?:\w+ )?(?:term|name|word) (?:for|given to|used to describe)) /i;
 
@@ -121,14 +118,30 @@ function needsTopic(term: Term, fact: Fact): boolean {
 }
 
 /** A pronoun in the description stands for the term, but a demonstrative points elsewhere. */
-function readRemark(term: Term, text: string, topic: string, material: Material): Fact | null {
+function readRemark(term: Term, text: string, topic: string): Fact | null {
   // In "lasts a week - see this graph", the first part stands alone.
   const description = [text, text.replace(/ - .*/, '')].find(
-    (part) => !DEMONSTRATIVE.test(part) && !hasSourceReference(material.tokenize(part)),
+    (part) => !OUTSIDE_REFERENCE.test(part),
   );
   return description !== undefined && countWords(description) >= MIN_REMARK_WORD_COUNT
     ? { kind: 'description', term, description, topic, isRemark: true }
     : null;
+}
+
+function isStatement(text: string): boolean {
+  const note = trimNote(text);
+  return (
+    note.length <= MAX_DESCRIPTION_LENGTH &&
+    !/[?？]/.test(text) &&
+    !isIncomplete(text) &&
+    !isExampleLine(text) &&
+    isVerbal(note)
+  );
+}
+
+/** Whether a line can be part of a description, whatever its grammar. */
+export function isRemark(text: string, { isEnglish }: Material): boolean {
+  return isStatement(text) && !(isEnglish && OUTSIDE_REFERENCE.test(text));
 }
 
 /**
@@ -142,14 +155,7 @@ export function describeTerm(
   material: Material,
 ): Fact | null {
   const note = trimNote(text);
-  if (
-    note.length > MAX_DESCRIPTION_LENGTH ||
-    /[?？]/.test(text) ||
-    isIncomplete(text) ||
-    isExampleLine(text) ||
-    !isVerbal(note)
-  )
-    return null;
+  if (!isStatement(text)) return null;
   if (!material.isEnglish) return { kind: 'description', term, description: note, topic };
 
   if (isAbbreviationOf(term.text, note) && coversInitials(term.text, note)) {
@@ -162,5 +168,5 @@ export function describeTerm(
   const description = removeSubject(term, note, material);
   const fact = isMostlyCapitalized(note) ? null : readWording(term, description, material);
   if (fact && !(topic !== '' && needsTopic(term, fact))) return fact;
-  return readRemark(term, description.replace(/^(?:is|are) /, ''), topic, material) ?? fact;
+  return readRemark(term, description.replace(/^(?:is|are) /, ''), topic) ?? fact;
 }

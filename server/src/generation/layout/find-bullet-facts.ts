@@ -5,7 +5,7 @@ import { sampleEvenly } from '../text/sample-evenly';
 import { measureOverlap } from '../text/stems';
 import { isDictionaryWord } from '../text/word-rarity';
 import { countWords, incrementCount, splitWords, UNSPACED_SCRIPT } from '../text/words';
-import { describeTerm } from './describe-term';
+import { describeTerm, isRemark } from './describe-term';
 import { findTopic } from './find-topic';
 import { DEFINITION_QUESTION, isDefinitionLabel, readLabel } from './labels';
 import { isExampleLine, lowerFirstWord, trimNote } from './note-text';
@@ -16,7 +16,7 @@ import { isBarePhrase, rateEntry } from './rate-entry';
 /** From this many described titles under one parent, the section is a glossary. */
 const MIN_GLOSSARY_SIZE = 3;
 /** Bounds the time spent on tagging. */
-const MAX_TITLE_COUNT = 300;
+const MAX_TITLE_COUNT = 150;
 const MIN_CLUE_WORD_COUNT = 4;
 const MIN_UNSPACED_CLUE_LENGTH = 10;
 const SUBJECT_WORD_COUNT = 4;
@@ -87,13 +87,7 @@ function summarizeLines(title: Block, term: Term, lines: Block[], material: Mate
     const text = line.sentences[0]?.text ?? '';
     const fitsSummary = parts.join('; ').length + text.length <= MAX_SUMMARY_LENGTH;
     const isSubtitle = line.children.length > 0 && !isClue(text);
-    if (
-      line.kind !== 'item' ||
-      isSubtitle ||
-      !fitsSummary ||
-      !describeTerm(term, text, topic, material)
-    )
-      break;
+    if (line.kind !== 'item' || isSubtitle || !fitsSummary || !isRemark(text, material)) break;
     parts.push(
       material.isEnglish && lastLine && startsWithCommonWord(text)
         ? lowerFirstWord(trimNote(text))

@@ -22,7 +22,7 @@ import { AUTHORED_CONFIDENCE, type Signal, sumSignals } from './sum-signals';
 import type { LayoutCandidate, Material } from '../candidates/types';
 
 /** Tagging takes most of the time, so a long glossary is read in part. */
-const MAX_ENTRY_COUNT = 300;
+const MAX_ENTRY_COUNT = 200;
 const MAX_ATTRIBUTE_LENGTH = 200;
 /** Below this share of lines that define or state something, the author's colons join any two thoughts. */
 const MIN_GLOSSARY_SHARE = 1 / 3;

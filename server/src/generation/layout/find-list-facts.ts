@@ -1,6 +1,7 @@
 import { MAX_CONCEPT_LENGTH } from '@riffle/domain';
 
 import type { LayoutCandidate, Material } from '../candidates/types';
+import { parseLabelledLine } from '../structure/labelled-line';
 import { joinPassages } from '../structure/split-sentences';
 import type { Block, Passage } from '../structure/types';
 import { countWords, removeFinalPunctuation } from '../text/words';
@@ -71,6 +72,10 @@ function findInlineList(block: Block, material: Material): LayoutCandidate[] {
   if (items.some((item) => countWords(item) > MAX_INLINE_ITEM_WORD_COUNT)) return [];
   const list = { block, title: entry.label, items, isSequence: false };
   return createListFact(list, entry.passage, material).filter(({ rule }) => rule === 'list');
+}
+
+export function mayIntroduceList({ children, text }: Block): boolean {
+  return children[0]?.kind === 'item' || (text.includes(', ') && parseLabelledLine(text) !== null);
 }
 
 /** Finds a short list, or a sequence of steps, after the words that say what it lists. */

@@ -1,10 +1,11 @@
 import type { Block } from '../structure/types';
+import { sampleEvenly } from '../text/sample-evenly';
 import { incrementCount } from '../text/words';
 import { findAbbreviations } from './find-abbreviations';
 import { findBulletFacts } from './find-bullet-facts';
 import { findComparison } from './find-comparison';
 import { findLabelledFacts } from './find-labelled-facts';
-import { findListFacts } from './find-list-facts';
+import { findListFacts, mayIntroduceList } from './find-list-facts';
 import { findTranslations } from './find-translations';
 import { findWrittenQuestion, isQuestionOrAnswerLine } from './find-written-question';
 import { isInExample } from './outline-context';
@@ -12,6 +13,8 @@ import type { LayoutCandidate, Material } from '../candidates/types';
 
 /** A line that recurs this often is part of the template of the notes: "Answer", "Keywords". */
 const MIN_TEMPLATE_COUNT = 3;
+/** Bounds the time spent on tagging. */
+const MAX_LIST_COUNT = 200;
 
 /** Finds the facts that the layout of notes expresses: labels, bullets, lists and questions. */
 export function findOutlineFacts(material: Material): LayoutCandidate[] {
@@ -44,7 +47,9 @@ export function findOutlineFacts(material: Material): LayoutCandidate[] {
     ...questions.filter(({ passage }) => !definedOffsets.has(passage.offset)),
     ...findLabelledFacts(notes, material),
     ...bulletFacts,
-    ...notes.flatMap((block) => findListFacts(block, material)),
+    ...sampleEvenly(notes.filter(mayIntroduceList), MAX_LIST_COUNT).flatMap((block) =>
+      findListFacts(block, material),
+    ),
     ...findAbbreviations(notes, material),
     ...notes.flatMap((block) => findComparison(block, material)),
     ...findTranslations(material),

@@ -120,8 +120,7 @@ function canNamePerson(word: string): boolean {
   );
 }
 
-/** Returns the term that a heading, label or table cell names, or null if it names none. */
-export function readLabel(writtenLabel: string, material: Material): Term | null {
+function parseLabel(writtenLabel: string, material: Material): Term | null {
   const label = writtenLabel.replace(/^(?:definition|meaning) of /i, '');
   const name = label.replace(/ ?\(.*\)$|["“”]/g, '');
   const isSymbol = /[?？:：$%@=\\_<>()]|^[^\p{L}\d]|^\P{Lo}$/u.test(name);
@@ -144,6 +143,17 @@ export function readLabel(writtenLabel: string, material: Material): Term | null
     (hasPluralEnding(head) && !head.endsWith('ics') && isDictionaryWord(head));
   if (isPerson || /^\p{Lu}{2,5}s?$/u.test(text)) return { ...labelTerm, text };
   return { ...labelTerm, text, isPlural, category: 'common' };
+}
+
+const termsByMaterial = new WeakMap<Material, Map<string, Term | null>>();
+
+/** Returns the term that a heading, label or table cell names, or null if it names none. */
+export function readLabel(label: string, material: Material): Term | null {
+  // Several rules read the same label, and tagging it is slow.
+  const terms = termsByMaterial.get(material) ?? new Map<string, Term | null>();
+  termsByMaterial.set(material, terms);
+  if (!terms.has(label)) terms.set(label, parseLabel(label, material));
+  return terms.get(label) ?? null;
 }
 
 /** Returns the term with the article that it needs inside a question: "the liver", "mitosis". */

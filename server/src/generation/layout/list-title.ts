@@ -8,6 +8,9 @@ import type { Material } from '../candidates/types';
 
 const NUMBER_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'seven'];
 
+/** Spares the tagging of a title that cannot name several things. */
+const PLURAL_WORD = /(?:[^s\s]s|\w{3}[ai]|ae|men|people)\b/i;
+
 const MEMBERS =
   '(?<modifiers> (most | MODIFIER | #GERUND | #PAST){0,3}) (?<head> #PLURAL | criteria)';
 const COMPLEMENT =
@@ -51,6 +54,7 @@ function removeTitleCase(title: string, { sentences }: Material): string {
 
 /** Returns null unless the English `title` names the members of a list. */
 export function parseListTitle(title: string, material: Material): ListTitle | null {
+  if (!PLURAL_WORD.test(title)) return null;
   const tokens = material.tokenize(removeTitleCase(title, material));
   // The tagger reads "causes" and "uses" at the start of a line as verbs.
   const aspect = tokens.find(({ word }) => isAspectNoun(word) && /[^is]s$/.test(word));
