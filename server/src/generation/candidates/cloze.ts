@@ -15,7 +15,7 @@ const OPTIONAL_TAIL = compilePattern(`
 
 /** An opening that gives the setting. One with "if" or "when" restricts the claim, and stays. */
 const OPTIONAL_OPENING = compilePattern(
-  '^ (?<opening> (on | between | in (the | this | these | its) | as | since | because | although | after | at | during | #PAST | #GERUND) WORD+ ,) (?! #CONJUNCTION | #ADVERB* CALLED)',
+  '^ (?<opening> (on | between | in (the | this | these | its) | as | since | because | although | after | at | during | #PAST | #GERUND) WORD+ , (#NUMBER ,)?) (?! #NUMBER , | #CONJUNCTION | #ADVERB* CALLED)',
 );
 
 /** A clause that was cut after its subject, inside "not only ... but", or soon after a colon. */

@@ -65,6 +65,10 @@ const SUMMARIZING_NOUNS = createWordSet(`
   act action argument change claim continuation decision development effort event fact feat gesture
   idea label line move name outcome phrase policy position practice situation stance term view word`);
 
+const TERM_ANNOUNCEMENT = compilePattern(`
+  ^ #ARTICLE #ADJECTIVE? (term | name | word)
+  (used? for | given to | referring to | that (refers to | describes) | used to (describe | refer to)) (?<meaning> ANY+)`);
+
 const PRESENT_VERB = compilePattern('#RELATIVE WORD* (#PRESENT | (?<! to) #VERB | is | are)');
 const PAST_OUTCOME = compilePattern('^ (a | an) COMPOUND that? #ADVERB? #PAST (?! by | in)');
 
@@ -76,6 +80,11 @@ export function removeComment(tokens: Token[]): Token[] {
     ...after.map((token, index) => (index === 0 ? { ...token, prefix: ' ' } : token)),
   ];
   return matchFirst(COMMENT_START, joinedTokens)?.phrase ?? joinedTokens;
+}
+
+/** Reduces "a term for molten rock" to "molten rock". */
+export function removeTermAnnouncement(phrase: Token[]): Token[] {
+  return matchFirst(TERM_ANNOUNCEMENT, phrase)?.meaning ?? phrase;
 }
 
 export function findHeadIndex(phrase: Token[]): number {

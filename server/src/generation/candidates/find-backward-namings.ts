@@ -21,6 +21,8 @@ const MAX_ANSWER_LENGTH = 280;
 
 const OTHER_DEFINITION = compilePattern('^ #ARTICLE? TERM #BE the | ^ the WORD+ #BE that');
 
+const DEMONSTRATIVE_SUBJECT = compilePattern('^ (this | these | such) (?<phrase> LONG_TERM)');
+
 const BACKWARD_NAMING = compilePattern(`
   ^ ( (?<subject> (this | these | such (a | an)?) (#ADJECTIVE? HEAD ((of | #LINK) COMPOUND)?)? | that)
         ((?<verb> #BE) | became | came to be) #ADVERB* (CALLED | what (we | #PLURAL) call)
@@ -28,6 +30,14 @@ const BACKWARD_NAMING = compilePattern(`
     | (we | #PLURAL) #ADVERB? (call | refer to) (this | that) (PHRASE OF_PHRASE* (?= as | #ARTICLE))? as?
       (?! (?<= this) #NOUN HEAD{2}))
   ${NAMED_TERM} (?= $ | #PUNCTUATION | and FINITE | #SUBORDINATOR)`);
+
+/** "This movement" is the movement that the previous clause mentions, and not what that clause says. */
+export function pointsToNoun({ tokens, previous }: Clause): boolean {
+  const { phrase } = matchFirst(DEMONSTRATIVE_SUBJECT, tokens) ?? {};
+  return Boolean(
+    phrase && previous && containsPhrase(renderTokens(previous.tokens), renderTokens(phrase)),
+  );
+}
 
 /** Finds a term that names what the previous clause described: "This process is called osmosis." */
 export function findBackwardNamings(clause: Clause, { text }: Material): SentenceCandidate[] {
@@ -37,6 +47,7 @@ export function findBackwardNamings(clause: Clause, { text }: Material): Sentenc
   if (
     !term ||
     !previous ||
+    pointsToNoun(clause) ||
     isIllustration(previous.tokens) ||
     hasMatch(OTHER_DEFINITION, previous.tokens)
   )
@@ -53,12 +64,6 @@ export function findBackwardNamings(clause: Clause, { text }: Material): Sentenc
     /^(?:that)?$/,
     'this',
   );
-  // "This movement" names the movement that the clause mentions, and not what the clause says.
-  if (
-    subject !== 'this' &&
-    containsPhrase(description, subject.replace(/^(?:this|these|such) /, ''))
-  )
-    return [];
   const facts: Fact[] = [];
   if (isSelfContained(previous.tokens)) {
     facts.push({

@@ -8,6 +8,8 @@ import { joinPassages } from '../structure/split-sentences';
 import { formatSentence } from '../text/words';
 import { createDefinition } from './create-definition';
 import { agreesWithVerb } from './terms';
+import { removeTermAnnouncement } from './definition-phrase';
+import { pointsToNoun } from './find-backward-namings';
 import type { Fact, Material, RatedMention, SentenceCandidate } from './types';
 
 type CreateFacts = (mention: RatedMention, content: Token[]) => Fact[];
@@ -30,7 +32,7 @@ const createPhraseFacts: CreateFacts = ({ term, clause }, content) => {
   const isPast = term.category !== 'common' && isNarrative(clause.tokens);
   // "What are X?" would not fit a definition in the singular.
   const article = term.isPlural && /^an?$/.test(content[0]?.word ?? '') ? null : term.article;
-  return [createDefinition({ ...term, article }, content, { isPast })];
+  return [createDefinition({ ...term, article }, removeTermAnnouncement(content), { isPast })];
 };
 
 const createClauseFacts: CreateFacts = ({ term }, content) => [
@@ -69,7 +71,8 @@ function findPreviousExplanation(
 ): SentenceCandidate[] {
   const { previous } = clause;
   const isNaming = (rating.forms.previous ?? 0) >= MIN_PREVIOUS_FORM_PROBABILITY;
-  if (!isNaming || !previous || !isSelfContained(previous.tokens)) return [];
+  if (!isNaming || !previous || !isSelfContained(previous.tokens) || pointsToNoun(clause))
+    return [];
   return [
     {
       concept: term.text,

@@ -168,3 +168,23 @@ describe('claims that need their context', () => {
     ]);
   });
 });
+
+describe('a cloze', () => {
+  it('does not start with the year of an opening date', () => {
+    const text =
+      'On May 5, 1862, Congress passed the Homestead Act, which granted farmland to settlers.';
+
+    expect(
+      listQuestions(text, 'mention').filter(([, prompt]) => prompt.startsWith('1862')),
+    ).toEqual([]);
+  });
+
+  it('leaves out a citation that the end of the sentence has cut', () => {
+    const text =
+      'Some farmers adopted intercropping between their rows of maize (Farm Survey Inst. Annual Report).';
+
+    expect(listQuestions(text, 'mention').map(([, prompt]) => prompt)).toContain(
+      'Some farmers adopted _____ between their rows of maize.',
+    );
+  });
+});

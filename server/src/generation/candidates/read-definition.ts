@@ -6,16 +6,19 @@ import type { Token } from '../grammar/types';
 import { containsPhrase } from '../text/contains-phrase';
 import { getWordRarity } from '../text/word-rarity';
 import { createDefinition, limitPrecision } from './create-definition';
-import { agreesInNumber, extractDefinition, isComment, isSummary } from './definition-phrase';
+import {
+  agreesInNumber,
+  extractDefinition,
+  isComment,
+  isSummary,
+  removeTermAnnouncement,
+} from './definition-phrase';
 import { createSynonymFact } from './find-synonym';
 import type { ReadMatch, TermMatch } from './term-match';
 import { isBold } from './terms';
 
 const EMPTY_DEFINITION = compilePattern(
   '^ the ((#NOUN | #PLURAL) $ | #ADJECTIVE (name | term) for)',
-);
-const TERM_FOR = compilePattern(
-  '^ #ARTICLE (term | name | word) (used? for | given to | referring to | that refers to | used to describe) (?<meaning> ANY+)',
 );
 const SHORT_CLASS = compilePattern('^ #ARTICLE MODIFIER? HEAD $');
 const FINAL_CONDITION = compilePattern('at (?<determiner> that) #NOUN $');
@@ -37,7 +40,7 @@ function generalizeCondition(definition: Token[]): Token[] {
 
 function joinDefinition({ definition = [], continuation = [] }: Captures): Token[] {
   return [
-    ...generalizeCondition(matchFirst(TERM_FOR, definition)?.meaning ?? definition),
+    ...generalizeCondition(removeTermAnnouncement(definition)),
     ...continuation.map((token, index) =>
       token.word === 'which' && index === 0 ? { ...token, text: 'that' } : token,
     ),

@@ -5,7 +5,7 @@ import { incrementCount } from '../text/words';
 
 const TARGET_SHARES: Record<CardType, number> = { mcq: 0.4, short: 0.25, flash: 0.35 };
 /** How much usability a card may give up to supply a type that the deck lacks. */
-const DEFICIT_WEIGHT = 0.13;
+const DEFICIT_WEIGHT = 0.09;
 
 /** Chooses one card of each draft, so that the deck approaches `TARGET_SHARES`. */
 export function mixCardTypes<Draft extends { cards: RatedCard[] }>(
