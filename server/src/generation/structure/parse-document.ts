@@ -48,9 +48,13 @@ function parseWrittenText(text: string): Block[] {
   return blocks;
 }
 
+export function isSpeechKind(kind: SourceKind): boolean {
+  return kind === 'video' || kind === 'audio';
+}
+
 /** Stage 1, structure: parses the text into an outline of blocks and their sentences. */
 export function parseDocument(text: string, kind: SourceKind): SourceDocument {
-  const isSpeech = kind === 'video' || kind === 'audio';
+  const isSpeech = isSpeechKind(kind);
   const blocks = isSpeech ? parseSpeech(text) : parseWrittenText(text);
   const sentences = blocks.flatMap((block) => block.sentences);
   return { text, blocks, sentences, isEnglish: isEnglishText(blocks), isSpeech };
