@@ -5,11 +5,13 @@ import { readCorpus } from '../bench/generation/read-corpus';
 import { analyzeText } from '../src/generation/candidates/find-candidates';
 import { CARD_MODELS, type CardModel } from '../src/generation/weights/fitted-weights';
 import type { Weights } from '../src/generation/weights/linear-model';
+import { listBoundaryExamples } from './weights/boundary-examples';
 import { listCardExamples, readVerdicts } from './weights/card-examples';
 import { fitLogisticRegression } from './weights/fit-logistic-regression';
 import { listMentionExamples } from './weights/mention-examples';
+import { listSpeechExamples } from './weights/speech-examples';
 
-const MODELS = ['mention', ...CARD_MODELS] as const;
+const MODELS = ['mention', 'boundary', 'speech', ...CARD_MODELS] as const;
 const WEIGHTS_DIRECTORY = path.join(import.meta.dirname, '../src/generation/weights');
 
 async function fitMentionWeights(corpusDirectory: string): Promise<Weights> {
@@ -18,6 +20,23 @@ async function fitMentionWeights(corpusDirectory: string): Promise<Weights> {
     .flatMap((source) => listMentionExamples(source, analyzeText(source.text, source.kind)));
   console.log(`${examples.length} mentions`);
   return fitLogisticRegression(examples, { minOriginCount: 9, penalty: 15 });
+}
+
+async function fitBoundaryWeights(corpusDirectory: string): Promise<Weights> {
+  const examples = (await readCorpus(corpusDirectory))
+    .filter(({ category }) => category === 'captions')
+    .flatMap(listBoundaryExamples);
+  console.log(`${examples.length} gaps between words`);
+  return fitLogisticRegression(examples, { minOriginCount: 15, penalty: 25 });
+}
+
+async function fitSpeechWeights(corpusDirectory: string): Promise<Weights> {
+  const verdicts = await readVerdicts(corpusDirectory);
+  const examples = (await readCorpus(corpusDirectory)).flatMap((source) =>
+    listSpeechExamples(source, verdicts),
+  );
+  console.log(`${examples.length} cards`);
+  return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 20 });
 }
 
 async function fitCardWeights(corpusDirectory: string, model: CardModel): Promise<Weights> {
@@ -29,6 +48,13 @@ async function fitCardWeights(corpusDirectory: string, model: CardModel): Promis
   return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 15 });
 }
 
+function fitWeights(corpusDirectory: string, model: (typeof MODELS)[number]): Promise<Weights> {
+  if (model === 'mention') return fitMentionWeights(corpusDirectory);
+  if (model === 'boundary') return fitBoundaryWeights(corpusDirectory);
+  if (model === 'speech') return fitSpeechWeights(corpusDirectory);
+  return fitCardWeights(corpusDirectory, model);
+}
+
 const [modelArgument, corpusArgument] = process.argv.slice(2);
 const modelName = MODELS.find((name) => name === modelArgument);
 if (!modelName || !corpusArgument) {
@@ -37,10 +63,7 @@ if (!modelName || !corpusArgument) {
 }
 
 const corpusDirectory = path.resolve(process.env.INIT_CWD ?? '.', corpusArgument);
-const weights =
-  modelName === 'mention'
-    ? await fitMentionWeights(corpusDirectory)
-    : await fitCardWeights(corpusDirectory, modelName);
+const weights = await fitWeights(corpusDirectory, modelName);
 if (weights.size === 0)
   throw new Error(`Corpus ${corpusArgument} has too few origins for any weight`);
 const filePath = path.join(WEIGHTS_DIRECTORY, `${modelName}-weights.json`);

@@ -26,9 +26,8 @@ export interface Draft {
   priority: number;
 }
 
-export function getCardModel(candidate: Candidate, { isSpeech }: Material): CardModel {
-  if ('confidence' in candidate) return 'layout';
-  return isSpeech ? 'speech' : 'sentence';
+export function getCardModel(candidate: Candidate): CardModel {
+  return 'confidence' in candidate ? 'layout' : 'sentence';
 }
 
 /** Returns the features of each of `variants`. */
@@ -52,7 +51,7 @@ export function rankDrafts(
     .filter(([, variants]) => variants.length > 0)
     .map(([candidate, variants]) => {
       const features = listCardFeatures(variants, candidate, material);
-      const weights = CARD_WEIGHTS[getCardModel(candidate, material)];
+      const weights = CARD_WEIGHTS[getCardModel(candidate)];
       const cards = variants.map(({ card }, index) => ({
         card,
         usability: toProbability(sumWeights(features[index] ?? [], weights)),
