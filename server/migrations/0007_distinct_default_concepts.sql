@@ -1,0 +1,24 @@
+-- Gives a distinct concept to cards that share one only because their prompts have the same first
+-- 60 characters. Each gets a new version, so that phones pull it. The bounds of 120 bytes and of
+-- 54 characters keep a concept within 120 UTF-16 code units.
+WITH "defaulted" AS (
+	SELECT "id", "deck_id", min("prompt") OVER "shared" <> max("prompt") OVER "shared" AS "is_shared"
+	FROM "cards" WHERE rtrim("concept") = rtrim(left("prompt", 60))
+	WINDOW "shared" AS (PARTITION BY "deck_id", rtrim("concept"))
+), "renamed" AS (
+	SELECT "id", "deck_id", row_number() OVER (PARTITION BY "deck_id" ORDER BY "id") AS "ordinal"
+	FROM "defaulted" WHERE "is_shared"
+), "reserved" AS (
+	UPDATE "decks" SET "version" = "version" + "renamed_count"
+	FROM (SELECT "deck_id", count(*) AS "renamed_count" FROM "renamed" GROUP BY "deck_id") AS "counts"
+	WHERE "id" = "deck_id"
+	RETURNING "deck_id", "version" - "renamed_count" AS "previous_version"
+)
+UPDATE "cards" SET
+	"version" = "previous_version" + "ordinal",
+	"concept" = CASE
+		WHEN octet_length("prompt") <= 120 THEN "prompt"
+		ELSE left("prompt", 54) || '… #' || left(md5("prompt"), 8)
+	END
+FROM "renamed" JOIN "reserved" USING ("deck_id")
+WHERE "cards"."id" = "renamed"."id";
