@@ -5,6 +5,7 @@ import { unwrapResponse } from '@/services/api/client';
 import { captureScreen } from '../support/capture-screen';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
+import { CHOICE_CARD, createLiveGroup } from '../support/live-group';
 import { createUser, signInUser } from '../support/users';
 
 test('an active group', async ({ openApp }) => {
@@ -47,6 +48,38 @@ test('a first group', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Create group' }).click();
   await expect(page.getByText('Invite your friends')).toBeVisible();
   await captureScreen(page, 'new-group');
+});
+
+test('a public deck in a group that becomes friends only', async ({ openApp }) => {
+  const { maya, deckId } = await createLiveGroup([CHOICE_CARD]);
+  const page = await openApp(maya, `/decks/${deckId}`);
+  await page.getByRole('button', { name: /^Who sees this deck/ }).click();
+  await page
+    .getByText(/^Friends/)
+    .filter({ visible: true })
+    .last()
+    .click();
+  await expect(page.getByText('Show this deck to friends only?')).toBeVisible();
+  await captureScreen(page, 'restrict-deck');
+});
+
+test('a friends-only deck, for a member who is not a friend', async ({ openApp }) => {
+  const { maya, jonas, groupId, deckId } = await createLiveGroup([CHOICE_CARD]);
+  await maya.api.PATCH('/decks/{id}', {
+    params: { path: { id: deckId } },
+    body: { visibility: 'friends' },
+  });
+  await maya.api.POST('/groups/{id}/decks', {
+    params: { path: { id: groupId } },
+    body: { deckId, isAudienceConfirmed: true },
+  });
+  const page = await openApp(jonas, `/shared-decks/${deckId}`);
+  await expect(page.getByText(CHOICE_CARD.prompt)).toBeVisible();
+  await captureScreen(page, 'deck-without-copy');
+
+  await page.goto(`/people/${maya.user.id}`);
+  await page.getByText('Cell Biology').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'profile-without-copy');
 });
 
 test("another's group", async ({ openApp }) => {

@@ -4,6 +4,13 @@ import { unwrapResponse } from '@/services/api/client';
 
 import { captureScreen } from '../support/capture-screen';
 import { API_URL } from '../support/environment';
+import {
+  buildChoiceCard,
+  buildPastLog,
+  createDeckWithCards,
+  getCurrentPage,
+  uploadLogs,
+} from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { createUser, signInUser } from '../support/users';
 
@@ -95,6 +102,30 @@ test('a paused deck with a long title, offline', async ({ openApp }) => {
 
   await page.getByText(LONG_TITLE).click();
   await captureScreen(page, 'deck-offline');
+});
+
+test('the daily limit of new cards', async ({ openApp }) => {
+  const learner = await createUser({ displayName: 'Ada' });
+  const cards = Array.from({ length: 24 }, (_, index) => buildChoiceCard(`Question ${index + 1}`));
+  const cardIds = await createDeckWithCards(learner, { title: 'Cell Biology' }, cards);
+  await createDeckWithCards(learner, { title: 'Genetics', color: 'violet' }, cards.slice(0, 3));
+  await uploadLogs(
+    learner,
+    cardIds.slice(0, 20).map((cardId) => buildPastLog(cardId, 0, { reps: 1 })),
+  );
+  const page = await openApp(learner);
+  await expect(getCurrentPage(page)).toContainText('7 more wait for tomorrow');
+  await captureScreen(page, 'limit-caught-up');
+
+  for (const [title, screenName] of [
+    ['Cell Biology', 'limit-started-deck'],
+    ['Genetics', 'limit-new-deck'],
+  ] as const) {
+    await page.goto('/library');
+    await page.getByRole('button', { name: title }).click();
+    await expect(page.getByText('New cards start tomorrow')).toBeVisible();
+    await captureScreen(page, screenName);
+  }
 });
 
 test('a deck that is gone', async ({ openApp }) => {
