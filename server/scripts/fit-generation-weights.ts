@@ -8,9 +8,8 @@ import type { Weights } from '../src/generation/weights/linear-model';
 import { listBoundaryExamples } from './weights/boundary-examples';
 import { listCardExamples, readVerdicts } from './weights/card-examples';
 import { fitLogisticRegression, type FitOptions } from './weights/fit-logistic-regression';
-import { listSpeechExamples } from './weights/speech-examples';
 
-const MODELS = ['boundary', 'speech', ...CARD_MODELS] as const;
+const MODELS = ['boundary', ...CARD_MODELS] as const;
 const WEIGHTS_DIRECTORY = path.join(import.meta.dirname, '../src/generation/weights');
 
 const CARD_FIT_OPTIONS: Record<CardModel, FitOptions> = {
@@ -26,15 +25,6 @@ async function fitBoundaryWeights(corpusDirectory: string): Promise<Weights> {
   return fitLogisticRegression(examples, { minOriginCount: 15, penalty: 25 });
 }
 
-async function fitSpeechWeights(corpusDirectory: string): Promise<Weights> {
-  const verdicts = await readVerdicts(corpusDirectory);
-  const examples = (await readCorpus(corpusDirectory)).flatMap((source) =>
-    listSpeechExamples(source, verdicts),
-  );
-  console.log(`${examples.length} cards`);
-  return fitLogisticRegression(examples, { minOriginCount: 4, penalty: 20 });
-}
-
 async function fitCardWeights(corpusDirectory: string, model: CardModel): Promise<Weights> {
   const verdicts = await readVerdicts(corpusDirectory);
   const examples = (await readCorpus(corpusDirectory)).flatMap((source) =>
@@ -42,12 +32,6 @@ async function fitCardWeights(corpusDirectory: string, model: CardModel): Promis
   );
   console.log(`${examples.length} cards`);
   return fitLogisticRegression(examples, CARD_FIT_OPTIONS[model]);
-}
-
-function fitWeights(corpusDirectory: string, model: (typeof MODELS)[number]): Promise<Weights> {
-  if (model === 'boundary') return fitBoundaryWeights(corpusDirectory);
-  if (model === 'speech') return fitSpeechWeights(corpusDirectory);
-  return fitCardWeights(corpusDirectory, model);
 }
 
 const [modelArgument, corpusArgument] = process.argv.slice(2);
@@ -58,7 +42,10 @@ if (!modelName || !corpusArgument) {
 }
 
 const corpusDirectory = path.resolve(process.env.INIT_CWD ?? '.', corpusArgument);
-const weights = await fitWeights(corpusDirectory, modelName);
+const weights =
+  modelName === 'boundary'
+    ? await fitBoundaryWeights(corpusDirectory)
+    : await fitCardWeights(corpusDirectory, modelName);
 if (weights.size === 0)
   throw new Error(`Corpus ${corpusArgument} has too few origins for any weight`);
 const filePath = path.join(WEIGHTS_DIRECTORY, `${modelName}-weights.json`);

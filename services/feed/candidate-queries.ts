@@ -73,31 +73,29 @@ export async function readNewCards(
  * Returns the latest reviewed cards, newest first. Unsent reviews come first, in outbox order,
  * because their times are out of order after the clock has moved back.
  */
-export function readRecentCards(
+export async function readRecentCards(
   connection: SqliteConnection,
   { deckIds }: CandidateFilter,
 ): Promise<ReviewedCard[]> {
-  const unsentLogs = "outbox WHERE status <> 'rejected'";
-  const newestFirst = 'sequence DESC NULLS LAST, last_reviewed_at DESC';
-  return connection.getAllAsync<ReviewedCard>(
-    `WITH
-       latest_unsent AS (SELECT card_id FROM ${unsentLogs} ORDER BY sequence DESC LIMIT ?),
-       latest_by_time AS (
-         SELECT card_id FROM review_states WHERE last_reviewed_at IS NOT NULL
-         ORDER BY last_reviewed_at DESC LIMIT ?
-       ),
-       recent AS (
-         SELECT *,
-           (SELECT max(sequence) FROM ${unsentLogs} AND card_id = review_states.card_id) AS sequence
-         FROM review_states
-         WHERE card_id IN (SELECT card_id FROM latest_unsent UNION SELECT card_id FROM latest_by_time)
-         ORDER BY ${newestFirst} LIMIT ?
+  const rows = await connection.getAllAsync<ReviewedCard & { isInFeed: number }>(
+    `SELECT ${CARD_COLUMNS}, 'retry' AS reason, last_result AS lastResult,
+       is_suspended = 0 AND ${IS_IN_DECKS} AS isInFeed
+     FROM (
+       SELECT * FROM (
+         SELECT card_id, sequence FROM outbox WHERE status <> 'rejected'
+         ORDER BY sequence DESC LIMIT ?
        )
-     SELECT ${CARD_COLUMNS}, 'retry' AS reason, last_result AS lastResult FROM recent
-     WHERE is_suspended = 0 AND ${IS_IN_DECKS}
-     ORDER BY ${newestFirst}`,
-    [RECENT_CARD_COUNT, RECENT_CARD_COUNT, RECENT_CARD_COUNT, deckIds],
+       UNION ALL
+       SELECT * FROM (
+         SELECT card_id, NULL FROM review_states WHERE last_reviewed_at IS NOT NULL
+         ORDER BY last_reviewed_at DESC LIMIT ?
+       )
+     ) CROSS JOIN review_states USING (card_id)
+     ORDER BY sequence DESC NULLS LAST, last_reviewed_at DESC`,
+    [deckIds, RECENT_CARD_COUNT, RECENT_CARD_COUNT],
   );
+  const rowsByCard = new Map(rows.map((row) => [row.id, row]));
+  return [...rowsByCard.values()].slice(0, RECENT_CARD_COUNT).filter(({ isInFeed }) => isInFeed);
 }
 
 /** Returns other cards of the concept of `card` that are due or new. */

@@ -1,9 +1,9 @@
 import type { CorpusText } from '../../bench/generation/read-corpus';
-import { hasPunctuation } from '../../src/generation/speech/parse-speech';
+import { hasPunctuation } from '../../src/generation/structure/parse-speech';
 import {
   listBoundaryFeatures,
   toSpokenWord,
-} from '../../src/generation/speech/sentence-boundaries';
+} from '../../src/generation/structure/sentence-boundaries';
 import type { Example } from './fit-logistic-regression';
 
 const SENTENCE_END = /[.?!;]["”]?$/;

@@ -9,7 +9,6 @@ import type { Material } from '../../src/generation/candidates/types';
 import { writeAllVariants } from '../../src/generation/questions/write-variants';
 import { getCardModel, listCardFeatures } from '../../src/generation/ranking/rank-drafts';
 import type { CardModel } from '../../src/generation/weights/fitted-weights';
-import type { Features } from '../../src/generation/weights/linear-model';
 import type { Example } from './fit-logistic-regression';
 
 /** A false card does more harm than one that is merely weak. */
@@ -23,9 +22,9 @@ const verdictSchema = z.object({
 });
 
 type JudgedCard = z.infer<typeof verdictSchema>;
-export type Verdicts = Map<string, JudgedCard['verdict']>;
+type Verdicts = Map<string, JudgedCard['verdict']>;
 
-export function getCardKey({ type, prompt, answer }: Omit<JudgedCard, 'verdict'>): string {
+function getCardKey({ type, prompt, answer }: Omit<JudgedCard, 'verdict'>): string {
   return JSON.stringify([type, prompt, answer]);
 }
 
@@ -33,15 +32,6 @@ export async function readVerdicts(corpusDirectory: string): Promise<Verdicts> {
   const json = await readFile(path.join(corpusDirectory, 'verdicts.json'), 'utf8');
   const cards = verdictSchema.array().parse(JSON.parse(json));
   return new Map(cards.map((card) => [getCardKey(card), card.verdict]));
-}
-
-export function labelExample(
-  features: Features,
-  verdict: JudgedCard['verdict'],
-  origin: string,
-): Example {
-  const count = verdict === 'false' ? FALSE_CARD_WEIGHT : 1;
-  return { features, isPositive: verdict === 'usable', count, origin };
 }
 
 /** Labels each card of `model` that the generator can write for `material` and that has a verdict. */
@@ -57,7 +47,8 @@ export function listCardExamples(
         const verdict = verdicts.get(getCardKey(variant.card));
         if (!verdict || getCardModel(candidate) !== model) return [];
         const [features = []] = listCardFeatures([variant], candidate, material);
-        return labelExample(features, verdict, origin);
+        const count = verdict === 'false' ? FALSE_CARD_WEIGHT : 1;
+        return { features, isPositive: verdict === 'usable', count, origin };
       }),
   );
 }

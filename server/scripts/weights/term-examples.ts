@@ -49,7 +49,10 @@ function getTermKey(term: string): string {
 }
 
 function locateWords(words: string, tokens: Token[]): Span | null {
-  const start = tokens.findIndex((_, index) => renderTokens(tokens.slice(index)).startsWith(words));
+  const start = tokens.findIndex(
+    ({ tag }, index) =>
+      tag !== 'PUNCTUATION' && renderTokens(tokens.slice(index)).startsWith(words),
+  );
   const lastIndex = tokens.findIndex(
     (_, index) => renderTokens(tokens.slice(start, index + 1)) === words,
   );

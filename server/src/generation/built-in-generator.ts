@@ -4,17 +4,12 @@ import { writeExplanation } from './questions/write-explanation';
 import { writeAllVariants } from './questions/write-variants';
 import { rankDrafts } from './ranking/rank-drafts';
 import { selectDrafts } from './ranking/select-drafts';
-import { generateSpokenCards } from './speech/generate-spoken-cards';
-import { isSpeechKind, parseDocument } from './structure/parse-document';
 import type { GenerateCards, GeneratedCard, GenerationRequest } from './types';
 
 /** Below this, a spoken sentence is a fragment, and no deck is better than one of such cards. */
-const MIN_SPEECH_USABILITY = 0.08;
+const MIN_SPEECH_USABILITY = 0.15;
 
 function generateCards({ kind, text, attempt }: GenerationRequest): GeneratedCard[] {
-  const transcript = isSpeechKind(kind) ? parseDocument(text, kind) : null;
-  if (transcript?.isEnglish) return generateSpokenCards(transcript);
-
   const material = analyzeText(text, kind);
   const variantsByCandidate = writeAllVariants(findCandidates(material), material);
   const drafts = selectDrafts(rankDrafts(variantsByCandidate, material), {

@@ -15,6 +15,8 @@ import type { Fact, Material, RatedMention, SentenceCandidate } from './types';
 type CreateFacts = (mention: RatedMention, content: Token[]) => Fact[];
 
 const MIN_EXPLANATION_PROBABILITY = 0.05;
+/** Most of what a name did in the past does not say what it is. */
+const MIN_NARRATIVE_PROBABILITY = 0.6;
 const MIN_PREVIOUS_FORM_PROBABILITY = 0.15;
 
 /** The network may give words of one form the name of another. */
@@ -39,10 +41,11 @@ const createClauseFacts: CreateFacts = ({ term }, content) => [
   { kind: 'description', term, description: renderTokens(content), topic: '' },
 ];
 
-const createPredicateFacts: CreateFacts = ({ term, tokens, start, clause }, content) => {
+const createPredicateFacts: CreateFacts = ({ term, tokens, start, clause, rating }, content) => {
   const subject = [...clause.tokens.slice(term.article ? start - 1 : start, start), ...tokens];
   const predicate = renderTokens(content);
-  if (!agreesWithVerb(term, content)) return [];
+  const isIncident = isNarrative(content) && rating.explanation < MIN_NARRATIVE_PROBABILITY;
+  if (isIncident || !agreesWithVerb(term, content)) return [];
   const reverse = askAboutPredicate(subject, content) ?? askAboutAction(subject, content);
   const quotation = formatSentence(`${renderTokens(subject)} ${predicate}`);
   const before = term.article ? `${term.article} ` : '';

@@ -180,11 +180,10 @@ describe('a cloze', () => {
   });
 
   it('leaves out a citation that the end of the sentence has cut', () => {
-    const text =
-      'Some farmers adopted intercropping between their rows of maize (Farm Survey Inst. Annual Report).';
+    const text = 'Farmers sow beans between their rows of maize (Farm Survey. Annual Report).';
 
     expect(listQuestions(text, 'mention').map(([, prompt]) => prompt)).toContain(
-      'Some farmers adopted _____ between their rows of maize.',
+      'Farmers sow beans between their rows of _____.',
     );
   });
 });

@@ -87,9 +87,10 @@ function addExplanations(
       .map((row) => row.slice(1, clause.tokens.length + 1));
     const best = findBestSpan(firstProbabilities, lastProbabilities, span);
     if (!best) return;
+    const tokens = clause.tokens.slice(best.start, best.end);
     rating.explanations.push({
       form,
-      tokens: clause.tokens.slice(best.start, best.end),
+      tokens: tokens[0]?.tag === 'PUNCTUATION' ? tokens.slice(1) : tokens,
       probability: (rating.forms[form] ?? 0) * best.probability,
     });
   });

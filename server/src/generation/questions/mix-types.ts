@@ -1,6 +1,6 @@
 import type { CardContent, CardType } from '@riffle/domain';
 
-import type { RatedCard } from '../ranking/rank-drafts';
+import type { Draft, RatedCard } from '../ranking/rank-drafts';
 import { incrementCount } from '../text/words';
 
 const TARGET_SHARES: Record<CardType, number> = { mcq: 0.4, short: 0.25, flash: 0.35 };
@@ -8,9 +8,7 @@ const TARGET_SHARES: Record<CardType, number> = { mcq: 0.4, short: 0.25, flash: 
 const DEFICIT_WEIGHT = 0.09;
 
 /** Chooses one card of each draft, so that the deck approaches `TARGET_SHARES`. */
-export function mixCardTypes<Draft extends { cards: RatedCard[] }>(
-  drafts: Draft[],
-): Map<Draft, CardContent> {
+export function mixCardTypes(drafts: Draft[]): Map<Draft, CardContent> {
   const typeCounts = new Map<CardType, number>();
   const cards = new Map<Draft, CardContent>();
   const rateChoice = ({ card: { type }, usability }: RatedCard): number => {

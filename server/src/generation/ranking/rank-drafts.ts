@@ -39,7 +39,13 @@ export function listCardFeatures(
   if ('confidence' in candidate)
     return variants.map((variant) => listLayoutFeatures(variant, candidate, material));
   const factFeatures = listFactFeatures(candidate, material);
-  return variants.map((variant) => [...factFeatures, ...listVariantFeatures(variant, candidate)]);
+  return variants.map((variant) => {
+    const features = [...factFeatures, ...listVariantFeatures(variant, candidate)];
+    // The second weight of a feature is how much more it counts in speech.
+    return material.isSpeech
+      ? [...features, 'speech', ...features.map((name) => `speech ${name}`)]
+      : features;
+  });
 }
 
 /** Stage 5, ranking: rates each way to ask each fact, and orders the facts, best first. */

@@ -15,6 +15,7 @@ const FORM_PENALTIES: Partial<Record<Fact['kind'], number>> = { cloze: 0.08, quo
 /** A term has many mentions that no pattern matches, so the best-rated of them is overrated. */
 const UNSUPPORTED_PENALTY = 0.04;
 const MIN_CERTAIN_USABILITY = 0.65;
+const MIN_DEFINED_IMPORTANCE = 0.25;
 const MIN_CONFIRMING_WORD_COUNT = 2;
 
 /** Whether the fact is worth a card even if its concept does not look like a key term. */
@@ -25,6 +26,17 @@ function isPlainlyTaught({ concept, fact }: SentenceCandidate): boolean {
   return isKindOf(concept, fact.genus) || definingWordCount >= MIN_CONFIRMING_WORD_COUNT;
 }
 
+/** An author or a speaker rarely says "X is a ..." in full, except to define it. */
+function isFullDefinition({ rule, fact }: SentenceCandidate): boolean {
+  return (
+    rule === 'copula' &&
+    fact.kind === 'definition' &&
+    fact.precision !== 'loose' &&
+    fact.term.article !== 'the' &&
+    /^an? /.test(fact.definition)
+  );
+}
+
 /** Adjusts the `usability` of a card for its form and for the importance of its concept. */
 export function ratePriority(candidate: Candidate, usability: number, material: Material): number {
   if ('confidence' in candidate)
@@ -33,11 +45,14 @@ export function ratePriority(candidate: Candidate, usability: number, material: 
   if (isNoteFragment(candidate)) return usability - 1;
 
   const { concept, fact, supportingRule } = candidate;
+  const importance = getImportance(concept, material);
   const priority =
     usability +
-    Math.min(getImportance(concept, material), MAX_IMPORTANCE) * IMPORTANCE_WEIGHT -
+    Math.min(importance, MAX_IMPORTANCE) * IMPORTANCE_WEIGHT -
     (FORM_PENALTIES[fact.kind] ?? 0) -
     (supportingRule === null ? UNSUPPORTED_PENALTY : 0);
-  const isCertain = usability >= MIN_CERTAIN_USABILITY && isPlainlyTaught(candidate);
+  const isCertain =
+    (usability >= MIN_CERTAIN_USABILITY && isPlainlyTaught(candidate)) ||
+    (importance >= MIN_DEFINED_IMPORTANCE && isFullDefinition(candidate));
   return isCertain ? Math.max(priority, MIN_CARD_PRIORITY) : priority;
 }

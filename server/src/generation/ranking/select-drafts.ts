@@ -51,7 +51,7 @@ function isRepetition(draft: Draft, other: Draft, canShareWords: boolean): boole
 }
 
 function locateConcept({ candidate: { passage, concept } }: Draft): number {
-  return passage.offset + Math.max(passage.excerpt.indexOf(concept), 0);
+  return passage.offset + Math.max(passage.excerpt.replace(/\s/g, ' ').indexOf(concept), 0);
 }
 
 function getSection({ candidate }: Draft, textLength: number): number {

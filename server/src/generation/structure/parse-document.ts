@@ -8,7 +8,7 @@ import { addSentence } from './create-block';
 import { removeMarkup } from './inline-markup';
 import { linkBlocks } from './link-blocks';
 import { parseLines } from './parse-lines';
-import { parseSpeech } from '../speech/parse-speech';
+import { parseSpeech } from './parse-speech';
 import { splitSentences } from './split-sentences';
 import type { Block, SourceDocument } from './types';
 
@@ -48,13 +48,9 @@ function parseWrittenText(text: string): Block[] {
   return blocks;
 }
 
-export function isSpeechKind(kind: SourceKind): boolean {
-  return kind === 'video' || kind === 'audio';
-}
-
 /** Stage 1, structure: parses the text into an outline of blocks and their sentences. */
 export function parseDocument(text: string, kind: SourceKind): SourceDocument {
-  const isSpeech = isSpeechKind(kind);
+  const isSpeech = kind === 'video' || kind === 'audio';
   const blocks = isSpeech ? parseSpeech(text) : parseWrittenText(text);
   const sentences = blocks.flatMap((block) => block.sentences);
   return { text, blocks, sentences, isEnglish: isEnglishText(blocks), isSpeech };

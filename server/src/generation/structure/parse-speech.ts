@@ -1,6 +1,6 @@
-import { addSentence, createBlock } from '../structure/create-block';
-import { slicePassage, splitSentences } from '../structure/split-sentences';
-import type { Block, Passage } from '../structure/types';
+import { addSentence, createBlock } from './create-block';
+import { slicePassage, splitSentences } from './split-sentences';
+import type { Block, Passage } from './types';
 import { rateBoundary, toSpokenWord } from './sentence-boundaries';
 import { toWrittenWording } from './written-wording';
 
