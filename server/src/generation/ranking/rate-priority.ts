@@ -5,7 +5,7 @@ import { measureLayoutMargin } from '../layout/layout-margin';
 import { countDefiningWords, isKindOf } from '../text/meanings';
 
 /** From this priority, a draft becomes a card. */
-export const MIN_CARD_PRIORITY = 0.9;
+export const MIN_CARD_PRIORITY = 0.96;
 
 /** A deck should cover the key terms, even where their cards are less surely usable. */
 const IMPORTANCE_WEIGHT = 0.6;
@@ -26,8 +26,9 @@ function isPlainlyTaught({ concept, fact }: SentenceCandidate): boolean {
   return isKindOf(concept, fact.genus) || definingWordCount >= MIN_CONFIRMING_WORD_COUNT;
 }
 
-/** An author or a speaker rarely says "X is a ..." in full, except to define it. */
+/** An author or a speaker rarely says "X is a ..." or "X occurs when ..." except to define it. */
 function isFullDefinition({ rule, fact }: SentenceCandidate): boolean {
+  if (rule === 'occurs when') return true;
   return (
     rule === 'copula' &&
     fact.kind === 'definition' &&
