@@ -59,7 +59,7 @@ function locateWords(words: string, tokens: Token[]): Span | null {
   return words === '' || start < 0 || lastIndex < 0 ? null : { start, end: lastIndex + 1 };
 }
 
-export function labelSpans(
+function labelSpans(
   { tokens, sentence }: Clause,
   spans: Span[],
   glossaryKeys: string[],

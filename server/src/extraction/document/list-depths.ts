@@ -25,7 +25,11 @@ export function isIndentedUnder(line: { indent: number }, parent: { indent: numb
 function isNestedUnder(item: ListLevel, parent: ListLevel): boolean {
   if (item.marker === 'letter' && parent.marker === 'number') return true;
   // Margins differ between pages and columns, so indents are comparable only within one.
-  return item.pageNumber === parent.pageNumber && item.marker !== 'letter' && isIndentedUnder(item, parent);
+  return (
+    item.pageNumber === parent.pageNumber &&
+    item.marker !== 'letter' &&
+    isIndentedUnder(item, parent)
+  );
 }
 
 /** Returns the nesting depth of each paragraph, which is 0 for all but nested list items. */

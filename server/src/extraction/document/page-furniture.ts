@@ -32,7 +32,9 @@ function findMarginLines({ lines, isSlide }: DocumentPage): PageLine[] {
 
 function getRepetitionKey(line: PageLine): string {
   const edge = line.relativeY < 0.5 ? 'top' : 'bottom';
-  return `${edge} ${removeBold(line.text).replace(/\p{N}+/gu, '#').toLowerCase()}`;
+  return `${edge} ${removeBold(line.text)
+    .replace(/\p{N}+/gu, '#')
+    .toLowerCase()}`;
 }
 
 /** Returns the differences between `pageNumber` and the numbers that start or end `line`. */
@@ -128,7 +130,10 @@ export function removePageFurniture(pages: DocumentPage[]): DocumentPage[] {
   const runningLines = findRunningLines(pages);
   const templateLines = findTemplateLines(pages.filter(({ isSlide }) => isSlide));
   const trimmedPages = pages.map((page) =>
-    removeLines(page, (line) => runningLines.has(line) || templateLines.has(line) || isFootnote(line, page)),
+    removeLines(
+      page,
+      (line) => runningLines.has(line) || templateLines.has(line) || isFootnote(line, page),
+    ),
   );
   return removeSlideOverlays(removeListingPages(trimmedPages)).map((page) =>
     removeLines(page, (line) => DOT_LEADER_PATTERN.test(removeBold(line.text))),

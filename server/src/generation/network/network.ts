@@ -40,7 +40,7 @@ const DISTANCE_BOUNDS = [
 ];
 
 /** The first outputs of a span, each a log-odds. One for each of `EXPLANATION_FORMS` follows. */
-export const RATING_COUNT = 3;
+const RATING_COUNT = 3;
 
 /** The matrices of the network, except for the embeddings, which have a row for each feature. */
 export const LAYER_SHAPES = {
