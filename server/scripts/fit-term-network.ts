@@ -8,7 +8,7 @@ import { listTermExamples, readExplanations } from './weights/term-examples';
 import { TrainingSet } from './weights/training-set';
 
 const FILE_PATH = path.join(import.meta.dirname, '../src/generation/weights/term-network.json');
-const MIN_ORIGIN_COUNT = 11;
+const MIN_ORIGIN_COUNT = 10;
 const EPOCH_COUNT = 7;
 
 const [corpusArgument] = process.argv.slice(2);

@@ -1,11 +1,4 @@
-import {
-  applyReview,
-  gradeAnswer,
-  shouldOfferRelaxedPace,
-  type LocalDate,
-  type RandomSource,
-  type ReviewPace,
-} from '@riffle/domain';
+import { applyReview, gradeAnswer, type LocalDate, type RandomSource } from '@riffle/domain';
 import { createStore } from 'zustand/vanilla';
 
 import { getDeviceDate, getUtcOffsetMinutes } from '@/lib/device-date';
@@ -31,9 +24,7 @@ import {
 } from './feed-page';
 import type { FeedScope } from './feed-scope';
 import { gradeResponse } from './grade-response';
-import { countLearningCards } from './outlook-queries';
-
-const MAX_COUNTED_LEARNING_CARDS = 100;
+import { addPaceOffer, type PaceSettings } from './pace-offer';
 
 export interface FeedSessionOptions {
   database: LocalDatabase;
@@ -41,7 +32,7 @@ export interface FeedSessionOptions {
   scope: FeedScope;
   random: RandomSource;
   createId: () => string;
-  getSettings: () => { reviewPace: ReviewPace; hasOfferedRelaxedPace: boolean };
+  getSettings: () => PaceSettings;
 }
 
 type GradedResponse = Omit<CardAnswer, 'xpEarned' | 'reviewState' | 'otherCardCount'>;
@@ -234,15 +225,7 @@ export class FeedSession {
     const { navigator } = this;
     const siblings = await database.read((connection) => readSiblings(connection, feedCard, at));
     navigator.queue.retryCard(feedCard, siblings);
-
-    const { reviewPace, hasOfferedRelaxedPace } = getSettings();
-    if (hasOfferedRelaxedPace || navigator.milestones.some((page) => page.kind === 'paceOffer'))
-      return;
-    const learningCardCount = await database.read((connection) =>
-      countLearningCards(connection, MAX_COUNTED_LEARNING_CARDS),
-    );
-    if (!shouldOfferRelaxedPace(reviewPace, learningCardCount)) return;
-    navigator.addMilestones([navigator.factory.createPaceOfferPage(logId)]);
+    await addPaceOffer(navigator, database, getSettings(), logId);
   }
 
   /** Never rejects: after a failure the milestones stay stored, and their pages appear again. */
