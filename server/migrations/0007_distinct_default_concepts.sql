@@ -1,6 +1,6 @@
 -- Gives a distinct concept to cards that share one only because their prompts have the same first
--- 60 characters. Each gets a new version, so that phones pull it. The bounds of 120 bytes and of
--- 54 characters keep a concept within 120 UTF-16 code units.
+-- 60 characters. Each gets a new version, so that phones pull it. A concept has at most 120 UTF-16
+-- code units, and a character beyond U+FFFF takes two. The hash need not equal the server's own.
 WITH "defaulted" AS (
 	SELECT "id", "deck_id", min("prompt") OVER "shared" <> max("prompt") OVER "shared" AS "is_shared"
 	FROM "cards" WHERE rtrim("concept") = rtrim(left("prompt", 60))
@@ -17,7 +17,7 @@ WITH "defaulted" AS (
 UPDATE "cards" SET
 	"version" = "previous_version" + "ordinal",
 	"concept" = CASE
-		WHEN octet_length("prompt") <= 120 THEN "prompt"
+		WHEN char_length("prompt") + regexp_count("prompt", '[\U00010000-\U0010FFFF]') <= 120 THEN "prompt"
 		ELSE left("prompt", 54) || '… #' || left(md5("prompt"), 8)
 	END
 FROM "renamed" JOIN "reserved" USING ("deck_id")

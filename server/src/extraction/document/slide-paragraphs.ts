@@ -18,6 +18,8 @@ const MAX_PARAGRAPH_DISTANCE = 0.2;
 /** In multiples of the body font size. */
 const MAX_HANGING_INDENT = 2.5;
 const MAX_MISALIGNMENT = 0.4;
+/** A header may be centred above its list. */
+const MAX_HEADER_OFFSET = 10;
 const MAX_LABEL_WORD_COUNT = 4;
 
 /** A comma, a hyphen or a short word such as a preposition. */
@@ -90,7 +92,10 @@ function followsInColumn(
   if (!paragraph || !previous) return false;
   const [line] = paragraph.lines;
   const distance = line.relativeY - (previous.lines.at(-1) ?? line).relativeY;
-  const isAligned = Math.abs(line.indent - previous.lines[0].indent) <= MAX_MISALIGNMENT;
+  const isUnderHeader = paragraph.kind === 'listItem' && previous.kind === 'text';
+  const isAligned =
+    Math.abs(line.indent - previous.lines[0].indent) <=
+    (isUnderHeader ? MAX_HEADER_OFFSET : MAX_MISALIGNMENT);
   return (
     distance > 0 &&
     distance < MAX_PARAGRAPH_DISTANCE &&

@@ -27,8 +27,7 @@ function restoreMarker(run: TextRun, next: TextRun): string {
   const isLevel = next.baseline - run.baseline < next.fontSize * 0.25;
   if (/^\d$/.test(run.text) && isSmall && isLevel) return `${run.text}.`;
   // A line of prose may start with a variable in italics: "n is the count".
-  const isVariable =
-    /^[a-z]/i.test(run.text) && /^(?:is|and|or|of|be|\p{Ll}{1,2})\b/u.test(next.text);
+  const isVariable = /^[a-z]/i.test(run.text) && /^\p{Ll}/u.test(next.text);
   return BULLET_GLYPH_PATTERN.test(run.text) && !isVariable ? '•' : run.text;
 }
 

@@ -222,6 +222,30 @@ describe('slides', () => {
     expect(text).toBe('# Rivers\n\n- Rivers erode their valleys');
   });
 
+  it('keeps a variable at the start of a line', async () => {
+    const text = await extractSlide(
+      ['n', 40, 120, 20, 'Times-Italic'],
+      ['number of tributaries', 56, 120, 20],
+    );
+
+    expect(text).toBe('# Rivers\n\nn number of tributaries');
+  });
+
+  it('keeps a centred header above the list of its column', async () => {
+    const text = await extractSlide(
+      ['Upper course', 140, 100, 20],
+      ['• Steep valleys', 40, 140, 20],
+      ['• Fast water', 40, 170, 20],
+      ['Lower course', 490, 100, 20],
+      ['• Wide plains', 390, 140, 20],
+      ['• Slow water', 390, 170, 20],
+    );
+
+    expect(text).toMatch(
+      /Upper course\n\n- Steep valleys\n- Fast water\n\nLower course\n\n- Wide plains/,
+    );
+  });
+
   it('reads a small digit at the start of a line as the number of an item', async () => {
     const text = await extractSlide(
       ['1', 40, 126, 11, 'Times-Roman'],

@@ -1,4 +1,5 @@
-import type { Candidate, Fact, KeyTerm, Material, Term } from '../candidates/types';
+import { getClue } from '../candidates/get-clue';
+import type { Candidate, KeyTerm, Material, Term } from '../candidates/types';
 import { removeInflection } from '../concept-key';
 
 /** A term that can be an option, with what the source says about it. */
@@ -23,21 +24,6 @@ const MIN_PART_IMPORTANCE = 0.4;
 const MIN_SUBTYPE_COUNT = 2;
 const MIN_POOL_SIZE = 6;
 const MAX_POOL_SIZE = 300;
-
-function getClue(fact: Exclude<Fact, { kind: 'open-question' | 'quotation' }>): string {
-  switch (fact.kind) {
-    case 'definition':
-      return fact.definition;
-    case 'description':
-      return fact.description;
-    case 'statement':
-      return fact.predicate;
-    case 'cloze':
-      return `${fact.before} ${fact.after}`;
-    case 'term-question':
-      return fact.prompt;
-  }
-}
 
 /** Returns the term that answers the candidate's card, or null if the answer is not a term. */
 export function createPoolTerm(

@@ -1,4 +1,5 @@
 import type { LayoutCandidate, Material } from '../candidates/types';
+import { isNarrative } from '../grammar/tokens';
 import { joinPassages } from '../structure/split-sentences';
 import type { Block } from '../structure/types';
 import { measureOverlap } from '../text/stems';
@@ -38,6 +39,9 @@ export function findComparison(title: Block, material: Material): LayoutCandidat
   const firstPoint = findPoint(first, second, title.children);
   const secondPoint = findPoint(second, first, title.children);
   if (!firstPoint || !secondPoint) return [];
+  // A title above past events names a court case or a battle.
+  if ([firstPoint, secondPoint].every(([, point]) => isNarrative(material.tokenize(point))))
+    return [];
   const lastLine = firstPoint[0].offset > secondPoint[0].offset ? firstPoint[0] : secondPoint[0];
   const prompt = `${capitalizeText(first)} vs. ${second}: what is the difference?`;
   return [

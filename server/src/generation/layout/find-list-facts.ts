@@ -7,6 +7,7 @@ import type { Block, Passage } from '../structure/types';
 import { countWords, removeFinalPunctuation } from '../text/words';
 import { askForList, type List, MIN_ITEM_COUNT } from './ask-for-list';
 import { isAspectLabel, isEditorialLabel } from './labels';
+import { parseListTitle } from './list-title';
 import { isExampleLine, isIncomplete, isVerbal, trimNote } from './note-text';
 import { getTitle, isInExample } from './outline-context';
 import { parseEntry } from './parse-entry';
@@ -20,6 +21,7 @@ const MAX_ANSWER_WORD_COUNT = 60;
 const MAX_TITLE_LENGTH = 110;
 
 const SEQUENCE_TITLE = /\b(?:steps?|stages?|phases?|procedure|process|cycle|how to)\b/i;
+const FINAL_AND = /(?<=, [^,]{1,40}) and (?=[^,]+$)/;
 const ITEM_SEPARATOR = /[,;] (?:and |or )?|[、，；]/;
 
 function isListMember(item: string): boolean {
@@ -65,9 +67,14 @@ function listItems(lines: Block[], material: Material): string[] {
 function findInlineList(block: Block, material: Material): LayoutCandidate[] {
   const entry = material.isEnglish ? parseEntry(block, material) : null;
   if (!entry) return [];
-  const items = trimNote(entry.value.replace(/ \([^()]*\)/g, ''))
-    .replace(/(?<=, [^,]{1,40}) and (?=[^,]+$)/, ', ')
-    .split(ITEM_SEPARATOR);
+  const text = trimNote(entry.value.replace(/ \([^()]*\)/g, ''));
+  const writtenItems = text.split(ITEM_SEPARATOR);
+  // Only a count in the title shows that "ball and socket" is two members.
+  const isLastItemDouble =
+    parseListTitle(entry.label, material)?.itemCount === writtenItems.length + 1;
+  const items = isLastItemDouble
+    ? text.replace(FINAL_AND, ', ').split(ITEM_SEPARATOR)
+    : writtenItems;
   if (items.length <= MIN_ITEM_COUNT) return [];
   if (items.some((item) => countWords(item) > MAX_INLINE_ITEM_WORD_COUNT)) return [];
   const list = { block, title: entry.label, items, isSequence: false };

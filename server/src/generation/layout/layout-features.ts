@@ -1,4 +1,5 @@
-import type { Fact, LayoutCandidate, Material } from '../candidates/types';
+import { getClue } from '../candidates/get-clue';
+import type { LayoutCandidate, Material } from '../candidates/types';
 import type { Variant } from '../questions/write-variants';
 import { countWords, UNSPACED_SCRIPT } from '../text/words';
 import { type Features, listFeatures, listThresholds } from '../weights/linear-model';
@@ -7,26 +8,6 @@ import { listPositionFeatures } from './position-features';
 import { listClueFeatures, listTermFeatures } from './wording-features';
 
 const UNSPACED_WORD_LENGTH = 2;
-
-/** Returns what the fact says about its concept. */
-function getClue(fact: Fact): string {
-  switch (fact.kind) {
-    case 'definition':
-      return fact.definition;
-    case 'description':
-      return fact.description;
-    case 'statement':
-      return fact.predicate;
-    case 'cloze':
-      return fact.before + fact.after;
-    case 'term-question':
-      return fact.prompt;
-    case 'open-question':
-      return fact.answer;
-    case 'quotation':
-      return fact.quotation;
-  }
-}
 
 function measureLength(text: string): number {
   return UNSPACED_SCRIPT.test(text) ? text.length / UNSPACED_WORD_LENGTH : countWords(text);

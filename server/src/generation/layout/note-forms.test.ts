@@ -261,3 +261,28 @@ describe('other languages', () => {
     },
   );
 });
+
+describe('a line that only looks like a form of note', () => {
+  it.each([
+    [
+      'formula',
+      'a definition with a dash',
+      '- Osmosis = movement of water across a membrane - no energy needed',
+    ],
+    ['labelled line', 'a ratio', '- Carbon:nitrogen ratio controls the speed of decomposition'],
+    ['labelled line', 'a reminder', '- Chloroplast (will be on the exam)'],
+    [
+      'comparison',
+      'a court case',
+      '## Miranda vs. Arizona\n- Miranda confessed without being told of his rights\n- Arizona courts convicted him using the confession',
+    ],
+  ])('"%s" does not match %s', (rule, _description, text) => {
+    expect(listQuestions(text, rule)).toEqual([]);
+  });
+
+  it('keeps the last member of a list whole when the title gives no count', () => {
+    expect(listQuestions('- Types of joints: hinge, pivot, ball and socket', 'list')[0]?.[2]).toBe(
+      '• hinge\n• pivot\n• ball and socket',
+    );
+  });
+});

@@ -1,3 +1,4 @@
+import { hasTag } from '../grammar/tokens';
 import {
   hasEmphasizedLabel,
   type LabelledLine,
@@ -22,7 +23,9 @@ export function parseEntry(block: Block, material: Material): Entry | null {
   // In other languages, a capital may start a noun instead of a sentence.
   if (!material.isEnglish) return null;
   const gloss = block.kind === 'item' ? parseGlossedLine(first.text) : null;
-  if (gloss) return { ...gloss, passage: first };
+  // A reminder such as "(ask the teacher about it)" starts with a verb.
+  if (gloss && !hasTag(material.tokenize(gloss.value)[0], 'VERB', 'AUXILIARY', 'BE', 'PRONOUN'))
+    return { ...gloss, passage: first };
   const passage =
     second && !hasEmphasizedLabel(first) ? joinPassages(material.text, first, second) : first;
   const heading = parseRunInHeading(passage);

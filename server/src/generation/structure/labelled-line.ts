@@ -2,7 +2,7 @@ import { countWords } from '../text/words';
 import { removeMarkup } from './inline-markup';
 import type { Passage } from './types';
 
-const SEPARATOR = String.raw` ?:: ?|: |：|(?<=\p{Ll}{3}):(?=\p{L})| (?::|-{1,3}|[‐−–—=→⇒]|[-=]{1,2}>) |(?<=\p{L})[-–—] (?!and |or |und |oder )| [-–—](?=\p{Lu})`;
+const SEPARATOR = String.raw` ?:: ?|: |：|(?<=\p{Ll}{3}):(?=\p{Lu})| (?::|-{1,3}|[‐−–—=→⇒]|[-=]{1,2}>) |(?<=\p{L})[-–—] (?!and |or |und |oder )| [-–—](?=\p{Lu})`;
 const LABELLED_LINE = new RegExp(
   String.raw`^([^:：=.!?;()。，；]{1,60}?)( ?\([^()]{1,40}\))?(?:${SEPARATOR})\s*(\S.*)$`,
   'u',

@@ -27,6 +27,7 @@ describe('parseSpeech', () => {
     ['A reef is kind of a wall of coral.', 'A reef is a wall of coral.'],
     ['A reef is a kind of wall.', 'A reef is a kind of wall.'],
     ['If you know the mass, divide it.', 'If you know the mass, divide it.'],
+    ['Retinol is vitamin A, a soluble vitamin.', 'Retinol is vitamin A, a soluble vitamin.'],
     ['A bat is not really a bird.', 'A bat is not really a bird.'],
   ])('writes "%s" as "%s"', (speech, expectedSentence) => {
     expect(listSentences(speech)).toEqual([expectedSentence]);

@@ -25,7 +25,7 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/, (?:again|then|though|however|remember|therefore|in general|on the other hand),/gi, ''],
   [/\b(is|are|was|were|to|can|you|we|it|they|that|just|and|of) (?:sort|kind) of\b/gi, '$1'],
   // A stammer: "the the", "of a, of a"
-  [/\b(\p{L}{1,4}(?: \p{L}{1,5})?)(?:,? \1(?![\p{L}'-]))+/giu, '$1'],
+  [/\b(\p{L}{1,4}(?: \p{L}{1,5})?)(?:,? \1(?![\p{L}'-]))+/gu, '$1'],
   [/\b(an? \p{L}+(?: \p{L}+)?) \1\b/gu, '$1, $1'],
   [
     /^(?:\s*(?:and|so|but|now|well|ok|okay|all ?right|right,|then|again|remember|yeah)(?![\w-]),?)+/i,
