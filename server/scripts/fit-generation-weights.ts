@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { readCorpus } from '../bench/generation/read-corpus';
 import { analyzeText } from '../src/generation/candidates/find-candidates';
+import { backendReady } from '../src/generation/network/tensor-operations';
 import { CARD_MODELS, type CardModel } from '../src/generation/weights/fitted-weights';
 import type { Weights } from '../src/generation/weights/linear-model';
 import { listBoundaryExamples } from './weights/boundary-examples';
@@ -41,6 +42,7 @@ if (!modelName || !corpusArgument) {
   process.exit(2);
 }
 
+await backendReady;
 const corpusDirectory = path.resolve(process.env.INIT_CWD ?? '.', corpusArgument);
 const weights =
   modelName === 'boundary'

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { readCorpus } from '../bench/generation/read-corpus';
 import { serializeNetwork } from '../src/generation/network/stored-network';
+import { backendReady } from '../src/generation/network/tensor-operations';
 import { fitNetwork } from './weights/fit-network';
 import { listTermExamples, readExplanations } from './weights/term-examples';
 import { TrainingSet } from './weights/training-set';
@@ -17,6 +18,7 @@ if (!corpusArgument) {
   process.exit(2);
 }
 
+await backendReady;
 const corpusDirectory = path.resolve(process.env.INIT_CWD ?? '.', corpusArgument);
 const explanations = await readExplanations(corpusDirectory);
 const trainingSet = new TrainingSet();

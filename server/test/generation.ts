@@ -1,8 +1,11 @@
 import type { SourceKind } from '@riffle/domain';
 
 import { analyzeText, findCandidates } from '../src/generation/candidates/find-candidates';
+import { backendReady } from '../src/generation/network/tensor-operations';
 import { writeQuestions } from '../src/generation/questions/write-questions';
 import type { GeneratedCard } from '../src/generation/types';
+
+await backendReady;
 
 export function buildGeneratedCard(overrides: Partial<GeneratedCard> = {}): GeneratedCard {
   return {

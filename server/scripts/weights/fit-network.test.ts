@@ -1,8 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { fitNetwork } from './fit-network';
 import { listTermExamples } from './term-examples';
 import { TrainingSet } from './training-set';
+import { backendReady } from '../../src/generation/network/tensor-operations';
 
 const EXPLANATIONS = {
   'a delta is a plain of sediment at the mouth of a river': [
@@ -14,6 +15,8 @@ const DEFINITION = 'A **delta** is a plain of sediment at the mouth of a river.'
 function listExamples(text, getIndex) {
   return listTermExamples({ text, kind: 'note', keyTerms: ['delta'] }, EXPLANATIONS, getIndex);
 }
+
+beforeAll(() => backendReady);
 
 describe('listTermExamples', () => {
   it('labels a bold term with the span of its explanation', () => {

@@ -1,4 +1,5 @@
 import { analyzeText, findCandidates } from './candidates/find-candidates';
+import { backendReady } from './network/tensor-operations';
 import { mixCardTypes } from './questions/mix-types';
 import { writeExplanation } from './questions/write-explanation';
 import { writeAllVariants } from './questions/write-variants';
@@ -25,5 +26,7 @@ function generateCards({ kind, text, attempt }: GenerationRequest): GeneratedCar
 }
 
 /** Generates cards without a language model or a network. It blocks its thread while it runs. */
-export const generateBuiltInCards: GenerateCards = (request) =>
-  Promise.resolve(generateCards(request));
+export const generateBuiltInCards: GenerateCards = async (request) => {
+  await backendReady;
+  return generateCards(request);
+};

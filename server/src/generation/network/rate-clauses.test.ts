@@ -1,10 +1,11 @@
 import * as tf from '@tensorflow/tfjs-core';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { analyzeSentences } from '../grammar/analyze-sentences';
 import { renderTokens } from '../grammar/tokens';
 import { parseDocument } from '../structure/parse-document';
 import { rateClauses } from './rate-clauses';
+import { backendReady } from './tensor-operations';
 
 const DEFINITION =
   'The quorum, the smallest number of members who can hold a vote, is fixed by law.';
@@ -20,6 +21,8 @@ function rateFirstClause(text: string) {
     ]),
   );
 }
+
+beforeAll(() => backendReady);
 
 describe('rateClauses', () => {
   it('rates the defined term as more probably explained than any other span', () => {

@@ -9,9 +9,15 @@ import { splitIntoBatches } from './batches';
 import { measureDocument } from './document-statistics';
 import { findBestSpan } from './find-best-span';
 import { encodeClause } from './input-features';
-import { type Activations, rateBoundaries, rateSpans, runNetwork } from './network';
+import {
+  type Activations,
+  type NetworkWeights,
+  rateBoundaries,
+  rateSpans,
+  runNetwork,
+} from './network';
 import type { Span } from './spans';
-import { parseNetwork } from './stored-network';
+import { type Network, parseNetwork } from './stored-network';
 import {
   type EncodedClause,
   EXPLANATION_FORMS,
@@ -51,7 +57,7 @@ const BATCH_SIZE = 64;
 const MIN_TERM_PROBABILITY = 0.02;
 const MIN_FORM_PROBABILITY = 0.12;
 
-const { featureIndexes, weights } = parseNetwork(storedNetwork);
+let cachedNetwork: Network | undefined;
 
 export function mayBeTerm({ clause, start, end, rating }: RatedSpan): boolean {
   if (Math.max(rating.introduction, rating.explanation) >= MIN_TERM_PROBABILITY) return true;
@@ -62,6 +68,7 @@ export function mayBeTerm({ clause, start, end, rating }: RatedSpan): boolean {
 }
 
 function addExplanations(
+  weights: NetworkWeights,
   ratedSpans: (RatedSpan & { clauseIndex: number })[],
   activations: Activations,
 ): void {
@@ -96,7 +103,10 @@ function addExplanations(
   });
 }
 
-function rateBatch(batch: (EncodedClause & { clause: Clause })[]): RatedSpan[] {
+function rateBatch(
+  weights: NetworkWeights,
+  batch: (EncodedClause & { clause: Clause })[],
+): RatedSpan[] {
   const activations = runNetwork(weights, batch);
   const [ratingLogOdds, formLogits] = rateSpans(weights, activations);
   const ratingRows = tf.sigmoid(ratingLogOdds).arraySync();
@@ -112,12 +122,14 @@ function rateBatch(batch: (EncodedClause & { clause: Clause })[]): RatedSpan[] {
       );
       return { ...span, rating: { introduction, glossary, explanation, forms, explanations: [] } };
     });
-  addExplanations(ratedSpans, activations);
+  addExplanations(weights, ratedSpans, activations);
   return ratedSpans;
 }
 
 /** Rates each span of each clause as a term, and finds the words that explain the probable ones. */
 export function rateClauses(blocks: Block[], clauses: Clause[]): Map<Clause, RatedSpan[]> {
+  cachedNetwork ??= parseNetwork(storedNetwork);
+  const { featureIndexes, weights } = cachedNetwork;
   const statistics = measureDocument(blocks, clauses);
   const encodedClauses = clauses
     .map((clause) => ({
@@ -132,7 +144,7 @@ export function rateClauses(blocks: Block[], clauses: Clause[]): Map<Clause, Rat
     ({ clause }) => clause.tokens.length,
   )) {
     tf.tidy(() => {
-      for (const span of rateBatch(batch)) spansByClause.get(span.clause)?.push(span);
+      for (const span of rateBatch(weights, batch)) spansByClause.get(span.clause)?.push(span);
     });
   }
   return spansByClause;

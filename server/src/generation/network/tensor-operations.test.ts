@@ -1,13 +1,15 @@
 import * as tf from '@tensorflow/tfjs-core';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
-import { multiplyMatrices, sumRows } from './tensor-operations';
+import { backendReady, multiplyMatrices, sumRows } from './tensor-operations';
 
 const MATRIX = [
   [1, 2],
   [10, 20],
   [100, 200],
 ];
+
+beforeAll(() => backendReady);
 
 describe('sumRows', () => {
   it('sums the listed rows, and gives zeros for an empty list', () => {

@@ -1,7 +1,11 @@
 import '@tensorflow/tfjs-backend-wasm';
 import * as tf from '@tensorflow/tfjs-core';
 
-await tf.setBackend('wasm');
+/**
+ * Await it before using a tensor. A top-level await would keep a worker thread from loading this
+ * module from its TypeScript source.
+ */
+export const backendReady: Promise<unknown> = tf.setBackend('wasm');
 
 export type Matrix = tf.Tensor2D;
 
