@@ -52,8 +52,10 @@ export function ratePriority(candidate: Candidate, usability: number, material: 
     Math.min(importance, MAX_IMPORTANCE) * IMPORTANCE_WEIGHT -
     (FORM_PENALTIES[fact.kind] ?? 0) -
     (supportingRule === null ? UNSUPPORTED_PENALTY : 0);
+  // The network is fitted on written text, and underrates the terms of a talk.
+  const isProbableTerm = material.isSpeech || importance >= MIN_DEFINED_IMPORTANCE;
   const isCertain =
     (usability >= MIN_CERTAIN_USABILITY && isPlainlyTaught(candidate)) ||
-    (importance >= MIN_DEFINED_IMPORTANCE && isFullDefinition(candidate));
+    (isProbableTerm && isFullDefinition(candidate));
   return isCertain ? Math.max(priority, MIN_CARD_PRIORITY) : priority;
 }
