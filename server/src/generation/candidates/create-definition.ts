@@ -37,9 +37,11 @@ export function createDefinition(
   phrase: Token[],
   { qualifier = '', isPast = false, isFragment = false } = {},
 ): Definition {
+  // "What are X?" would not fit a definition in the singular.
+  const isNumberMismatch = term.isPlural && /^an?$/.test(phrase[0]?.word ?? '');
   return {
     kind: 'definition',
-    term,
+    term: isNumberMismatch ? { ...term, article: null } : term,
     definition: renderTokens(phrase),
     qualifier,
     isPast,

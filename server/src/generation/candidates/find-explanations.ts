@@ -7,7 +7,7 @@ import type { SpanForm } from '../network/types';
 import { joinPassages } from '../structure/split-sentences';
 import { formatSentence } from '../text/words';
 import { createDefinition } from './create-definition';
-import { agreesWithVerb } from './terms';
+import { agreesWithVerb, isHistorical } from './terms';
 import { removeTermAnnouncement } from './definition-phrase';
 import { pointsToNoun } from './find-backward-namings';
 import type { Fact, Material, RatedMention, SentenceCandidate } from './types';
@@ -31,10 +31,8 @@ const FORM_SHAPES: Record<SpanForm, RegExp> = {
 };
 
 const createPhraseFacts: CreateFacts = ({ term, clause }, content) => {
-  const isPast = term.category !== 'common' && isNarrative(clause.tokens);
-  // "What are X?" would not fit a definition in the singular.
-  const article = term.isPlural && /^an?$/.test(content[0]?.word ?? '') ? null : term.article;
-  return [createDefinition({ ...term, article }, removeTermAnnouncement(content), { isPast })];
+  const isPast = isHistorical(term, clause.tokens);
+  return [createDefinition(term, removeTermAnnouncement(content), { isPast })];
 };
 
 const createClauseFacts: CreateFacts = ({ term }, content) => [
@@ -52,12 +50,7 @@ const createPredicateFacts: CreateFacts = ({ term, tokens, start, clause, rating
   return [
     { kind: 'statement', term, predicate, reverse },
     { kind: 'cloze', term, before, after: ` ${predicate}`, isUnambiguous: true },
-    {
-      kind: 'quotation',
-      term,
-      quotation,
-      isPast: term.category !== 'common' && isNarrative(content),
-    },
+    { kind: 'quotation', term, quotation, isPast: isHistorical(term, content) },
   ];
 };
 

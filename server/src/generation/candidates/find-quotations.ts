@@ -4,10 +4,11 @@ import {
   hasUnresolvedPronoun,
 } from '../grammar/context-dependence';
 import { compilePattern, hasMatch } from '../grammar/token-pattern';
-import { isFiniteVerb, isNarrative, renderTokens } from '../grammar/tokens';
+import { isFiniteVerb, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import { joinPassages } from '../structure/split-sentences';
 import { formatSentence } from '../text/words';
+import { isHistorical } from './terms';
 import type { Material, RatedMention, SentenceCandidate } from './types';
 
 const MAX_QUOTATION_LENGTH = 330;
@@ -64,7 +65,7 @@ function isQuotable({ parts, last }: Run): boolean {
 /** Finds the author's own words on a term, for a flashcard where no pattern isolates a definition. */
 export function findQuotations(mention: RatedMention, { text }: Material): SentenceCandidate[] {
   const { term, tokens, clause } = mention;
-  const isPast = term.category !== 'common' && isNarrative(clause.tokens);
+  const isPast = isHistorical(term, clause.tokens);
   return listRuns(mention)
     .filter(isQuotable)
     .flatMap(({ rule, parts, first, last }) => {

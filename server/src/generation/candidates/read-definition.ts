@@ -15,7 +15,7 @@ import {
 } from './definition-phrase';
 import { createSynonymFact } from './find-synonym';
 import type { ReadMatch, TermMatch } from './term-match';
-import { isBold } from './terms';
+import { isBold, isHistorical } from './terms';
 
 const EMPTY_DEFINITION = compilePattern(
   '^ the ((#NOUN | #PLURAL) $ | #ADJECTIVE (name | term) for)',
@@ -104,16 +104,12 @@ export const readDefinition: ReadMatch = (match) => {
   )
     return null;
 
-  const isPast = captures.verb
-    ? isNarrative(captures.verb)
-    : term.category !== 'common' && isNarrative(clause.tokens);
+  const isPast = captures.verb ? isNarrative(captures.verb) : isHistorical(term, clause.tokens);
   const qualifier = renderTokens(captures.qualifier ?? []);
   // The verb shows the number better than the ending does: "physics is", "stomata are".
   const verb = pattern.construction === 'equated' ? captures.verb?.[0]?.word : undefined;
   const isPlural = verb ? verb === 'are' || verb === 'were' : term.isPlural;
-  // "What are X?" would not fit a definition in the singular.
-  const article = isPlural && /^an?$/.test(content[0]?.word ?? '') ? null : term.article;
-  const fact = createDefinition({ ...term, isPlural, article }, content, { qualifier, isPast });
+  const fact = createDefinition({ ...term, isPlural }, content, { qualifier, isPast });
   // "a gas called argon" names the term without saying much about it.
   if (pattern.name === 'noun called' && fact.precision === 'loose') return null;
   return { fact: pattern.construction === 'apposed' ? limitPrecision(fact) : fact, content };

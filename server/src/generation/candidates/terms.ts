@@ -4,7 +4,7 @@ import {
   isSubjectiveAdjective,
 } from '../grammar/general-vocabulary';
 import { type Captures, compilePattern, hasMatch } from '../grammar/token-pattern';
-import { hasTag, isNoun, renderTokens } from '../grammar/tokens';
+import { hasTag, isNarrative, isNoun, renderTokens } from '../grammar/tokens';
 import type { Clause, Token } from '../grammar/types';
 import { isBoldIn } from '../structure/is-bold';
 import { countWords, hasPluralEnding } from '../text/words';
@@ -24,6 +24,11 @@ const PLURAL_VERB = compilePattern('^ #ADVERB? (#VERB | are)');
 
 export function agreesWithVerb({ isPlural }: Term, predicate: Token[]): boolean {
   return !hasMatch(isPlural ? SINGULAR_VERB : PLURAL_VERB, predicate);
+}
+
+/** Whether the term is a name that `tokens` describe in the past tense, as its card then does. */
+export function isHistorical({ category }: Term, tokens: Token[]): boolean {
+  return category !== 'common' && isNarrative(tokens);
 }
 
 function findAliases(tokens: Token[]): string[] {
