@@ -54,18 +54,18 @@ async function waitForDatabase(database: Queryable): Promise<void> {
   }
 }
 
-async function startWorker(
+/** Returns the worker's id. */
+function startWorker(
   boss: PgBoss,
   handler: JobHandler,
   context: ServerContext,
-): Promise<void> {
+  onJobEnd: () => void,
+): Promise<string> {
   const { name } = handler.job;
-  const workerId = await boss.work<object>(
+  return boss.work<object>(
     name,
     { batchSize: 1, includeMetadata: true, pollingIntervalSeconds: POLLING_INTERVAL_SECONDS },
     async (jobs) => {
-      // Skips the polling delay before the next fetch, since more jobs may be waiting.
-      boss.notifyWorker(workerId);
       for (const { id: jobId, data, retryCount, retryLimit } of jobs) {
         try {
           await withJobLease(context, { jobId, jobName: name }, () =>
@@ -77,6 +77,8 @@ async function startWorker(
           await waitForDatabase(context.database);
           // pg-boss stores the thrown error, and the original may hold study text.
           throw new Error(`Job ${name} failed; see the log`);
+        } finally {
+          onJobEnd();
         }
       }
     },
@@ -110,7 +112,13 @@ export async function startJobQueue(
     for (const { job } of handlers) await boss.createQueue(job.name);
   });
 
+  const workerIds: string[] = [];
   let leaseCheck: RepeatingTask | undefined;
+
+  /** Skips the polling delay, since a job often enqueues the next step of its work. */
+  function notifyWorkers(): void {
+    for (const workerId of workerIds) boss.notifyWorker(workerId);
+  }
 
   return {
     async enqueueJob(database, { name, expireInSeconds, retryLimit }, payload) {
@@ -124,7 +132,9 @@ export async function startJobQueue(
         const { job, cron, concurrency = 1 } = handler;
         const { name, expireInSeconds, retryLimit } = job;
         if (cron) await boss.schedule(name, cron, {}, { expireInSeconds, retryLimit });
-        for (let index = 0; index < concurrency; index++) await startWorker(boss, handler, context);
+        for (let index = 0; index < concurrency; index++) {
+          workerIds.push(await startWorker(boss, handler, context, notifyWorkers));
+        }
       }
       leaseCheck = startRepeatingTask({
         name: 'fail-abandoned-jobs',
