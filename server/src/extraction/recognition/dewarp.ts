@@ -96,11 +96,13 @@ function smoothSlopes(samples: SlopeSample[][]): number[][] {
 }
 
 /** Reads `values` at a fractional index, and repeats the end values beyond the ends. */
-function interpolateValue(values: ArrayLike<number>, position: number): number {
-  const clamped = Math.min(Math.max(position, 0), values.length - 1);
+function interpolateValue(values: number[], position: number): number {
+  const lastIndex = values.length - 1;
+  const clamped = Math.min(Math.max(position, 0), lastIndex);
   const index = Math.floor(clamped);
   const lower = values[index] ?? 0;
-  return lower + ((values[index + 1] ?? lower) - lower) * (clamped - index);
+  const upper = values[Math.min(index + 1, lastIndex)] ?? 0;
+  return lower + (upper - lower) * (clamped - index);
 }
 
 /** Follows the text line through the page's centre at `centerY`, and returns its y at each strip. */
@@ -120,18 +122,25 @@ function traceLine(slopes: number[][], centerY: number): number[] {
   return line;
 }
 
-function resampleAlongLines({ pixels, width, height }: GreyImage, lines: number[][]): GreyImage {
-  const straightPixels = new Uint8Array(pixels.length);
-  lines.forEach((line, y) => {
-    for (let x = 0; x < width; x += 1) {
-      const sourceY = interpolateValue(line, x / STRIP_WIDTH - 0.5);
-      const row = Math.floor(sourceY);
-      const upper = pixels[row * width + x] ?? 255;
-      const lower = pixels[(row + 1) * width + x] ?? 255;
-      straightPixels[y * width + x] = upper + (lower - upper) * (sourceY - row);
-    }
-  });
-  return { pixels: straightPixels, width, height };
+/** Rows beyond the page are white. Reading past the ends of `pixels` would be far slower. */
+function readPixel({ pixels, width, height }: GreyImage, x: number, y: number): number {
+  return y >= 0 && y < height ? (pixels[y * width + x] ?? 255) : 255;
+}
+
+function resampleRow(image: GreyImage, line: number[], rowPixels: Uint8Array): void {
+  for (let x = 0; x < image.width; x += 1) {
+    const sourceY = interpolateValue(line, x / STRIP_WIDTH - 0.5);
+    const row = Math.floor(sourceY);
+    const upper = readPixel(image, x, row);
+    const lower = readPixel(image, x, row + 1);
+    rowPixels[x] = upper + (lower - upper) * (sourceY - row);
+  }
+}
+
+function resampleAlongLines(image: GreyImage, lines: number[][]): GreyImage {
+  const pixels = new Uint8Array(image.pixels.length);
+  lines.forEach((line, y) => resampleRow(image, line, pixels.subarray(y * image.width)));
+  return { ...image, pixels };
 }
 
 /**
