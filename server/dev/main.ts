@@ -2,6 +2,7 @@ import cors from 'cors';
 
 import { createAdapters } from '../src/adapters';
 import { migrateDatabase } from '../src/database/migrate';
+import { warmUpGenerator } from '../src/generation/warm-up';
 import { startServer } from '../src/server';
 import { stopOnSignals } from '../src/shutdown';
 import { startAccountStandIns } from './account-stand-ins';
@@ -24,6 +25,7 @@ const allowPreviewOrigin = cors({ exposedHeaders: '*', maxAge: 3600 });
 const adapters = createAdapters(config);
 const accounts = await startAccountStandIns(adapters);
 const contentProcessor = selectContentProcessor(config, adapters.contentProcessor);
+await warmUpGenerator(config, contentProcessor.generateCards);
 const server = await startServer(config, { ...adapters, ...accounts.adapters, contentProcessor }, [
   allowPreviewOrigin,
   accounts.router,

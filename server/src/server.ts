@@ -38,10 +38,7 @@ export async function startServer(
   const jobs = await startJobQueue(config.DATABASE_URL, jobHandlers, adapters.logger);
   const context: ServerContext = { ...adapters, config, database, jobs };
 
-  if (config.SERVER_ROLE !== 'api') {
-    adapters.threadPools.generation.start();
-    await jobs.startWorkers(context);
-  }
+  if (config.SERVER_ROLE !== 'api') await jobs.startWorkers(context);
   const api = config.SERVER_ROLE === 'worker' ? undefined : await startApi(context, middleware);
   const realtime = api && (await startRealtimeServer(context, api.httpServer));
   context.logger.info({ role: config.SERVER_ROLE, port: api?.port }, 'Started');

@@ -10,8 +10,6 @@ export interface ThreadPool<Tasks extends TaskTable> {
     name: Name,
     input: Parameters<Tasks[Name]>[0],
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
-  /** Starts the pool's permanent threads, which otherwise start with the first task. */
-  start(): void;
   stop(): Promise<void>;
 }
 
@@ -93,7 +91,6 @@ export function createThreadPool<Tasks extends TaskTable>(
       if ('result' in response) return response.result as never;
       throw new ExtractionError(response.failure.code, response.failure.message);
     },
-    start: () => void getPool(),
     stop: async () => pool?.destroy(),
   };
 }
