@@ -1,4 +1,4 @@
-import { isApiError } from '@/lib/api-error';
+import { ApiError, isApiError } from '@/lib/api-error';
 
 import type { Account } from '../account';
 import { createResponseError } from '../api/response-error';
@@ -46,7 +46,10 @@ async function sendTusRequest(
 }
 
 function readOffset(headers: Headers): number {
-  return Number.parseInt(headers.get('Upload-Offset') ?? '', 10);
+  const offset = Number.parseInt(headers.get('Upload-Offset') ?? '', 10);
+  if (Number.isNaN(offset))
+    throw new ApiError('server', 'The response has no Upload-Offset header');
+  return offset;
 }
 
 async function findOrCreateUpload(
@@ -56,12 +59,8 @@ async function findOrCreateUpload(
 ): Promise<{ mediaKey: string; offset: number }> {
   if (mediaKey) {
     try {
-      return {
-        mediaKey,
-        offset: readOffset(
-          await sendTusRequest(services, credentials, { method: 'HEAD', mediaKey }),
-        ),
-      };
+      const headers = await sendTusRequest(services, credentials, { method: 'HEAD', mediaKey });
+      return { mediaKey, offset: readOffset(headers) };
     } catch (error) {
       if (!isApiError(error, 'notFound')) throw error;
     }

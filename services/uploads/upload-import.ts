@@ -4,13 +4,25 @@ import type { Account } from '../account';
 import { unwrapResponse } from '../api/client';
 import type { Schemas } from '../api/types';
 import type { Services } from '../services';
-import { updatePendingImport, type PendingImport } from './pending-imports';
+import { updatePendingImport, type PendingFile, type PendingImport } from './pending-imports';
 import { uploadResumably } from './resumable-upload';
 import { uploadMedia } from './upload-media';
 
 export interface UploadProgress {
   sentByteCount: number;
   totalByteCount: number;
+}
+
+/** Returns the photo's media key, without sending it again if an earlier attempt got one. */
+async function uploadPhoto(
+  services: Services,
+  account: Account,
+  { path, mediaKey, onProgress }: PendingFile & { onProgress: (sentByteCount: number) => void },
+): Promise<string> {
+  if (mediaKey) return mediaKey;
+  const uri = services.files.getUri(path);
+  const media = await uploadMedia(services, account, { uri, mimeType: 'image/jpeg', onProgress });
+  return media.mediaKey;
 }
 
 /**
@@ -50,22 +62,11 @@ export async function uploadImport(
     };
 
     reportProgress(0);
+    const upload = { ...file, byteCount, onCreated: saveMediaKey, onProgress: reportProgress };
     const mediaKey =
       kind === 'audio'
-        ? await uploadResumably(services, account, {
-            ...file,
-            byteCount,
-            onCreated: saveMediaKey,
-            onProgress: reportProgress,
-          })
-        : (file.mediaKey ??
-          (
-            await uploadMedia(services, account, {
-              uri: services.files.getUri(file.path),
-              mimeType: 'image/jpeg',
-              onProgress: reportProgress,
-            })
-          ).mediaKey);
+        ? await uploadResumably(services, account, upload)
+        : await uploadPhoto(services, account, upload);
     await saveMediaKey(mediaKey);
     mediaKeys.push(mediaKey);
     completedByteCount += byteCount;

@@ -87,6 +87,12 @@ it('keeps the media key of an interrupted upload', async () => {
   ]);
 });
 
+it('keeps the file when a response has no Upload-Offset header', async () => {
+  const { files } = await uploadRecording({ fetch: async () => new Response('{}') }, 'stored');
+
+  expect(files.getByteCount('lecture.aac')).toBe(BYTE_COUNT);
+});
+
 it('keeps the file when the source is refused', async () => {
   const { files } = await uploadRecording(createServer({ sourceStatus: 500 }));
 
