@@ -2,21 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Icon,
-  IconButton,
-  IconTile,
-  Row,
-  Spinner,
-  useConfirmation,
-  useErrorToast,
-} from '@/components/ui';
+import { Icon, IconButton, IconTile, Row, Spinner } from '@/components/ui';
 import { colors, sourceKindColors } from '@/constants/theme';
-import { useRegenerateSource } from '@/hooks/import/useRegenerateSource';
 import { isSourceRunning } from '@/lib/sources';
 import type { Schemas } from '@/services/api/types';
 
 import { describeSourceStatus, getSourceName } from './source-wording';
+import { useConfirmedRegeneration } from './useConfirmedRegeneration';
 
 interface Props {
   source: Schemas['Source'];
@@ -24,25 +16,13 @@ interface Props {
 
 function RegenerateButton({ source }: Props): ReactElement {
   const { t } = useTranslation();
-  const regeneration = useRegenerateSource(source.id);
-  const requestConfirmation = useConfirmation();
-  const showErrorToast = useErrorToast();
-
-  async function confirmRegeneration(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('import.source.regenerateTitle'),
-      message: t('import.source.editorHint'),
-      confirmLabel: t('import.makeCards'),
-    });
-    if (isConfirmed) regeneration.mutate({}, { onError: showErrorToast });
-  }
-
+  const { confirmRegeneration, isRegenerating } = useConfirmedRegeneration(source.id);
   return (
     <IconButton
       icon="refresh"
       variant="plain"
       accessibilityLabel={t('import.source.regenerateFrom', { name: getSourceName(source) })}
-      isBusy={regeneration.isPending}
+      isBusy={isRegenerating}
       onPress={() => void confirmRegeneration()}
     />
   );

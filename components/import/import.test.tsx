@@ -139,6 +139,15 @@ describe('camera permission', () => {
 });
 
 describe('PDF', () => {
+  it('says when the system cannot deliver the picked file', async () => {
+    const pickers = createTestPickers({ pickDocument: () => Promise.reject(new Error('No copy')) });
+    await renderApp({ initialUrl: '/import/pdf', services: { pickers } });
+
+    await pressButton('Choose a PDF');
+
+    expect(await screen.findByText(/^That PDF couldn't be opened/)).toBeOnTheScreen();
+  });
+
   it('says "You\'re offline" at once, although the system would wait for a connection', async () => {
     const pickers = createTestPickers({ pickDocument: async () => PDF_DOCUMENT });
     const files = createTestFiles({ uploadFile: () => new Promise(() => undefined) });
@@ -221,5 +230,41 @@ it('makes cards from a transcript that is pasted for a video without captions', 
     method: 'post',
     path: '/sources/video-1/regenerate',
     body: { text: 'Today: mitosis.' },
+  });
+});
+
+it("asks before replacing a ready source's cards", async () => {
+  const fake = createApiFake();
+  fake.import.sources.push(buildSource({ id: 'note-1', status: 'ready' }));
+  await renderApp({ initialUrl: '/sources/note-1', fake });
+
+  await pressButton('Make cards again');
+
+  expect(screen.getByText('Make these cards again?')).toBeOnTheScreen();
+  expect(fake.import.sources[0].status).toBe('ready');
+});
+
+describe('typed cards', () => {
+  async function typeCard() {
+    const app = await renderApp({ initialUrl: '/import' });
+    await pressButton(/^Cards from another app/);
+    await typeInto('Paste your cards', 'la casa,the house');
+    return app;
+  }
+
+  it('stay when the clipboard is empty', async () => {
+    await typeCard();
+
+    await pressButton('Paste');
+
+    expect(screen.getByLabelText('Paste your cards')).toHaveDisplayValue('la casa,the house');
+  });
+
+  it('are dropped only after a confirmation', async () => {
+    await typeCard();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 });

@@ -10,12 +10,14 @@ import {
   RowGroup,
   Screen,
   Spinner,
+  useDiscardGuard,
   useOfflineBanner,
 } from '@/components/ui';
 import { deckColors } from '@/constants/theme';
 import type { CardFile } from '@/hooks/import/useCardFilePreview';
 import { usePickCardFile } from '@/hooks/import/usePickCardFile';
 
+import { leaveImportFlow } from '../import-paths';
 import { LongTextField } from '../LongTextField';
 import { PasteButton } from '../PasteButton';
 import { CardFilePreviewScreen } from './CardFilePreviewScreen';
@@ -26,13 +28,27 @@ export function CardFileImportScreen(): ReactElement {
   const [text, setText] = useState('');
   const [file, setFile] = useState<CardFile | null>(null);
   const picking = usePickCardFile();
+  const allowLeaving = useDiscardGuard(text.trim() !== '');
 
-  if (file) return <CardFilePreviewScreen file={file} onChangeFile={() => setFile(null)} />;
+  function openDeck(deckId: string): void {
+    allowLeaving();
+    leaveImportFlow(`/decks/${deckId}`);
+  }
+
+  if (file) {
+    return (
+      <CardFilePreviewScreen file={file} onChangeFile={() => setFile(null)} onImported={openDeck} />
+    );
+  }
   return (
     <Screen
       navigation="back"
       title={t('import.kinds.cards.title')}
-      action={<PasteButton onPaste={setText} />}
+      action={
+        <PasteButton
+          onPaste={(pastedText) => setText(text ? `${text}\n${pastedText}` : pastedText)}
+        />
+      }
       banner={banner}
       footer={
         <Button

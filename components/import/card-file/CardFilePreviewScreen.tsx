@@ -14,7 +14,6 @@ import { useServices } from '@/hooks/useServices';
 import { resolveDeckTarget, suggestFileTitle } from '@/lib/deck-target';
 
 import { FileRow } from '../FileRow';
-import { leaveImportFlow } from '../import-paths';
 import { ImportFooter } from '../ImportFooter';
 import { createDatedName } from '../source-wording';
 import { LayoutOptions } from './LayoutOptions';
@@ -23,9 +22,10 @@ import { SampleCards } from './SampleCards';
 interface Props {
   file: CardFile;
   onChangeFile: () => void;
+  onImported: (deckId: string) => void;
 }
 
-export function CardFilePreviewScreen({ file, onChangeFile }: Props): ReactElement {
+export function CardFilePreviewScreen({ file, onChangeFile, onImported }: Props): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
   const showToast = useToast();
@@ -45,7 +45,7 @@ export function CardFilePreviewScreen({ file, onChangeFile }: Props): ReactEleme
             message: t('import.cardFile.added', { count: result.cardCount }),
             tone: 'success',
           });
-          leaveImportFlow(`/decks/${result.deckId}`);
+          onImported(result.deckId);
         },
       },
     );

@@ -9,10 +9,11 @@ import {
   ProgressBar,
   Screen,
   useOfflineBanner,
+  useToast,
 } from '@/components/ui';
 import { sourceKindColors } from '@/constants/theme';
+import { usePickPdf } from '@/hooks/import/usePickPdf';
 import { useUploadPdf } from '@/hooks/import/useUploadPdf';
-import { useServices } from '@/hooks/useServices';
 import { getErrorMessage } from '@/i18n/error-message';
 import { isApiError } from '@/lib/api-error';
 import type { PickedDocument } from '@/services/device/pickers';
@@ -27,23 +28,36 @@ function isTooLarge(file: PickedDocument): boolean {
 
 export function PdfImportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { pickers } = useServices();
+  const showToast = useToast();
   const banner = useOfflineBanner();
   const [file, setFile] = useState<PickedDocument | null>(null);
+  const picking = usePickPdf();
   const { upload, sentByteCount } = useUploadPdf();
 
-  async function pickFile(): Promise<void> {
-    const pickedFile = await pickers.pickDocument(['application/pdf']);
+  function startUpload(pickedFile: PickedDocument | null): void {
     if (!pickedFile) return;
     setFile(pickedFile);
     if (isTooLarge(pickedFile)) upload.reset();
     else upload.mutate(pickedFile);
   }
 
-  const chooseFile = (): void => void pickFile();
+  function chooseFile(): void {
+    // The native picker rejects a second call while it is open or copying the file.
+    if (picking.isPending) return;
+    picking.mutate(undefined, {
+      onSuccess: startUpload,
+      onError: () => showToast({ message: t('import.pdf.notOpened'), tone: 'error' }),
+    });
+  }
+
   const screenProps = { navigation: 'back', title: t('import.kinds.pdf.title'), banner } as const;
   const chooseButton = (
-    <Button label={t('import.pdf.choose')} icon="document" onPress={chooseFile} />
+    <Button
+      label={t('import.pdf.choose')}
+      icon="document"
+      isBusy={picking.isPending}
+      onPress={chooseFile}
+    />
   );
 
   if (!file) {
@@ -103,7 +117,10 @@ export function PdfImportScreen(): ReactElement {
           <EmptyState icon="upload" title={t('import.job.headings.uploading')} />
         </>
       ) : (
-        <ErrorState title={t('import.pdf.failedTitle')} message={getFailureMessage()} />
+        <ErrorState
+          title={t(canRetry ? 'import.job.uploadFailed' : 'import.pdf.failedTitle')}
+          message={getFailureMessage()}
+        />
       )}
     </Screen>
   );

@@ -110,9 +110,7 @@ export function PdfOptionsScreen({ fileName, media, pdf, onChangeFile }: Props):
           onChange={setMode}
         />
       )}
-      <Text color={colors.textSecondary}>
-        {t(mode === 'chapters' ? 'import.pdf.chaptersHint' : 'import.pdf.allHint')}
-      </Text>
+      <Text color={colors.textSecondary}>{t(`import.pdf.hints.${mode}`)}</Text>
       {mode === 'range' && <PageRangeFields range={pageRange} onChange={setPageRange} />}
       <FieldError message={issue && t(`import.pdf.${issue}`, { pageCount })} />
       {mode === 'chapters' && (

@@ -13,15 +13,14 @@ import {
   Screen,
   SectionHeader,
   Text,
-  useErrorToast,
   useOfflineBanner,
 } from '@/components/ui';
 import { colors, sourceKindColors } from '@/constants/theme';
-import { useRegenerateSource } from '@/hooks/import/useRegenerateSource';
 import type { SourceDetail } from '@/hooks/import/useSource';
 
 import { ImportHero } from '../ImportHero';
 import { describeSourceStatus, getSourceName } from '../source-wording';
+import { useConfirmedRegeneration } from '../useConfirmedRegeneration';
 import { RemoveSourceButton } from './RemoveSourceButton';
 
 /** Laying out a whole book as one text would freeze the screen. */
@@ -30,8 +29,7 @@ const SHOWN_TEXT_LENGTH = 6000;
 export function ReadySourceView({ source }: { source: SourceDetail }): ReactElement {
   const { t } = useTranslation();
   const { id, deckId, cardCount, kind, extractedText, unreadablePageNumbers } = source;
-  const regeneration = useRegenerateSource(id);
-  const showErrorToast = useErrorToast();
+  const { confirmRegeneration, isRegenerating } = useConfirmedRegeneration(id);
 
   return (
     <Screen
@@ -43,8 +41,8 @@ export function ReadySourceView({ source }: { source: SourceDetail }): ReactElem
           label={t('import.source.regenerate')}
           icon="refresh"
           variant="secondary"
-          isBusy={regeneration.isPending}
-          onPress={() => regeneration.mutate({}, { onError: showErrorToast })}
+          isBusy={isRegenerating}
+          onPress={() => void confirmRegeneration()}
         />
       }
     >
