@@ -30,5 +30,7 @@ export function useDeleteAccount(): UseMutationResult<void, Error, { password?: 
       useSettingsStore.persist.clearStorage();
       await eraseAccount(services, account, filePaths);
     },
+    // The variables hold a password, which should not linger in the cache.
+    gcTime: 0,
   });
 }
