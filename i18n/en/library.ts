@@ -69,7 +69,7 @@ export const libraryMessages = {
   deletion: {
     title: 'Delete “{{title}}”?',
     message:
-      'Its cards, sources and review schedule go from all your devices. Your XP and streak stay.',
+      'Its cards, sources and review schedule are deleted on all your devices. Your XP and streak stay.',
     confirm: 'Delete',
     done: 'Deck deleted',
   },
@@ -154,8 +154,8 @@ export const libraryMessages = {
     delete: 'Delete card',
     deleteTitle_one: 'Delete this card?',
     deleteTitle_other: 'Delete {{count, number}} cards?',
-    deleteMessage_one: "It goes from all your devices. You can't undo this.",
-    deleteMessage_other: "They go from all your devices. You can't undo this.",
+    deleteMessage_one: "It's deleted on all your devices. You can't undo this.",
+    deleteMessage_other: "They're deleted on all your devices. You can't undo this.",
     deleted_one: 'Card deleted',
     deleted_other: '{{count, number}} cards deleted',
     suspended: 'Card suspended',
