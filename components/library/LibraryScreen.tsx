@@ -124,12 +124,15 @@ export function LibraryScreen(): ReactElement {
         header={header}
         refreshControl={refreshControl}
         emptyState={
-          <EmptyState
-            isCompact
-            icon="search"
-            title={t('library.search.noCards')}
-            message={t('library.search.noCardsMessage')}
-          />
+          // The wrapper keeps the message at the top of the list, above the open keyboard.
+          <View>
+            <EmptyState
+              isCompact
+              icon="search"
+              title={t('library.search.noCards')}
+              message={t('library.search.noCardsMessage')}
+            />
+          </View>
         }
       />
     </Screen>

@@ -206,7 +206,7 @@ export const importMessages = {
     running: { uploading: 'Uploading…', extracting: 'Reading…', generating: 'Writing questions…' },
     backToFeed: 'Back to the feed',
     uploadFailed: "The upload didn't finish",
-    uploadFailedHint: 'It is still saved on your phone.',
+    uploadFailedHint: 'Your material is still on your phone.',
     discard: 'Discard',
     discardTitle: 'Discard this upload?',
     discardMessage: "It will be deleted from your phone and can't be brought back.",

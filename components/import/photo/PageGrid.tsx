@@ -77,7 +77,7 @@ export function PageGrid({ photos, onCrop }: Props): ReactElement {
           >
             <PageThumbnail page={page} />
             <View style={styles.number}>
-              <Tag label={String(index + 1)} color={colors.primary} size="small" isSolid />
+              <Tag label={String(index + 1)} size="small" />
             </View>
           </PressableScale>
         </View>
@@ -138,5 +138,11 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderColor: colors.textDisabled,
   },
-  number: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
+  number: {
+    position: 'absolute',
+    left: spacing.sm,
+    bottom: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.background,
+  },
 });
