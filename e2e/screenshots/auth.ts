@@ -40,6 +40,17 @@ test('creating an account', async ({ openApp }) => {
   await expect(page.getByText('Create your account')).toBeVisible();
   await captureScreen(page, 'create-account');
 
+  const credentials = { 'E-mail': 'maya@example.com', Password: TEST_PASSWORD };
+  await submitForm(page, 'Create account', credentials);
+  await expect(page.getByText('already has an account')).toBeVisible();
+  await captureScreen(page, 'email-taken');
+
+  await page.context().setOffline(true);
+  await submitForm(page, 'Create account', credentials);
+  await expect(page.getByText("You're offline")).toBeVisible();
+  await captureScreen(page, 'offline');
+  await page.context().setOffline(false);
+
   const email = `${createUniqueHandle()}@example.com`;
   await submitForm(page, 'Create account', { 'E-mail': email, Password: TEST_PASSWORD });
   await expect(page.getByText('Pick your handle')).toBeVisible();

@@ -102,12 +102,23 @@ test('a PDF', async ({ openApp }) => {
   await pickFiles(page, 'Change', [pdf]);
   await page.getByText('Pages', { exact: true }).click();
   await captureScreen(page, 'pdf-range');
+  await page.getByRole('textbox', { name: 'To page' }).fill('99');
+  await captureScreen(page, 'pdf-range-invalid');
   await page.getByText('Chapters', { exact: true }).click();
   await captureScreen(page, 'pdf-chapters');
+
+  await page.route(`${API_URL}/media`, () => undefined);
+  await pickFiles(page, 'Change', [pdf]);
+  await expect(page.getByRole('heading', { name: 'Uploading' })).toBeVisible();
+  await captureScreen(page, 'pdf-uploading');
 });
 
 test('a video', async ({ openApp }) => {
   const page = await openApp(await createUser(), '/import/video');
+  await page.getByRole('textbox').fill('mitosis lecture');
+  await pressButton(page, 'Make cards');
+  await captureScreen(page, 'video-invalid');
+
   await page.getByRole('textbox').fill(`${API_URL}/samples/video-without-captions.html`);
   await captureScreen(page, 'video');
 
@@ -118,17 +129,29 @@ test('a video', async ({ openApp }) => {
 
 test('a recording', async ({ openApp }) => {
   const page = await openApp(await createUser(), '/import/record');
-  await page.context().grantPermissions(['microphone']);
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen(page, 'record-ready');
 
+  await page.context().grantPermissions([]);
+  await pressButton(page, 'Start recording');
+  await expect(page.getByText("Riffle can't use your microphone")).toBeVisible();
+  await captureScreen(page, 'microphone-denied');
+
+  await page.context().grantPermissions(['microphone']);
+  await page.reload();
   await pressButton(page, 'Start recording');
   await page.context().setOffline(true);
-  await expect(page.getByRole('timer')).toHaveText('0:05');
+  await expect(page.getByRole('timer')).not.toHaveText(/^0:0[0-4]$/);
   await captureScreen(page, 'record-offline');
+  await pressButton(page, 'Pause');
+  await captureScreen(page, 'record-paused');
 
   await pressButton(page, 'Finish and make cards');
   await captureScreen(page, 'record-waiting');
+
+  await pressButton(page, 'Back to the feed');
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await captureScreen(page, 'waiting-in-library');
 });
 
 test('a card file', async ({ openApp }) => {
@@ -142,4 +165,10 @@ test('a card file', async ({ openApp }) => {
   await pickFiles(page, /^Choose a file/, [{ name: 'Spanish.csv', mimeType: 'text/csv', buffer }]);
   await expect(page.getByText('the house')).toBeVisible();
   await captureScreen(page, 'cards-preview');
+
+  await pressButton(page, 'Change');
+  await page.getByRole('textbox').fill('casa');
+  await pressButton(page, 'Preview');
+  await expect(page.getByText(/^No cards found/)).toBeVisible();
+  await captureScreen(page, 'cards-none-found');
 });

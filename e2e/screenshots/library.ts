@@ -26,7 +26,11 @@ test('a full library', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: /Cell Biology/ })).toBeVisible();
   await captureScreen(page, 'decks');
 
-  await page.getByRole('textbox', { name: 'Search decks and cards' }).fill('cell');
+  const searchField = page.getByRole('textbox', { name: 'Search decks and cards' });
+  await searchField.fill('zyx');
+  await expect(page.getByText('No cards match')).toBeVisible();
+  await captureScreen(page, 'search-empty');
+  await searchField.fill('cell');
   await captureScreen(page, 'search');
 
   await page.getByRole('button', { name: /Cell Biology/ }).click();
@@ -128,10 +132,18 @@ test('the daily limit of new cards', async ({ openApp }) => {
   }
 });
 
-test('a deck that is gone', async ({ openApp }) => {
+test('a deck and a card that are gone', async ({ openApp }) => {
   const page = await openApp(await createUser({ displayName: 'Ada' }), '/decks/unknown');
   await expect(page.getByText("This deck isn't in your library")).toBeVisible();
   await captureScreen(page, 'deck-missing');
+
+  await page.goto('/cards/unknown');
+  await expect(page.getByText('This card is gone')).toBeVisible();
+  await captureScreen(page, 'card-missing');
+
+  await page.goto('/decks/unknown/check');
+  await expect(page.getByText('No cards to check')).toBeVisible();
+  await captureScreen(page, 'check-empty');
 });
 
 test('the library before the first sync', async ({ openApp }) => {
@@ -143,4 +155,9 @@ test('the library before the first sync', async ({ openApp }) => {
   await page.goto('/decks/unknown');
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'deck-loading');
+
+  await page.route(`${API_URL}/reviews/sync`, (route) => route.fulfill({ status: 500 }));
+  await page.goto('/library');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'error');
 });

@@ -25,6 +25,11 @@ test('settings', async ({ openApp }) => {
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await captureScreen(page, 'delete-account');
+  await page.getByRole('textbox', { name: 'Your password' }).fill('incorrect');
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await expect(page.getByText("That isn't your password.")).toBeVisible();
+  await captureScreen(page, 'delete-account-refused');
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.context().setOffline(true);
