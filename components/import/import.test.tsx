@@ -260,6 +260,24 @@ describe('typed cards', () => {
     expect(screen.getByLabelText('Paste your cards')).toHaveDisplayValue('la casa,the house');
   });
 
+  it('open their deck without a confirmation once they are added', async () => {
+    const app = await typeCard();
+    app.fake.on('post', '/card-files/preview', () => ({
+      layout: { separator: 'comma', encoding: 'utf-8', frontColumn: 0, backColumn: 1 },
+      columns: [],
+      sampleCards: [],
+      cardCount: 1,
+    }));
+    app.fake.on('post', '/card-files', () => ({ deckId: 'deck-1', cardCount: 1 }));
+    await pressButton('Preview');
+
+    await pressButton('Add 1 card');
+
+    await advanceTime(1000);
+    expect(app.getPathname()).toBe('/decks/deck-1');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
   it('are dropped only after a confirmation', async () => {
     await typeCard();
 
