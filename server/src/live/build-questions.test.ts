@@ -41,3 +41,38 @@ it('keeps correctIndex on the answer after shuffling', () => {
   const correctOptions = questions.map(({ options, correctIndex }) => options[correctIndex ?? -1]);
   expect(correctOptions).toEqual(['Paris', 'Rome', 'Oslo', 'Bern']);
 });
+
+it.each([
+  [
+    'blanks the concept',
+    'Ions',
+    'Ion',
+    'Ions carry a charge in a solution.',
+    '_____ carry a charge in a solution.',
+  ],
+  [
+    'reads the concept as text',
+    'What is C++?',
+    'C++',
+    'C++ adds classes to C.',
+    '_____ adds classes to C.',
+  ],
+  ['keeps a short answer whole', 'Largest lake?', 'Lake', 'Lake Victoria', 'Lake Victoria'],
+  [
+    'keeps a concept that the prompt lacks',
+    'Why?',
+    'Tides',
+    'The Moon causes the tides.',
+    'The Moon causes the tides.',
+  ],
+])("%s in a flashcard's option", (_description, prompt, concept, answer, expectedOption) => {
+  const card = { id: 'card', ...buildCardContent({ prompt, concept, answer }) };
+
+  const [question] = buildQuestions(
+    [card, ...buildFlashcards(['Paris'])],
+    1,
+    createSeededRandom(1),
+  );
+
+  expect(question.options[question.correctIndex]).toBe(expectedOption);
+});

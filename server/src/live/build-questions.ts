@@ -6,11 +6,12 @@ import {
   type RandomSource,
 } from '@riffle/domain';
 
+import { maskConcept } from './mask-concept';
 import type { LiveQuestionRow } from './tables';
 
 const DISTRACTOR_COUNT = 3;
 
-type Card = Omit<CardContent, 'concept'> & { id: string };
+type Card = CardContent & { id: string };
 type Choices = Pick<LiveQuestionRow, 'options' | 'correctIndex'>;
 type NewQuestion = Omit<LiveQuestionRow, 'liveSessionId'>;
 
@@ -29,9 +30,11 @@ function selectDistractors(card: Card, deckCards: Card[], random: RandomSource):
   const answersByKey = new Map(
     deckCards
       .filter((other) => other.prompt !== card.prompt)
-      .map((other) => [normalizeAnswer(other.answer), other.answer]),
+      .map(maskConcept)
+      .map((option) => [normalizeAnswer(option), option]),
   );
   answersByKey.delete(normalizeAnswer(card.answer));
+  answersByKey.delete(normalizeAnswer(maskConcept(card)));
   const getLengthDifference = (text: string): number => Math.abs(text.length - card.answer.length);
   return shuffleItems([...answersByKey.values()], random)
     .sort((first, second) => getLengthDifference(first) - getLengthDifference(second))
@@ -43,7 +46,7 @@ function buildChoices(card: Card, deckCards: Card[], random: RandomSource): Choi
   if (card.type === 'mcq') return shuffleChoices(card, random);
   const distractors = selectDistractors(card, deckCards, random);
   if (distractors.length === 0) return TYPED_ANSWER;
-  return shuffleChoices({ options: [card.answer, ...distractors], correctIndex: 0 }, random);
+  return shuffleChoices({ options: [maskConcept(card), ...distractors], correctIndex: 0 }, random);
 }
 
 /** Turns the first `questionCount` cards into questions; all of them supply wrong options. */
