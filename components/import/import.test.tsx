@@ -139,6 +139,25 @@ describe('camera permission', () => {
 });
 
 describe('PDF', () => {
+  it('opens the new deck while its chapters are still being read', async () => {
+    const chapters = [
+      { title: 'Cells', firstPage: 1, lastPage: 20 },
+      { title: 'Genes', firstPage: 21, lastPage: 40 },
+    ];
+    const media = { mediaKey: 'key', kind: 'pdf', pdf: { pageCount: 40, chapters } };
+    const files = createTestFiles({
+      uploadFile: async () => ({ status: 200, body: JSON.stringify(media) }),
+    });
+    const pickers = createTestPickers({ pickDocument: async () => PDF_DOCUMENT });
+    const { fake } = await renderApp({ initialUrl: '/import/pdf', services: { pickers, files } });
+    await pressButton('Choose a PDF');
+    fake.study.decks = [buildSyncedDeck({ ownerId: fake.auth.user.id, title: 'New deck of Book' })];
+
+    await pressButton('Make cards');
+
+    expect(await screen.findByText('New deck of Book')).toBeOnTheScreen();
+  });
+
   it('says when the system cannot deliver the picked file', async () => {
     const pickers = createTestPickers({ pickDocument: () => Promise.reject(new Error('No copy')) });
     await renderApp({ initialUrl: '/import/pdf', services: { pickers } });

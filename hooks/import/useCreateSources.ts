@@ -12,7 +12,8 @@ import { useTrackSource } from './useTrackSource';
 export type Material = RequestBody<'/sources', 'post'>;
 
 interface CreateSourcesInput {
-  deck: DeckTarget;
+  /** Without it, the server names a video's new deck after the video. */
+  deck?: DeckTarget;
   materials: Material[];
 }
 
@@ -22,7 +23,7 @@ export function useCreateSources(): UseMutationResult<
   Error,
   CreateSourcesInput
 > {
-  const { api } = useAccount();
+  const { api, sync } = useAccount();
   const { getRequestId, clearRequestIds } = useRequestId();
   const trackSource = useTrackSource();
 
@@ -37,6 +38,8 @@ export function useCreateSources(): UseMutationResult<
         trackSource(source);
         sources.push(source);
       }
+      // Several sources are shown in their deck, which is read from the local database.
+      if (sources.length > 1) await sync.syncNow();
       return sources;
     },
     onSuccess: clearRequestIds,

@@ -65,7 +65,7 @@ export const importFailureMessages = {
   },
   upload_incomplete: { title: "The upload didn't finish", message: 'Add the material again.' },
   processing_failed: {
-    title: 'Something went wrong',
+    title: "Riffle couldn't make cards",
     message: 'Your material is safe. Try again.',
   },
 } as const;

@@ -7,7 +7,7 @@ type FakeSource = ResponseBody<'/sources/{id}', 'get'>;
 export function buildSource(overrides: Partial<FakeSource> = {}): FakeSource {
   return {
     id: crypto.randomUUID(),
-    deckId: crypto.randomUUID(),
+    deckId: 'deck-1',
     kind: 'note',
     name: 'Lecture notes',
     url: null,
