@@ -1,9 +1,4 @@
-import {
-  resolveDeckTarget,
-  suggestFileTitle,
-  suggestNoteTitle,
-  truncateTitle,
-} from './deck-target';
+import { resolveDeckTarget, suggestFileTitle, suggestNoteTitle } from './deck-target';
 
 it('names a note after its heading', () => {
   expect(suggestNoteTitle('\n# **Cell Biology**\nCells divide.')).toBe('Cell Biology');
@@ -23,8 +18,8 @@ it('keeps the spelling of a file name that starts with a mixed-case word', () =>
   expect(suggestFileTitle('mRNA.pdf')).toBe('mRNA');
 });
 
-it('does not cut an emoji in half', () => {
-  expect(truncateTitle(`${'a'.repeat(79)}😀`)).toBe('a'.repeat(79));
+it('skips a date above the heading of a note', () => {
+  expect(suggestNoteTitle('# 12/9/13\n\n1. Economics\n---------')).toBe('1. Economics');
 });
 
 it('uses the suggestion when the chosen title is blank', () => {

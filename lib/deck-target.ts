@@ -1,4 +1,4 @@
-import { MAX_DECK_TITLE_LENGTH } from '@riffle/domain';
+import { truncateTitle } from '@riffle/domain';
 
 /** The deck that receives an import: an existing one, or a new one with this title. */
 export type DeckTarget = { deckId: string } | { deckTitle: string };
@@ -9,23 +9,19 @@ export type DeckChoice = { deckId?: string; deckTitle?: string };
 const MAX_NOTE_TITLE_LENGTH = 48;
 const NOTE_TITLE_WORD_COUNT = 4;
 
-/** Cuts `title` to the limit without splitting a surrogate pair. */
-export function truncateTitle(title: string): string {
-  return title
-    .trim()
-    .slice(0, MAX_DECK_TITLE_LENGTH)
-    .replace(/[\uD800-\uDBFF]$/, '')
-    .trim();
+export function findChosenDeck({ deckId, deckTitle }: DeckChoice): DeckTarget | undefined {
+  if (deckId) return { deckId };
+  return deckTitle?.trim() ? { deckTitle: truncateTitle(deckTitle) } : undefined;
 }
 
 export function resolveDeckTarget(choice: DeckChoice, suggestedTitle: string): DeckTarget {
-  if (choice.deckId) return { deckId: choice.deckId };
-  return { deckTitle: truncateTitle(choice.deckTitle?.trim() || suggestedTitle) };
+  return findChosenDeck(choice) ?? { deckTitle: truncateTitle(suggestedTitle) };
 }
 
-/** Returns the note's first line if it is as short as a heading, otherwise its first words. */
+/** Returns the note's first line of words if it is as short as a heading, otherwise its start. */
 export function suggestNoteTitle(text: string): string {
-  const firstLine = (/[\p{L}\p{N}].*/u.exec(text)?.[0] ?? '').replace(/[*_`]/g, '').trim();
+  const lines = text.match(/[\p{L}\p{N}].*/gu) ?? [];
+  const firstLine = (lines.find((line) => /\p{L}/u.test(line)) ?? '').replace(/[*_`]/g, '').trim();
   const title =
     firstLine.length <= MAX_NOTE_TITLE_LENGTH
       ? firstLine

@@ -5,19 +5,16 @@ import { Screen, TextField, useOfflineBanner } from '@/components/ui';
 import { sourceKindColors } from '@/constants/theme';
 import { useCreateSources } from '@/hooks/import/useCreateSources';
 import { useDeckChoice } from '@/hooks/import/useDeckChoice';
-import { useServices } from '@/hooks/useServices';
-import { resolveDeckTarget } from '@/lib/deck-target';
+import { findChosenDeck } from '@/lib/deck-target';
 import { findVideoLink } from '@/lib/video-link';
 
 import { openCreatedSources } from './import-paths';
 import { ImportFooter } from './ImportFooter';
 import { ImportHero } from './ImportHero';
 import { PasteButton } from './PasteButton';
-import { createDatedName } from './source-wording';
 
 export function VideoImportScreen(): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const [text, setText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const [deckChoice, setDeckChoice] = useDeckChoice();
@@ -27,7 +24,7 @@ export function VideoImportScreen(): ReactElement {
   function submitLink(): void {
     setWasSubmitted(true);
     if (!url) return;
-    const deck = resolveDeckTarget(deckChoice, createDatedName('video', clock.now()));
+    const deck = findChosenDeck(deckChoice);
     creation.mutate(
       { deck, materials: [{ kind: 'video', url }] },
       { onSuccess: openCreatedSources },

@@ -1,4 +1,4 @@
-import { MAX_PDF_PAGE_COUNT } from '@riffle/domain';
+import { MAX_PDF_PAGE_COUNT, truncateTitle } from '@riffle/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,7 @@ import { FieldError, Screen, SegmentedControl, Text, useOfflineBanner } from '@/
 import { colors, sourceKindColors } from '@/constants/theme';
 import { useCreateSources, type Material } from '@/hooks/import/useCreateSources';
 import { useDeckChoice } from '@/hooks/import/useDeckChoice';
-import { resolveDeckTarget, suggestFileTitle, truncateTitle } from '@/lib/deck-target';
+import { resolveDeckTarget, suggestFileTitle } from '@/lib/deck-target';
 import { formatByteCount } from '@/lib/format-media';
 import { findPageRangeIssue } from '@/lib/page-range';
 import type { Schemas } from '@/services/api/types';

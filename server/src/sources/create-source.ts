@@ -19,6 +19,7 @@ import { normalizeText, requireEnoughContent } from './source-text';
 import { startExtraction, startGeneration } from './start-source';
 import { type SourceRow, sources } from './tables';
 import { lockUserSources } from './tasks/scheduling';
+import { getProvisionalDeckTitle } from './video-deck-title';
 
 const MEDIA_KIND_BY_SOURCE_KIND = { photo: 'image', pdf: 'pdf', audio: 'audio' } as const;
 
@@ -63,9 +64,14 @@ async function resolveMaterial(
 async function resolveDeckId(
   transaction: Transaction,
   ownerId: string,
-  { deckId, deckTitle }: NewSource,
+  input: NewSource,
   now: Date,
 ): Promise<string> {
+  const { deckId, deckTitle } = input;
+  if (input.kind === 'video' && !deckId && !deckTitle) {
+    const title = getProvisionalDeckTitle(input.url);
+    return (await createDeck(transaction, { ownerId, title }, now)).id;
+  }
   if (deckId && !deckTitle) return (await requireOwnedDeck(transaction, ownerId, deckId)).id;
   if (deckTitle && !deckId) {
     return (await createDeck(transaction, { ownerId, title: deckTitle }, now)).id;

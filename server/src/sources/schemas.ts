@@ -21,7 +21,11 @@ const pageRangeSchema = z.object({ firstPage: z.int().min(1), lastPage: z.int().
 const commonShape = {
   id: idSchema.optional().describe('Chosen by the client, so that a repeated request is harmless'),
   deckId: idSchema.optional(),
-  deckTitle: deckTitleSchema.optional().describe('Creates a deck; give this or deckId'),
+  deckTitle: deckTitleSchema
+    .optional()
+    .describe(
+      'Creates a deck; give this or deckId. With neither, a video gets a deck of its own title',
+    ),
   name: z
     .string()
     .trim()

@@ -8,6 +8,7 @@ import { deleteTasks, failSource, type SourceSummary, updateSource } from '../qu
 import { saveGeneratedCards } from '../save-cards';
 import { startGeneration } from '../start-source';
 import { sourceTasks } from '../tables';
+import { replaceProvisionalDeckTitle } from '../video-deck-title';
 import { composeText } from './compose-text';
 import { runExtractionStep } from './extraction-steps';
 import { generateLocatedCards } from './generate-cards';
@@ -25,12 +26,14 @@ async function runExtraction(
 ): Promise<SaveResult> {
   const result = await runExtractionStep(context, source, input);
   return async (transaction, { id, name, progress }) => {
+    const now = context.getNow();
     const completed = (progress?.completed ?? 0) + (result.completedCount ?? 0);
     const changes = {
       name: name || (result.name ?? ''),
       progress: result.progress ?? (progress && { ...progress, completed }),
     };
-    await updateSource(transaction, id, changes, context.getNow());
+    await updateSource(transaction, id, changes, now);
+    if (result.name) await replaceProvisionalDeckTitle(transaction, source, result.name, now);
     await transaction
       .update(sourceTasks)
       .set({ status: 'done', output: result.output })
