@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Icon, PressableScale, Tag, Text, TextButton } from '@/components/ui';
+import { Icon, PressableScale, Tag, Text, TextButton, useErrorToast } from '@/components/ui';
 import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { selectPage, useFeedContext, useFeedState } from '@/hooks/feed/useFeedContext';
 import { useSettingsStore } from '@/hooks/settings/useSettingsStore';
@@ -101,13 +101,15 @@ function NextButton({ onNext, onPrevious }: Props): ReactElement | null {
 function StopStudyAheadButton(): ReactElement | null {
   const { t } = useTranslation();
   const { session } = useFeedContext();
-  if (!useFeedState((state) => state.isStudyingAhead)) return null;
+  const isStudyingAhead = useFeedState((state) => state.isStudyingAhead);
+  const showError = useErrorToast();
+  if (!isStudyingAhead) return null;
   return (
     <TextButton
       label={t('feed.footer.stop')}
       accessibilityLabel={t('feed.footer.stopStudyAhead')}
       variant="captionStrong"
-      onPress={() => void session.stopStudyAhead()}
+      onPress={() => session.stopStudyAhead().catch(showError)}
     />
   );
 }

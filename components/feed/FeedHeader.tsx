@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Flame, ProgressBar, ProgressRing, Skeleton, Text } from '@/components/ui';
 import { colors, MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { useStudyTotals } from '@/hooks/sync/useStudyTotals';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 
 const RING_SIZE = 38;
 
@@ -70,26 +71,34 @@ function LevelStatus({ totalXp }: { totalXp: number }): ReactElement {
   );
 }
 
-export function FeedHeader(): ReactElement {
+function HeaderContent(): ReactElement | null {
   const { data: totals } = useStudyTotals();
+  const { isInitialSyncComplete, error } = useSyncStatus();
+
+  // Until the first sync, zeros would misstate the streak and level of an existing account.
+  if (!isInitialSyncComplete && error) return null;
+  if (!isInitialSyncComplete || !totals) return <Skeleton width="100%" height={RING_SIZE} />;
+  return (
+    <>
+      <StreakStatus streakDays={totals.streakDays} reviewCount={totals.today.reviewCount} />
+      <LevelStatus totalXp={totals.totalXp} />
+    </>
+  );
+}
+
+export function FeedHeader(): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const gap = width / fontScale < sizes.compactWindowWidth ? spacing.md : spacing.xxl;
   return (
     <View style={[styles.header, { gap }]}>
-      {totals ? (
-        <>
-          <StreakStatus streakDays={totals.streakDays} reviewCount={totals.today.reviewCount} />
-          <LevelStatus totalXp={totals.totalXp} />
-        </>
-      ) : (
-        <Skeleton height={RING_SIZE} />
-      )}
+      <HeaderContent />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: {
+    minHeight: RING_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xl,

@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Animated } from 'react-native';
 
+import { createApiFake, FakeApiError } from '@/test/api-fake';
 import { createFakeNotifications } from '@/test/fake-notifications';
 import { buildChoiceCards, buildDueStates, FEED_NOW } from '@/test/feed-data';
 import {
@@ -372,6 +373,35 @@ describe('rendering cost', () => {
       includeHiddenElements: true,
     });
     expect(pages).toHaveLength(5);
+  });
+});
+
+describe('the streak page', () => {
+  it('counts towards a badge that no earlier streak has earned', async () => {
+    const dailySummaries = [
+      ...['2027-04-01', '2027-04-02', '2027-04-03'].map((date) =>
+        buildDailySummary(date, { reviewCount: 10 }),
+      ),
+      buildDailySummary('2027-05-12', { reviewCount: 9 }),
+    ];
+    const achievements = STREAK_ACHIEVEMENTS;
+    await renderFeed({ cards: buildChoiceCards(1), dailySummaries, achievements });
+
+    await answerCards(1);
+
+    expect(screen.getByText('6 more days to the “7-day streak” badge.')).toBeOnTheScreen();
+  });
+});
+
+describe('the header', () => {
+  it('shows no level until the first sync succeeds', async () => {
+    const fake = createApiFake();
+    fake.fail('post', '/reviews/sync', new FakeApiError(500, 'internal_error'));
+
+    await renderApp({ fake });
+    await screen.findByText("Couldn't fetch your cards");
+
+    expect(screen.queryByText('Level 0')).toBeNull();
   });
 });
 

@@ -17,6 +17,7 @@ export interface LifetimeTotals {
 
 export interface CurrentStudyTotals extends LifetimeTotals {
   streakDays: number;
+  longestStreakDays: number;
   today: DailySummary;
 }
 
@@ -98,9 +99,11 @@ export async function readStudyTotals(
   connection: SqliteConnection,
   today: LocalDate,
 ): Promise<CurrentStudyTotals> {
+  const streakRecord = await readStreakRecord(connection);
   return {
     ...(await readLifetimeTotals(connection)),
-    streakDays: getCurrentStreakDays(await readStreakRecord(connection), today),
+    streakDays: getCurrentStreakDays(streakRecord, today),
+    longestStreakDays: streakRecord.longestStreakDays,
     today: await readDailySummary(connection, today),
   };
 }

@@ -1,11 +1,4 @@
-import {
-  ACHIEVEMENT_CODES,
-  ACHIEVEMENT_RULES,
-  getWeekBounds,
-  listLocalDates,
-  type AchievementCode,
-} from '@riffle/domain';
-import { daysInWeek } from 'date-fns/constants';
+import { ACHIEVEMENT_RULES, findNextStreakAchievement, STREAK_REVIEW_COUNT } from '@riffle/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,29 +6,22 @@ import { StyleSheet, View } from 'react-native';
 import { formatCalendarDate } from '@/components/progress/format-progress';
 import { Flame, Icon, Text } from '@/components/ui';
 import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
-import { useQualifyingDates } from '@/hooks/feed/useQualifyingDates';
+import { useOwnWeekDays } from '@/hooks/people/useOwnWeekDays';
+import { useStudyTotals } from '@/hooks/sync/useStudyTotals';
 import { useToday } from '@/hooks/sync/useToday';
 
 import { MilestoneFrame } from './MilestoneFrame';
 import { useEmblemSize } from './useEmblemSize';
 
-function findNextStreakAchievement(streakDays: number): AchievementCode | undefined {
-  return ACHIEVEMENT_CODES.find((code) => {
-    const { statistic, target } = ACHIEVEMENT_RULES[code];
-    return statistic === 'longestStreakDays' && target > streakDays;
-  });
-}
-
 function StreakWeek(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { firstDate } = getWeekBounds(today);
-  const qualifyingDates = useQualifyingDates(firstDate);
+  const weekDays = useOwnWeekDays();
 
   return (
     <View style={styles.week}>
-      {listLocalDates(firstDate, daysInWeek).map((date) => {
-        const hasQualified = qualifyingDates.includes(date);
+      {weekDays.map(({ date, reviewCount }) => {
+        const hasQualified = reviewCount >= STREAK_REVIEW_COUNT;
         const day = formatCalendarDate(date, 'EEEE');
         const qualifiedStyle = date === today ? styles.today : styles.qualified;
         return (
@@ -72,7 +58,8 @@ export function StreakPage({
 }): ReactElement {
   const { t } = useTranslation();
   const emblemSize = useEmblemSize();
-  const nextCode = findNextStreakAchievement(streakDays);
+  const longestStreakDays = useStudyTotals().data?.longestStreakDays ?? streakDays;
+  const nextCode = findNextStreakAchievement(longestStreakDays);
   const footnote = nextCode
     ? t('feed.streakPage.nextBadge', {
         count: ACHIEVEMENT_RULES[nextCode].target - streakDays,

@@ -1,4 +1,4 @@
-import { findNewAchievements, listAchievementProgress } from './achievements';
+import { findNewAchievements, findNextStreakAchievement, listAchievementProgress } from './achievements';
 
 describe('findNewAchievements', () => {
   it.each([
@@ -48,5 +48,15 @@ describe('listAchievementProgress', () => {
       target: 10,
       isUnlocked: true,
     });
+  });
+});
+
+describe('findNextStreakAchievement', () => {
+  it.each([
+    [2, 'streak_3'],
+    [3, 'streak_7'],
+    [100, undefined],
+  ])('follows a longest streak of %i days with %s', (longestStreakDays, expected) => {
+    expect(findNextStreakAchievement(longestStreakDays)).toBe(expected);
   });
 });

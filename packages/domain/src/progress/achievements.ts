@@ -97,3 +97,11 @@ export function findNewAchievements(
     .filter(({ code, isUnlocked }) => isUnlocked && !unlockedCodes.includes(code))
     .map(({ code }) => code);
 }
+
+/** Returns the first streak achievement that `longestStreakDays` has not earned. */
+export function findNextStreakAchievement(longestStreakDays: number): AchievementCode | undefined {
+  return ACHIEVEMENT_CODES.find((code) => {
+    const { statistic, target } = ACHIEVEMENT_RULES[code];
+    return statistic === 'longestStreakDays' && target > longestStreakDays;
+  });
+}
