@@ -36,6 +36,8 @@ function ReportForm({
 
   function handleSent(): void {
     onClose();
+    setReason(null);
+    setDetails('');
     showToast({ message: t('settings.report.sent'), tone: 'success' });
   }
 

@@ -11,7 +11,7 @@ import {
   buildSyncedReviewState,
 } from '@/test/local-data';
 import { advanceTime, renderApp, type RenderedApp } from '@/test/render-app';
-import { pressButton, typeInto } from '@/test/user-actions';
+import { pressButton, pressRadio, typeInto } from '@/test/user-actions';
 
 const now = new Date(2027, 0, 10, 12);
 const jonas = buildProfile();
@@ -205,6 +205,12 @@ describe('Activity', () => {
 });
 
 describe('Friend Profile', () => {
+  async function openReport(): Promise<void> {
+    await pressButton('More options');
+    await pressButton('Report');
+    await advanceTime(1_000);
+  }
+
   it("shows the friend's level and what they are studying", async () => {
     const fake = createFakeWithJonas();
     fake.people.progress = buildPersonProgress({
@@ -253,6 +259,20 @@ describe('Friend Profile', () => {
     const [first, second] = fake.listBodies(`/decks/${geneticsDeck.id}/copy`);
     expect(second).toEqual(first);
     expect(first).toEqual({ copyId: expect.any(String) });
+  });
+
+  it('opens an empty report after one was sent', async () => {
+    const fake = createFakeWithJonas();
+    fake.on('post', '/reports', () => undefined);
+    await openApp(jonasPath, fake);
+    await openReport();
+    await pressRadio('Spam or a scam');
+    await pressButton('Send report');
+    await screen.findByText("Thanks. We'll look into it.");
+
+    await openReport();
+
+    expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
   });
 
   it("opens the user's own profile for their own id", async () => {
@@ -367,5 +387,17 @@ describe('Profile', () => {
     await pressButton('Add photo');
 
     expect(await screen.findByRole('button', { name: 'Remove photo' })).toBeOnTheScreen();
+  });
+
+  it('removes the photo after a confirmation', async () => {
+    const fake = createApiFake();
+    fake.auth.user.avatarKey = 'avatar-1';
+    fake.on('delete', '/me/avatar', () => ({ ...fake.auth.user, avatarKey: null }));
+    await openApp('/profile/edit', fake);
+
+    await pressButton('Remove photo');
+    await pressButton('Remove');
+
+    expect(await screen.findByRole('button', { name: 'Add photo' })).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { Button, useErrorToast } from '@/components/ui';
+import { Button, useConfirmation, useErrorToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { useAvatarActions } from '@/hooks/people/useAvatarActions';
@@ -13,7 +13,18 @@ export function AvatarEditor(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { chooseAvatar, removeAvatar, isSaving } = useAvatarActions(useErrorToast());
+  const requestConfirmation = useConfirmation();
   const hasPhoto = user.avatarKey !== null;
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('profile.edit.removeTitle'),
+      message: t('profile.edit.removeMessage'),
+      confirmLabel: t('profile.edit.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) removeAvatar();
+  }
 
   return (
     <View style={styles.editor}>
@@ -33,7 +44,7 @@ export function AvatarEditor(): ReactElement {
             variant="danger"
             size="small"
             isDisabled={isSaving}
-            onPress={removeAvatar}
+            onPress={confirmRemoval}
           />
         )}
       </View>
