@@ -9,16 +9,6 @@ export interface DeckMastery {
   masteredCount: number;
 }
 
-/** What the progress components draw: from SQLite for the user, from the API for a friend. */
-export interface ProgressData {
-  /** The current date in that person's timezone. */
-  today: LocalDate;
-  /** The whole history, in date order. */
-  dailySummaries: DailySummary[];
-  stateCounts: CardStateCounts;
-  decks: DeckMastery[];
-}
-
 export interface DueForecastDay {
   date: LocalDate;
   dueCount: number;
@@ -31,8 +21,13 @@ export interface WeakConcept {
   accuracy: number;
 }
 
-/** The user's own progress has parts that nobody else sees. */
-export interface OwnProgressData extends ProgressData {
+/** What the Progress screen draws. */
+export interface OwnProgressData {
+  today: LocalDate;
+  /** The whole history, in date order. */
+  dailySummaries: DailySummary[];
+  stateCounts: CardStateCounts;
+  decks: DeckMastery[];
   /** Includes the cards that are overdue. */
   dueTodayCount: number;
   /** The 7 days after `today`. */

@@ -12,8 +12,8 @@ import { useAccount } from '@/hooks/useAccount';
 import { PersonAvatar } from './PersonAvatar';
 import { StrongText } from './StrongText';
 
-function getPosition(xpDifference: number): 'ahead' | 'level' | 'behind' {
-  if (xpDifference === 0) return 'level';
+function getPosition(xpDifference: number): 'ahead' | 'tied' | 'behind' {
+  if (xpDifference === 0) return 'tied';
   return xpDifference > 0 ? 'ahead' : 'behind';
 }
 

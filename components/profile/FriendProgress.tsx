@@ -3,8 +3,11 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CardStatesPanel } from '@/components/progress/CardStatesPanel';
+import { DeckMasteryPanel } from '@/components/progress/DeckMasteryPanel';
 import { formatAccuracy } from '@/components/progress/format-progress';
-import { ProgressDetails } from '@/components/progress/ProgressDetails';
+import { ReviewsPanel } from '@/components/progress/ReviewsPanel';
+import { StreakPanel } from '@/components/progress/StreakPanel';
 import { Panel, StatRow } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { Schemas } from '@/services/api/types';
@@ -40,8 +43,11 @@ export function FriendProgress({ person, progress, deckList }: Props): ReactElem
       </Panel>
       <WeekComparison person={person} weekDays={summary.weekDays} />
       {deckList}
-      <ProgressDetails
-        data={progress}
+      <ReviewsPanel summary={summary} />
+      <CardStatesPanel counts={progress.stateCounts} />
+      <StreakPanel summary={summary} dailySummaries={progress.dailySummaries} />
+      <DeckMasteryPanel
+        decks={progress.decks}
         onOpenDeck={(deckId) => router.push(`/shared-decks/${deckId}`)}
       />
       <AchievementsPanel userId={person.id} achievements={progress.achievements} />

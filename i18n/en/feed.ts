@@ -200,8 +200,8 @@ export const feedMessages = {
       study_other: '{{count}} cards are ready for review.',
       studyMany: '{{count}}+ cards are ready for review.',
       streakTitle: 'Keep your {{count}}-day streak',
-      streak_one: 'One more card before midnight does it.',
-      streak_other: '{{count}} more cards before midnight do it.',
+      streak_one: 'Answer one more card before midnight.',
+      streak_other: 'Answer {{count}} more cards before midnight.',
     },
   },
 } as const;

@@ -40,7 +40,7 @@ export const peopleMessages = {
     subtitle: 'XP since Monday, among your friends',
     rowLabel: 'Rank {{rank}}: {{name}}, {{xp, number}} XP',
     ahead: '<name/> is {{xp, number}} XP ahead of you this week',
-    level: '<name/> is level with you this week',
+    tied: '<name/> is tied with you this week',
     behind: '<name/> is {{xp, number}} XP behind you this week',
   },
   activity: {

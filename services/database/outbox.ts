@@ -36,9 +36,18 @@ export async function insertLog(connection: SqliteConnection, log: ReviewLog): P
        date, correct_count, new_card_count, study_ms, xp)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
     [
-      ...[log.id, log.cardId, log.result, log.msToAnswer, log.at, log.utcOffsetMinutes],
+      log.id,
+      log.cardId,
+      log.result,
+      log.msToAnswer,
+      log.at,
+      log.utcOffsetMinutes,
       JSON.stringify(storedState),
-      ...[date, correctCount, newCardCount, studyMs, xp],
+      date,
+      correctCount,
+      newCardCount,
+      studyMs,
+      xp,
     ],
   );
 }

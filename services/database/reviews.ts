@@ -22,8 +22,6 @@ import { readDailySummary, readLifetimeTotals, refreshStreakRecord } from './tot
 export interface ReviewOutcome {
   reviewState: ReviewState;
   xpEarned: number;
-  totalXp: number;
-  todayReviewCount: number;
   /** The new streak, when this review made its day qualify. */
   extendedStreakDays: number | null;
   /** The new level, when this review reached one. */
@@ -93,8 +91,6 @@ async function writeReview(connection: SqliteConnection, input: ReviewLog): Prom
   return {
     reviewState: log.reviewState,
     xpEarned: xp,
-    totalXp,
-    todayReviewCount: reviewCount,
     extendedStreakDays: streak && getCurrentStreakDays(streak, date),
     reachedLevel: level > calculateLevel(totalXp - xp) ? level : null,
     unlockedAchievementCodes: await unlockAchievements(connection, statistics, log),

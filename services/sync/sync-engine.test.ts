@@ -41,7 +41,13 @@ async function createPhone() {
   }
 
   return {
-    ...{ fake, network, sendRequest, database, engine, startEngine, answerCards },
+    fake,
+    network,
+    sendRequest,
+    database,
+    engine,
+    startEngine,
+    answerCards,
     listUploadedIds: () => fake.study.logs.map(({ id }) => id),
     readXp: async () => (await database.read(readLifetimeTotals)).totalXp,
     readRejectedCount: async () => (await database.read(readSyncState)).rejectedReviewCount,

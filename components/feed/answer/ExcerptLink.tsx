@@ -22,17 +22,19 @@ function describeLocation(
 /** Emphasises the first occurrence of `answer` in `excerpt`. */
 function ExcerptText({ excerpt, answer }: { excerpt: string; answer: string }): ReactElement {
   const start = excerpt.toLowerCase().indexOf(answer.toLowerCase());
+  if (start < 0) {
+    return (
+      <Text variant="option" isUserContent selectable>
+        {excerpt}
+      </Text>
+    );
+  }
   const end = start + answer.length;
   return (
-    <Text
-      variant="option"
-      color={start < 0 ? colors.textPrimary : colors.textSecondary}
-      isUserContent
-      selectable
-    >
-      {start < 0 ? excerpt : excerpt.slice(0, start)}
-      {start >= 0 && <Strong>{excerpt.slice(start, end)}</Strong>}
-      {start >= 0 && excerpt.slice(end)}
+    <Text variant="option" color={colors.textSecondary} isUserContent selectable>
+      {excerpt.slice(0, start)}
+      <Strong>{excerpt.slice(start, end)}</Strong>
+      {excerpt.slice(end)}
     </Text>
   );
 }

@@ -1,4 +1,8 @@
-import { findNewAchievements, findNextStreakAchievement, listAchievementProgress } from './achievements';
+import {
+  findNewAchievements,
+  findNextStreakAchievement,
+  listAchievementProgress,
+} from './achievements';
 
 describe('findNewAchievements', () => {
   it.each([

@@ -7,16 +7,14 @@ import {
   type DailySummary,
 } from './daily-summary';
 import { addLocalDays, getWeekBounds, listLocalDates, type LocalDate } from './local-date';
-import { calculateStreakRecord, getCurrentStreakDays, listQualifyingDates } from './streak';
-import { calculateLevel } from './xp';
+import { calculateStreakRecord, getCurrentStreakDays } from './streak';
 
 const RECENT_DAY_COUNT = 30;
 
-/** The figures that follow from a user's daily totals. Plain JSON, so the API returns it as is. */
+/** The figures that follow from a user's daily totals. */
 export interface ProgressSummary {
   today: LocalDate;
   xp: number;
-  level: number;
   streakDays: number;
   longestStreakDays: number;
   reviewCount: number;
@@ -30,14 +28,9 @@ export interface ProgressSummary {
   previousAccuracy: number | null;
   /** Monday to Sunday of the current week. */
   weekDays: DailySummary[];
-  weeklyXp: number;
-  qualifyingDates: LocalDate[];
 }
 
-/**
- * Summarises a user's whole history, given one entry a date and `today` in that user's timezone.
- * The phone calls it for its user and the server for a friend, so both show the same figures.
- */
+/** Summarises a user's whole history, given one entry a date and `today` in their timezone. */
 export function summarizeProgress(
   dailySummaries: readonly DailySummary[],
   today: LocalDate,
@@ -53,7 +46,6 @@ export function summarizeProgress(
   return {
     today,
     xp: totals.xp,
-    level: calculateLevel(totals.xp),
     streakDays: getCurrentStreakDays(streakRecord, today),
     longestStreakDays: streakRecord.longestStreakDays,
     reviewCount: totals.reviewCount,
@@ -63,7 +55,5 @@ export function summarizeProgress(
     accuracy: calculateAccuracy(recentTotals),
     previousAccuracy: calculateAccuracy(sumStudyTotals(previousDays)),
     weekDays,
-    weeklyXp: sumStudyTotals(weekDays).xp,
-    qualifyingDates: listQualifyingDates(dailySummaries),
   };
 }

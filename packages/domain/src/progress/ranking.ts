@@ -11,7 +11,7 @@ export function rankByWeeklyXp<Entry extends WeeklyEntry>(
   return sortedEntries.map((entry) => ({ ...entry, rank: sortedXp.indexOf(entry.weeklyXp) + 1 }));
 }
 
-/** Returns the nearest friend who is level with `ownWeeklyXp` or ahead, else the nearest behind. */
+/** Returns the nearest friend who is tied with `ownWeeklyXp` or ahead, else the nearest behind. */
 export function findNearestFriend<Entry extends WeeklyEntry>(
   friends: readonly Entry[],
   ownWeeklyXp: number,

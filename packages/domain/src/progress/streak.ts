@@ -16,7 +16,7 @@ export interface StreakRecord {
 type DailyReviewCount = Pick<DailySummary, 'date' | 'reviewCount'>;
 
 /** Returns the dates that count for the streak, in order. `summaries` has one entry a date. */
-export function listQualifyingDates(summaries: readonly DailyReviewCount[]): LocalDate[] {
+function listQualifyingDates(summaries: readonly DailyReviewCount[]): LocalDate[] {
   return summaries
     .filter((summary) => summary.reviewCount >= STREAK_REVIEW_COUNT)
     .map((summary) => summary.date)
