@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { unwrapResponse } from '@/services/api/client';
 import type { Schemas } from '@/services/api/types';
 
 import { captureScreen } from '../support/capture-screen';
@@ -87,6 +88,25 @@ test('no cards', async ({ openApp }) => {
   await page.reload();
   await expect(page.getByText('Notifications are off for Riffle')).toBeVisible();
   await captureScreen(page, 'reminders-denied');
+});
+
+test('nothing to study', async ({ openApp }) => {
+  const testUser = await createUser({ displayName: 'Maya' });
+  const { api } = testUser;
+  const deck = await unwrapResponse(api.POST('/decks', { body: { title: 'Psychology' } }));
+  const page = await openApp(testUser, `/study?deckId=${deck.id}`);
+  await expect(page.getByText('No cards to study')).toBeVisible();
+  await captureScreen(page, 'empty-deck');
+
+  await api.POST('/cards', { body: { ...CHUNKING_CARD, deckId: deck.id } });
+  await page.goto('/study?mode=weak');
+  await expect(page.getByText('No weak spots right now')).toBeVisible();
+  await captureScreen(page, 'no-weak-spots');
+
+  await api.PATCH('/decks/{id}', { params: { path: { id: deck.id } }, body: { isPaused: true } });
+  await page.goto('/');
+  await expect(page.getByText('Everything is on pause')).toBeVisible();
+  await captureScreen(page, 'paused');
 });
 
 test('the first sync', async ({ openApp }) => {

@@ -94,6 +94,30 @@ test('new user', async ({ openApp }) => {
   await captureAtText(page, 'Not available', 'deck-refused');
 });
 
+test('empty lists', async ({ openApp }) => {
+  const { api } = await createUser({ displayName: 'Robin' });
+  const body = { title: 'Astronomy', visibility: 'public' } as const;
+  const deck = await unwrapResponse(api.POST('/decks', { body }));
+  const testUser = await createUser({ displayName: 'Ada' });
+  const page = await openApp(testUser, '/activity');
+  await captureAtText(page, 'Nothing yet', 'activity-empty');
+
+  await page.goto(`/people/${testUser.user.id}/followers`);
+  await captureAtText(page, 'No followers yet', 'followers-empty');
+  await page.goto(`/people/${JONAS_ID}/followers`);
+  await captureAtText(page, 'Not available', 'followers-refused');
+  await page.goto(`/shared-decks/${deck.id}`);
+  await captureAtText(page, 'No cards yet', 'shared-deck-empty');
+});
+
+test('own profile without a connection', async ({ openApp }) => {
+  const page = await openApp(await createUser({ displayName: 'Ada' }));
+  await expect(page.getByText('Add your first material')).toBeVisible();
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await page.goto('/profile');
+  await captureAtText(page, "You're offline", 'profile-offline');
+});
+
 test('loading and offline', async ({ openApp }) => {
   const page = await openApp(await signInMaya(), '/profile');
   await page.route(`${API_URL}/friends`, () => undefined);

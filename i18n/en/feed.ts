@@ -109,7 +109,7 @@ export const feedMessages = {
   excerpt: {
     title: 'See it in your material',
     sheetTitle: 'From your material',
-    page: '{{source}}, page {{pageNumber}}',
+    page: '{{source}}, page\u00a0{{pageNumber}}',
     time: '{{source}}, at {{time}}',
     sourceKinds: {
       photo: 'Your photos',
@@ -182,7 +182,7 @@ export const feedMessages = {
     study: 'Study reminders',
     studyDescription: 'Only when cards are due',
     streak: 'Streak reminder',
-    streakDescription: 'At {{time}}, if your streak is at risk',
+    streakDescription: 'At {{time}}, if it is at risk',
     times: 'Times',
     addTime: 'Add a time',
     changeTime: 'Change {{time}}',

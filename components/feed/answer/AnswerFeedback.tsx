@@ -84,7 +84,7 @@ export function AnswerFeedback({ page, answer, isCurrent }: Props): ReactElement
       <ExcerptLink card={card} />
       <View style={[styles.row, styles.lastRow]}>
         <Icon name={isCorrect ? 'calendar' : 'refresh'} size={18} color={colors.textSecondary} />
-        <Text variant="caption" color={colors.textSecondary} style={styles.fill}>
+        <Text variant="caption" color={colors.textSecondary} style={styles.returnText}>
           {describeReturn(answer, t)}
         </Text>
         {isUndoable && (
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   verdict: { flexWrap: 'wrap', justifyContent: 'space-between' },
   lastRow: { minHeight: sizes.touchTarget, marginTop: -spacing.sm, marginBottom: -spacing.sm },
-  fill: { flex: 1 },
+  returnText: { flex: 1, paddingVertical: spacing.sm },
   override: { alignSelf: 'flex-start' },
   undo: { minWidth: sizes.touchTarget, justifyContent: 'flex-end' },
 });
