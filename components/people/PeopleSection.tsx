@@ -9,14 +9,18 @@ import {
   SearchField,
   SkeletonRows,
 } from '@/components/ui';
+import { useCurrentUser } from '@/hooks/auth/useCurrentUser';
 import { usePeopleSearch } from '@/hooks/people/usePeopleSearch';
 import { usePeoplePolling, useRefreshPeople } from '@/hooks/people/useRefreshPeople';
+import { useShareLink } from '@/hooks/people/useShareLink';
 
 import { PeopleOverview } from './PeopleOverview';
 import { PersonRow } from './PersonRow';
 
 function SearchResults({ text }: { text: string }): ReactElement {
   const { t } = useTranslation();
+  const user = useCurrentUser();
+  const { shareProfile } = useShareLink();
   return (
     <QueryContent query={usePeopleSearch(text)} skeleton={<SkeletonRows />}>
       {(people) =>
@@ -25,6 +29,9 @@ function SearchResults({ text }: { text: string }): ReactElement {
             icon="search"
             title={t('people.search.emptyTitle')}
             message={t('people.search.emptyMessage')}
+            actionLabel={t('people.shareOwnProfile')}
+            actionIcon="share"
+            onAction={() => shareProfile(user)}
             isCompact
           />
         ) : (

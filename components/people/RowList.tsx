@@ -17,6 +17,9 @@ import { spacing } from '@/constants/theme';
 import { useRefreshPeople } from '@/hooks/people/useRefreshPeople';
 import { isRefusal } from '@/lib/api-error';
 
+/** Fills a tablet's screen on the first render. */
+const INITIAL_ROW_COUNT = 20;
+
 interface Props<Item> {
   query: UseQueryResult<Item[]> | UseInfiniteQueryResult<Item[]>;
   getKey: (item: Item) => string;
@@ -102,6 +105,7 @@ export function RowList<Item>({
       }
       ListEmptyComponent={<View style={styles.empty}>{queryStatus}</View>}
       ListFooterComponent={pagedQuery && !isRefused ? <NextPageStatus query={pagedQuery} /> : null}
+      initialNumToRender={INITIAL_ROW_COUNT}
       onEndReached={loadNextPage}
       refreshControl={refreshControl}
       stickySectionHeadersEnabled={false}

@@ -25,7 +25,9 @@ export function ReviewsPanel({ summary }: { summary: ProgressSummary }): ReactEl
       <View aria-live="polite" style={[styles.figures, !isLargeText && styles.figureRow]}>
         <View accessible style={[styles.figure, !isLargeText && styles.leadingFigure]}>
           <Text variant="label">
-            {day ? formatCalendarDate(day.date, 'EEE d MMM') : t('progress.reviews.title')}
+            {day
+              ? t('progress.reviews.dayTitle', { date: formatCalendarDate(day.date, 'EEE d MMM') })
+              : t('progress.reviews.title')}
           </Text>
           <Text variant="title">
             {(day?.reviewCount ?? summary.recentReviewCount).toLocaleString()}

@@ -100,7 +100,7 @@ test('nothing to study', async ({ openApp }) => {
 
   await api.POST('/cards', { body: { ...CHUNKING_CARD, deckId: deck.id } });
   await page.goto('/study?mode=weak');
-  await expect(page.getByText('No weak spots right now')).toBeVisible();
+  await expect(page.getByText('No weak spots')).toBeVisible();
   await captureScreen(page, 'no-weak-spots');
 
   await api.PATCH('/decks/{id}', { params: { path: { id: deck.id } }, body: { isPaused: true } });

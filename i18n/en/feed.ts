@@ -150,7 +150,8 @@ export const feedMessages = {
   summary: {
     caughtUp: 'All caught up',
     weakDone: 'Weak spots practiced',
-    weakNone: 'No weak spots right now',
+    weakNone: 'No weak spots',
+    weakNoneMessage: 'Concepts that you keep missing will show up here.',
     separatorTitle: 'Take a breath',
     separatorMessage_one: '1 card is ready when you are.',
     separatorMessage_other: '{{count, number}} cards are ready when you are.',

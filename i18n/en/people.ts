@@ -10,7 +10,7 @@ export const peopleMessages = {
   },
   empty: {
     title: 'Better with friends',
-    message: 'Follow each other to compare streaks, swap decks and race for the week.',
+    message: 'Follow each other to compare streaks, swap decks and compete on weekly XP.',
   },
   invite: 'Invite',
   shareOwnProfile: 'Share your profile',

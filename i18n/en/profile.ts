@@ -25,7 +25,7 @@ export const profileMessages = {
   },
   achievements: {
     title: 'Achievements',
-    heading: 'Achievements, {{unlockedCount}} of {{totalCount}}',
+    heading: 'Achievements, {{unlockedCount}}\u00a0of\u00a0{{totalCount}}',
     summary: '{{unlockedCount}} of {{totalCount}} unlocked',
     seeAllLabel: 'See all achievements',
     unlocked: 'Unlocked',

@@ -15,6 +15,7 @@ export const progressMessages = {
   },
   reviews: {
     title: 'Reviews, 30 days',
+    dayTitle: 'Reviews, {{date}}',
     accuracy: 'Accuracy',
     today: 'Today',
     empty: 'No reviews in the last 30 days',

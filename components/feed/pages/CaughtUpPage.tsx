@@ -51,15 +51,13 @@ export function CaughtUpPage({ isCurrent }: { isCurrent: boolean }): ReactElemen
   const showError = useErrorToast();
 
   if (scope.mode === 'weak') {
-    const title = t(
-      outlook?.hasWeakConcepts === false ? 'feed.summary.weakNone' : 'feed.summary.weakDone',
-    );
+    const hasNoWeakSpots = outlook?.hasWeakConcepts === false;
     return (
       <NoticeFrame
         icon="target"
         color={colors.success}
-        title={title}
-        message=""
+        title={t(hasNoWeakSpots ? 'feed.summary.weakNone' : 'feed.summary.weakDone')}
+        message={hasNoWeakSpots ? t('feed.summary.weakNoneMessage') : ''}
         isCurrent={isCurrent}
       >
         <TodayStats />
