@@ -22,7 +22,11 @@ function FriendStreak({ progress }: Pick<Friend, 'progress'>): ReactElement {
   return (
     <View style={styles.streak}>
       <Flame size={13} color={isDoneToday ? colors.accent : colors.textSecondary} />
-      <Text variant="micro" color={colors.textSecondary} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <Text
+        variant="micro"
+        color={colors.textSecondary}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {progress.streakDays}
       </Text>
     </View>

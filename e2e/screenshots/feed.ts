@@ -189,6 +189,7 @@ test('milestones and the end of the feed', async ({ openApp }) => {
   const page = await openApp(testUser);
 
   await pressPageButton(page, 'Lysosome');
+  await expect(getCurrentPage(page)).toContainText('keeps slipping');
   await captureScreen(page, 'eighth-lapse');
   await showNextPage(page, 'Take a breath');
   await captureScreen(page, 'separator');
