@@ -195,6 +195,7 @@ test('milestones and the end of the feed', async ({ openApp }) => {
   await captureScreen(page, 'separator');
   await showNextPage(page, 'organelle');
   await pressPageButton(page, 'Golgi apparatus');
+  await expect(getCurrentPage(page)).toContainText('+10 XP');
   await captureScreen(page, 'correct-answer');
   await showNextPage(page, 'day streak');
   await captureScreen(page, 'streak');
@@ -204,9 +205,11 @@ test('milestones and the end of the feed', async ({ openApp }) => {
   await captureScreen(page, 'caught-up');
 
   await pressPageButton(page, 'Study ahead');
+  await expect(getCurrentPage(page)).toContainText('organelle');
   await captureScreen(page, 'study-ahead');
   await page.getByRole('button', { name: 'Stop studying ahead' }).click();
   await pressPageButton(page, 'Practice weak spots');
+  await expect(getCurrentPage(page)).toContainText('organelle');
   await captureScreen(page, 'weak-spots');
 });
 
