@@ -109,7 +109,7 @@ export const feedMessages = {
   excerpt: {
     title: 'See it in your material',
     sheetTitle: 'From your material',
-    page: '{{source}}, page {{pageNumber}}',
+    page: '{{source}}, page\u00a0{{pageNumber}}',
     time: '{{source}}, at {{time}}',
     sourceKinds: {
       photo: 'Your photos',
@@ -150,7 +150,8 @@ export const feedMessages = {
   summary: {
     caughtUp: 'All caught up',
     weakDone: 'Weak spots practiced',
-    weakNone: 'No weak spots right now',
+    weakNone: 'No weak spots',
+    weakNoneMessage: 'Concepts that you keep missing will show up here.',
     separatorTitle: 'Take a breath',
     separatorMessage_one: '1 card is ready when you are.',
     separatorMessage_other: '{{count, number}} cards are ready when you are.',
@@ -182,7 +183,7 @@ export const feedMessages = {
     study: 'Study reminders',
     studyDescription: 'Only when cards are due',
     streak: 'Streak reminder',
-    streakDescription: 'At {{time}}, if your streak is at risk',
+    streakDescription: 'At {{time}}, if it is at risk',
     times: 'Times',
     addTime: 'Add a time',
     changeTime: 'Change {{time}}',
@@ -200,8 +201,8 @@ export const feedMessages = {
       study_other: '{{count}} cards are ready for review.',
       studyMany: '{{count}}+ cards are ready for review.',
       streakTitle: 'Keep your {{count}}-day streak',
-      streak_one: 'One more card before midnight does it.',
-      streak_other: '{{count}} more cards before midnight do it.',
+      streak_one: 'Answer one more card before midnight.',
+      streak_other: 'Answer {{count}} more cards before midnight.',
     },
   },
 } as const;

@@ -10,7 +10,7 @@ export const peopleMessages = {
   },
   empty: {
     title: 'Better with friends',
-    message: 'Follow each other to compare streaks, swap decks and race for the week.',
+    message: 'Follow each other to compare streaks, swap decks and compete on weekly XP.',
   },
   invite: 'Invite',
   shareOwnProfile: 'Share your profile',
@@ -40,7 +40,7 @@ export const peopleMessages = {
     subtitle: 'XP since Monday, among your friends',
     rowLabel: 'Rank {{rank}}: {{name}}, {{xp, number}} XP',
     ahead: '<name/> is {{xp, number}} XP ahead of you this week',
-    level: '<name/> is level with you this week',
+    tied: '<name/> is tied with you this week',
     behind: '<name/> is {{xp, number}} XP behind you this week',
   },
   activity: {

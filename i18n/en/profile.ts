@@ -25,7 +25,7 @@ export const profileMessages = {
   },
   achievements: {
     title: 'Achievements',
-    heading: 'Achievements, {{unlockedCount}} of {{totalCount}}',
+    heading: 'Achievements, {{unlockedCount}}\u00a0of\u00a0{{totalCount}}',
     summary: '{{unlockedCount}} of {{totalCount}} unlocked',
     seeAllLabel: 'See all achievements',
     unlocked: 'Unlocked',
@@ -59,6 +59,9 @@ export const profileMessages = {
     addPhoto: 'Add photo',
     changePhoto: 'Change photo',
     removePhoto: 'Remove photo',
+    removeTitle: 'Remove your photo?',
+    removeMessage: 'People will see your initial instead.',
+    remove: 'Remove',
     saved: 'Profile saved',
   },
   errors: {},
