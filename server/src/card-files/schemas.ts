@@ -24,7 +24,7 @@ const ENCODINGS = [
 
 const MAX_COLUMN_INDEX = 99;
 
-export const cardFileLayoutSchema = z
+const cardFileLayoutSchema = z
   .object({
     encoding: z.enum(ENCODINGS),
     separator: z.enum(Object.keys(SEPARATORS) as SeparatorName[]),

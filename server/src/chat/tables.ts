@@ -38,8 +38,6 @@ export const conversations = pgTable(
   ],
 );
 
-export type ConversationRow = typeof conversations.$inferSelect;
-
 export const messages = pgTable(
   'messages',
   {

@@ -25,7 +25,7 @@ async function pullAllPages(user: TestUser, cursor?: string): Promise<SyncPage[]
   return page.hasMore ? [page, ...(await pullAllPages(user, page.cursor))] : [page];
 }
 
-function createCards(deckId: string, cardCount: number): Promise<string[]> {
+function createCards(deckId: string, cardCount: number): Promise<void> {
   const newCards = Array.from({ length: cardCount }, () => buildCardContent());
   return database.transaction((transaction) =>
     insertCards(transaction, deckId, newCards, new Date()),
