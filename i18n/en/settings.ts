@@ -107,5 +107,7 @@ export const settingsMessages = {
     submit: 'Send report',
     sent: "Thanks. We'll look into it.",
   },
-  errors: {},
+  errors: {
+    too_many_blocks: 'You can block 2,000 people. Unblock someone in Settings first.',
+  },
 } as const;

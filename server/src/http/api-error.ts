@@ -54,6 +54,7 @@ export const STATUS_BY_ERROR_CODE = {
   too_many_messages: 409,
   too_many_chats: 409,
   too_many_follows: 409,
+  too_many_blocks: 409,
   too_many_groups: 409,
   too_many_group_decks: 409,
 

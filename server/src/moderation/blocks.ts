@@ -6,6 +6,7 @@ import { ApiError } from '../http/api-error';
 import { lockUserPair } from '../people/follow';
 import { personColumns, type Person } from '../people/person';
 import { blocks, follows } from '../people/tables';
+import { enforceQuota } from '../quotas/quotas';
 import { publishRefresh } from '../realtime/publish';
 import { users } from '../users/tables';
 
@@ -30,13 +31,24 @@ function publishBlockChange(database: Queryable, { blockerId, blockedId }: Block
   return publishRefresh(database, audience, ['people', 'conversations', 'groups']);
 }
 
-/** Removes the pair's follows and invitations. Every read and socket delivery checks the rest. */
+/**
+ * Removes the pair's follows and invitations. Every read and socket delivery checks the rest.
+ * Blocking someone twice changes nothing.
+ */
 export async function blockUser(transaction: Transaction, block: Block): Promise<void> {
   if (block.blockerId === block.blockedId) {
     throw new ApiError('invalid_input', "userId is the caller's own id");
   }
   await lockUserPair(transaction, [block.blockerId, block.blockedId]);
-  await transaction.insert(blocks).values(block).onConflictDoNothing();
+  const insertedBlocks = await transaction
+    .insert(blocks)
+    .values(block)
+    .onConflictDoNothing()
+    .returning();
+  if (insertedBlocks.length === 0) return;
+  const blockCount = await transaction.$count(blocks, eq(blocks.blockerId, block.blockerId));
+  enforceQuota('blockedUsers', blockCount);
+
   await transaction
     .delete(follows)
     .where(buildEitherDirectionCondition(block, follows.followerId, follows.followeeId));

@@ -66,6 +66,18 @@ describe('blocking', () => {
     expect((await sender.api.get('/conversations')).body.conversations).toEqual([]);
   });
 
+  it("makes the blocked person's app refetch once when the request is repeated", async () => {
+    const [blocker, blocked] = [await createTestUser(server), await createTestUser(server)];
+    const socket = await connectTestUser(server, blocked);
+    await blockUser(blocker, blocked);
+
+    await blockUser(blocker, blocked);
+
+    await waitForDelivery(server, blocked, socket);
+    const refreshes = socket.listFrames('refresh').filter(({ topics }) => topics.length > 0);
+    expect(refreshes).toHaveLength(1);
+  });
+
   it('withdraws a group invitation', async () => {
     const { sender, recipient } = await createDirectChat(server);
     const group = await createTestGroup(server, [sender]);

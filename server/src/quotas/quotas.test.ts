@@ -162,6 +162,27 @@ it('refuses a follow after 2,000', async () => {
   expect([response.status, response.body.code]).toEqual([409, 'too_many_follows']);
 });
 
+describe('2,000 blocks', async () => {
+  const [user, blockedUser] = [await createTestUser(server), await createTestUser(server)];
+  await database.execute(sql`WITH others AS (${buildUserInsert(1_999)})
+    INSERT INTO blocks (blocker_id, blocked_id) SELECT ${user.id}, id FROM others`);
+  await user.api.post('/blocks').send({ userId: blockedUser.id }).expect(204);
+
+  it('refuse another block', async () => {
+    const otherUser = await createTestUser(server);
+
+    const response = await user.api.post('/blocks').send({ userId: otherUser.id });
+
+    expect([response.status, response.body.code]).toEqual([409, 'too_many_blocks']);
+  });
+
+  it('accept the retry of the last block', async () => {
+    const response = await user.api.post('/blocks').send({ userId: blockedUser.id });
+
+    expect(response.status).toBe(204);
+  });
+});
+
 describe('5,000 direct chats', async () => {
   const { sender: user, recipient: chatPartner } = await createDirectChat(server);
   const friend = await createTestUser(server);

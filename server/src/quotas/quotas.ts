@@ -10,6 +10,7 @@ const QUOTAS = {
   sentMessages: { limit: 1_000_000, code: 'too_many_messages' },
   directChats: { limit: 5_000, code: 'too_many_chats' },
   followees: { limit: 2_000, code: 'too_many_follows' },
+  blockedUsers: { limit: 2_000, code: 'too_many_blocks' },
   groups: { limit: 500, code: 'too_many_groups' },
   decksPerGroup: { limit: 500, code: 'too_many_group_decks' },
 } satisfies Record<string, { limit: number; code: ApiErrorCode }>;
