@@ -6,22 +6,26 @@ import { decks } from '../decks/tables';
 import { ApiError } from '../http/api-error';
 import { buildDeckVisibleCondition } from './decks';
 import { requireVisibleProgress } from './people';
+import type { UserIdExpression } from './relationships';
 
 /** True when `deckId` is null or names a deck that the viewer may not see. */
-export function buildDeckHiddenCondition(viewerId: string, deckId: SQLWrapper): SQL<boolean> {
+export function buildDeckHiddenCondition(
+  viewerId: UserIdExpression,
+  deckId: SQLWrapper,
+): SQL<boolean> {
   // A scalar subquery stays one index lookup a row; PostgreSQL may hash an EXISTS over all decks.
   return sql`((SELECT ${buildDeckVisibleCondition(viewerId)} FROM ${decks}
     WHERE ${decks.id} = ${deckId}) IS NOT TRUE)`;
 }
 
 /** Condition on `activities`: leaves out the creation of a deck that the viewer may not see. */
-export function buildActivityShownCondition(viewerId: string): SQL<boolean> {
+export function buildActivityShownCondition(viewerId: UserIdExpression): SQL<boolean> {
   return sql`(${activities.kind} <> 'deckCreated'
     OR NOT ${buildDeckHiddenCondition(viewerId, activities.deckId)})`;
 }
 
 /** Joins `decks` to `activities` only where the viewer may see the deck. */
-export function buildVisibleDeckJoin(viewerId: string): SQL | undefined {
+export function buildVisibleDeckJoin(viewerId: UserIdExpression): SQL | undefined {
   return and(eq(decks.id, activities.deckId), buildDeckVisibleCondition(viewerId));
 }
 

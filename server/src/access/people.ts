@@ -1,42 +1,49 @@
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Queryable } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { ApiError } from '../http/api-error';
 import { users, type UserRow } from '../users/tables';
-import { buildBlockedCondition, buildFriendsCondition } from './relationships';
+import {
+  buildBlockedCondition,
+  buildFriendsCondition,
+  VIEWER_ID,
+  type UserIdExpression,
+} from './relationships';
 
 /** Condition on `users`: the viewer may see the user's handle, name, avatar and follower counts. */
-export function buildPersonVisibleCondition(viewerId: string): SQL<boolean> {
+export function buildPersonVisibleCondition(viewerId: UserIdExpression): SQL<boolean> {
   return sql`(${isNotNull(users.handle)} AND NOT ${buildBlockedCondition(viewerId, users.id)})`;
 }
 
 /** Condition on `users`: the viewer may see the user's XP, streak, achievements and activity. */
-export function buildProgressVisibleCondition(viewerId: string): SQL<boolean> {
+export function buildProgressVisibleCondition(viewerId: UserIdExpression): SQL<boolean> {
   return sql`(${users.id} = ${viewerId} OR (${buildPersonVisibleCondition(viewerId)} AND (
     ${users.progressVisibility} = 'public' OR
     (${users.progressVisibility} = 'friends' AND ${buildFriendsCondition(viewerId, users.id)}))))`;
 }
 
-interface PersonAccess {
-  user: UserRow;
+interface PersonAccess extends Pick<UserRow, 'progressVisibility' | 'timezone'> {
+  isPersonVisible: boolean;
   isFriend: boolean;
   isProgressVisible: boolean;
 }
 
-async function getPersonAccess(
+const queryPersonAccess = defineNamedQuery<{ viewerId: string; userId: string }, PersonAccess>(
+  'get_person_access',
+  sql`SELECT progress_visibility AS "progressVisibility", timezone,
+      ${buildPersonVisibleCondition(VIEWER_ID)} AS "isPersonVisible",
+      ${buildFriendsCondition(VIEWER_ID, users.id)} AS "isFriend",
+      ${buildProgressVisibleCondition(VIEWER_ID)} AS "isProgressVisible"
+    FROM ${users} WHERE id = ${sql.placeholder('userId')} AND handle IS NOT NULL`,
+);
+
+export async function requireVisiblePerson(
   database: Queryable,
   viewerId: string,
   userId: string,
 ): Promise<PersonAccess> {
-  const [access] = await database
-    .select({
-      user: users,
-      isPersonVisible: buildPersonVisibleCondition(viewerId),
-      isFriend: buildFriendsCondition(viewerId, userId),
-      isProgressVisible: buildProgressVisibleCondition(viewerId),
-    })
-    .from(users)
-    .where(and(eq(users.id, userId), isNotNull(users.handle)));
+  const [access] = await queryPersonAccess(database, { viewerId, userId });
   if (!access) throw new ApiError('not_found', `User ${userId} does not exist`);
   if (!access.isPersonVisible) {
     throw new ApiError('person_unavailable', `User ${userId} is hidden from the caller`);
@@ -44,24 +51,15 @@ async function getPersonAccess(
   return access;
 }
 
-export async function requireVisiblePerson(
-  database: Queryable,
-  viewerId: string,
-  userId: string,
-): Promise<UserRow> {
-  const { user } = await getPersonAccess(database, viewerId, userId);
-  return user;
-}
-
 export async function requireVisibleProgress(
   database: Queryable,
   viewerId: string,
   userId: string,
-): Promise<UserRow> {
-  const { user, isProgressVisible } = await getPersonAccess(database, viewerId, userId);
-  if (isProgressVisible) return user;
+): Promise<Pick<UserRow, 'id' | 'timezone'>> {
+  const access = await requireVisiblePerson(database, viewerId, userId);
+  if (access.isProgressVisible) return { id: userId, timezone: access.timezone };
   throw new ApiError(
-    user.progressVisibility === 'private' ? 'progress_private' : 'progress_friends_only',
+    access.progressVisibility === 'private' ? 'progress_private' : 'progress_friends_only',
     `The progress of user ${userId} is hidden from the caller`,
   );
 }
@@ -72,7 +70,7 @@ export async function requireVisibleFollowLists(
   viewerId: string,
   userId: string,
 ): Promise<void> {
-  const { isFriend } = await getPersonAccess(database, viewerId, userId);
+  const { isFriend } = await requireVisiblePerson(database, viewerId, userId);
   if (viewerId === userId || isFriend) return;
   throw new ApiError('follows_friends_only', `The caller is not a friend of user ${userId}`);
 }

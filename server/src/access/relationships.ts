@@ -5,6 +5,9 @@ import { blocks, follows } from '../people/tables';
 /** A user id, or a column that holds one. */
 export type UserIdExpression = string | SQLWrapper;
 
+/** The `viewerId` parameter of a named query. */
+export const VIEWER_ID = sql`${sql.placeholder('viewerId')}::uuid`;
+
 export function buildFollowsCondition(
   followerId: UserIdExpression,
   followeeId: UserIdExpression,

@@ -1,23 +1,48 @@
-import { desc, eq, inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { buildVisibleDeckJoin } from '../access/activities';
+import { VIEWER_ID } from '../access/relationships';
 import type { Queryable } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { decks, type DeckRow } from '../decks/tables';
 import { getNextTimeCursor } from '../http/time-cursor';
-import { personColumns, type Person } from '../people/person';
+import { personJson, type Person } from '../people/person';
 import { users } from '../users/tables';
-import { listEntryIds, listEntryParts, type EntryFilter, type EntryPart } from './entries';
-import { listReactions, type Reaction } from './reactions';
+import {
+  ENTRY_PAGE_SIZE,
+  listEntryIds,
+  queryEntryParts,
+  type EntryFilter,
+  type EntryPart,
+} from './entries';
+import { queryReactions, type Reaction } from './reactions';
 import type { Activity } from './schemas';
 import { activities } from './tables';
 
-const ACTIVITY_PAGE_SIZE = 20;
 const NAMED_REACTOR_COUNT = 3;
+
+type ActivityRow = typeof activities.$inferSelect;
+
+interface EntryRow extends Pick<ActivityRow, 'id' | 'kind' | 'at' | 'level' | 'achievementCode'> {
+  person: Person;
+  /** Null when the viewer may not see the deck. */
+  deck: Pick<DeckRow, 'id' | 'title' | 'cardCount'> | null;
+}
+
+const queryEntries = defineNamedQuery<{ viewerId: string; entryIds: string[] }, EntryRow>(
+  'list_entries',
+  sql`SELECT ${activities.id}, kind, at, level, achievement_code AS "achievementCode",
+      ${personJson} AS person,
+      (SELECT json_build_object('id', id, 'title', title, 'cardCount', card_count)
+        FROM ${decks} WHERE ${buildVisibleDeckJoin(VIEWER_ID)}) AS deck
+    FROM ${activities} JOIN ${users} ON ${users.id} = ${activities.userId}
+    WHERE ${activities.id} = ANY (${sql.placeholder('entryIds')})
+    ORDER BY at DESC, ${activities.id} DESC`,
+);
 
 /** Returns undefined for a deck that was deleted or hidden while the page was being read. */
 function buildPayload(
-  { kind, level, achievementCode }: typeof activities.$inferSelect,
-  deck: DeckRow | null,
+  { kind, level, achievementCode, deck }: EntryRow,
   parts: EntryPart[],
 ): Activity['payload'] | undefined {
   switch (kind) {
@@ -49,28 +74,23 @@ export async function listActivities(
   viewerId: string,
   filter: EntryFilter,
 ): Promise<{ activities: Activity[]; nextCursor: string | null }> {
-  const entryIds = await listEntryIds(database, viewerId, ACTIVITY_PAGE_SIZE, filter);
-  const rows = await database
-    .select({ activity: activities, person: personColumns, deck: decks })
-    .from(activities)
-    .innerJoin(users, eq(users.id, activities.userId))
-    .leftJoin(decks, buildVisibleDeckJoin(viewerId))
-    .where(inArray(activities.id, entryIds))
-    .orderBy(desc(activities.at), desc(activities.id));
-  const allParts = await listEntryParts(database, viewerId, entryIds);
-  const partIds = allParts.map((part) => part.activityId);
-  const reactions = await listReactions(database, viewerId, partIds);
+  const entryIds = await listEntryIds(database, viewerId, filter);
+  const rows = await queryEntries(database, { viewerId, entryIds });
+  const allParts = await queryEntryParts(database, { viewerId, entryIds });
+  const activityIds = allParts.map((part) => part.activityId);
+  const reactions = await queryReactions(database, { viewerId, activityIds });
 
-  const entries = rows.flatMap(({ activity, person, deck }): Activity[] => {
-    const parts = allParts.filter((part) => part.entryId === activity.id);
-    const payload = buildPayload(activity, deck, parts);
+  const entries = rows.flatMap((row): Activity[] => {
+    const { id, person, at } = row;
+    const parts = allParts.filter((part) => part.entryId === id);
+    const payload = buildPayload(row, parts);
     if (!payload) return [];
     const reactors = selectReactors(reactions, parts);
     return [
       {
-        id: activity.id,
+        id,
         person,
-        at: activity.at,
+        at,
         payload,
         reactionCount: reactors.length,
         hasReacted: reactors.some((reactor) => reactor.id === viewerId),
@@ -78,6 +98,5 @@ export async function listActivities(
       },
     ];
   });
-  const positions = rows.map((row) => row.activity);
-  return { activities: entries, nextCursor: getNextTimeCursor(positions, ACTIVITY_PAGE_SIZE) };
+  return { activities: entries, nextCursor: getNextTimeCursor(rows, ENTRY_PAGE_SIZE) };
 }

@@ -1,13 +1,15 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import { requireVisibleActivity } from '../access/activities';
 import { buildPersonVisibleCondition } from '../access/people';
+import { VIEWER_ID } from '../access/relationships';
 import type { Queryable, Transaction } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { ApiError } from '../http/api-error';
-import { personColumns, type Person } from '../people/person';
+import { personJson, type Person } from '../people/person';
 import { publishRefresh } from '../realtime/publish';
 import { users } from '../users/tables';
-import { listEntryParts } from './entries';
+import { queryEntryParts } from './entries';
 import { reactions } from './tables';
 
 export interface Reaction {
@@ -16,18 +18,17 @@ export interface Reaction {
 }
 
 /** Lists the reactions to `activityIds`, most recent first, without those of blocked users. */
-export function listReactions(
-  database: Queryable,
-  viewerId: string,
-  activityIds: string[],
-): Promise<Reaction[]> {
-  return database
-    .select({ activityId: reactions.activityId, person: personColumns })
-    .from(reactions)
-    .innerJoin(users, eq(users.id, reactions.userId))
-    .where(and(inArray(reactions.activityId, activityIds), buildPersonVisibleCondition(viewerId)))
-    .orderBy(desc(reactions.createdAt));
-}
+export const queryReactions = defineNamedQuery<
+  { viewerId: string; activityIds: string[] },
+  Reaction
+>(
+  'list_reactions',
+  sql`SELECT activity_id AS "activityId", ${personJson} AS person
+    FROM ${reactions} JOIN ${users} ON ${users.id} = ${reactions.userId}
+    WHERE activity_id = ANY (${sql.placeholder('activityIds')})
+      AND ${buildPersonVisibleCondition(VIEWER_ID)}
+    ORDER BY ${reactions.createdAt} DESC`,
+);
 
 /** Reacting twice changes nothing. */
 export async function addReaction(
@@ -55,7 +56,7 @@ export async function removeReaction(
   userId: string,
   entryId: string,
 ): Promise<void> {
-  const parts = await listEntryParts(database, userId, [entryId]);
+  const parts = await queryEntryParts(database, { viewerId: userId, entryIds: [entryId] });
   const activityIds = parts.map((part) => part.activityId);
   await database
     .delete(reactions)

@@ -1,4 +1,5 @@
 import { ACHIEVEMENT_CODES } from '@riffle/domain';
+import { sql } from 'drizzle-orm';
 import {
   date,
   index,
@@ -40,6 +41,9 @@ export const activities = pgTable(
   (table) => [
     uniqueIndex().on(table.deckId, table.userId, table.date),
     index().on(table.userId, table.at),
+    index('activities_milestone_index')
+      .on(table.userId)
+      .where(sql`${table.kind} IN ('levelUp', 'achievement')`),
   ],
 );
 

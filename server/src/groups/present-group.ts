@@ -8,7 +8,7 @@ import type { Queryable } from '../database/client';
 import { getOnlyRow } from '../database/rows';
 import { decks } from '../decks/tables';
 import { personColumns, type Person } from '../people/person';
-import { readWeeklyTotals } from '../people/weekly-totals';
+import { readWeeklyXp } from '../people/weekly-xp';
 import { reviewStates } from '../reviews/tables';
 import { users } from '../users/tables';
 import type { Group } from './schemas';
@@ -44,11 +44,11 @@ async function readLeaderboard(
     .where(eq(groupMembers.groupId, groupId))
     .orderBy(groupMembers.joinedAt, users.id);
   const visibleUsers = members.filter((member) => member.hasVisibleFigures).map(({ user }) => user);
-  const totalsByUserId = await readWeeklyTotals(database, visibleUsers, getNow());
+  const xpByUserId = await readWeeklyXp(database, visibleUsers, getNow());
   return rankMembers(
     members.map(({ person }) => ({
       person,
-      weeklyXp: totalsByUserId.get(person.id)?.weeklyXp ?? null,
+      weeklyXp: xpByUserId.get(person.id) ?? null,
     })),
   );
 }

@@ -24,11 +24,9 @@ export function getNextTimeCursor(rows: TimeCursor[], pageSize: number): string 
 }
 
 export function buildAfterCursorCondition(
-  columns: { at: SQLWrapper; id: SQLWrapper },
-  cursor: TimeCursor | undefined,
-): SQL | undefined {
-  if (!cursor) return undefined;
-  const at = cursor.at.toISOString();
+  columns: Record<keyof TimeCursor, SQLWrapper>,
+  { at, id }: TimeCursor | Record<keyof TimeCursor, SQLWrapper>,
+): SQL {
   // The first comparison is redundant, but lets an index on the time start at the cursor.
-  return sql`(${columns.at} <= ${at} AND (${columns.at}, ${columns.id}) < (${at}, ${cursor.id}))`;
+  return sql`(${columns.at} <= ${at} AND (${columns.at}, ${columns.id}) < (${at}, ${id}))`;
 }

@@ -37,7 +37,7 @@ export async function listFollows(
       and(
         eq(ownColumn, userId),
         buildPersonVisibleCondition(viewerId),
-        buildAfterCursorCondition({ at: follows.createdAt, id: users.id }, cursor),
+        cursor && buildAfterCursorCondition({ at: follows.createdAt, id: users.id }, cursor),
       ),
     )
     .orderBy(desc(follows.createdAt), desc(users.id))

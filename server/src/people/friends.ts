@@ -1,14 +1,19 @@
-import { rankByWeeklyXp } from '@riffle/domain';
-import { and, inArray, sql } from 'drizzle-orm';
+import { getCurrentStreakDays, rankByWeeklyXp } from '@riffle/domain';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { buildPersonVisibleCondition, buildProgressVisibleCondition } from '../access/people';
+import { VIEWER_ID } from '../access/relationships';
+import { activities } from '../activities/tables';
 import type { Queryable } from '../database/client';
-import { users } from '../users/tables';
+import { defineNamedQuery } from '../database/named-query';
+import { dailySummaries } from '../reviews/tables';
+import { createCalendarLookup } from '../users/calendar';
+import { users, type UserRow } from '../users/tables';
 import { buildFriendIdsQuery } from './friend-ids';
-import { personColumns, personSchema, type Person } from './person';
-import { readCurrentStudies } from './studying-now';
-import { readWeeklyTotals, type WeeklyTotals } from './weekly-totals';
+import { personJson, personSchema, type Person } from './person';
+import { buildCurrentStudyCondition } from './studying-now';
+import { readWeeklyXp } from './weekly-xp';
 
 export const friendSchema = z
   .object({
@@ -26,28 +31,50 @@ export const rankingEntrySchema = z
 
 type Friend = z.output<typeof friendSchema>;
 
-/** Returns the viewer and their friends by name, with totals where the viewer may see them. */
-async function listViewerAndFriends(
+interface Member extends Pick<UserRow, 'id' | 'timezone' | 'streakDays' | 'lastStudyDate'> {
+  person: Person;
+  isProgressVisible: boolean;
+}
+
+const queryViewerAndFriends = defineNamedQuery<{ viewerId: string }, Member>(
+  'list_viewer_and_friends',
+  // An array keeps this at one index lookup a friend; with IN, PostgreSQL may scan all users.
+  sql`SELECT ${personJson} AS person, id, timezone, streak_days AS "streakDays",
+      last_study_date::text AS "lastStudyDate",
+      ${buildProgressVisibleCondition(VIEWER_ID)} AS "isProgressVisible"
+    FROM ${users}
+    WHERE id = ANY (ARRAY${buildFriendIdsQuery(VIEWER_ID)} || ${VIEWER_ID})
+      AND ${buildPersonVisibleCondition(VIEWER_ID)}
+    ORDER BY display_name, id`,
+);
+
+const queryDayProgress = defineNamedQuery<
+  { daysJson: string; now: Date },
+  NonNullable<Friend['progress']> & { id: string }
+>(
+  'read_day_progress',
+  sql`SELECT id, "streakDays",
+      coalesce((SELECT review_count FROM ${dailySummaries}
+        WHERE user_id = friend.id AND date = friend.today), 0) AS "todayReviewCount",
+      (SELECT true FROM ${activities} WHERE ${buildCurrentStudyCondition(sql`friend.id`)} LIMIT 1)
+        IS NOT NULL AS "isStudyingNow"
+    FROM json_to_recordset(${sql.placeholder('daysJson')})
+      AS friend (id uuid, today date, "streakDays" int)`,
+);
+
+/** Returns today's progress by user id, on each friend's own local date. */
+async function readDayProgress(
   database: Queryable,
-  viewerId: string,
+  friends: Member[],
   now: Date,
-): Promise<{ person: Person; totals: WeeklyTotals | undefined }[]> {
-  const memberIds = sql`(${buildFriendIdsQuery(viewerId)} UNION ALL SELECT ${viewerId}::uuid)`;
-  const members = await database
-    .select({
-      person: personColumns,
-      id: users.id,
-      timezone: users.timezone,
-      streakDays: users.streakDays,
-      lastStudyDate: users.lastStudyDate,
-      isProgressVisible: buildProgressVisibleCondition(viewerId),
-    })
-    .from(users)
-    .where(and(inArray(users.id, memberIds), buildPersonVisibleCondition(viewerId)))
-    .orderBy(users.displayName, users.id);
-  const visibleMembers = members.filter((member) => member.isProgressVisible);
-  const totalsByUserId = await readWeeklyTotals(database, visibleMembers, now);
-  return members.map(({ person }) => ({ person, totals: totalsByUserId.get(person.id) }));
+): Promise<Map<string, Friend['progress']>> {
+  const getCalendar = createCalendarLookup(now);
+  const days = friends.map((friend) => {
+    const { today } = getCalendar(friend.timezone);
+    return { id: friend.id, today, streakDays: getCurrentStreakDays(friend, today) };
+  });
+  const rows = await queryDayProgress(database, { daysJson: JSON.stringify(days), now });
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 function compareFriends({ progress: first }: Friend, { progress: second }: Friend): number {
@@ -64,15 +91,12 @@ export async function listFriends(
   viewerId: string,
   now: Date,
 ): Promise<Friend[]> {
-  const members = await listViewerAndFriends(database, viewerId, now);
-  const friends = members.filter(({ person }) => person.id !== viewerId);
-  const visibleIds = friends.filter(({ totals }) => totals).map(({ person }) => person.id);
-  const studyByUserId = await readCurrentStudies(database, viewerId, visibleIds, now);
+  const members = await queryViewerAndFriends(database, { viewerId });
+  const friends = members.filter(({ id }) => id !== viewerId);
+  const visibleFriends = friends.filter((friend) => friend.isProgressVisible);
+  const progressByUserId = await readDayProgress(database, visibleFriends, now);
   return friends
-    .map(({ person, totals }) => ({
-      person,
-      progress: totals ? { ...totals, isStudyingNow: studyByUserId.has(person.id) } : null,
-    }))
+    .map(({ id, person }) => ({ person, progress: progressByUserId.get(id) ?? null }))
     .sort(compareFriends);
 }
 
@@ -82,10 +106,10 @@ export async function listWeeklyRanking(
   viewerId: string,
   now: Date,
 ): Promise<z.output<typeof rankingEntrySchema>[]> {
-  const members = await listViewerAndFriends(database, viewerId, now);
+  const members = await queryViewerAndFriends(database, { viewerId });
+  const visibleMembers = members.filter((member) => member.isProgressVisible);
+  const xpByUserId = await readWeeklyXp(database, visibleMembers, now);
   return rankByWeeklyXp(
-    members.flatMap(({ person, totals }) =>
-      totals ? [{ person, weeklyXp: totals.weeklyXp }] : [],
-    ),
+    visibleMembers.map(({ id, person }) => ({ person, weeklyXp: xpByUserId.get(id) ?? 0 })),
   );
 }

@@ -22,3 +22,8 @@ export const personColumns = {
   displayName: users.displayName,
   avatarKey: users.avatarKey,
 };
+
+/** `personColumns` as one value, for a named query. */
+export const personJson = sql<Person>`json_build_object(
+  'id', ${personColumns.id}, 'handle', ${personColumns.handle},
+  'displayName', ${personColumns.displayName}, 'avatarKey', ${personColumns.avatarKey})`;

@@ -4,23 +4,24 @@ import {
   DECK_ICONS,
   listAchievementProgress,
   sumCardStateCounts,
-  type CardState,
   type CardStateCounts,
 } from '@riffle/domain';
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { ez } from 'express-zod-api';
 import { z } from 'zod';
 
 import { buildDeckStudiedCondition, buildDeckVisibleCondition } from '../access/decks';
+import { VIEWER_ID } from '../access/relationships';
 import { activities } from '../activities/tables';
 import type { Queryable } from '../database/client';
+import { defineNamedQuery } from '../database/named-query';
 import { decks } from '../decks/tables';
 import { readAchievementStatistics } from '../reviews/achievements';
 import { dailySummarySchema } from '../reviews/schemas';
 import { dailySummaries, reviewStates, userAchievements } from '../reviews/tables';
 import { getDateInTimezone } from '../users/present-user';
 import type { UserRow } from '../users/tables';
-import { readCurrentStudies } from './studying-now';
+import { queryCurrentStudy } from './studying-now';
 
 const deckMasterySchema = z.object({
   id: z.uuid(),
@@ -63,9 +64,47 @@ export const personProgressSchema = z
 
 type PersonProgress = z.input<typeof personProgressSchema>;
 
-function buildStateCount(state: CardState): SQL<number> {
-  return sql`count(*) FILTER (WHERE ${reviewStates.state} = ${state})::int`;
-}
+const USER_ID = sql`${sql.placeholder('userId')}::uuid`;
+
+const queryDailySummaries = defineNamedQuery<
+  { userId: string },
+  z.input<typeof dailySummarySchema>
+>(
+  'list_daily_summaries',
+  sql`SELECT date::text, review_count AS "reviewCount", correct_count AS "correctCount",
+      new_card_count AS "newCardCount", study_ms AS "studyMs", xp
+    FROM ${dailySummaries} WHERE user_id = ${USER_ID} ORDER BY ${dailySummaries.date}`,
+);
+
+const queryDeckProgress = defineNamedQuery<
+  { viewerId: string; userId: string },
+  z.input<typeof deckMasterySchema> & {
+    learningCount: number;
+    reviewCount: number;
+    isVisible: boolean;
+  }
+>(
+  'list_deck_progress',
+  sql`SELECT id, title, color, icon, card_count AS "cardCount",
+      coalesce(learning, 0) AS "learningCount", coalesce(review, 0) AS "reviewCount",
+      coalesce(mastered, 0) AS "masteredCount",
+      ${buildDeckVisibleCondition(VIEWER_ID)} AS "isVisible"
+    FROM ${decks} LEFT JOIN (
+      SELECT deck_id, count(*) FILTER (WHERE state = 'learning')::int AS learning,
+        count(*) FILTER (WHERE state = 'review')::int AS review,
+        count(*) FILTER (WHERE state = 'mastered')::int AS mastered
+      FROM ${reviewStates} WHERE user_id = ${USER_ID} GROUP BY deck_id
+    ) AS counts ON counts.deck_id = ${decks.id}
+    WHERE ${buildDeckStudiedCondition(USER_ID)}
+    ORDER BY created_at DESC`,
+);
+
+const queryMilestones = defineNamedQuery<{ userId: string }, z.input<typeof milestoneSchema>>(
+  'list_milestones',
+  sql`SELECT at, level, achievement_code AS "achievementCode" FROM ${activities}
+    WHERE user_id = ${USER_ID} AND kind IN ('levelUp', 'achievement')
+    ORDER BY at DESC, level DESC, achievement_code`,
+);
 
 /** Counts the cards of every deck that the user studies, and lists those the viewer may see. */
 async function readCardProgress(
@@ -73,31 +112,17 @@ async function readCardProgress(
   viewerId: string,
   userId: string,
 ): Promise<{ stateCounts: CardStateCounts; decks: PersonProgress['decks'] }> {
-  const rows = await database
-    .select({
-      deck: decks,
-      isVisible: buildDeckVisibleCondition(viewerId),
-      learning: buildStateCount('learning'),
-      review: buildStateCount('review'),
-      mastered: buildStateCount('mastered'),
-    })
-    .from(decks)
-    .leftJoin(reviewStates, and(eq(reviewStates.deckId, decks.id), eq(reviewStates.userId, userId)))
-    .where(buildDeckStudiedCondition(userId))
-    .groupBy(decks.id)
-    .orderBy(desc(decks.createdAt));
+  const rows = await queryDeckProgress(database, { viewerId, userId });
   return {
     stateCounts: sumCardStateCounts(
-      rows.map(({ deck, learning, review, mastered }) => ({
-        new: deck.cardCount - learning - review - mastered,
-        learning,
-        review,
-        mastered,
+      rows.map(({ cardCount, learningCount, reviewCount, masteredCount }) => ({
+        new: cardCount - learningCount - reviewCount - masteredCount,
+        learning: learningCount,
+        review: reviewCount,
+        mastered: masteredCount,
       })),
     ),
-    decks: rows
-      .filter((row) => row.isVisible)
-      .map(({ deck, mastered }) => ({ ...deck, masteredCount: mastered })),
+    decks: rows.filter((row) => row.isVisible),
   };
 }
 
@@ -117,36 +142,24 @@ async function listAchievements(
   }));
 }
 
-function listMilestones(
-  database: Queryable,
-  userId: string,
-): Promise<PersonProgress['milestones']> {
-  const { at, level, achievementCode } = activities;
-  return database
-    .select({ at, level, achievementCode })
-    .from(activities)
-    .where(and(eq(activities.userId, userId), inArray(activities.kind, ['levelUp', 'achievement'])))
-    .orderBy(desc(at), desc(level), achievementCode);
-}
-
 /** The caller checks that the viewer may see the progress of `user`. */
 export async function readPersonProgress(
   database: Queryable,
   viewerId: string,
-  user: UserRow,
+  user: Pick<UserRow, 'id' | 'timezone'>,
   now: Date,
 ): Promise<PersonProgress> {
-  const studyByUserId = await readCurrentStudies(database, viewerId, [user.id], now);
+  const [currentStudy = null] = await queryCurrentStudy(database, {
+    viewerId,
+    userId: user.id,
+    now,
+  });
   return {
     today: getDateInTimezone(user.timezone, now),
-    dailySummaries: await database
-      .select()
-      .from(dailySummaries)
-      .where(eq(dailySummaries.userId, user.id))
-      .orderBy(dailySummaries.date),
+    dailySummaries: await queryDailySummaries(database, { userId: user.id }),
     ...(await readCardProgress(database, viewerId, user.id)),
     achievements: await listAchievements(database, user.id),
-    milestones: await listMilestones(database, user.id),
-    currentStudy: studyByUserId.get(user.id) ?? null,
+    milestones: await queryMilestones(database, { userId: user.id }),
+    currentStudy,
   };
 }

@@ -218,6 +218,15 @@ describe("a friend's figures", () => {
     });
   });
 
+  it('show them as studying for 5 minutes after a review', async () => {
+    const { viewer } = await createFriendInTokyo();
+    server.setNow('2025-05-11T15:35:00.000Z');
+
+    const response = await viewer.api.get('/friends');
+
+    expect(response.body).toMatchObject({ friends: [{ progress: { isStudyingNow: true } }] });
+  });
+
   it('rank by the week of their own dates', async () => {
     const { viewer, friend } = await createFriendInTokyo();
     await syncReviews(viewer, buildLogBodies(5, { at: '2025-05-05T00:00:00.000Z' }));

@@ -1,0 +1,1 @@
+CREATE INDEX "activities_milestone_index" ON "activities" USING btree ("user_id") WHERE "activities"."kind" IN ('levelUp', 'achievement');
