@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useShareableDeck } from '@/components/library/useShareableDeck';
 import {
@@ -12,7 +11,7 @@ import {
   Sheet,
   SkeletonRows,
 } from '@/components/ui';
-import { colors, deckColors } from '@/constants/theme';
+import { deckColors } from '@/constants/theme';
 import { type LocalDeck, useLibraryDecks } from '@/hooks/library/useLibraryDecks';
 
 interface Props {
@@ -49,7 +48,7 @@ export function DeckPickerSheet({ isVisible, onClose, onSelect }: Props): ReactE
               message={t('chat.deck.emptyMessage')}
             />
           ) : (
-            <RowGroup style={styles.rows}>
+            <RowGroup isRaised>
               {decks.map((deck) => (
                 <Row
                   key={deck.id}
@@ -66,7 +65,3 @@ export function DeckPickerSheet({ isVisible, onClose, onSelect }: Props): ReactE
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { backgroundColor: colors.surfaceRaised },
-});

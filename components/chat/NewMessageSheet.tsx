@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import {
@@ -12,7 +11,6 @@ import {
   SkeletonRows,
   useErrorToast,
 } from '@/components/ui';
-import { colors } from '@/constants/theme';
 import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 import { useFriends } from '@/hooks/people/useFriends';
 
@@ -34,7 +32,7 @@ function FriendRows({ onSelect }: { onSelect: (userId: string) => void }): React
             message={t('chat.friends.emptyMessage')}
           />
         ) : (
-          <RowGroup style={styles.rows}>
+          <RowGroup isRaised>
             {friends.map(({ person }) => (
               <Row
                 key={person.id}
@@ -65,7 +63,3 @@ export function NewMessageSheet({ isVisible, onClose }: Props): ReactElement {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { backgroundColor: colors.surfaceRaised },
-});

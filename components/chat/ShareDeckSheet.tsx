@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -67,7 +66,7 @@ function RecipientRows({ deckId }: { deckId: string }): ReactElement {
             message={t('chat.friends.emptyMessage')}
           />
         ) : (
-          <RowGroup style={styles.rows}>
+          <RowGroup isRaised>
             {groupConversations.map((conversation) => (
               <RecipientRow
                 key={conversation.id}
@@ -109,7 +108,3 @@ export function ShareDeckSheet({ deck, isVisible, onClose }: Props): ReactElemen
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { backgroundColor: colors.surfaceRaised },
-});

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   EmptyState,
@@ -15,7 +14,7 @@ import {
   Spinner,
   useConfirmation,
 } from '@/components/ui';
-import { colors, deckColors } from '@/constants/theme';
+import { deckColors } from '@/constants/theme';
 import { useAttachDeck } from '@/hooks/groups/useAttachDeck';
 import type { Group } from '@/hooks/groups/useGroup';
 import { useLibraryDecks, type LocalDeck } from '@/hooks/library/useLibraryDecks';
@@ -70,7 +69,7 @@ function DeckChoices({ group, onClose }: Omit<Props, 'isVisible'>): ReactElement
       {() => (
         <>
           <RequestError error={attachDeck.error} />
-          <RowGroup style={styles.decks}>
+          <RowGroup isRaised>
             {attachableDecks.map((deck) => (
               <Row
                 key={deck.id}
@@ -100,7 +99,3 @@ export function AttachDeckSheet({ group, isVisible, onClose }: Props): ReactElem
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  decks: { backgroundColor: colors.surfaceRaised },
-});

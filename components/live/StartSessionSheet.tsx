@@ -2,7 +2,6 @@ import { MAX_LIVE_QUESTION_COUNT } from '@riffle/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -15,7 +14,7 @@ import {
   Sheet,
   Text,
 } from '@/components/ui';
-import { colors, deckColors } from '@/constants/theme';
+import { deckColors } from '@/constants/theme';
 import { useCreateLiveSession } from '@/hooks/live/useCreateLiveSession';
 import type { Schemas } from '@/services/api/types';
 
@@ -87,7 +86,7 @@ export function StartSessionSheet({ groupId, decks, isVisible, onClose }: Props)
   return (
     <Sheet {...sheetProps} footer={footer}>
       <Text variant="label">{t('live.start.deck')}</Text>
-      <RowGroup style={styles.rows}>
+      <RowGroup isRaised>
         {usableDecks.map((option) => (
           <Row
             key={option.id}
@@ -112,7 +111,3 @@ export function StartSessionSheet({ groupId, decks, isVisible, onClose }: Props)
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { backgroundColor: colors.surfaceRaised },
-});

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/theme';
 
@@ -33,7 +32,7 @@ export function ActionSheet({ actions, children, ...sheetProps }: Props): ReactE
   return (
     <Sheet {...sheetProps}>
       {children}
-      <RowGroup style={styles.group}>
+      <RowGroup isRaised>
         {actions.map(({ label, onPress, icon, description, isDestructive, isSelected }, index) => {
           const color = isDestructive ? colors.danger : colors.textPrimary;
           return (
@@ -57,7 +56,3 @@ export function ActionSheet({ actions, children, ...sheetProps }: Props): ReactE
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { backgroundColor: colors.surfaceRaised },
-});

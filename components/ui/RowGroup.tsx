@@ -12,11 +12,17 @@ export function Divider({ style }: StyleProps): ReactElement {
   return <PaperDivider bold style={style} />;
 }
 
+interface RowGroupProps extends StyleProps {
+  /** Lightens the panel, for use inside a sheet. */
+  isRaised?: boolean;
+  children: ReactNode;
+}
+
 /** A panel that draws a divider between its children. */
-export function RowGroup({ children, style }: StyleProps & { children: ReactNode }): ReactElement {
+export function RowGroup({ isRaised = false, style, children }: RowGroupProps): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);
   return (
-    <View style={[styles.group, style]}>
+    <View style={[styles.group, isRaised && styles.raised, style]}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
           {index > 0 && <Divider style={styles.divider} />}
@@ -45,6 +51,7 @@ export function RowGroupItem({ index, rowCount, children }: RowGroupItemProps): 
 
 const styles = StyleSheet.create({
   group: { borderRadius: radii.panel, backgroundColor: colors.surface, overflow: 'hidden' },
+  raised: { backgroundColor: colors.surfaceRaised },
   divider: { marginHorizontal: spacing.lg },
   item: { backgroundColor: colors.surface, overflow: 'hidden' },
   first: { borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },
