@@ -13,6 +13,8 @@ import { Toast, type ToastContent } from './Toast';
 interface ToastControls {
   showToast: (content: ToastContent) => void;
   dismissToast: () => void;
+  /** Leaves a toast that offers an action, which the user may still need. */
+  dismissToastWithoutAction: () => void;
   /** Keeps toasts above a footer of `height` until the returned function is called. */
   registerFooter: (height: number) => () => void;
 }
@@ -29,6 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     () => ({
       showToast: setContent,
       dismissToast: () => setContent(null),
+      dismissToastWithoutAction: () => setContent((current) => (current?.action ? current : null)),
       registerFooter(height) {
         const registeredFooter = { height };
         setFooter(registeredFooter);

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 
 import '@/i18n';
 import { ApiError } from '@/lib/api-error';
+import type { QueryState } from '@/lib/combine-queries';
 
-import { Button, QueryContent, Text, TextField, UiProvider, useToast, type QueryState } from '.';
+import { Button, QueryContent, Text, TextField, UiProvider, useToast } from '.';
+import type { ToastContent } from './Toast';
 
 function renderUi(element: ReactElement) {
   jest.useFakeTimers();
@@ -78,20 +80,44 @@ describe('TextField', () => {
 });
 
 describe('useToast', () => {
-  function ToastButton() {
+  function ToastForm({ action, error }: Pick<ToastContent, 'action'> & { error?: string }) {
     const showToast = useToast();
-    return <Button label="Save" onPress={() => showToast({ message: 'Card saved' })} />;
+    return (
+      <>
+        <TextField label="Question" error={error} />
+        <Button label="Save" onPress={() => showToast({ message: 'Card saved', action })} />
+      </>
+    );
   }
 
   it.each([
     [3_999, 1],
     [4_000, 0],
   ])('after %i ms shows %i toast', (milliseconds, expectedCount) => {
-    renderUi(<ToastButton />);
+    renderUi(<ToastForm />);
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 
     act(() => jest.advanceTimersByTime(milliseconds));
 
     expect(screen.queryAllByText('Card saved')).toHaveLength(expectedCount);
+  });
+
+  it('dismisses a toast when a field error appears', () => {
+    renderUi(<ToastForm />);
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    screen.rerender(<ToastForm error="Enter a question." />);
+
+    expect(screen.queryByText('Card saved')).not.toBeOnTheScreen();
+  });
+
+  it('keeps a toast with an action when a field error appears', () => {
+    const action = { label: 'Open', onPress: jest.fn() };
+    renderUi(<ToastForm action={action} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+    screen.rerender(<ToastForm action={action} error="Enter a question." />);
+
+    expect(screen.getByText('Card saved')).toBeOnTheScreen();
   });
 });
