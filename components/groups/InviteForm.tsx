@@ -29,6 +29,11 @@ export function InviteForm({ groupId }: { groupId: string }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'handle' });
   const requestError = inviteToGroup.error && getErrorMessage(inviteToGroup.error);
 
+  function changeHandle(text: string): void {
+    field.onChange(text);
+    if (inviteToGroup.isError) inviteToGroup.reset();
+  }
+
   function submitHandle(): void {
     void handleSubmit(({ handle }) =>
       inviteToGroup.mutate(
@@ -52,7 +57,7 @@ export function InviteForm({ groupId }: { groupId: string }): ReactElement {
       autoCorrect={false}
       returnKeyType="send"
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={changeHandle}
       onSubmitEditing={submitHandle}
       error={fieldState.invalid ? t('groups.invite.invalidHandle') : requestError}
       trailing={

@@ -19,6 +19,8 @@ export function SharedDecks({ group }: { group: Group }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'attach' | 'deck' | null>(null);
   const [selectedDeckId, setSelectedDeckId] = useState<string | null>(null);
   const selectedDeck = group.decks.find((deck) => deck.id === selectedDeckId);
+  // Otherwise the sheet of a detached deck would reopen when the deck is attached again.
+  if (openSheet === 'deck' && !selectedDeck) setOpenSheet(null);
 
   function openDeck(deckId: string): void {
     setSelectedDeckId(deckId);

@@ -4,7 +4,7 @@ import type { Schemas } from '@/services/api/types';
 import { createApiFake, FakeApiError, type ApiFake } from '@/test/api-fake';
 import { buildGroup, buildGroupMember } from '@/test/api-fake/groups';
 import { buildSyncedDeck } from '@/test/local-data';
-import { renderApp } from '@/test/render-app';
+import { advanceTime, renderApp } from '@/test/render-app';
 import { pressButton, typeInto } from '@/test/user-actions';
 
 /** Maya, who is signed in, owns a group with Jonas and Priya. */
@@ -21,6 +21,12 @@ function createGroupFake(overrides: Partial<Schemas['Group']> = {}): ApiFake {
     ),
   ];
   return fake;
+}
+
+async function publishDecks(fake: ApiFake, decks: Schemas['GroupDeck'][]): Promise<void> {
+  fake.groups.groups = fake.groups.groups.map((group) => ({ ...group, decks }));
+  fake.realtime.publishEvent({ type: 'refresh', topics: ['groups'] });
+  await advanceTime(10);
 }
 
 describe('Group', () => {
@@ -54,6 +60,19 @@ describe('Group', () => {
     expect(fake.listBodies('/groups/group-1/decks')).toEqual(expectedBodies);
   });
 
+  it("leaves a deck's sheet closed when the deck is detached and attached again", async () => {
+    const decks = [{ ...buildSyncedDeck({ ownerId: 'jonas' }), cardCount: 12, learners: [] }];
+    const fake = createGroupFake({ decks });
+    await renderApp({ initialUrl: '/groups/group-1', fake });
+    await pressButton(/Cell Biology/);
+
+    await publishDecks(fake, []);
+    await publishDecks(fake, decks);
+
+    expect(screen.getByRole('button', { name: /Cell Biology/ })).toBeOnTheScreen();
+    expect(screen.queryByText('Add to my feed')).not.toBeOnTheScreen();
+  });
+
   it('returns to the Friends tab after leaving', async () => {
     const app = await renderApp({ initialUrl: '/groups/group-1', fake: createGroupFake() });
     await pressButton('Leave group');
@@ -83,14 +102,26 @@ describe('Group Settings', () => {
     expect(fake.listBodies('/groups/group-1/invitations')).toEqual([{ handle: 'ann' }]);
   });
 
-  it('keeps an unknown handle in the field with the reason', async () => {
+  async function inviteUnknownHandle(): Promise<void> {
     const { fake } = await renderApp({ initialUrl, fake: createGroupFake() });
     fake.fail('post', '/groups/{id}/invitations', new FakeApiError(404, 'handle_not_found'));
     await typeInto('Invite by handle', 'nobody');
-
     await pressButton('Invite');
+  }
+
+  it('keeps an unknown handle in the field with the reason', async () => {
+    await inviteUnknownHandle();
 
     expect(await screen.findByText('Nobody has that handle.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Invite by handle')).toHaveDisplayValue('nobody');
+  });
+
+  it('clears the reason when the handle is edited', async () => {
+    await inviteUnknownHandle();
+    await screen.findByText('Nobody has that handle.');
+
+    await typeInto('Invite by handle', 'noor');
+
+    expect(screen.queryByText('Nobody has that handle.')).not.toBeOnTheScreen();
   });
 });
