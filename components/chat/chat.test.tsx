@@ -139,6 +139,18 @@ describe('conversation', () => {
     expect(screen.queryByText('Open deck')).not.toBeOnTheScreen();
   });
 
+  it('does not call a live session ended while its state is unknown', async () => {
+    const fake = createChatFake([
+      buildMessage({ kind: 'liveSession', text: null, liveSessionId: 'live-1' }),
+    ]);
+    fake.on('get', '/live-sessions', () => new Promise(() => undefined));
+
+    await renderApp({ fake, initialUrl: CHAT_URL });
+
+    expect(await screen.findByText('Jonas started a live session')).toBeOnTheScreen();
+    expect(screen.queryByText('Ended')).not.toBeOnTheScreen();
+  });
+
   it('hides the messages when the user is removed from the group', async () => {
     const { fake } = await renderApp({ fake: createChatFake(), initialUrl: CHAT_URL });
     await screen.findByText('Did you get through chapter 4?');

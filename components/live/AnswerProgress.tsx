@@ -11,7 +11,7 @@ import { listPresentPeople } from './live-people';
 
 const MAX_AVATAR_COUNT = 6;
 
-/** Shows who has answered. Of many participants, it shows those still to answer first. */
+/** Shows who has answered. Beyond `MAX_AVATAR_COUNT`, it prefers those still to answer. */
 export function AnswerProgress({ session }: { session: Schemas['LiveSession'] }): ReactElement {
   const { t } = useTranslation();
   const people = listPresentPeople(session);

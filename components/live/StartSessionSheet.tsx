@@ -37,12 +37,17 @@ function listCardCounts(deck: LiveDeck): number[] {
 
 export function StartSessionSheet({ groupId, decks, isVisible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useCreateLiveSession();
+  const { mutate, isPending, error, reset } = useCreateLiveSession();
   const [selectedDeckId, setSelectedDeckId] = useState<string>();
   const [preferredCount, setPreferredCount] = useState(DEFAULT_CARD_COUNT);
   const usableDecks = decks.filter(({ cardCount }) => cardCount > 0);
   const deck = usableDecks.find(({ id }) => id === selectedDeckId) ?? usableDecks[0];
-  const sheetProps = { isVisible, onClose, title: t('live.start.open') };
+  const sheetProps = { isVisible, onClose: closeSheet, title: t('live.start.open') };
+
+  function closeSheet(): void {
+    if (error) reset();
+    onClose();
+  }
 
   if (!deck) {
     return (

@@ -188,6 +188,24 @@ describe('question', () => {
   });
 });
 
+it.each([
+  { state: 'lobby', expectedPollCount: 1 },
+  { state: 'ended', expectedPollCount: 0 },
+] as const)(
+  'polls $expectedPollCount times in 3 s without a socket in the state $state',
+  async ({ state, expectedPollCount }) => {
+    const fake = createLiveFake({ state });
+    fake.realtime.isResponsive = false;
+    await renderApp({ fake, initialUrl: LIVE_URL });
+    await screen.findByText('Cell Biology');
+    fake.requests.length = 0;
+
+    await advanceTime(3_100);
+
+    expect(fake.listBodies('/live-sessions/live-1')).toHaveLength(expectedPollCount);
+  },
+);
+
 it('shows the winner and the missed cards at the end', async () => {
   const fake = createLiveFake({
     state: 'ended',

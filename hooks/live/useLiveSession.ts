@@ -9,7 +9,7 @@ import { realtimeQueryKeys } from '@/services/realtime/query-cache';
 
 const DISCONNECTED_POLL_INTERVAL_MS = 3_000;
 
-/** A snapshot of the session that events keep current; it is polled while the socket is down. */
+/** A snapshot that events keep current. A running session is polled while the socket is down. */
 export function useLiveSession(id: string): UseQueryResult<Schemas['LiveSession']> {
   const { api } = useAccount();
   const { clock } = useServices();
@@ -23,7 +23,10 @@ export function useLiveSession(id: string): UseQueryResult<Schemas['LiveSession'
       synchronizeServerClock(clock, session.serverTime);
       return session;
     },
-    refetchInterval: isConnected ? false : DISCONNECTED_POLL_INTERVAL_MS,
+    refetchInterval({ state: { data: session } }) {
+      const isRunning = session !== undefined && session.state !== 'ended';
+      return isRunning && !isConnected ? DISCONNECTED_POLL_INTERVAL_MS : false;
+    },
     gcTime: 0,
   });
 }

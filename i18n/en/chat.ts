@@ -55,6 +55,7 @@ export const chatMessages = {
   liveNote: {
     started: '{{name}} started a live session',
     ended: 'Ended',
+    open: 'Open',
     join: 'Join',
     results: 'See results',
   },
