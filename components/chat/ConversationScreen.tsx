@@ -52,7 +52,7 @@ function ConversationBody({ conversation, messagesQuery }: BodyProps): ReactElem
         <Text variant="caption" color={colors.textSecondary} align="center" style={styles.notice}>
           {t(
             conversation.otherUser
-              ? 'chat.conversation.needsFriend'
+              ? 'chat.errors.chat_needs_friend'
               : 'chat.conversation.accountDeleted',
           )}
         </Text>

@@ -12,7 +12,7 @@ import { AttachmentCard } from './AttachmentCard';
 export function DeckShareCard({ deckId }: { deckId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: deck, error } = useSharedDeck(deckId);
-  const title = t('chat.deck.unavailable');
+  const title = t('chat.deck.fallbackTitle');
   const action = {
     label: t('chat.deck.open'),
     onPress: () => router.push(`/shared-decks/${deckId}`),

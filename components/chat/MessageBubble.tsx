@@ -26,7 +26,7 @@ function MessageContent({ item }: { item: ChatItem }): ReactElement {
     return (
       <AttachmentCard
         icon="cards"
-        title={t('chat.deck.unavailable')}
+        title={t('chat.deck.fallbackTitle')}
         subtitle={t('chat.deck.deleted')}
       />
     );

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
 import {
-  EmptyState,
   QueryContent,
   Row,
   RowGroup,
@@ -14,23 +13,25 @@ import {
 import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 import { useFriends } from '@/hooks/people/useFriends';
 
+import { NoFriendsState } from './NoFriendsState';
+
 interface Props {
   isVisible: boolean;
   onClose: () => void;
 }
 
-function FriendRows({ onSelect }: { onSelect: (userId: string) => void }): ReactElement {
+interface FriendRowsProps {
+  onSelect: (userId: string) => void;
+  onClose: () => void;
+}
+
+function FriendRows({ onSelect, onClose }: FriendRowsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <QueryContent query={useFriends()} skeleton={<SkeletonRows rowCount={3} />}>
       {(friends) =>
         friends.length === 0 ? (
-          <EmptyState
-            isCompact
-            icon="friends"
-            title={t('chat.friends.emptyTitle')}
-            message={t('chat.friends.emptyMessage')}
-          />
+          <NoFriendsState onClose={onClose} />
         ) : (
           <RowGroup isRaised>
             {friends.map(({ person }) => (
@@ -55,6 +56,7 @@ export function NewMessageSheet({ isVisible, onClose }: Props): ReactElement {
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('chat.list.newMessage')}>
       <FriendRows
+        onClose={onClose}
         onSelect={(userId) => {
           onClose();
           openDirectChat(userId);

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Button,
-  EmptyState,
   QueryContent,
   Row,
   RowGroup,
@@ -16,9 +15,11 @@ import { useConversations } from '@/hooks/chat/useConversations';
 import { type ShareRecipient, useShareDeck } from '@/hooks/chat/useShareDeck';
 import { useFriends } from '@/hooks/people/useFriends';
 import { getErrorMessage } from '@/i18n/error-message';
+import { combineQueries } from '@/lib/combine-queries';
 
 import { getConversationTitle } from './chat-text';
 import { ChatAvatar } from './ChatAvatar';
+import { NoFriendsState } from './NoFriendsState';
 
 interface RecipientRowProps {
   deckId: string;
@@ -52,19 +53,15 @@ function RecipientRow({ deckId, recipient, name, avatar }: RecipientRowProps): R
   );
 }
 
-function RecipientRows({ deckId }: { deckId: string }): ReactElement {
+function RecipientRows({ deckId, onClose }: { deckId: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const groupConversations = (useConversations().data ?? []).filter(({ kind }) => kind === 'group');
+  const query = combineQueries({ friends: useFriends(), conversations: useConversations() });
   return (
-    <QueryContent query={useFriends()} skeleton={<SkeletonRows rowCount={3} />}>
-      {(friends) =>
-        friends.length + groupConversations.length === 0 ? (
-          <EmptyState
-            isCompact
-            icon="friends"
-            title={t('chat.friends.emptyTitle')}
-            message={t('chat.friends.emptyMessage')}
-          />
+    <QueryContent query={query} skeleton={<SkeletonRows rowCount={3} />}>
+      {({ friends, conversations }) => {
+        const groupConversations = conversations.filter(({ kind }) => kind === 'group');
+        return friends.length + groupConversations.length === 0 ? (
+          <NoFriendsState onClose={onClose} />
         ) : (
           <RowGroup isRaised>
             {groupConversations.map((conversation) => (
@@ -86,8 +83,8 @@ function RecipientRows({ deckId }: { deckId: string }): ReactElement {
               />
             ))}
           </RowGroup>
-        )
-      }
+        );
+      }}
     </QueryContent>
   );
 }
@@ -104,7 +101,7 @@ export function ShareDeckSheet({ deck, isVisible, onClose }: Props): ReactElemen
   const { t } = useTranslation();
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('chat.deck.sendTo')}>
-      <RecipientRows deckId={deck.id} />
+      <RecipientRows deckId={deck.id} onClose={onClose} />
     </Sheet>
   );
 }

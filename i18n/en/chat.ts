@@ -7,7 +7,7 @@ export const chatMessages = {
     title: 'Messages',
     newMessage: 'New message',
     emptyTitle: 'No chats yet',
-    emptyMessage: 'Ask a friend a question, or send them a deck.',
+    emptyMessage: 'Ask a friend a question or send a deck.',
     groupChat: 'Group chat',
     noMessages: 'No messages yet',
     senderPreview: '{{name}}: {{text}}',
@@ -19,6 +19,7 @@ export const chatMessages = {
   friends: {
     emptyTitle: 'No friends to message yet',
     emptyMessage: 'You can chat with people who follow you back.',
+    findPeople: 'Find people',
   },
   conversation: {
     options: 'Chat options',
@@ -27,7 +28,6 @@ export const chatMessages = {
     emptyTitle: 'Say hello',
     emptyMessage: 'Send the first message, or share a deck to study together.',
     loadEarlier: 'Show earlier messages',
-    needsFriend: 'You can message each other when you both follow each other.',
     accountDeleted: 'This account has been deleted.',
   },
   composer: { placeholder: 'Message', send: 'Send', shareDeck: 'Share a deck' },
@@ -42,7 +42,7 @@ export const chatMessages = {
   },
   deck: {
     open: 'Open deck',
-    unavailable: 'Shared deck',
+    fallbackTitle: 'Shared deck',
     deleted: 'This deck has been deleted.',
     private: '{{cardCount}}, private',
     emptyTitle: 'No decks to share',
@@ -61,7 +61,7 @@ export const chatMessages = {
   },
   errors: {
     not_in_conversation: "You're not in this chat.",
-    chat_needs_friend: 'You can message each other when you both follow each other.',
+    chat_needs_friend: 'You can chat once you follow each other.',
     too_many_messages: "You've reached the limit of 1,000,000 messages.",
     too_many_chats: 'One of you has reached the limit of 5,000 chats.',
   },

@@ -59,12 +59,14 @@ describe('over a real socket', () => {
   });
 
   it('resumes from the last event id after the socket drops', async () => {
-    const { onEvent } = await connectToServer();
+    const { onEvent, onStatusChange } = await connectToServer();
     server.script.publishEvent(REFRESH_EVENT);
     await waitForCalls(onEvent, 1);
-
     server.script.closeSockets();
+    await waitForCalls(onStatusChange, 2);
     server.script.publishEvent(REFRESH_EVENT);
+
+    client.connect();
 
     await waitForCalls(onEvent, 2);
     expect(onEvent.mock.calls.map(([event]) => event.id)).toEqual([1, 2]);

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui';
+
+/** The content of a sheet that has no recipient to offer. */
+export function NoFriendsState({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  function openPeople(): void {
+    onClose();
+    router.dismissTo('/friends?section=people');
+  }
+
+  return (
+    <EmptyState
+      isCompact
+      icon="friends"
+      title={t('chat.friends.emptyTitle')}
+      message={t('chat.friends.emptyMessage')}
+      actionLabel={t('chat.friends.findPeople')}
+      onAction={openPeople}
+    />
+  );
+}
