@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { Button, getAvatarColor, Panel, Text, useErrorToast } from '@/components/ui';
+import { Button, FittedTitle, getAvatarColor, Panel, Text, useErrorToast, useIsLargeText } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { useAcceptInvitation } from '@/hooks/groups/useAcceptInvitation';
 import { useDeleteInvitation } from '@/hooks/groups/useDeleteInvitation';
@@ -20,6 +20,7 @@ interface Props {
 export function InvitationPanel({ invitation: { group, inviter } }: Props): ReactElement {
   const { t } = useTranslation();
   const { userId } = useAccount();
+  const isLargeText = useIsLargeText();
   const showError = useErrorToast();
   const acceptInvitation = useAcceptInvitation();
   const declineInvitation = useDeleteInvitation();
@@ -34,14 +35,14 @@ export function InvitationPanel({ invitation: { group, inviter } }: Props): Reac
   return (
     <Panel tint={getAvatarColor(group.id)} style={styles.panel}>
       <View style={styles.row}>
-        <PersonAvatar person={inviter} size={48} />
+        {!isLargeText && <PersonAvatar person={inviter} size={48} />}
         <View style={styles.fill}>
           <Text variant="caption" color={colors.textSecondary}>
             {t('groups.invitation.from', { name: inviter.displayName, handle: inviter.handle })}
           </Text>
-          <Text variant="heading" role="heading" isUserContent>
+          <FittedTitle variant="heading" role="heading">
             {group.name}
-          </Text>
+          </FittedTitle>
           <Text variant="caption" color={colors.textSecondary}>
             {formatGroupSize(group.memberCount, group.deckCount)}
           </Text>

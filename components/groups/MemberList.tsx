@@ -26,7 +26,7 @@ export function MemberList({ group }: { group: Group }): ReactElement {
             leading={
               <>
                 <Text variant="bodyStrong" color={colors.textSecondary} style={styles.rank}>
-                  {rank}
+                  {rank ?? '–'}
                 </Text>
                 <PersonAvatar person={person} size={32} />
               </>

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { Button, Row, Tag, useConfirmation, useErrorToast } from '@/components/ui';
+import { Button, Row, Text, useConfirmation, useErrorToast } from '@/components/ui';
+import { colors } from '@/constants/theme';
 import { useDeleteInvitation } from '@/hooks/groups/useDeleteInvitation';
 import type { Group, GroupMember } from '@/hooks/groups/useGroup';
 import { useInviteToGroup } from '@/hooks/groups/useInviteToGroup';
@@ -81,7 +82,7 @@ export function RemovableMemberRow({ group, person }: Props): ReactElement {
 
   const action =
     person.id === group.ownerId ? (
-      <Tag label={t('groups.members.owner')} size="small" />
+      <Text color={colors.textSecondary}>{t('groups.members.owner')}</Text>
     ) : (
       <Button
         label={t('groups.remove')}

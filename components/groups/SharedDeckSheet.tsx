@@ -7,7 +7,6 @@ import {
   RequestError,
   SectionHeader,
   Sheet,
-  Text,
   TextButton,
   useConfirmation,
 } from '@/components/ui';
@@ -103,6 +102,10 @@ export function SharedDeckSheet({ group, deck, isVisible, onClose }: Props): Rea
       isVisible={isVisible}
       onClose={onClose}
       title={deck.title}
+      subtitle={t(deck.ownerId === userId ? 'groups.decks.sharedByYou' : 'groups.decks.sharedBy', {
+        cards: t('common.cardCount', { count: deck.cardCount }),
+        name: peopleById.get(deck.ownerId)?.displayName ?? '',
+      })}
       footer={
         <>
           <StudyActions deck={deck} onClose={onClose} />
@@ -110,12 +113,6 @@ export function SharedDeckSheet({ group, deck, isVisible, onClose }: Props): Rea
         </>
       }
     >
-      <Text color={colors.textSecondary}>
-        {t(deck.ownerId === userId ? 'groups.decks.sharedByYou' : 'groups.decks.sharedBy', {
-          cards: t('common.cardCount', { count: deck.cardCount }),
-          name: peopleById.get(deck.ownerId)?.displayName ?? '',
-        })}
-      </Text>
       {deck.learners.length > 0 && <SectionHeader title={t('groups.decks.learners')} />}
       {deck.learners.map((learner) => {
         const person = peopleById.get(learner.userId);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Panel, SectionHeader, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import type { GroupMember } from '@/hooks/groups/useGroup';
 import { useAccount } from '@/hooks/useAccount';
 
@@ -24,7 +24,7 @@ export function WeeklyLeaderboard({ members }: { members: readonly GroupMember[]
       <SectionHeader
         title={t('groups.leaderboard.title')}
         trailing={
-          <Text variant="caption" color={colors.textSecondary}>
+          <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('groups.leaderboard.reset')}
           </Text>
         }

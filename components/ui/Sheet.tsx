@@ -22,6 +22,7 @@ interface Props {
   isVisible: boolean;
   onClose: () => void;
   title?: string;
+  subtitle?: string;
   /** Stays visible while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
@@ -31,7 +32,7 @@ const CLOSING_DRAG_DISTANCE = 80;
 const CLOSING_DRAG_VELOCITY = 800;
 const SLIDE_TIMING = { duration: motion.transitionMilliseconds, easing: Easing.out(Easing.cubic) };
 
-function SheetSurface({ isVisible, onClose, title, footer, children }: Props): ReactElement {
+function SheetSurface({ isVisible, onClose, title, subtitle, footer, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
@@ -68,6 +69,11 @@ function SheetSurface({ isVisible, onClose, title, footer, children }: Props): R
               {title !== undefined && (
                 <Text variant="heading" role="heading" numberOfLines={2} isUserContent>
                   {title}
+                </Text>
+              )}
+              {subtitle !== undefined && (
+                <Text color={colors.textSecondary} numberOfLines={2} style={styles.subtitle}>
+                  {subtitle}
                 </Text>
               )}
             </View>
@@ -141,6 +147,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.textDisabled,
   },
+  subtitle: { marginTop: -spacing.md },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
   footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingTop: spacing.xs },
 });

@@ -1,5 +1,8 @@
+import { unwrapResponse } from '@/services/api/client';
+
 import { captureScreen } from '../support/capture-screen';
 import { expect, test } from '../support/fixtures';
+import { CHOICE_CARD, createLiveGroup } from '../support/live-group';
 import { createUser, signInUser } from '../support/users';
 
 test('conversations', async ({ openApp }) => {
@@ -52,4 +55,42 @@ test('no conversations', async ({ openApp }) => {
   const page = await openApp(await createUser({ displayName: 'Ada' }), '/friends?section=chats');
   await expect(page.getByText('No chats yet')).toBeVisible();
   await captureScreen(page, 'empty');
+});
+
+test('no friends to message', async ({ openApp }) => {
+  const page = await openApp(await createUser({ displayName: 'Ada' }), '/friends?section=chats');
+  await page.getByRole('button', { name: 'New message' }).click();
+  await captureScreen(page, 'no-friends');
+
+  await page.getByRole('button', { name: 'Find people' }).click();
+  await expect(page.getByRole('tab', { name: 'People', selected: true })).toBeVisible();
+});
+
+test('sending a deck', async ({ openApp }) => {
+  const { maya, deckId } = await createLiveGroup([CHOICE_CARD]);
+  const page = await openApp(maya, `/decks/${deckId}`);
+  await page.getByRole('button', { name: 'Deck options' }).click();
+  await page.getByRole('button', { name: 'Send in a chat' }).click();
+  await expect(page.getByRole('button', { name: 'Send to Bio 101 crew' })).toBeVisible();
+  await captureScreen(page, 'send-deck');
+});
+
+test('a former friend', async ({ openApp }) => {
+  const ada = await createUser({ displayName: 'Ada' });
+  const ben = await createUser({ displayName: 'Ben' });
+  await ada.api.POST('/follows', { body: { followeeId: ben.user.id } });
+  await ben.api.POST('/follows', { body: { followeeId: ada.user.id } });
+  const { id: conversationId } = await unwrapResponse(
+    ben.api.POST('/conversations', { body: { userId: ada.user.id } }),
+  );
+  await ben.api.POST('/messages', {
+    body: { id: crypto.randomUUID(), conversationId, kind: 'text', text: 'Good luck tomorrow!' },
+  });
+  await ben.api.DELETE('/follows/{followeeId}', { params: { path: { followeeId: ada.user.id } } });
+  const page = await openApp(ada, `/chats/${conversationId}`);
+  await expect(page.getByText('You can chat once you follow each other.')).toBeVisible();
+  await captureScreen(page, 'read-only');
+
+  await page.getByRole('button', { name: 'Chat options' }).click();
+  await captureScreen(page, 'options');
 });

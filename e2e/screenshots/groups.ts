@@ -103,3 +103,19 @@ test('a group that does not load', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, 'offline');
 });
+
+test('a member who is not the owner', async ({ openApp }) => {
+  const { jonas, groupId } = await createLiveGroup([CHOICE_CARD]);
+  const page = await openApp(jonas, `/groups/${groupId}`);
+  await page.getByRole('button', { name: 'Share a deck' }).click();
+  await expect(page.getByText('No deck to share')).toBeVisible();
+  await captureScreen(page, 'share-deck-empty');
+  await page.keyboard.press('Escape');
+
+  await page.getByRole('button', { name: 'Leave group' }).click();
+  await captureScreen(page, 'leave');
+
+  await page.goto(`/groups/${groupId}/settings`);
+  await expect(page.getByText("Only the group's owner can do that.")).toBeVisible();
+  await captureScreen(page, 'settings-refused');
+});

@@ -45,7 +45,7 @@ export const groupsMessages = {
   leaderboard: {
     title: 'Weekly XP',
     reset: 'Resets Monday',
-    empty: 'No XP yet this week. One card takes the lead.',
+    empty: 'No XP yet. Answer a card to take the lead.',
   },
   members: {
     title: 'Members',
@@ -59,11 +59,11 @@ export const groupsMessages = {
     title: 'Shared decks',
     share: 'Share a deck',
     shareDescription: 'Study it live or at your own pace',
-    progress: '{{learnerCount}} of {{memberCount}} studying, {{percent}}% mastered',
+    progress: '{{learnerCount}} of {{memberCount}} studying, {{percent}}%\u00A0mastered',
     sharedBy: '{{cards}}, shared by {{name}}',
     sharedByYou: '{{cards}}, shared by you',
     learners: 'Who is studying it',
-    learnerProgress: '{{seenCount, number}} seen, {{percent}}% mastered',
+    learnerProgress: '{{seenCount, number}} seen, {{percent}}%\u00A0mastered',
     subscribe: 'Add to my feed',
     browse: 'See the cards',
     detach: 'Remove from group',
@@ -78,8 +78,7 @@ export const groupsMessages = {
     },
     private: {
       title: 'This deck is private',
-      message:
-        'Sharing it shows its cards to your friends and to everyone in this group, friend or not.',
+      message: 'Sharing it makes it visible to your friends and to everyone in this group.',
       confirm: 'Change and share',
     },
     friends: {

@@ -67,7 +67,7 @@ export const liveMessages = {
   errors: {
     live_not_member: 'Only members of the group can join its live sessions.',
     live_not_host: 'Only the host can move on.',
-    live_not_joined: 'You were away, so we’re bringing you back in. Answer again.',
+    live_not_joined: "You were away, so we're bringing you back in. Answer again.",
     live_deck_not_shared: 'This deck is no longer shared with the group.',
     live_deck_empty: 'This deck has no cards yet.',
     live_already_running: 'Your group already has a live session.',
