@@ -28,11 +28,13 @@ import { SharedDecks } from './SharedDecks';
 import { useGroupExit } from './useGroupExit';
 import { WeeklyLeaderboard } from './WeeklyLeaderboard';
 
+const PODIUM_STEP_HEIGHTS = ['45%', '65%', '32%'] as const;
+
 function GroupSkeleton(): ReactElement {
   return (
     <>
       <Skeleton width="55%" height={52} />
-      <SkeletonChart height={246} />
+      <SkeletonChart height={246} barHeights={PODIUM_STEP_HEIGHTS} />
       <SkeletonRows rowCount={1} />
       <SkeletonRows rowCount={2} />
     </>

@@ -65,14 +65,19 @@ export function SkeletonPanel({
 
 const BAR_HEIGHTS = ['45%', '70%', '55%', '90%', '65%', '100%', '80%'] as const;
 
+interface SkeletonChartProps {
+  height: number;
+  barHeights?: readonly DimensionValue[];
+}
+
 /** A panel with two lines of text above a bar chart. */
-export function SkeletonChart({ height }: { height: number }): ReactElement {
+export function SkeletonChart({ height, barHeights = BAR_HEIGHTS }: SkeletonChartProps): ReactElement {
   return (
     <Panel style={[styles.panel, { height }]}>
       <SkeletonLines />
       <View style={styles.bars}>
-        {BAR_HEIGHTS.map((barHeight) => (
-          <Skeleton key={barHeight} height={barHeight} radius={spacing.sm} style={styles.bar} />
+        {barHeights.map((barHeight, index) => (
+          <Skeleton key={index} height={barHeight} radius={spacing.sm} style={styles.bar} />
         ))}
       </View>
     </Panel>

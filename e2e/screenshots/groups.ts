@@ -1,5 +1,3 @@
-import type { Route } from '@playwright/test';
-
 import { unwrapResponse } from '@/services/api/client';
 
 import { captureScreen } from '../support/capture-screen';
@@ -92,15 +90,14 @@ test("another's group", async ({ openApp }) => {
 
 test('a group that does not load', async ({ openApp }) => {
   const page = await openApp(await createUser(), '/favicon.ico');
-  const heldRequest = new Promise<Route>(
-    (resolve) => void page.route(`${API_URL}/groups/*`, resolve),
-  );
+  await page.route(`${API_URL}/groups/*`, () => undefined);
   await page.goto(`/groups/${crypto.randomUUID()}`);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'loading');
 
-  await (await heldRequest).abort();
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await page.route(`${API_URL}/groups/*`, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
   await captureScreen(page, 'offline');
 });
 
