@@ -2,14 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import {
-  QueryContent,
-  Row,
-  RowGroup,
-  Sheet,
-  SkeletonRows,
-  useErrorToast,
-} from '@/components/ui';
+import { QueryContent, Row, RowGroup, Sheet, SkeletonRows, useErrorToast } from '@/components/ui';
 import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 import { useFriends } from '@/hooks/people/useFriends';
 

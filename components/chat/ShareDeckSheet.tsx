@@ -1,15 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  QueryContent,
-  Row,
-  RowGroup,
-  Sheet,
-  SkeletonRows,
-  Tag,
-} from '@/components/ui';
+import { Button, QueryContent, Row, RowGroup, Sheet, SkeletonRows, Tag } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useConversations } from '@/hooks/chat/useConversations';
 import { type ShareRecipient, useShareDeck } from '@/hooks/chat/useShareDeck';

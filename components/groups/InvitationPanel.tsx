@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import { Button, FittedTitle, getAvatarColor, Panel, Text, useErrorToast, useIsLargeText } from '@/components/ui';
+import {
+  Button,
+  FittedTitle,
+  getAvatarColor,
+  Panel,
+  Text,
+  useErrorToast,
+  useIsLargeText,
+} from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import { useAcceptInvitation } from '@/hooks/groups/useAcceptInvitation';
 import { useDeleteInvitation } from '@/hooks/groups/useDeleteInvitation';

@@ -56,7 +56,11 @@ function PodiumStep({ entry, rank }: StepProps): ReactElement {
       <View
         style={[styles.block, { minHeight: STEP_HEIGHTS_BY_RANK[rank] }, isLeader && styles.leader]}
       >
-        <Text variant="heading" color={isLeader ? colors.onPrimary : colors.textPrimary} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        <Text
+          variant="heading"
+          color={isLeader ? colors.onPrimary : colors.textPrimary}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {rank}
         </Text>
       </View>

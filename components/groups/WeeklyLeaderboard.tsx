@@ -24,7 +24,11 @@ export function WeeklyLeaderboard({ members }: { members: readonly GroupMember[]
       <SectionHeader
         title={t('groups.leaderboard.title')}
         trailing={
-          <Text variant="caption" color={colors.textSecondary} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+          <Text
+            variant="caption"
+            color={colors.textSecondary}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t('groups.leaderboard.reset')}
           </Text>
         }

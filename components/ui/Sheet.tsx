@@ -32,7 +32,14 @@ const CLOSING_DRAG_DISTANCE = 80;
 const CLOSING_DRAG_VELOCITY = 800;
 const SLIDE_TIMING = { duration: motion.transitionMilliseconds, easing: Easing.out(Easing.cubic) };
 
-function SheetSurface({ isVisible, onClose, title, subtitle, footer, children }: Props): ReactElement {
+function SheetSurface({
+  isVisible,
+  onClose,
+  title,
+  subtitle,
+  footer,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };

@@ -71,7 +71,10 @@ interface SkeletonChartProps {
 }
 
 /** A panel with two lines of text above a bar chart. */
-export function SkeletonChart({ height, barHeights = BAR_HEIGHTS }: SkeletonChartProps): ReactElement {
+export function SkeletonChart({
+  height,
+  barHeights = BAR_HEIGHTS,
+}: SkeletonChartProps): ReactElement {
   return (
     <Panel style={[styles.panel, { height }]}>
       <SkeletonLines />

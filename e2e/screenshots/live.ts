@@ -17,7 +17,7 @@ function createSessionApi(id: string) {
       api.POST(`/live-sessions/{id}/${command}`, { params }),
     sendAnswer: ({ api }: TestUser, questionIndex: number, text: string) =>
       api.POST('/live-sessions/{id}/answers', { params, body: { questionIndex, text } }),
-    /** Keeps a user without a socket present by joining repeatedly. Returns the stop function. */
+    /** Keeps a user without an open app present by joining repeatedly. Returns the stop function. */
     startHeartbeats({ api }: TestUser) {
       const timer = setInterval(
         () => void api.POST('/live-sessions/{id}/join', { params }),
@@ -46,9 +46,11 @@ test('starting', async ({ openApp }) => {
 test('hosting', async ({ openApp }) => {
   const { maya, jonas, aiko, groupId, deckId } = await createLiveGroup([CHOICE_CARD, CHOICE_CARD]);
   const id = await openLobby(maya, groupId, deckId);
-  const { sendCommand, sendAnswer } = createSessionApi(id);
+  const { sendCommand, sendAnswer, startHeartbeats } = createSessionApi(id);
+  const stopHeartbeats = startHeartbeats(maya);
   const page = await openApp(maya, `/live/${id}`);
   await expect(page.getByText('1 in the lobby')).toBeVisible();
+  stopHeartbeats();
   await captureScreen(page, 'lobby-alone');
 
   await sendCommand(jonas, 'join');
@@ -137,8 +139,10 @@ test('winning as a guest', async ({ openApp }) => {
 test('losing the connection', async ({ openApp }) => {
   const { maya, groupId, deckId } = await createLiveGroup([CHOICE_CARD]);
   const id = await openLobby(maya, groupId, deckId);
+  const stopHeartbeats = createSessionApi(id).startHeartbeats(maya);
   const page = await openApp(maya, `/live/${id}`);
   await page.getByRole('button', { name: 'Start', exact: true }).click();
+  stopHeartbeats();
   await expect(page.getByText(CHOICE_CARD.prompt)).toBeVisible();
   await page.context().setOffline(true);
   await expect(page.getByText("You're offline").last()).toBeVisible();
