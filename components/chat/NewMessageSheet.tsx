@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,16 +16,16 @@ interface Props {
 
 interface FriendRowsProps {
   onSelect: (userId: string) => void;
-  onClose: () => void;
+  onFindPeople: () => void;
 }
 
-function FriendRows({ onSelect, onClose }: FriendRowsProps): ReactElement {
+function FriendRows({ onSelect, onFindPeople }: FriendRowsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <QueryContent query={useFriends()} skeleton={<SkeletonRows rowCount={3} />}>
       {(friends) =>
         friends.length === 0 ? (
-          <NoFriendsState onClose={onClose} />
+          <NoFriendsState onFindPeople={onFindPeople} />
         ) : (
           <RowGroup isRaised>
             {friends.map(({ person }) => (
@@ -49,7 +50,10 @@ export function NewMessageSheet({ isVisible, onClose }: Props): ReactElement {
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('chat.list.newMessage')}>
       <FriendRows
-        onClose={onClose}
+        onFindPeople={() => {
+          onClose();
+          router.setParams({ section: 'people' });
+        }}
         onSelect={(userId) => {
           onClose();
           openDirectChat(userId);

@@ -1,18 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui';
 
 /** The content of a sheet that has no recipient to offer. */
-export function NoFriendsState({ onClose }: { onClose: () => void }): ReactElement {
+export function NoFriendsState({ onFindPeople }: { onFindPeople: () => void }): ReactElement {
   const { t } = useTranslation();
-
-  function openPeople(): void {
-    onClose();
-    router.dismissTo('/friends?section=people');
-  }
-
   return (
     <EmptyState
       isCompact
@@ -20,7 +13,7 @@ export function NoFriendsState({ onClose }: { onClose: () => void }): ReactEleme
       title={t('chat.friends.emptyTitle')}
       message={t('chat.friends.emptyMessage')}
       actionLabel={t('chat.friends.findPeople')}
-      onAction={openPeople}
+      onAction={onFindPeople}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -48,12 +49,18 @@ function RecipientRow({ deckId, recipient, name, avatar }: RecipientRowProps): R
 function RecipientRows({ deckId, onClose }: { deckId: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const query = combineQueries({ friends: useFriends(), conversations: useConversations() });
+
+  function openPeople(): void {
+    onClose();
+    router.dismissTo('/friends?section=people');
+  }
+
   return (
     <QueryContent query={query} skeleton={<SkeletonRows rowCount={3} />}>
       {({ friends, conversations }) => {
         const groupConversations = conversations.filter(({ kind }) => kind === 'group');
         return friends.length + groupConversations.length === 0 ? (
-          <NoFriendsState onClose={onClose} />
+          <NoFriendsState onFindPeople={openPeople} />
         ) : (
           <RowGroup isRaised>
             {groupConversations.map((conversation) => (

@@ -15,9 +15,9 @@ export const liveMessages = {
   banner: { title: 'Live: {{groupName}}', join: 'Join', dismiss: 'Not now' },
   lobby: {
     summary: '{{groupName}} · {{cardCount}}',
-    rules: 'Everyone gets the same card and {{seconds}} seconds to answer.',
+    rules: 'Everyone gets the same card and {{seconds}}\u00A0seconds to answer.',
     present: '{{count}} in the lobby',
-    aloneHint: 'Your group has been invited. They can also join after you start.',
+    aloneHint: 'Your group can also join after you start.',
     start: 'Start',
     waitingForHost: 'Waiting for {{name}} to start',
   },
