@@ -60,11 +60,20 @@ export function LiveLobby({ session }: { session: Schemas['LiveSession'] }): Rea
         {people.map((person) => (
           <Animated.View key={person.id} entering={ZoomIn} accessible style={styles.person}>
             <PersonAvatar person={person} size={56} />
-            <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.name}>
+            <Text
+              variant="captionStrong"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.name}
+            >
               {getParticipantName(t, session, person.id, userId)}
             </Text>
             {person.id === session.hostId && (
-              <Text variant="micro" color={colors.textSecondary} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+              <Text
+                variant="micro"
+                color={colors.textSecondary}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {t('live.host')}
               </Text>
             )}
