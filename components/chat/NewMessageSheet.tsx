@@ -1,40 +1,33 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { PersonAvatar } from '@/components/people/PersonAvatar';
-import {
-  EmptyState,
-  QueryContent,
-  Row,
-  RowGroup,
-  Sheet,
-  SkeletonRows,
-  useErrorToast,
-} from '@/components/ui';
-import { colors } from '@/constants/theme';
+import { QueryContent, Row, RowGroup, Sheet, SkeletonRows, useErrorToast } from '@/components/ui';
 import { useOpenDirectChat } from '@/hooks/chat/useOpenDirectChat';
 import { useFriends } from '@/hooks/people/useFriends';
+
+import { NoFriendsState } from './NoFriendsState';
 
 interface Props {
   isVisible: boolean;
   onClose: () => void;
 }
 
-function FriendRows({ onSelect }: { onSelect: (userId: string) => void }): ReactElement {
+interface FriendRowsProps {
+  onSelect: (userId: string) => void;
+  onFindPeople: () => void;
+}
+
+function FriendRows({ onSelect, onFindPeople }: FriendRowsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <QueryContent query={useFriends()} skeleton={<SkeletonRows rowCount={3} />}>
       {(friends) =>
         friends.length === 0 ? (
-          <EmptyState
-            isCompact
-            icon="friends"
-            title={t('chat.friends.emptyTitle')}
-            message={t('chat.friends.emptyMessage')}
-          />
+          <NoFriendsState onFindPeople={onFindPeople} />
         ) : (
-          <RowGroup style={styles.rows}>
+          <RowGroup isRaised>
             {friends.map(({ person }) => (
               <Row
                 key={person.id}
@@ -57,6 +50,10 @@ export function NewMessageSheet({ isVisible, onClose }: Props): ReactElement {
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title={t('chat.list.newMessage')}>
       <FriendRows
+        onFindPeople={() => {
+          onClose();
+          router.setParams({ section: 'people' });
+        }}
         onSelect={(userId) => {
           onClose();
           openDirectChat(userId);
@@ -65,7 +62,3 @@ export function NewMessageSheet({ isVisible, onClose }: Props): ReactElement {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { backgroundColor: colors.surfaceRaised },
-});

@@ -2,7 +2,6 @@ import { MAX_LIVE_QUESTION_COUNT } from '@riffle/domain';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -15,7 +14,7 @@ import {
   Sheet,
   Text,
 } from '@/components/ui';
-import { colors, deckColors } from '@/constants/theme';
+import { deckColors } from '@/constants/theme';
 import { useCreateLiveSession } from '@/hooks/live/useCreateLiveSession';
 import type { Schemas } from '@/services/api/types';
 
@@ -38,12 +37,17 @@ function listCardCounts(deck: LiveDeck): number[] {
 
 export function StartSessionSheet({ groupId, decks, isVisible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { mutate, isPending, error } = useCreateLiveSession();
+  const { mutate, isPending, error, reset } = useCreateLiveSession();
   const [selectedDeckId, setSelectedDeckId] = useState<string>();
   const [preferredCount, setPreferredCount] = useState(DEFAULT_CARD_COUNT);
   const usableDecks = decks.filter(({ cardCount }) => cardCount > 0);
   const deck = usableDecks.find(({ id }) => id === selectedDeckId) ?? usableDecks[0];
-  const sheetProps = { isVisible, onClose, title: t('live.start.open') };
+  const sheetProps = { isVisible, onClose: closeSheet, title: t('live.start.open') };
+
+  function closeSheet(): void {
+    if (error) reset();
+    onClose();
+  }
 
   if (!deck) {
     return (
@@ -87,7 +91,7 @@ export function StartSessionSheet({ groupId, decks, isVisible, onClose }: Props)
   return (
     <Sheet {...sheetProps} footer={footer}>
       <Text variant="label">{t('live.start.deck')}</Text>
-      <RowGroup style={styles.rows}>
+      <RowGroup isRaised>
         {usableDecks.map((option) => (
           <Row
             key={option.id}
@@ -112,7 +116,3 @@ export function StartSessionSheet({ groupId, decks, isVisible, onClose }: Props)
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: { backgroundColor: colors.surfaceRaised },
-});

@@ -15,9 +15,9 @@ export const liveMessages = {
   banner: { title: 'Live: {{groupName}}', join: 'Join', dismiss: 'Not now' },
   lobby: {
     summary: '{{groupName}} · {{cardCount}}',
-    rules: 'Everyone gets the same card and {{seconds}} seconds to answer.',
+    rules: 'Everyone gets the same card and {{seconds}}\u00A0seconds to answer.',
     present: '{{count}} in the lobby',
-    aloneHint: 'Your group has been invited. They can also join after you start.',
+    aloneHint: 'Your group can also join after you start.',
     start: 'Start',
     waitingForHost: 'Waiting for {{name}} to start',
   },
@@ -67,7 +67,7 @@ export const liveMessages = {
   errors: {
     live_not_member: 'Only members of the group can join its live sessions.',
     live_not_host: 'Only the host can move on.',
-    live_not_joined: 'You were away, so we’re bringing you back in. Answer again.',
+    live_not_joined: "You were away, so we're bringing you back in. Answer again.",
     live_deck_not_shared: 'This deck is no longer shared with the group.',
     live_deck_empty: 'This deck has no cards yet.',
     live_already_running: 'Your group already has a live session.',
