@@ -36,21 +36,25 @@ function ResultRow({ session, userId, answer }: ResultRowProps): ReactElement {
 
   const isCorrect = isCorrectResult(answer.result);
   const xp = getReviewXp(answer.result);
-  const subtitle = t('live.reveal.answerWithTime', {
-    text: answer.text,
-    seconds: (answer.msToAnswer / 1000).toFixed(1),
-  });
+  const time = t('live.reveal.time', { seconds: (answer.msToAnswer / 1000).toFixed(1) });
   const verdict = t(isCorrect ? 'live.reveal.correct' : 'live.reveal.wrong');
   return (
     <Row
       {...rowProps}
-      subtitle={subtitle}
-      accessibilityLabel={[name, verdict, subtitle, t('live.results.xp', { xp })].join(', ')}
+      subtitle={answer.text}
+      accessibilityLabel={[name, verdict, answer.text, time, t('live.results.xp', { xp })].join(
+        ', ',
+      )}
       value={
         <View style={styles.outcome}>
-          <Text variant="bodyStrong" color={colors.accent}>
-            {t('live.reveal.xp', { xp })}
-          </Text>
+          <View style={styles.score}>
+            <Text variant="bodyStrong" color={colors.accent}>
+              {t('live.reveal.xp', { xp })}
+            </Text>
+            <Text variant="caption" color={colors.textSecondary}>
+              {time}
+            </Text>
+          </View>
           <Icon
             name={isCorrect ? 'checkCircle' : 'closeCircle'}
             color={isCorrect ? colors.success : colors.danger}
@@ -89,4 +93,5 @@ export function RoundResults({ session, reveal }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   outcome: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  score: { alignItems: 'flex-end' },
 });

@@ -38,7 +38,8 @@ const styles = StyleSheet.create({
   stat: { flex: 1, alignItems: 'center', gap: 2 },
   stack: { gap: spacing.sm },
   stackedStat: {
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.md,

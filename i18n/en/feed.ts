@@ -1,5 +1,4 @@
 export const feedMessages = {
-  errors: {},
   header: {
     streak_one: '{{count}} day',
     streak_other: '{{count}} days',

@@ -30,17 +30,14 @@ export const en = {
   settings: settingsMessages,
 } as const;
 
-/** The user's wording for the API's error codes, collected from the `errors` block of each area. */
+/** The user's wording for the API's error codes, collected from the `errors` blocks of the areas. */
 export const errorMessagesByCode = {
   ...authMessages.errors,
   ...chatMessages.errors,
-  ...feedMessages.errors,
   ...groupsMessages.errors,
   ...importMessages.errors,
   ...libraryMessages.errors,
   ...liveMessages.errors,
   ...peopleMessages.errors,
-  ...profileMessages.errors,
-  ...progressMessages.errors,
   ...settingsMessages.errors,
 } as const;

@@ -29,7 +29,7 @@ export const liveMessages = {
   },
   reveal: {
     thisRound: 'This round',
-    answerWithTime: '{{text}}, {{seconds}} s',
+    time: '{{seconds}} s',
     noAnswer: 'No answer',
     correct: 'Correct',
     wrong: 'Wrong',

@@ -64,5 +64,4 @@ export const profileMessages = {
     remove: 'Remove',
     saved: 'Profile saved',
   },
-  errors: {},
 } as const;

@@ -89,5 +89,4 @@ export const progressMessages = {
     failed_one: "Couldn't sync · {{count}} review saved on this phone",
     failed_other: "Couldn't sync · {{count}} reviews saved on this phone",
   },
-  errors: {},
 } as const;

@@ -35,7 +35,7 @@ export function AchievementPage({
             {t(`achievements.${code}.title`)}
           </Text>
           <Text variant="option" color={colors.textSecondary} align="center">
-            {t(`achievements.${code}.description`)}
+            {t(`achievements.${code}.earned`)}
           </Text>
         </>
       }
