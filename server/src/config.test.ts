@@ -12,3 +12,9 @@ it('needs only DATABASE_URL', () => {
 it('names a missing DATABASE_URL', () => {
   expect(() => parseConfig({})).toThrow('DATABASE_URL');
 });
+
+it('names a missing LLM_MODEL when a model server is set', () => {
+  const environment = { DATABASE_URL: 'postgres://db/riffle', LLM_BASE_URL: 'http://model/v1' };
+
+  expect(() => parseConfig(environment)).toThrow('LLM_MODEL');
+});
