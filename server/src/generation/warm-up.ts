@@ -28,11 +28,14 @@ the outer bank. In 1802, John Playfair argued that rivers carve their own valley
 | Lower  | Gentle   | Deposition   |
 `;
 
+/** Enough text for the JavaScript engine to optimise the inner loops. */
+const SAMPLE_REPEAT_COUNT = 8;
+
 /**
  * Runs the built-in generator once, if this process will use it. Its first run loads the
  * dictionaries and compiles the patterns, which would add seconds to a user's import.
  */
 export async function warmUpGenerator(config: Config, generateCards: GenerateCards): Promise<void> {
   if (config.SERVER_ROLE === 'api' || config.LLM_BASE_URL) return;
-  await generateCards({ kind: 'note', text: SAMPLE_NOTE, attempt: 1 });
+  await generateCards({ kind: 'note', text: SAMPLE_NOTE.repeat(SAMPLE_REPEAT_COUNT), attempt: 1 });
 }

@@ -4,7 +4,7 @@ import { MAX_PDF_PAGE_COUNT } from '@riffle/domain';
 import type { PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { removeBold } from '../document/line-text';
-import type { PdfChapter, PdfSummary } from '../types';
+import type { PageRange, PdfChapter, PdfSummary } from '../types';
 import { enforceInflationLimit } from './inflation-limit';
 import { withPdfDocument } from './pdf-document';
 import { readPages } from './read-pdf';
@@ -15,6 +15,8 @@ type ChapterStart = Omit<PdfChapter, 'lastPage'>;
 const MAX_TITLE_LENGTH = 120;
 /** An outline with shorter entries lists the slides of a talk or the sections of a paper. */
 const MIN_AVERAGE_CHAPTER_PAGE_COUNT = 3;
+/** Without a chapter heading up to this page, the rest is not read while the user waits. */
+const LAST_PAGE_FOR_FIRST_CHAPTER = 50;
 const CHAPTER_HEADING_PATTERN = /^(?:chapter|unit|lecture|lesson|module)\s+(?:\d+|[ivxl]+)\b/i;
 const NON_CHAPTER_PATTERN =
   /^(?:cover|title page|copyright|dedication|(?:table of |brief )?contents|preface|foreword|acknowledge?ments|about the authors?|references|bibliography|index)$/i;
@@ -52,13 +54,24 @@ async function findOutlineStarts(document: PDFDocumentProxy): Promise<ChapterSta
   return starts;
 }
 
-async function findHeadingStarts(document: PDFDocumentProxy): Promise<ChapterStart[]> {
-  const { pages } = await readPages(document, { firstPage: 1, lastPage: document.numPages });
+async function readHeadingStarts(
+  document: PDFDocumentProxy,
+  pageRange: PageRange,
+): Promise<ChapterStart[]> {
+  const { pages } = await readPages(document, pageRange);
   return pages.flatMap(({ pageNumber, lines }) => {
     const headingLines = lines.slice(0, 4).filter((line) => line.fontScale >= 1.25);
     const title = removeBold(headingLines.map((line) => line.text).join(' '));
     return CHAPTER_HEADING_PATTERN.test(title) ? [{ title, firstPage: pageNumber }] : [];
   });
+}
+
+async function findHeadingStarts(document: PDFDocumentProxy): Promise<ChapterStart[]> {
+  const lastPage = Math.min(document.numPages, LAST_PAGE_FOR_FIRST_CHAPTER);
+  const firstStarts = await readHeadingStarts(document, { firstPage: 1, lastPage });
+  if (firstStarts.length === 0) return [];
+  const remainingRange = { firstPage: lastPage + 1, lastPage: document.numPages };
+  return [...firstStarts, ...(await readHeadingStarts(document, remainingRange))];
 }
 
 function createChapters(starts: ChapterStart[], pageCount: number): PdfChapter[] {

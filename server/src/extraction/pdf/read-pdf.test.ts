@@ -354,6 +354,16 @@ describe('inspectPdf', () => {
     ]);
   });
 
+  it('finds a chapter heading late in a long PDF', async () => {
+    const titles = { 0: 'Chapter 1 Rivers', 54: 'Chapter 2 Glaciers' };
+
+    const chapters = await findChapters(60, (document, pageIndex) => {
+      drawAt([titles[pageIndex] ?? '', 72, 150, 24], [BODY, 72, 200])(document, 0);
+    });
+
+    expect(chapters.map(({ firstPage }) => firstPage)).toEqual([1, 55]);
+  });
+
   it('offers no chapters for an outline that lists every slide', async () => {
     const chapters = await findChapters(6, (document, pageIndex) => {
       document.outline.addItem(`Slide ${pageIndex + 1}`);

@@ -23,6 +23,8 @@ async function startEngine(): Promise<Tesseract.Worker> {
   });
   await engine.setParameters({
     tessedit_pageseg_mode: Tesseract.PSM.AUTO,
+    // A light-on-dark page arrives inverted, so a doubtful line needs no second, inverted reading.
+    tessedit_do_invert: '0',
     user_defined_dpi: '250',
     debug_file: '/dev/null',
   });

@@ -16,38 +16,43 @@ const ABSTRACT_ENDING = /(?:ion|sis|ism|ity|ment|[ae]nce|ing|ship|ics|ogy|cy|nes
 const PRACTITIONER_ENDING = /(?:ist|ician|people)s?$/;
 const EPONYM = /['’]s /;
 
-const findHeadWord = memoizeResults(
-  (text) =>
-    text
-      .toLowerCase()
-      .split(/ (?:of|to) /)[0]
-      ?.split(' ')
-      .at(-1) ?? '',
-);
-
-function getHeadWord({ text }: Term): string {
-  return findHeadWord(text);
+/** What is compared of two terms. Each term of a pool meets each answer, so this is cached. */
+interface Traits {
+  head: string;
+  headEnding: string;
+  wordCount: number;
+  isAbstract: boolean;
+  isEponym: boolean;
+  isPractitioner: boolean;
+  /** The dictionary's categories, such as substance or act. */
+  categories: number[];
 }
+
+const getTraits = memoizeResults((text): Readonly<Traits> => {
+  const [mainPhrase = ''] = text.toLowerCase().split(/ (?:of|to) /);
+  const head = mainPhrase.split(' ').at(-1) ?? '';
+  return {
+    head,
+    headEnding: head.slice(-3),
+    wordCount: countWords(text),
+    isAbstract: ABSTRACT_ENDING.test(head),
+    isEponym: EPONYM.test(text),
+    isPractitioner: PRACTITIONER_ENDING.test(text),
+    categories: [...listSenses(text), ...listSenses(head)]
+      .filter(({ wordClass }) => wordClass === 'noun')
+      .slice(0, USUAL_SENSE_COUNT)
+      .map(({ category }) => category),
+  };
+});
 
 export function haveSameHead(first: Term, second: Term): boolean {
-  return measureOverlap(getHeadWord(first), getHeadWord(second)) === 1;
+  return measureOverlap(getTraits(first.text).head, getTraits(second.text).head) === 1;
 }
 
-const listCategories = memoizeResults((text): readonly number[] =>
-  [...listSenses(text), ...listSenses(findHeadWord(text))]
-    .filter(({ wordClass }) => wordClass === 'noun')
-    .slice(0, USUAL_SENSE_COUNT)
-    .map(({ category }) => category),
-);
-
-/** Whether both terms are, say, substances or both acts; null if the dictionary lacks one. */
-function compareCategories(first: Term, second: Term): boolean | null {
-  const [firstCategories, secondCategories] = [
-    listCategories(first.text),
-    listCategories(second.text),
-  ];
-  if (firstCategories.length === 0 || secondCategories.length === 0) return null;
-  return firstCategories.some((category) => secondCategories.includes(category));
+/** Returns null if the dictionary lacks one of the terms. */
+function compareCategories(first: Traits, second: Traits): boolean | null {
+  if (first.categories.length === 0 || second.categories.length === 0) return null;
+  return first.categories.some((category) => second.categories.includes(category));
 }
 
 /** Without grammar, an option fits if it has the answer's shape and follows the same word. */
@@ -74,9 +79,9 @@ export function isSameKind(option: PoolTerm, answer: PoolTerm, { isEnglish }: Ma
       return agreeOn(isLong) && agreeOn(({ article }) => article === 'the');
     default:
       return (
-        haveSameHead(option.term, answer.term) ||
-        (agreeOn(({ text }) => EPONYM.test(text)) &&
-          agreeOn(({ text }) => PRACTITIONER_ENDING.test(text)))
+        (agreeOn(({ text }) => getTraits(text).isEponym) &&
+          agreeOn(({ text }) => getTraits(text).isPractitioner)) ||
+        haveSameHead(option.term, answer.term)
       );
   }
 }
@@ -84,11 +89,12 @@ export function isSameKind(option: PoolTerm, answer: PoolTerm, { isEnglish }: Ma
 /** Rates how easily a student who does not know the answer would take the option for it. */
 export function measureSimilarity(option: PoolTerm, answer: PoolTerm, material: Material): number {
   const { keyTerms } = material;
-  const [optionHead, answerHead] = [getHeadWord(option.term), getHeadWord(answer.term)];
+  const optionTraits = getTraits(option.term.text);
+  const answerTraits = getTraits(answer.term.text);
 
   const isTaught =
     option.rule !== 'key term' || getImportance(option.term.text, material) >= TAUGHT_IMPORTANCE;
-  const sharesCategory = compareCategories(option.term, answer.term);
+  const sharesCategory = compareCategories(optionTraits, answerTraits);
   const signals: [boolean, number][] = [
     [haveSameHead(option.term, answer.term), 2.5],
     [keyTerms.get(answer.key)?.siblingKeys.has(option.key) ?? false, 2],
@@ -98,11 +104,11 @@ export function measureSimilarity(option: PoolTerm, answer: PoolTerm, material: 
     [sharesCategory === true, 1],
     [sharesCategory === false, -0.75],
     [answer.term.category !== 'common', 1],
-    [ABSTRACT_ENDING.test(optionHead) === ABSTRACT_ENDING.test(answerHead), 1],
-    [optionHead.slice(-3) === answerHead.slice(-3), 0.75],
+    [optionTraits.isAbstract === answerTraits.isAbstract, 1],
+    [optionTraits.headEnding === answerTraits.headEnding, 0.75],
     [Math.abs(option.offset - answer.offset) < NEARBY_DISTANCE, 0.5],
     [Math.abs(option.offset - answer.offset) < NEARBY_DISTANCE / 10, 0.5],
-    [countWords(option.term.text) === countWords(answer.term.text), 0.5],
+    [optionTraits.wordCount === answerTraits.wordCount, 0.5],
     // "the liver", "an enzyme" and "saliva" are different kinds of thing.
     [option.term.article?.[0] === answer.term.article?.[0], 0.5],
     [!isTaught && keyTerms.get(option.key)?.mentions.length === 1, -1],

@@ -17,7 +17,7 @@ const MAX_SENTENCE_LENGTH = 450;
 /** Bounds the backtracking of the sentence patterns. */
 const MAX_TOKEN_COUNT = 80;
 /** Tagging takes most of the time, so a long source is tagged in part. */
-const MAX_SENTENCE_COUNT = 600;
+const MAX_SENTENCE_COUNT = 400;
 const MAX_BOLD_TERM_WORD_COUNT = 3;
 /** How many earlier clauses of the paragraph are searched for a second possible antecedent. */
 const RIVAL_CLAUSE_COUNT = 4;
