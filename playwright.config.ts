@@ -22,7 +22,7 @@ export default defineConfig({
   reporter: 'list',
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  workers: Number(process.env.E2E_WORKER_COUNT ?? 1),
+  workers: Number(process.env.E2E_WORKER_COUNT ?? 2),
   use: {
     actionTimeout: 30_000,
     baseURL: PREVIEW_URL,
