@@ -45,7 +45,7 @@ function DeckOptions({ choice, onChange }: Props): ReactElement {
       {decks.length > 0 && (
         <>
           <SectionHeader title={t('import.deck.yourDecks')} />
-          <RowGroup style={styles.decks}>
+          <RowGroup isRaised>
             {decks.map((deck) => (
               <Row
                 key={deck.id}
@@ -118,5 +118,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   title: { flex: 1 },
-  decks: { backgroundColor: colors.surfaceRaised },
 });

@@ -6,10 +6,8 @@ import {
 } from '@riffle/domain';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, RequestError, Row, RowGroup, Sheet, TextField, useToast } from '@/components/ui';
-import { colors } from '@/constants/theme';
 import { useCreateReport } from '@/hooks/moderation/useCreateReport';
 
 interface ReportTarget {
@@ -64,7 +62,7 @@ function ReportForm({
         </>
       }
     >
-      <RowGroup style={styles.reasons}>
+      <RowGroup isRaised>
         {REPORT_REASONS.map((option) => (
           <Row
             key={option}
@@ -76,6 +74,7 @@ function ReportForm({
         ))}
       </RowGroup>
       <TextField
+        isRaised
         label={t('settings.report.details')}
         isLabelHidden
         hint={t('settings.report.hint')}
@@ -103,7 +102,3 @@ export function ReportSheet({ target, onClose }: Props): ReactElement | null {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { backgroundColor: colors.surfaceRaised },
-});

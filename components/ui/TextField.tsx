@@ -23,6 +23,8 @@ export interface TextFieldProps extends TextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   borderColor?: string;
+  /** For a field that lies on a card or a sheet. */
+  isRaised?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -35,6 +37,7 @@ export function TextField({
   leading,
   trailing,
   borderColor,
+  isRaised = false,
   secureTextEntry = false,
   onFocus,
   onBlur,
@@ -49,7 +52,13 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}
-      <View style={[styles.box, { borderColor: error ? colors.danger : validBorderColor }]}>
+      <View
+        style={[
+          styles.box,
+          isRaised && styles.raised,
+          { borderColor: error ? colors.danger : validBorderColor },
+        ]}
+      >
         {icon && (
           <View style={styles.icon}>
             <Icon name={icon} color={colors.textSecondary} />
@@ -111,6 +120,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: colors.surface,
   },
+  raised: { backgroundColor: colors.surfaceRaised },
   icon: { paddingLeft: spacing.md, paddingRight: 10 },
   input: {
     flex: 1,

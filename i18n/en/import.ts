@@ -95,6 +95,7 @@ export const importMessages = {
     states: { idle: 'Ready', recording: 'Recording', paused: 'Paused' },
     limit: 'of {{limit}}',
     idleHint: 'Put your phone close to the speaker.',
+    pausedHint: 'Tap the microphone to go on recording.',
     backgroundHint: 'You can lock your phone. Recording goes on.',
     foregroundHint: 'Keep Riffle open. Allow notifications to record with your phone locked.',
     offline: "You're offline. We'll upload it later.",

@@ -52,7 +52,7 @@ export const libraryMessages = {
     searchPlaceholder: 'Search this deck',
     emptyTitle: 'No cards yet',
     emptyMessage: 'Add material, or write a card yourself.',
-    emptySharedMessage: 'Cards appear here when its owner adds them.',
+    emptySharedMessage: "Cards appear here when the deck's owner adds them.",
     noMatchMessage: 'Try another word or filter.',
     missingTitle: "This deck isn't in your library",
     missingMessage: 'It may have been deleted, or it is no longer shared with you.',

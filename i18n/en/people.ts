@@ -80,7 +80,7 @@ export const peopleMessages = {
     groupOnlyNotice: "Shared with your group. You can study it from there, but you can't copy it.",
     cards: 'Cards',
     emptyTitle: 'No cards yet',
-    emptyMessage: 'Cards appear here when its owner adds them.',
+    emptyMessage: "Cards appear here when the deck's owner adds them.",
     visibility: { private: 'Private', friends: 'Friends only', public: 'Public' },
   },
   menu: 'More options',

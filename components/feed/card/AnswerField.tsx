@@ -23,6 +23,7 @@ export function AnswerField({ onSubmit, onFocusChange }: Props): ReactElement {
     <TextField
       label={t('feed.card.typeAnswer')}
       isLabelHidden
+      isRaised
       value={text}
       maxLength={MAX_CARD_TEXT_LENGTH}
       // Suggestions and corrections would give the answer away.

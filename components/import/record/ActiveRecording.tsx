@@ -82,16 +82,16 @@ export function ActiveRecording({
     </>
   );
 
+  const recordingHintKey = session.canContinueInBackground
+    ? 'import.record.backgroundHint'
+    : 'import.record.foregroundHint';
+
   return (
     <RecordingLayout name={name} controls={controls}>
       <RecordingDisplay
         {...meter}
         state={isPaused ? 'paused' : 'recording'}
-        hint={t(
-          session.canContinueInBackground
-            ? 'import.record.backgroundHint'
-            : 'import.record.foregroundHint',
-        )}
+        hint={t(isPaused ? 'import.record.pausedHint' : recordingHintKey)}
       />
       {!session.canContinueInBackground && <KeepAwake />}
     </RecordingLayout>
