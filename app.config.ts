@@ -18,7 +18,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
   return {
     name: 'Riffle',
     slug: 'riffle',
-    version: '1.0.0',
+    version: '1.2.0',
     scheme: 'riffle',
     platforms: ['ios', 'android'],
     orientation: 'portrait',

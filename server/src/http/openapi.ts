@@ -10,7 +10,7 @@ export function createOpenApiDocument(): Documentation {
     routing,
     config: ROUTING_CONFIG,
     title: 'Riffle API',
-    version: '1.0.0',
+    version: '1.2.0',
     serverUrl: '/',
     hasHeadMethod: false,
   });
