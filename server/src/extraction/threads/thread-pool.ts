@@ -29,7 +29,7 @@ const IDLE_TIMEOUT_MS = 10_000;
 const MEMORY_CHECK_INTERVAL_MS = 50;
 const MAX_PROCESS_BYTES = 850 * 1024 * 1024;
 const MAX_TASK_GROWTH_BYTES = 500 * 1024 * 1024;
-const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 48 };
+const RESOURCE_LIMITS = { maxOldGenerationSizeMb: 384, maxYoungGenerationSizeMb: 16 };
 
 /** Not an `ExtractionError`: other tasks may have caused the growth, so a job tries again. */
 export class MemoryLimitError extends Error {}
