@@ -142,9 +142,9 @@ describe('PDF', () => {
   it('opens the new deck while its chapters are still being read', async () => {
     const chapters = [
       { title: 'Cells', firstPage: 1, lastPage: 20 },
-      { title: 'Genes', firstPage: 21, lastPage: 40 },
+      { title: 'Genes', firstPage: 21, lastPage: 120 },
     ];
-    const media = { mediaKey: 'key', kind: 'pdf', pdf: { pageCount: 40, chapters } };
+    const media = { mediaKey: 'key', kind: 'pdf', pdf: { pageCount: 120, chapters } };
     const files = createTestFiles({
       uploadFile: async () => ({ status: 200, body: JSON.stringify(media) }),
     });
