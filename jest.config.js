@@ -48,5 +48,5 @@ module.exports = {
   // The default leaves one core idle, which is half of a small machine.
   maxWorkers: '100%',
   // The first test of a file also transpiles the routes that it opens.
-  testTimeout: 180_000,
+  testTimeout: 300_000,
 };
