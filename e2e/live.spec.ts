@@ -38,8 +38,8 @@ test('acceptance check 11: three members see the same card, and the results afte
   await expect(hostPage.getByText('This round')).toBeVisible({ timeout: 60_000 });
   expect(performance.now() - startTime).toBeGreaterThanOrEqual(30_000);
   for (const page of pages) {
-    await expect(page.getByText(/^Nucleolus, /)).toBeVisible();
-    await expect(page.getByText(/^Rough ER, /)).toBeVisible();
+    await expect(page.getByLabel(/, Nucleolus, [\d.]+ s, /)).toBeVisible();
+    await expect(page.getByLabel(/, Rough ER, [\d.]+ s, /)).toBeVisible();
     await expect(page.getByText('No answer')).toBeVisible();
   }
   expect(await Promise.all([maya, jonas, aiko].map(getXp))).toEqual([10, 3, 0]);
