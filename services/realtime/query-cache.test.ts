@@ -89,6 +89,16 @@ describe('messages', () => {
   });
 });
 
+it('invalidates a first response that was in flight during a refresh event', async () => {
+  const account = createAccount();
+  const request = account.queryClient.fetchQuery({ queryKey: LIST_KEY, queryFn: async () => [] });
+
+  cacheEvent(account, { id: 1, type: 'refresh', topics: ['conversations'] });
+
+  await request;
+  expect(account.queryClient.getQueryState(LIST_KEY)?.isInvalidated).toBe(true);
+});
+
 describe('live events', () => {
   it.each([
     { version: 5, answeredUserIds: [], isInvalidated: false },

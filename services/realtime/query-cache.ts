@@ -11,7 +11,7 @@ import {
 } from './chat-updates';
 import type { RealtimeEvent } from './frames';
 import { applyLiveEvent, type LiveEvent, updateActiveSessions } from './live-updates';
-import { updateCachedQuery } from './update-cached-query';
+import { invalidateCachedQueries, updateCachedQuery } from './update-cached-query';
 
 type Conversation = Schemas['Conversation'];
 type RefreshTopic = Extract<RealtimeEvent, { type: 'refresh' }>['topics'][number];
@@ -34,7 +34,7 @@ export function invalidateTopics(
   queryClient: QueryClient,
   topics: RefreshTopic[] = ['conversations', 'groups', 'live-sessions', 'people'],
 ): void {
-  for (const topic of topics) void queryClient.invalidateQueries({ queryKey: [topic] });
+  for (const topic of topics) invalidateCachedQueries(queryClient, [topic]);
 }
 
 export function cacheMessage(

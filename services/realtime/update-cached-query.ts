@@ -32,3 +32,21 @@ export function updateCachedQuery<Data>(
   // is reported by the query itself.
   query.promise?.then(applyOrRefetch, () => undefined);
 }
+
+/**
+ * Refetches the queries under `queryKey`. `invalidateQueries` does not restart a query's first
+ * request, whose response may predate the change, so such a query is invalidated again after it.
+ */
+export function invalidateCachedQueries(queryClient: QueryClient, queryKey: QueryKey): void {
+  const loadingQueries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching' })
+    .filter((query) => query.state.data === undefined);
+  for (const query of loadingQueries) {
+    query.promise?.then(
+      () => queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true }),
+      () => undefined,
+    );
+  }
+  void queryClient.invalidateQueries({ queryKey });
+}
