@@ -11,7 +11,9 @@ import type { LiveQuestionRow } from './tables';
 
 const DISTRACTOR_COUNT = 3;
 
-type Card = CardContent & { id: string };
+type DeckCard = CardContent & { id: string };
+/** `option` is the answer as a choice shows it. */
+type Card = DeckCard & { option: string };
 type Choices = Pick<LiveQuestionRow, 'options' | 'correctIndex'>;
 type NewQuestion = Omit<LiveQuestionRow, 'liveSessionId'>;
 
@@ -30,11 +32,10 @@ function selectDistractors(card: Card, deckCards: Card[], random: RandomSource):
   const answersByKey = new Map(
     deckCards
       .filter((other) => other.prompt !== card.prompt)
-      .map(maskConcept)
-      .map((option) => [normalizeAnswer(option), option]),
+      .map(({ option }) => [normalizeAnswer(option), option]),
   );
   answersByKey.delete(normalizeAnswer(card.answer));
-  answersByKey.delete(normalizeAnswer(maskConcept(card)));
+  answersByKey.delete(normalizeAnswer(card.option));
   const getLengthDifference = (text: string): number => Math.abs(text.length - card.answer.length);
   return shuffleItems([...answersByKey.values()], random)
     .sort((first, second) => getLengthDifference(first) - getLengthDifference(second))
@@ -46,21 +47,22 @@ function buildChoices(card: Card, deckCards: Card[], random: RandomSource): Choi
   if (card.type === 'mcq') return shuffleChoices(card, random);
   const distractors = selectDistractors(card, deckCards, random);
   if (distractors.length === 0) return TYPED_ANSWER;
-  return shuffleChoices({ options: [maskConcept(card), ...distractors], correctIndex: 0 }, random);
+  return shuffleChoices({ options: [card.option, ...distractors], correctIndex: 0 }, random);
 }
 
 /** Turns the first `questionCount` cards into questions; all of them supply wrong options. */
 export function buildQuestions(
-  deckCards: Card[],
+  deckCards: DeckCard[],
   questionCount: number,
   random: RandomSource,
 ): NewQuestion[] {
-  return deckCards.slice(0, questionCount).map((card, questionIndex) => ({
+  const cards = deckCards.map((card) => ({ ...card, option: maskConcept(card) }));
+  return cards.slice(0, questionCount).map((card, questionIndex) => ({
     questionIndex,
     cardId: card.id,
     prompt: card.prompt,
     answer: card.answer,
     explanation: card.explanation,
-    ...buildChoices(card, deckCards, random),
+    ...buildChoices(card, cards, random),
   }));
 }

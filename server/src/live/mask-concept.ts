@@ -8,6 +8,7 @@ const MIN_REMAINING_WORD_COUNT = 4;
  * would otherwise show which prompt it belongs to.
  */
 export function maskConcept({ prompt, answer, concept }: CardContent): string {
+  if (!answer.toLowerCase().includes(concept.toLowerCase())) return answer;
   const escapedConcept = concept.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
   const pattern = new RegExp(`(?<![\\p{L}\\p{N}])${escapedConcept}s?(?![\\p{L}\\p{N}])`, 'giu');
   if (prompt.search(pattern) === -1) return answer;
