@@ -12,8 +12,8 @@ import type { LiveQuestionRow } from './tables';
 const DISTRACTOR_COUNT = 3;
 
 type DeckCard = CardContent & { id: string };
-/** `option` is the answer as a choice shows it. */
-type Card = DeckCard & { option: string };
+/** `option` is the answer as a choice shows it; equivalent options share an `optionKey`. */
+type Card = DeckCard & { option: string; optionKey: string };
 type Choices = Pick<LiveQuestionRow, 'options' | 'correctIndex'>;
 type NewQuestion = Omit<LiveQuestionRow, 'liveSessionId'>;
 
@@ -32,10 +32,10 @@ function selectDistractors(card: Card, deckCards: Card[], random: RandomSource):
   const answersByKey = new Map(
     deckCards
       .filter((other) => other.prompt !== card.prompt)
-      .map(({ option }) => [normalizeAnswer(option), option]),
+      .map(({ option, optionKey }) => [optionKey, option]),
   );
   answersByKey.delete(normalizeAnswer(card.answer));
-  answersByKey.delete(normalizeAnswer(card.option));
+  answersByKey.delete(card.optionKey);
   const getLengthDifference = (text: string): number => Math.abs(text.length - card.answer.length);
   return shuffleItems([...answersByKey.values()], random)
     .sort((first, second) => getLengthDifference(first) - getLengthDifference(second))
@@ -56,7 +56,10 @@ export function buildQuestions(
   questionCount: number,
   random: RandomSource,
 ): NewQuestion[] {
-  const cards = deckCards.map((card) => ({ ...card, option: maskConcept(card) }));
+  const cards = deckCards.map((card) => {
+    const option = maskConcept(card);
+    return { ...card, option, optionKey: normalizeAnswer(option) };
+  });
   return cards.slice(0, questionCount).map((card, questionIndex) => ({
     questionIndex,
     cardId: card.id,
